@@ -1,0 +1,90 @@
+import type { Description } from '@/domain/records/description';
+import {
+  choice,
+  internal,
+  line,
+  link,
+  links,
+  number,
+  preset,
+  rating,
+  required,
+  rows,
+  text,
+} from '@/domain/records/fields';
+import type { RecordOf } from '@/domain/records/types';
+import { sameAt } from '@/domain/records/values';
+
+export const maxPrimaryLinks = 3;
+
+/** Confidentiality, integrity and availability. */
+export const goals = ['c', 'i', 'a'] as const;
+
+export type Goal = (typeof goals)[number];
+
+const need = () => preset(rating('need'), 2);
+const overrideReason = () => choice('assets.overrideReasons', ['cumulation', 'distribution', 'other']);
+
+export const assetFields = {
+  ref: line(),
+  name: required(line()),
+  kind: preset(choice('assets.kinds', ['primary', 'secondary']), 'primary'),
+  type: line(),
+  ownerId: link('users'),
+  primaryIds: links('assets'),
+  c: need(),
+  i: need(),
+  a: need(),
+  cOverride: rating('need'),
+  cOverrideReason: overrideReason(),
+  iOverride: rating('need'),
+  iOverrideReason: overrideReason(),
+  aOverride: rating('need'),
+  aOverrideReason: overrideReason(),
+  rationale: text(),
+  description: text(),
+  fields: rows({ name: line(), value: line() }),
+  /** Fractional, so that reordering writes one record. Empty until the asset is first moved. */
+  sortIndex: internal(number()),
+};
+
+export type Asset = RecordOf<'assets'>;
+
+export const assets: Description<'assets'> = {
+  fields: assetFields,
+  numbering: { field: 'ref', prefix: 'AS' },
+  titleField: 'name',
+  ownerField: 'ownerId',
+
+  // A deleted primary gives up its place when the links next change, so restoring it cannot make a fourth.
+  settle: ({ before, after }, { records }) =>
+    before && sameAt(before, after, 'primaryIds') && before.kind === after.kind
+      ? {}
+      : { primaryIds: after.primaryIds.filter((id) => !records.stored('assets').get(id)?.deleted) },
+
+  rules: ({ before, after }, records) => {
+    const added = records.getMany(
+      'assets',
+      after.primaryIds.filter((id) => !before?.primaryIds.includes(id)),
+    );
+    return [
+      after.kind === 'primary' && after.primaryIds.length > 0 && { field: 'kind', code: 'primaryCannotLink' },
+      after.primaryIds.length > maxPrimaryLinks && { field: 'primaryIds', code: 'tooManyPrimaries' },
+      added.some((asset) => asset.kind !== 'primary') && { field: 'primaryIds', code: 'notAPrimary' },
+      before?.kind === 'primary' &&
+        after.kind === 'secondary' &&
+        records.where('assets', 'primaryIds', after.id).length > 0 && {
+          field: 'kind',
+          code: 'hasSecondaries',
+        },
+      ...goals.map(
+        (goal) =>
+          after[`${goal}Override`] !== null &&
+          after[`${goal}OverrideReason`] === null && {
+            field: `${goal}OverrideReason`,
+            code: 'overrideNeedsReason' as const,
+          },
+      ),
+    ];
+  },
+};

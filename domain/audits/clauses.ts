@@ -1,0 +1,10 @@
+import { choices } from '@/domain/records/fields';
+
+/** The auditable clauses of ISO/IEC 27001:2022, by number alone. */
+// prettier-ignore
+export const clauseNumbers = [
+  '4.1', '4.2', '4.3', '4.4', '5.1', '5.2', '5.3', '6.1', '6.2', '6.3', '7.1', '7.2', '7.3', '7.4', '7.5',
+  '8.1', '8.2', '8.3', '9.1', '9.2', '9.3', '10.1', '10.2', 'A.5', 'A.6', 'A.7', 'A.8',
+] as const;
+
+export const clauses = () => choices('clauses', clauseNumbers);

@@ -1,0 +1,39 @@
+import type { Description } from '@/domain/records/description';
+import { choice, date, line, link, links, preset, required } from '@/domain/records/fields';
+import { files } from '@/domain/records/files';
+import type { RecordOf } from '@/domain/records/types';
+
+const documentKinds = [
+  'policy',
+  'topicPolicy',
+  'procedure',
+  'riskMethod',
+  'competence',
+  'awareness',
+  'evidence',
+  'other',
+] as const;
+
+export const documentFields = {
+  ref: line(),
+  title: required(line()),
+  /** A path with slashes. A folder exists for as long as a document lies in it. */
+  folder: line(),
+  kind: preset(choice('documents.kinds', documentKinds), 'evidence'),
+  version: line(),
+  ownerId: link('users'),
+  reviewDate: date(),
+  classification: choice('documents.classifications', ['public', 'internal', 'confidential', 'secret']),
+  address: line(),
+  attachments: files(),
+  linkedIds: links(),
+};
+
+export type Document = RecordOf<'documents'>;
+
+export const documents: Description<'documents'> = {
+  fields: documentFields,
+  numbering: { field: 'ref', prefix: 'D' },
+  titleField: 'title',
+  ownerField: 'ownerId',
+};

@@ -1,0 +1,22 @@
+import { describe, kinds } from '@/domain/records/descriptions';
+import type { LinkField } from '@/domain/records/links';
+import type { Records } from '@/domain/records/Records';
+import { type Entry, entryOf } from '@/domain/records/types';
+
+import { search } from './search';
+import { inNumberOrder } from './sorting';
+
+/** The kinds whose records stand on their own, rather than inside another's screen. */
+export const topLevelKinds = kinds.filter(
+  (kind) => !describe(kind).parentField && describe(kind).lifetime !== 'frozen',
+);
+
+const hasLeft = (entry: Entry) => entry.kind === 'users' && !entry.record.active;
+
+/** What a link field may be set to. People who have left keep their links and get no new ones. */
+export const linkCandidates = (targets: LinkField['targets'], query: string, records: Records): Entry[] =>
+  (targets === 'any' ? topLevelKinds : targets)
+    .flatMap((kind) =>
+      search(kind, inNumberOrder(kind, records), query, records).map((record) => entryOf(kind, record)),
+    )
+    .filter((entry) => !hasLeft(entry));

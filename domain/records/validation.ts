@@ -1,0 +1,68 @@
+import { ValidationError } from 'yup';
+
+import { isInstant } from '@/domain/calendar';
+import { problems as problemTexts } from '@/locales/problems';
+
+import { blankValues, fieldsOf, type NamedField } from './descriptions';
+import { isId } from './fields';
+import type { Problem, ProblemCode } from './problem';
+import { type AnyValues, type Kind, type RecordOf, valueAt } from './types';
+import { isEmpty } from './values';
+
+const isProblemCode = (message: string): message is ProblemCode => Object.hasOwn(problemTexts, message);
+
+/** Most values are blank, and passing over the schema for those makes bulk writes several times quicker. */
+const isBlank = ({ blank }: NamedField, value: unknown) =>
+  value === blank || (Array.isArray(blank) && Array.isArray(value) && value.length === 0);
+
+export function fieldProblem(field: NamedField, value: unknown): Problem | undefined {
+  if (field.required && isEmpty(value)) return { field: field.name, code: 'required' };
+  if (isBlank(field, value)) return undefined;
+  try {
+    field.schema.validateSync(value, { strict: true });
+    return undefined;
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    const limit = error.params?.max ?? error.params?.min;
+    return {
+      field: field.name,
+      code: isProblemCode(error.message) ? error.message : 'invalid',
+      ...(typeof limit === 'number' && { values: { limit } }),
+    };
+  }
+}
+
+/** Checks each field on its own. Values that `before` already held are known to be good. */
+export function fieldProblems(kind: Kind, values: object, before?: object): Problem[] {
+  const problems: Problem[] = [];
+  for (const field of fieldsOf(kind)) {
+    const value = valueAt(values, field.name);
+    const problem = before && value === valueAt(before, field.name) ? undefined : fieldProblem(field, value);
+    if (problem) problems.push(problem);
+  }
+  return problems;
+}
+
+const stampChecks = Object.entries({
+  id: isId,
+  updatedAt: (value: unknown) => typeof value === 'string' && isInstant(value),
+  updatedBy: isId,
+  deleted: (value: unknown) => typeof value === 'boolean',
+});
+
+export type Parsed<K extends Kind> =
+  { record: RecordOf<K>; problem?: undefined } | { record?: undefined; problem: Problem };
+
+/** Reads a record from a file or the network. Missing fields are blank and unknown ones are left out. */
+export function parseRecord<K extends Kind>(kind: K, data: unknown): Parsed<K> {
+  if (typeof data !== 'object' || data === null) return { problem: { code: 'invalid' } };
+  const given = data as AnyValues;
+  const record: Record<string, unknown> = { ...blankValues(kind) };
+  for (const { name } of fieldsOf(kind)) if (given[name] !== undefined) record[name] = given[name];
+  for (const [name, isValid] of stampChecks) {
+    if (!isValid(given[name])) return { problem: { field: name, code: 'invalid' } };
+    record[name] = given[name];
+  }
+  const [problem] = fieldProblems(kind, record);
+  return problem ? { problem } : { record: record as unknown as RecordOf<K> };
+}

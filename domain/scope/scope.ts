@@ -1,0 +1,58 @@
+import { keysOf, pick } from '@/domain/collections';
+import type { Description } from '@/domain/records/description';
+import {
+  answer,
+  blanksOf,
+  choices,
+  instant,
+  line,
+  managed,
+  number,
+  required,
+  rows,
+  text,
+} from '@/domain/records/fields';
+import type { Records } from '@/domain/records/Records';
+import type { RecordOf, Values } from '@/domain/records/types';
+import { edit } from '@/domain/writing/edit';
+
+export const frameworkIds = ['iso27001', 'iso27005', 'iso31000', 'iso27019', 'grundschutz', 'tkg'] as const;
+
+export const scopeFields = {
+  parties: rows({ name: line(), requirement: text() }),
+  issuesInt: text(),
+  issuesExt: text(),
+  climateRelevant: answer(),
+  statement: text(),
+  interfaces: text(),
+  exclusions: text(),
+  exclusionReason: text(),
+  frameworks: choices('scope.frameworks', frameworkIds),
+};
+
+export const scopeVersionFields = {
+  ...scopeFields,
+  version: managed(number({ min: 1, whole: true })),
+  savedAt: managed(required(instant())),
+};
+
+export type Scope = Values<'scope'>;
+export type ScopeVersion = RecordOf<'scopeVersions'>;
+
+export const scope: Description<'scope'> = {
+  fields: scopeFields,
+  lifetime: 'single',
+  followUps: ({ after }, { newId, now }) => [
+    edit('scopeVersions', newId(), { ...pick(after, keysOf(scopeFields)), savedAt: now }),
+  ],
+};
+
+export const scopeVersions: Description<'scopeVersions'> = {
+  fields: scopeVersionFields,
+  numbering: { field: 'version' },
+  lifetime: 'frozen',
+};
+
+const blankScope = blanksOf(scopeFields);
+
+export const scopeOf = (records: Records): Scope => records.get('scope', 'scope') ?? blankScope;

@@ -1,0 +1,34 @@
+import { present } from '@/domain/collections';
+import type { Actor } from '@/domain/permissions/actor';
+import { permissionProblem } from '@/domain/permissions/writes';
+import { describe } from '@/domain/records/descriptions';
+import { linksTo } from '@/domain/records/links';
+import type { Problem, Verdict } from '@/domain/records/problem';
+import type { Records } from '@/domain/records/Records';
+import { entryOf, type Kind } from '@/domain/records/types';
+import { fieldProblems } from '@/domain/records/validation';
+
+import type { Change } from './edit';
+
+function lifetimeVerdict({ kind, before, after }: Change, records: Records): Verdict {
+  switch (describe(kind).lifetime) {
+    case 'frozen':
+      return (before !== undefined || after.deleted) && { code: 'frozen' };
+    case 'single':
+      return (after.id !== kind || after.deleted) && { code: 'permanent' };
+    case 'permanent':
+      return after.deleted && linksTo(entryOf(kind, after), records).length > 0 && { code: 'permanent' };
+    case undefined:
+      return false;
+  }
+}
+
+/** The one check that the app and the server both run on every change. `records` already holds the change. */
+export function checkChange<K extends Kind>(change: Change<K>, records: Records, actor: Actor): Problem[] {
+  const malformed = fieldProblems(change.kind, change.after, change.before);
+  // The rules below may rely on types, but an empty field should not hide their messages from the form.
+  if (malformed.some(({ code }) => code !== 'required')) return malformed;
+  const refusal = lifetimeVerdict(change, records) || permissionProblem(change, records, actor);
+  if (refusal) return [...malformed, refusal];
+  return [...malformed, ...present(describe(change.kind).rules?.(change, records) ?? [])];
+}

@@ -1,0 +1,107 @@
+import { present } from '@/domain/collections';
+import { blankValues, describe } from '@/domain/records/descriptions';
+import { createNumberer, isNumberTaken } from '@/domain/records/numbering';
+import type { Verdict } from '@/domain/records/problem';
+import type { Records } from '@/domain/records/Records';
+import { entryOf, type Kind, type RecordOf, valueAt } from '@/domain/records/types';
+import { isEmpty, sameAt } from '@/domain/records/values';
+
+import { changesOnly } from './changedFields';
+import { checkChange } from './check';
+import { type Change, type Edit, edit, type RecordProblem, Refusal, type WriteContext } from './edit';
+
+export interface Plan {
+  /** As they stand once the changes are stored. */
+  records: Records;
+  changes: Change[];
+  /** The write may be stored only if there are none. */
+  problems: RecordProblem[];
+}
+
+function mergedByRecord(edits: readonly Edit[]): Edit[] {
+  const merged = new Map<string, Edit>();
+  for (const next of edits) {
+    const earlier = merged.get(next.id);
+    merged.set(next.id, earlier ? edit(next.kind, next.id, { ...earlier.values, ...next.values }) : next);
+  }
+  return [...merged.values()];
+}
+
+function changeFor<K extends Kind>({ kind, id, values }: Edit<K>, context: WriteContext): Change<K> {
+  const before = context.records.stored(kind).get(id);
+  const edited: Record<string, unknown> = { deleted: false, ...((before ?? blankValues(kind)) as object) };
+  for (const [name, value] of Object.entries<unknown>(values)) {
+    if (value !== undefined) edited[name] = typeof value === 'string' ? value.trim() : value;
+  }
+  const after = Object.assign(edited, {
+    id,
+    updatedAt: context.now,
+    updatedBy: context.actor.id,
+  }) as unknown as RecordOf<K>;
+  const change = { kind, before, after };
+  Object.assign(after, describe(kind).settle?.(change, context));
+  return change;
+}
+
+const applied = (records: Records, changes: readonly Change[]) =>
+  records.with(changes.map(({ kind, after }) => entryOf(kind, after)));
+
+function lacksNumber({ kind, after }: Change): boolean {
+  const { numbering } = describe(kind);
+  return numbering !== undefined && isEmpty(valueAt(after, numbering.field));
+}
+
+function numbered(changes: Change[], records: Records): Change[] {
+  if (!changes.some(lacksNumber)) return changes;
+  const withNextNumber = createNumberer(
+    applied(
+      records,
+      changes.filter((change) => !lacksNumber(change)),
+    ),
+  );
+  return changes.map((change) =>
+    lacksNumber(change) ? { ...change, after: withNextNumber(change.kind, change.after) } : change,
+  );
+}
+
+/** Not part of `checkChange`, because the server renumbers where the app refuses. */
+function numberVerdict({ kind, before, after }: Change, records: Records): Verdict {
+  const field = describe(kind).numbering?.field;
+  if (!field || (before && sameAt(before, after, field))) return false;
+  return isNumberTaken(kind, after, records) && { field, code: 'numberTaken' };
+}
+
+function planEdits(edits: readonly Edit[], context: WriteContext): Plan {
+  const wanted = mergedByRecord(edits).map((each) => changeFor(each, context));
+  const changes = numbered(
+    wanted.filter((change) => !changesOnly(change, [])),
+    context.records,
+  );
+  const records = applied(context.records, changes);
+  const problems = changes.flatMap((change) =>
+    present([...checkChange(change, records, context.actor), numberVerdict(change, records)]).map(
+      (problem) => ({
+        ...problem,
+        kind: change.kind,
+        id: change.after.id,
+      }),
+    ),
+  );
+  return { records, changes, problems };
+}
+
+/** Works out all that a write would do: merge, stamp, settle, number and check. It stores nothing. */
+export function planWrite(edits: readonly Edit[], context: WriteContext): Plan {
+  const plan = planEdits(edits, context);
+  if (plan.problems.length > 0) return plan;
+  const followUps = plan.changes.flatMap(
+    (change) => describe(change.kind).followUps?.(change, context) ?? [],
+  );
+  return followUps.length > 0 ? planEdits([...edits, ...followUps], context) : plan;
+}
+
+export function planOrRefuse(edits: readonly Edit[], context: WriteContext): Plan {
+  const plan = planWrite(edits, context);
+  if (plan.problems.length > 0) throw new Refusal(plan.problems);
+  return plan;
+}

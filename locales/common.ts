@@ -1,0 +1,86 @@
+import type { Texts } from './pair';
+
+export const common = {
+  appName: ['Bergfried', 'Bergfried'],
+  add: ['Add', 'Hinzufügen'],
+  back: ['Back', 'Zurück'],
+  cancel: ['Cancel', 'Abbrechen'],
+  clear: ['Clear', 'Leeren'],
+  close: ['Close', 'Schließen'],
+  continue: ['Continue', 'Weiter'],
+  delete: ['Delete', 'Löschen'],
+  discard: ['Discard', 'Verwerfen'],
+  dismiss: ['Dismiss', 'Ausblenden'],
+  done: ['Done', 'Fertig'],
+  language: ['Language', 'Sprache'],
+  languages: { en: ['English', 'English'], de: ['Deutsch', 'Deutsch'] },
+  more: ['More', 'Mehr'],
+  new: ['New', 'Neu'],
+  none: ['None', 'Ohne'],
+  remove: ['Remove {{name}}', '{{name}} entfernen'],
+  retry: ['Try again', 'Erneut versuchen'],
+  save: ['Save', 'Speichern'],
+  search: ['Search', 'Suchen'],
+  undo: ['Undo', 'Rückgängig'],
+  viewAll: ['View all', 'Alle anzeigen'],
+  showMore: ['Show more ({{count, number}})', 'Weitere anzeigen ({{count, number}})'],
+  pickDate: ['Open calendar', 'Kalender öffnen'],
+  dateFormat: ['DD/MM/YYYY', 'TT.MM.JJJJ'],
+} satisfies Texts;
+
+export const answers = {
+  yes: ['Yes', 'Ja'],
+  no: ['No', 'Nein'],
+  undecided: ['Undecided', 'Offen'],
+} satisfies Texts;
+
+export const days = {
+  today: ['Today', 'Heute'],
+  tomorrow: ['Tomorrow', 'Morgen'],
+  yesterday: ['Yesterday', 'Gestern'],
+  ago: ['{{count, number}} days ago', 'vor {{count, number}} Tagen'],
+} satisfies Texts;
+
+/** Labels for every kind that has none of its own for the field. */
+export const fields = {
+  ref: ['Number', 'Nummer'],
+  title: ['Title', 'Titel'],
+  name: ['Name', 'Name'],
+  value: ['Value', 'Wert'],
+  description: ['Description', 'Beschreibung'],
+  kind: ['Kind', 'Art'],
+  type: ['Type', 'Typ'],
+  status: ['Status', 'Status'],
+  date: ['Date', 'Datum'],
+  note: ['Note', 'Notiz'],
+  version: ['Version', 'Version'],
+  ownerId: ['Owner', 'Verantwortliche(r)'],
+  responsibleId: ['Responsible person', 'Verantwortliche(r)'],
+  due: ['Due date', 'Fällig am'],
+  completedOn: ['Date completed', 'Erledigt am'],
+  justification: ['Justification', 'Begründung'],
+  assetIds: ['Assets', 'Werte'],
+  controlIds: ['Controls', 'Controls'],
+  measureIds: ['Measures', 'Maßnahmen'],
+  clauses: ['Clauses', 'Normabschnitte'],
+  signerName: ['Signed by', 'Unterzeichnet von'],
+  signerRole: ['Role', 'Rolle'],
+  recordedBeforeMove: ['Recorded before the move to the server', 'Vor dem Umzug auf den Server erfasst'],
+} satisfies Texts;
+
+export const errors = {
+  unexpected: ['Something went wrong: {{cause}}', 'Etwas ist schiefgegangen: {{cause}}'],
+  notSaved: ['Not saved', 'Nicht gespeichert'],
+  storageWrite: [
+    'The device could not store the change ({{cause}}). Your input is still here: free some space and try again.',
+    'Das Gerät konnte die Änderung nicht speichern ({{cause}}). Ihre Eingaben bleiben erhalten: Schaffen Sie Platz und versuchen Sie es erneut.',
+  ],
+  storageNewer: [
+    'This workspace was stored by a newer version of Bergfried. Update the app to open it.',
+    'Dieser Arbeitsbereich wurde mit einer neueren Version von Bergfried gespeichert. Aktualisieren Sie die App, um ihn zu öffnen.',
+  ],
+  fileUnreadable: [
+    '“{{name}}” could not be read. It may have been moved, or access was denied.',
+    '„{{name}}“ konnte nicht gelesen werden. Die Datei wurde verschoben oder der Zugriff verweigert.',
+  ],
+} satisfies Texts;
