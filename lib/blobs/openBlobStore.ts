@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { OpenBlobStore } from './BlobStore';
+import { sha256 } from './sha256';
+
+export const openBlobStore: OpenBlobStore = (name) => {
+  const folder = new Directory(Paths.document, 'blobs', name);
+  return {
+    async put(bytes) {
+      const hash = await sha256(bytes);
+      if (new File(folder, hash).exists) return hash;
+      // Written under another name first, so that a file named by its hash is always whole.
+      const partial = new File(folder, `${hash}.partial`);
+      partial.create({ intermediates: true, overwrite: true });
+      partial.write(bytes);
+      partial.rename(hash);
+      return hash;
+    },
+    async get(hash) {
+      const file = new File(folder, hash);
+      return file.exists ? file.bytes() : undefined;
+    },
+    has: async (hash) => new File(folder, hash).exists,
+    async clear() {
+      if (folder.exists) folder.delete();
+    },
+  };
+};

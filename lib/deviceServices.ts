@@ -1,0 +1,21 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+
+import { openBlobStore } from './blobs/openBlobStore';
+import { systemClock } from './clock';
+import { deviceFiles } from './files/deviceFiles';
+import { hardwareKeyboard } from './keyboard/hardwareKeyboard';
+import type { Services } from './services';
+import { deviceWriterLock } from './writerLock/deviceWriterLock';
+
+export const createDeviceServices = (): Services => ({
+  openDatabase: createAsyncStorage,
+  openBlobStore,
+  files: deviceFiles,
+  clock: systemClock,
+  newId: randomUUID,
+  keyboard: hardwareKeyboard,
+  writerLock: deviceWriterLock,
+  systemLanguage: getLocales()[0].languageCode,
+});

@@ -1,0 +1,30 @@
+import { commandKeys, type Shortcut } from '@/constants/shortcuts';
+import { keysOf } from '@/domain/collections';
+
+import type { Keyboard } from './Keyboard';
+
+const isApple = /Mac|iPad|iPhone/.test(navigator.userAgent);
+
+/** Desktop browsers keep ⌘N for a new window, so ⌘E makes a new entry as well. */
+const browserKeys = { ...commandKeys, new: 'e' };
+
+function shortcutFor(event: KeyboardEvent): Shortcut | undefined {
+  if (!(event.metaKey || event.ctrlKey) || event.altKey || event.shiftKey) return undefined;
+  const key = event.key.toLowerCase();
+  return keysOf(commandKeys).find(
+    (shortcut) => commandKeys[shortcut] === key || browserKeys[shortcut] === key,
+  );
+}
+
+export const hardwareKeyboard: Keyboard = {
+  label: (shortcut) => (isApple ? '⌘' : 'Ctrl+') + browserKeys[shortcut].toUpperCase(),
+  listen(handler) {
+    const onKeyDown = (event: KeyboardEvent) => {
+      const shortcut = shortcutFor(event);
+      if (shortcut && handler(shortcut)) event.preventDefault();
+    };
+    // Text fields stop key events from bubbling.
+    document.addEventListener('keydown', onKeyDown, { capture: true });
+    return () => document.removeEventListener('keydown', onKeyDown, { capture: true });
+  },
+};

@@ -1,0 +1,18 @@
+import type { OpenBlobStore } from './blobs/BlobStore';
+import type { Clock } from './clock';
+import type { Files } from './files/Files';
+import type { Keyboard } from './keyboard/Keyboard';
+import type { OpenDatabase } from './storage/Database';
+import type { WriterLock } from './writerLock/WriterLock';
+
+/** The outside world. Each entry point builds one of these and hands it to the app. */
+export interface Services {
+  openDatabase: OpenDatabase;
+  openBlobStore: OpenBlobStore;
+  files: Files;
+  clock: Clock;
+  newId: () => string;
+  keyboard: Keyboard;
+  writerLock: WriterLock;
+  systemLanguage: string | null;
+}

@@ -1,0 +1,71 @@
+import { groupBy } from '@/domain/collections';
+import { causeOf, Failure } from '@/domain/failure';
+import type { HistoryEntry } from '@/domain/history/entry';
+import { blankValues, kinds } from '@/domain/records/descriptions';
+import { Records } from '@/domain/records/Records';
+import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
+
+import type { Database, Staged } from './Database';
+import { HistoryLog } from './HistoryLog';
+import { Shards } from './Shards';
+
+export const storageVersion = 1;
+
+/** The database of one workspace: its records in shards by kind, and their history beside them. */
+export class WorkspaceStorage {
+  private constructor(
+    readonly database: Database,
+    readonly history: HistoryLog,
+    private readonly shards: ReadonlyMap<Kind, Shards<RecordOf>>,
+  ) {}
+
+  static async open(database: Database): Promise<WorkspaceStorage> {
+    const [version, keys] = await Promise.all([database.getItem('version'), database.getAllKeys()]);
+    if (Number(version) > storageVersion) throw new Failure('errors.storageNewer');
+    if (version === null) await database.setItem('version', String(storageVersion));
+
+    // A field that a stored record lacks is blank, so adding a field needs no migration.
+    const openKind = async (kind: Kind) =>
+      [
+        kind,
+        await Shards.open<RecordOf>(database, keys, `records/${kind}`, (stored) => ({
+          ...blankValues(kind),
+          ...stored,
+        })),
+      ] as const;
+    return new WorkspaceStorage(
+      database,
+      new HistoryLog(database, keys),
+      new Map(await Promise.all(kinds.map(openKind))),
+    );
+  }
+
+  readRecords(): Records {
+    return new Records().with(
+      [...this.shards].flatMap(([kind, shards]) => shards.items().map((record) => entryOf(kind, record))),
+    );
+  }
+
+  get damaged(): { kind: Kind; key: string }[] {
+    return [...this.shards].flatMap(([kind, shards]) => shards.damaged.map((key) => ({ kind, key })));
+  }
+
+  /** Stores all of it in one transaction, or none. Calls must not overlap. */
+  async save(
+    entries: readonly Entry[],
+    history: readonly HistoryEntry[],
+    alongside: readonly Staged[] = [],
+  ): Promise<void> {
+    try {
+      const parts = [await this.history.stage(history), ...alongside];
+      for (const [kind, group] of groupBy(entries, (entry) => entry.kind)) {
+        const staged = this.shards.get(kind)?.stage(group.map((entry) => entry.record));
+        if (staged) parts.push(staged);
+      }
+      await this.database.setMany(Object.fromEntries(parts.flatMap((part) => Object.entries(part.entries))));
+      for (const part of parts) part.stored?.();
+    } catch (error) {
+      throw new Failure('errors.storageWrite', { cause: causeOf(error) }, { cause: error });
+    }
+  }
+}
