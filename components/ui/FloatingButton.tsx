@@ -1,0 +1,25 @@
+import { Gradient } from './Gradient';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+
+export function FloatingButton({
+  label,
+  onPress,
+  disabled,
+}: {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}) {
+  return (
+    <Tap
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      className="absolute bottom-6 right-5 h-14 w-14 items-center justify-center overflow-hidden rounded-full bg-brand shadow-lg web:!outline-offset-2"
+    >
+      <Gradient />
+      <Icon name="add" size={28} color="white" />
+    </Tap>
+  );
+}

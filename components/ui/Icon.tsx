@@ -1,0 +1,36 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { useColors } from '@/context/appearance';
+
+import { tintClass, type Tone, toneColor } from './tones';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export function Icon({
+  name,
+  size = 20,
+  color = 'muted',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}) {
+  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+}
+
+export function IconTile({ name, tone = 'accent', large }: { name: IconName; tone?: Tone; large?: boolean }) {
+  return (
+    <View
+      className={clsx(
+        'items-center justify-center',
+        large ? 'h-14 w-14 rounded-2xl' : 'h-10 w-10 rounded-xl',
+        tintClass[tone],
+      )}
+    >
+      <Icon name={name} size={large ? 28 : 20} color={toneColor(tone)} />
+    </View>
+  );
+}

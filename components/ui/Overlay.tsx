@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect, useId } from 'react';
+import { Modal, View } from 'react-native';
+
+import { useStores } from '@/context/app';
+import { LayerContext } from '@/context/layer';
+
+import { Toast } from './Toast';
+
+interface Props {
+  label: string;
+  dimmed: boolean;
+  onClose: () => void;
+  /** Left out where a stray tap could lose typed text. */
+  onPressOutside?: () => void;
+  children: ReactNode;
+}
+
+/** A layer above the screen. It holds the focus, closes on Escape and Back, and suspends the shortcuts below. */
+export function Overlay({ label, dimmed, onClose, onPressOutside, children }: Props) {
+  const layer = useId();
+  const { layers } = useStores();
+  useEffect(() => layers.getState().push(layer), [layers, layer]);
+
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <LayerContext value={layer}>
+        <View
+          className={dimmed ? 'absolute inset-0 bg-scrim' : 'absolute inset-0'}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onPressOutside}
+        />
+        {children}
+        <Toast />
+      </LayerContext>
+    </Modal>
+  );
+}

@@ -1,0 +1,71 @@
+import { DrawerActions } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useWidth, useWording } from '@/context/appearance';
+import { useNavigator } from '@/context/navigator';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+}
+
+/** A screen's title, with the button for the drawer where that slides over. */
+export function PageHeader({ title, subtitle, actions }: HeaderProps) {
+  const { t } = useWording();
+  const navigator = useNavigator();
+  const width = useWidth();
+  return (
+    <View className="min-h-[52px] flex-row items-center gap-1.5">
+      {width !== 'desk' && (
+        <View className="-ml-2">
+          <IconButton
+            icon="menu"
+            color="ink"
+            label={t('shell.openMenu')}
+            onPress={() => navigator.dispatch(DrawerActions.openDrawer())}
+          />
+        </View>
+      )}
+      <View className="flex-1">
+        <Text role="heading" variant={/\S{13}/.test(title) ? 'heading' : 'title'}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export const useGutter = () => (useWidth() === 'phone' ? 'px-4' : 'px-6');
+
+/** Scrolling content with the page's margins. */
+export function Scroll({ className, children }: { className?: string; children: ReactNode }) {
+  return (
+    <ScrollView
+      className="flex-1"
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={clsx('grow gap-4 py-4', useGutter(), className)}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A screen that is not a register. */
+export function Page({ children, ...header }: HeaderProps & { children: ReactNode }) {
+  return (
+    <View className="flex-1 bg-canvas">
+      <View className={clsx('pt-4', useGutter())}>
+        <PageHeader {...header} />
+      </View>
+      <Scroll>{children}</Scroll>
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWidth, useWording } from '@/context/appearance';
+
+import { DialogHost } from './DialogHost';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Rise } from './Rise';
+import { Text } from './Text';
+
+const widths = { small: 'max-w-[460px]', medium: 'max-w-[600px]', large: 'max-w-[960px]' };
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  size?: keyof typeof widths;
+  /** Takes a fixed height and leaves scrolling to its content, such as a virtual list. */
+  fill?: boolean;
+  /** A tap outside closes it too. For sheets that hold no input. */
+  light?: boolean;
+  /** Buttons, with the main one last. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A dialog in the middle of a tablet, and a sheet from the bottom of a phone. Shown while it is mounted. */
+export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, footer, children }: Props) {
+  const { t } = useWording();
+  const isPhone = useWidth() === 'phone';
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay label={title} dimmed onClose={onClose} onPressOutside={light ? onClose : undefined}>
+      <DialogHost>
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{ flex: 1, marginTop: insets.top }}
+        >
+          <Rise className={clsx('flex-1 items-center', isPhone ? 'justify-end pt-6' : 'justify-center p-6')}>
+            <View
+              className={clsx(
+                'w-full shrink overflow-hidden border border-line bg-surface',
+                isPhone ? 'rounded-t-[32px]' : ['rounded-[32px]', widths[size]],
+                fill && 'h-[680px]',
+              )}
+              style={{ paddingBottom: isPhone ? insets.bottom : 0 }}
+            >
+              <View className="min-h-[72px] justify-center pb-3 pl-6 pr-16 pt-5">
+                <Text role="heading" variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+              </View>
+              {fill ? (
+                <View className="flex-1">{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-6 pb-6">
+                  {children}
+                </ScrollView>
+              )}
+              {footer && (
+                <View className="flex-row flex-wrap items-center justify-end gap-2.5 border-t border-line px-6 py-4">
+                  {footer}
+                </View>
+              )}
+              {/* Last, so that the focus starts in the content. */}
+              <View className="absolute right-4 top-4">
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </View>
+            </View>
+          </Rise>
+        </KeyboardAvoidingView>
+      </DialogHost>
+    </Overlay>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Shortcut } from '@/constants/shortcuts';
+import { useServices } from '@/context/app';
+import { useWidth } from '@/context/appearance';
+
+import { Text, type TextColor } from './Text';
+
+export function ShortcutHint({ shortcut, color }: { shortcut: Shortcut; color?: TextColor }) {
+  const { keyboard } = useServices();
+  if (useWidth() !== 'desk') return null;
+  return (
+    <Text aria-hidden variant="caption" color={color}>
+      {keyboard.label(shortcut)}
+    </Text>
+  );
+}

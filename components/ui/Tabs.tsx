@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { useColors } from '@/context/appearance';
+
+import type { Option } from './Segments';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const slide = { duration: 160 };
+
+function Underline({ x, width }: LayoutRectangle) {
+  const { accent } = useColors();
+  const position = useAnimatedStyle(() => ({ left: withTiming(x, slide), width: withTiming(width, slide) }));
+  return (
+    <Animated.View
+      style={[{ position: 'absolute', bottom: 0, height: 2, backgroundColor: accent }, position]}
+    />
+  );
+}
+
+interface Props<Value> {
+  tabs: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Value>) {
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const active = layouts[value];
+  return (
+    <View className="border-b border-line">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        {/* A browser reports a change of size but not of place, so new labels measure every tab anew. */}
+        <View key={tabs.map((tab) => tab.label).join()} role="tablist" className="flex-row gap-5">
+          {tabs.map((tab) => (
+            <Tap
+              key={tab.value}
+              role="tab"
+              aria-selected={tab.value === value}
+              onPress={() => onChange(tab.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setLayouts((known) => ({ ...known, [tab.value]: layout }))
+              }
+              className="min-h-11 min-w-11 items-center justify-center rounded-lg px-1"
+            >
+              <Text variant="label" color={tab.value === value ? 'accent' : 'muted'} className="!text-[14px]">
+                {tab.label}
+              </Text>
+            </Tap>
+          ))}
+        </View>
+        {active && <Underline {...active} />}
+      </ScrollView>
+    </View>
+  );
+}

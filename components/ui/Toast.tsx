@@ -1,0 +1,69 @@
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { useStores } from '@/context/app';
+import { useColors, useWidth, useWording } from '@/context/appearance';
+import { LayerContext } from '@/context/layer';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { toneIcon } from './tones';
+
+/** Clear of a form's buttons, and on a phone of the floating button too. */
+const lift = { phone: 84, tablet: 72, desk: 72 };
+
+/** Every layer holds one, and the top layer's shows: a dialog would cover any other. */
+export function Toast() {
+  const { toast, layers } = useStores();
+  const { message, serial, dismiss } = useStore(toast);
+  const layer = useContext(LayerContext);
+  const isOnTop = useStore(layers, ({ stack }) => stack.at(-1) === layer);
+  const { t } = useWording();
+  const colors = useColors();
+  const width = useWidth();
+  if (!message || !isOnTop) return null;
+
+  const { tone, title, detail, action } = message;
+  return (
+    <Snackbar
+      key={serial}
+      visible
+      role={tone === 'danger' ? 'alert' : 'status'}
+      duration={tone === 'danger' || tone === 'warning' ? 12_000 : 6_000}
+      onDismiss={dismiss}
+      wrapperStyle={{ alignItems: 'center', bottom: lift[width], paddingHorizontal: 12 }}
+      style={{ width: '100%', maxWidth: 440, borderRadius: 16, backgroundColor: colors[`${tone}-tint`] }}
+      contentStyle={{ marginHorizontal: 10, marginVertical: 10 }}
+    >
+      <View className="flex-row items-center">
+        <View className="h-11 w-11 items-center justify-center rounded-xl bg-surface">
+          <Icon name={toneIcon[tone]} size={22} color={tone} />
+        </View>
+        <View className="flex-1 pl-3">
+          <Text variant="strong">{title}</Text>
+          {detail ? (
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Tap
+            className="min-h-11 justify-center rounded-xl px-3"
+            onPress={() => {
+              dismiss();
+              action.run();
+            }}
+          >
+            <Text variant="label">{action.label}</Text>
+          </Tap>
+        )}
+        <IconButton icon="close" label={t('common.dismiss')} onPress={dismiss} />
+      </View>
+    </Snackbar>
+  );
+}

@@ -1,0 +1,46 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, Ref } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+export type VirtualListRef = LegendListRef;
+
+interface Props<Item> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** An estimate is enough. */
+  rowHeight: number;
+  initialIndex?: number;
+  /** Room at the end, such as for the floating button. */
+  endSpace?: number;
+  ref?: Ref<VirtualListRef>;
+}
+
+/** Draws only the rows in view, however long the list. */
+export function VirtualList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  rowHeight,
+  initialIndex,
+  endSpace = 0,
+  ...props
+}: Props<Item>) {
+  return (
+    <LegendList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      extraData={renderItem}
+      estimatedItemSize={rowHeight}
+      initialScrollIndex={initialIndex}
+      drawDistance={rowHeight}
+      recycleItems
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingBottom: endSpace }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useWidth, useWording } from '@/context/appearance';
+import { dayOf } from '@/domain/calendar';
+import { present } from '@/domain/collections';
+import { nameOf } from '@/domain/organisation/user';
+import { refOf } from '@/domain/records/titles';
+import type { Entry } from '@/domain/records/types';
+import { useIsms } from '@/hooks/useIsms';
+
+import { useRegister } from '../register';
+import { RecordActions } from './RecordActions';
+
+const longTitle = 48;
+
+function Heading({ caption, title }: { caption: string; title: string }) {
+  const isRoomy = useWidth() === 'desk' && title.length <= longTitle;
+  return (
+    <View className="shrink grow basis-56">
+      <Text variant="caption">{caption}</Text>
+      <Text role="heading" variant={isRoomy ? 'title' : 'heading'} numberOfLines={3}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+function RecordHeading({ entry: { kind, record } }: { entry: Entry }) {
+  const { t, date, title } = useWording();
+  const { records, today } = useIsms();
+  const register = useRegister(kind);
+  const day = dayOf(record.updatedAt);
+  const changed = t(day === today ? 'detail.changedToday' : 'detail.changedOn', {
+    date: date(day),
+    name: nameOf(record.updatedBy, records),
+  });
+  return (
+    <>
+      <Heading caption={present([refOf(record), changed]).join(' · ')} title={title(kind, record, records)} />
+      {register?.Status && <register.Status record={record} />}
+    </>
+  );
+}
+
+export interface DetailHeaderProps {
+  entry: Entry | undefined;
+  /** The heading until the record is first saved. */
+  newTitle: string;
+  /** Offers to close the detail beside a list too, not only on a phone. */
+  closable?: boolean;
+  onClose?: () => void;
+}
+
+export function DetailHeader({ entry, newTitle, closable, onClose }: DetailHeaderProps) {
+  const { t } = useWording();
+  const isPhone = useWidth() === 'phone';
+  return (
+    <View className="min-h-[52px] flex-row items-center gap-1">
+      {onClose && isPhone && (
+        <View className="-ml-2">
+          <IconButton icon="arrow-back" color="ink" label={t('common.back')} onPress={onClose} />
+        </View>
+      )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        {entry ? (
+          <RecordHeading entry={entry} />
+        ) : (
+          <Heading caption={t('detail.notSavedYet')} title={newTitle} />
+        )}
+      </View>
+      <View className="-mr-2 flex-row">
+        {entry && <RecordActions entry={entry} onDeleted={onClose} />}
+        {onClose && closable && !isPhone && (
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,156 @@
+import { clsx } from 'clsx';
+import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { CheckMark } from '@/components/ui/Checkbox';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tap } from '@/components/ui/Tap';
+import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
+import { useWording } from '@/context/appearance';
+import { linkCandidates } from '@/domain/lists/candidates';
+import type { LinkField } from '@/domain/records/links';
+import type { AnyValues, Entry } from '@/domain/records/types';
+import { useBusy } from '@/hooks/useBusy';
+import { useIsms } from '@/hooks/useIsms';
+
+import { RecordSummary } from '../RecordLine';
+import { useQuickCreate } from './useQuickCreate';
+
+export type Targets = LinkField['targets'];
+
+export interface PickerOptions {
+  /** Narrows what can be chosen. */
+  offers?: (entry: Entry) => boolean;
+  /** Further values for a record that is created here. */
+  createWith?: AnyValues;
+}
+
+interface Props extends PickerOptions {
+  title: string;
+  targets: Targets;
+  chosen: readonly string[];
+  /** Stays open, and each pick toggles. */
+  multiple?: boolean;
+  onPick: (id: string) => void;
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+const keyOf = ({ record }: Entry) => record.id;
+const arrowSteps: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
+
+/** Finds a record to link, or creates it from the typed words without leaving the form. */
+export function LinkPicker({
+  title,
+  targets,
+  offers,
+  createWith,
+  chosen,
+  multiple,
+  onPick,
+  onClear,
+  onClose,
+}: Props) {
+  const { t, title: titleOf } = useWording();
+  const { records } = useIsms();
+  const [query, setQuery] = useState('');
+  const [cursor, setCursor] = useState(0);
+  const list = useRef<VirtualListRef>(null);
+
+  const found = useMemo(() => linkCandidates(targets, query, records), [targets, query, records]);
+  const shown = useMemo(() => (offers ? found.filter(offers) : found), [found, offers]);
+  const onlyKind = targets !== 'any' && targets.length === 1 ? targets[0] : undefined;
+  const typed = query.trim();
+  const exists = shown
+    .slice(0, 50)
+    .some(({ kind, record }) => titleOf(kind, record, records).toLowerCase() === typed.toLowerCase());
+  const quickCreate = useQuickCreate(onlyKind ?? 'users', onlyKind && !exists ? typed : '', createWith);
+
+  function search(words: string) {
+    setQuery(words);
+    setCursor(0);
+  }
+  function pick(id: string) {
+    onPick(id);
+    if (!multiple) onClose();
+  }
+  const [create] = useBusy(async () => {
+    const id = await quickCreate?.();
+    if (!id) return;
+    onPick(id);
+    onClose();
+  });
+  function moveCursor(key: string) {
+    const index = cursor + (arrowSteps[key] ?? 0);
+    if (index === cursor || !shown[index]) return;
+    setCursor(index);
+    void list.current?.scrollIndexIntoView({ index, animated: false });
+  }
+  function clear() {
+    onClear?.();
+    onClose();
+  }
+
+  const renderItem = (entry: Entry, index: number) => {
+    const checked = chosen.includes(entry.record.id);
+    return (
+      <Tap
+        role={multiple ? 'checkbox' : 'radio'}
+        aria-checked={checked}
+        onPress={() => pick(entry.record.id)}
+        className={clsx(
+          'mx-3 flex-row items-center gap-3 rounded-2xl px-3 web:hover:bg-drawer',
+          index === cursor && 'bg-field',
+        )}
+      >
+        {multiple && <CheckMark checked={checked} />}
+        <RecordSummary entry={entry} note={onlyKind ? undefined : t(`${entry.kind}.one`)} />
+        {!multiple && checked && <Icon name="checkmark" color="accent" />}
+      </Tap>
+    );
+  };
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={multiple ? t('picker.selected', { count: chosen.length }) : undefined}
+      fill
+      light
+      onClose={onClose}
+      footer={
+        multiple ? (
+          <Button variant="primary" label={t('common.done')} onPress={onClose} />
+        ) : (
+          onClear && chosen.length > 0 && <Button label={t('picker.clear')} onPress={clear} />
+        )
+      }
+    >
+      <View className="gap-2 px-6 pb-2">
+        <SearchField
+          label={t(onlyKind ? 'picker.searchOrCreate' : 'common.search')}
+          autoFocus
+          value={query}
+          onChange={search}
+          onKeyPress={({ nativeEvent }) => moveCursor(nativeEvent.key)}
+          onSubmitEditing={() => (shown[cursor] ? pick(shown[cursor].record.id) : create())}
+        />
+        {quickCreate && <Button icon="add" label={t('picker.create', { title: typed })} onPress={create} />}
+      </View>
+      {shown.length > 0 && (
+        <VirtualList ref={list} items={shown} keyOf={keyOf} renderItem={renderItem} rowHeight={56} />
+      )}
+      {shown.length === 0 && !quickCreate && (
+        <EmptyState
+          icon="search-outline"
+          tone="neutral"
+          title={t('list.noMatch')}
+          text={typed || !onlyKind ? undefined : t('picker.typeToCreate')}
+        />
+      )}
+    </Sheet>
+  );
+}

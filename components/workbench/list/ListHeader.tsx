@@ -1,0 +1,76 @@
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Menu, MenuHeading, MenuItem } from '@/components/ui/Menu';
+import { PageHeader } from '@/components/ui/Page';
+import { useWording } from '@/context/appearance';
+import { present } from '@/domain/collections';
+import type { Selection } from '@/domain/lists/list';
+import { sortNameOf } from '@/domain/lists/select';
+import { useIsms } from '@/hooks/useIsms';
+import { useParams } from '@/hooks/useParams';
+
+import { type Register, type RegisterKind, useFrame } from '../register';
+
+interface Props<K extends RegisterKind> {
+  register: Register<K>;
+  selection: Selection<K>;
+  shownCount: number;
+  creation: ButtonProps | undefined;
+}
+
+export function ListHeader<K extends RegisterKind>({ register, selection, shownCount, creation }: Props<K>) {
+  const { list, ListActions, ListMenu } = register;
+  const kind: RegisterKind = list.kind;
+  const { t } = useWording();
+  const { listMenus } = useFrame();
+  const [, setParams] = useParams();
+  const total = useIsms().records.all(kind).length;
+  const activeSort = list.sorts[sortNameOf(selection)];
+
+  return (
+    <PageHeader
+      title={t(register.title ?? `${kind}.many`)}
+      subtitle={present([
+        shownCount === total
+          ? t(`${kind}.count`, { count: total })
+          : t('list.filtered', { shown: shownCount, total }),
+        shownCount > 1 && activeSort && t(activeSort.label),
+      ]).join(' · ')}
+      actions={
+        <>
+          <Menu
+            label={t('list.actions')}
+            trigger={(open) => (
+              <IconButton icon="ellipsis-horizontal" label={t('list.actions')} onPress={open} />
+            )}
+          >
+            {ListMenu && <ListMenu selection={selection} />}
+            {listMenus.map((Items, index) => (
+              <Items key={index} selection={selection} />
+            ))}
+            <MenuHeading label={t('list.sortBy')} />
+            {Object.entries(list.sorts).map(([name, sort]) => (
+              <MenuItem
+                key={name}
+                role="radio"
+                label={t(sort.label)}
+                checked={sort === activeSort}
+                onPress={() => setParams({ sort: name })}
+              />
+            ))}
+          </Menu>
+          {ListActions && <ListActions selection={selection} />}
+          {creation && total > 0 && (
+            <Button
+              {...creation}
+              variant="primary"
+              icon="add"
+              label={t('common.new')}
+              name={creation.label}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useMemo, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
+
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { useWidth, useWording } from '@/context/appearance';
+import { mapValues } from '@/domain/collections';
+import { select } from '@/domain/lists/select';
+import { mayAdd } from '@/domain/permissions/grants';
+import { useActor } from '@/hooks/useActor';
+import { useIsms } from '@/hooks/useIsms';
+import { useShortcut } from '@/hooks/useShortcut';
+import { unsavedId } from '@/store/drafts';
+
+import type { ListProps, RegisterKind } from '../register';
+import { FilterBar } from './FilterBar';
+import { ListHeader } from './ListHeader';
+import { FirstRecordPrompt, NoMatch } from './Prompts';
+import { RecordList } from './RecordList';
+import { SiblingTabs } from './SiblingTabs';
+import { UnsavedRow } from './UnsavedRow';
+import { useSelection } from './useSelection';
+
+export function ListPane<K extends RegisterKind>({
+  register,
+  selectedId,
+  onSelect,
+}: Omit<ListProps<K>, 'selection' | 'shown'>) {
+  const { list, siblings, Summary, List = RecordList } = register;
+  const kind: RegisterKind = list.kind;
+  const { t } = useWording();
+  const isms = useIsms();
+  const isPhone = useWidth() === 'phone';
+  const { selection, setFilters, setQuery } = useSelection(list);
+  const shown = useMemo(() => select(selection, isms), [selection, isms]);
+  const hasRecords = isms.records.all(kind).length > 0;
+
+  const searchField = useRef<TextInput>(null);
+  const creation = {
+    label: t(`${kind}.new`),
+    disabled: !mayAdd(useActor(), kind),
+    onPress: () => onSelect(unsavedId),
+  };
+  useShortcut('search', () => searchField.current?.focus());
+  useShortcut(creation.disabled ? undefined : 'new', creation.onPress);
+
+  function clearAll() {
+    setQuery('');
+    setFilters(mapValues(list.facets, () => undefined));
+  }
+
+  return (
+    <View role="region" aria-label={t(`${kind}.many`)} className="flex-1">
+      <View className="gap-2 border-b border-line px-4 pb-2 pt-4">
+        <ListHeader
+          register={register}
+          selection={selection}
+          shownCount={shown.length}
+          creation={isPhone ? undefined : creation}
+        />
+        {siblings && <SiblingTabs siblings={siblings} current={kind} />}
+        {hasRecords && Summary && <Summary selection={selection} />}
+        {hasRecords && (
+          <View className="flex-row flex-wrap items-center gap-2">
+            <View className="grow basis-64">
+              <SearchField
+                ref={searchField}
+                label={t(`${kind}.search`)}
+                shortcut="search"
+                value={selection.filters.q ?? ''}
+                onChange={setQuery}
+                onSubmitEditing={() => shown[0] && onSelect(shown[0].id)}
+              />
+            </View>
+            <FilterBar selection={selection} onChange={setFilters} />
+          </View>
+        )}
+      </View>
+      <UnsavedRow kind={kind} selected={selectedId === unsavedId} onPress={creation.onPress} />
+      {shown.length > 0 && (
+        <List
+          register={register}
+          selection={selection}
+          shown={shown}
+          selectedId={selectedId}
+          onSelect={onSelect}
+        />
+      )}
+      {shown.length === 0 &&
+        (hasRecords ? (
+          <NoMatch onClear={clearAll} />
+        ) : (
+          <FirstRecordPrompt register={register} creation={creation} />
+        ))}
+      {isPhone && hasRecords && <FloatingButton {...creation} />}
+    </View>
+  );
+}

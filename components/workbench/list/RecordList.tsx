@@ -1,0 +1,72 @@
+import { type ComponentType, memo, useCallback, useEffect, useEffectEvent, useRef } from 'react';
+
+import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
+import { useWidth } from '@/context/appearance';
+import type { Kind, RecordOf, Stamp } from '@/domain/records/types';
+
+import type { ListProps, RecordProps, RegisterKind } from '../register';
+import { DraftMark, RowButton } from './Row';
+
+export const idOf = (record: Stamp) => record.id;
+
+interface RowProps<K extends Kind> extends RecordProps<K> {
+  kind: K;
+  Row: ComponentType<RecordProps<K>>;
+  selected: boolean;
+  onSelect: (id: string) => void;
+}
+
+function RecordRow<K extends Kind>({ kind, Row, record, selected, onSelect }: RowProps<K>) {
+  return (
+    <RowButton selected={selected} onPress={() => onSelect(record.id)}>
+      <Row record={record} />
+      <DraftMark kind={kind} id={record.id} />
+    </RowButton>
+  );
+}
+
+const MemoisedRow = memo(RecordRow) as typeof RecordRow;
+
+export function RecordList<K extends RegisterKind>({
+  register,
+  selection,
+  shown,
+  selectedId,
+  onSelect,
+}: ListProps<K>) {
+  const { list, Row, rowHeight } = register;
+  const view = useRef<VirtualListRef>(null);
+  const isPhone = useWidth() === 'phone';
+
+  const revealSelected = useEffectEvent(() => {
+    const index = selectedId ? shown.findIndex((record) => record.id === selectedId) : -1;
+    if (index >= 0 && !isPhone) void view.current?.scrollIndexIntoView({ index, animated: false });
+  });
+  useEffect(() => {
+    if (view.current?.getState().scroll) void view.current.scrollToOffset({ offset: 0, animated: false });
+  }, [selection]);
+  useEffect(() => revealSelected(), [selectedId]);
+
+  const renderItem = useCallback(
+    (record: RecordOf<K>) => (
+      <MemoisedRow
+        kind={list.kind}
+        Row={Row}
+        record={record}
+        selected={record.id === selectedId}
+        onSelect={onSelect}
+      />
+    ),
+    [list.kind, Row, selectedId, onSelect],
+  );
+  return (
+    <VirtualList
+      ref={view}
+      items={shown}
+      keyOf={idOf}
+      renderItem={renderItem}
+      rowHeight={rowHeight}
+      endSpace={isPhone ? 96 : 0}
+    />
+  );
+}

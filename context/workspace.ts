@@ -1,0 +1,5 @@
+import type { Workspace } from '@/store/openWorkspace';
+
+import { requiredContext } from './requiredContext';
+
+export const [WorkspaceContext, useWorkspace] = requiredContext<Workspace>('workspace');

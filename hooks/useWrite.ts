@@ -1,0 +1,52 @@
+import { useCallback } from 'react';
+
+import { useWording } from '@/context/appearance';
+import { useWorkspace } from '@/context/workspace';
+import { unique } from '@/domain/collections';
+import type { Change } from '@/domain/writing/edit';
+import { canUndo, planUndo } from '@/domain/writing/undo';
+import type { Edits } from '@/store/writer';
+
+import { useToast } from './useToast';
+
+/**
+ * Writes, and tells the user how it went: `done` with a way to undo, or else the cause.
+ * Answers with the changes, or with nothing if the write failed.
+ */
+export function useWrite() {
+  const { writer } = useWorkspace();
+  const { t, field } = useWording();
+  const toast = useToast();
+
+  return useCallback(
+    (edits: Edits, done?: string, detail?: string) => {
+      const attempt = (wanted: Edits) =>
+        writer.write(wanted).catch((error: unknown) => {
+          toast.showError(t('errors.notSaved'), error);
+          return undefined;
+        });
+
+      async function undo(changes: Change[]) {
+        const plan = planUndo(changes, writer.context().records);
+        if (!(await attempt(plan.edits))) return;
+        const fields = unique(plan.kept.map((kept) => field(kept.kind, kept.field))).join(', ');
+        toast.show({
+          tone: fields ? 'warning' : 'info',
+          title: t('detail.undone'),
+          detail: fields && t('detail.keptOnUndo', { fields }),
+        });
+      }
+
+      return attempt(edits).then((changes) => {
+        if (changes && done) {
+          const action = canUndo(changes)
+            ? { label: t('common.undo'), run: () => void undo(changes) }
+            : undefined;
+          toast.show({ tone: 'success', title: done, detail, action });
+        }
+        return changes;
+      });
+    },
+    [writer, t, field, toast],
+  );
+}
