@@ -1,0 +1,55 @@
+import { StatusBar } from 'expo-status-bar';
+import { colorScheme } from 'nativewind';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { fixedColors, palettes } from '@/constants/colors';
+import { fonts } from '@/constants/fonts';
+import { useStores } from '@/context/app';
+import { ColorsContext, type Width, WidthContext, WordingContext } from '@/context/appearance';
+import { mapValues } from '@/domain/collections';
+import { wordingFor } from '@/domain/wording/wording';
+
+const colors = mapValues(palettes, (palette) => ({ ...palette, ...fixedColors }));
+
+const paperThemes = mapValues({ light: MD3LightTheme, dark: MD3DarkTheme }, (base, scheme) => ({
+  ...base,
+  fonts: configureFonts({ config: { fontFamily: fonts.body, fontWeight: 'normal' } }),
+  colors: {
+    ...base.colors,
+    primary: colors[scheme].accent,
+    onPrimary: colors[scheme].surface,
+    primaryContainer: colors[scheme]['accent-tint'],
+    surface: colors[scheme].surface,
+    onSurface: colors[scheme].ink,
+    onSurfaceVariant: colors[scheme].muted,
+    elevation: mapValues(base.colors.elevation, () => colors[scheme].surface),
+  },
+}));
+
+function widthFor(points: number): Width {
+  if (points >= 1100) return 'desk';
+  return points >= 700 ? 'tablet' : 'phone';
+}
+
+/** Language, theme and width, for everything below. */
+export function Appearance({ children }: { children: ReactNode }) {
+  const { language, theme } = useStore(useStores().preferences);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  // In a browser NativeWind sets its class only for a named scheme; on a device, naming one hides the system's.
+  useLayoutEffect(() => colorScheme.set(Platform.OS === 'web' ? scheme : theme), [scheme, theme]);
+
+  return (
+    <WordingContext value={wordingFor(language)}>
+      <ColorsContext value={colors[scheme]}>
+        <WidthContext value={widthFor(useWindowDimensions().width)}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <PaperProvider theme={paperThemes[scheme]}>{children}</PaperProvider>
+        </WidthContext>
+      </ColorsContext>
+    </WordingContext>
+  );
+}

@@ -1,0 +1,88 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { DrawerContent } from '@/components/shell/DrawerContent';
+import { ScreenFrame } from '@/components/shell/ScreenFrame';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { FrameContext } from '@/components/workbench/register';
+import { isRouteName, type ParamList, routes } from '@/constants/routes';
+import { useColors, useWidth, useWording } from '@/context/appearance';
+import { NavigatorContext } from '@/context/navigator';
+import { keysOf, mapValues } from '@/domain/collections';
+
+import { frame } from './frame';
+import { screens } from './screens';
+
+const Drawer = createDrawerNavigator<ParamList>();
+
+const linking: LinkingOptions<ParamList> = {
+  prefixes: ['bergfried://'],
+  config: { screens: mapValues(routes, ({ path }) => path) },
+};
+
+const routeNamed = (name = '') => (isRouteName(name) ? name : 'dashboard');
+
+export function Navigator() {
+  const { t } = useWording();
+  const colors = useColors();
+  const isDesk = useWidth() === 'desk';
+  const navigator = useNavigationContainerRef<ParamList>();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {
+        primary: colors.accent,
+        background: colors.canvas,
+        card: colors.drawer,
+        text: colors.ink,
+        border: colors.line,
+        notification: colors.danger,
+      },
+    }),
+    [colors],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      theme={theme}
+      documentTitle={{
+        formatter: (_options, route) => `${t(`routes.${routeNamed(route?.name)}`)} · ${t('common.appName')}`,
+      }}
+    >
+      <NavigatorContext value={navigator}>
+        <FrameContext value={frame}>
+          <DialogHost>
+            <Drawer.Navigator
+              backBehavior="fullHistory"
+              drawerContent={({ state }) => (
+                <DrawerContent current={routeNamed(state.routes[state.index]?.name)} />
+              )}
+              screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+              screenOptions={{
+                headerShown: false,
+                drawerType: isDesk ? 'permanent' : 'front',
+                drawerStyle: { width: isDesk ? 264 : 288 },
+                overlayColor: colors.scrim,
+                overlayAccessibilityLabel: t('shell.closeMenu'),
+              }}
+            >
+              {keysOf(routes).map((name) => (
+                <Drawer.Screen key={name} name={name}>
+                  {() => screens[name]}
+                </Drawer.Screen>
+              ))}
+            </Drawer.Navigator>
+          </DialogHost>
+        </FrameContext>
+      </NavigatorContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import type { Register, RegisterKind } from '@/components/workbench/register';
+import { Workbench } from '@/components/workbench/Workbench';
+import type { RouteName } from '@/constants/routes';
+
+import { frame } from './frame';
+
+const registerScreens = Object.entries(frame.registers).map(
+  ([kind, register]) =>
+    [kind, <Workbench key={kind} register={register as Register<RegisterKind>} />] as const,
+);
+
+/** What each route shows. */
+export const screens: Partial<Record<RouteName, ReactElement>> = {
+  ...Object.fromEntries(registerScreens),
+};

@@ -1,0 +1,67 @@
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { formFor } from '@/components/workbench/form/Field';
+import { More } from '@/components/workbench/form/More';
+import type { RecordProps } from '@/components/workbench/register';
+import { useWording } from '@/context/appearance';
+import { residualScoreOf, scoreOf } from '@/domain/risks/rating';
+
+import { AcceptanceList } from './AcceptanceList';
+import { RatingWarnings, RiskNotices } from './RiskNotices';
+import { ScoreTag } from './RiskTags';
+
+const { Field, useValues } = formFor('risks');
+
+function Ratings() {
+  const { t } = useWording();
+  const values = useValues('likelihood', 'impact', 'resLikelihood', 'resImpact');
+  return (
+    <>
+      <Columns minWidth={280}>
+        <Card title={t('risks.firstRating')} aside={<ScoreTag score={scoreOf(values)} />} className="grow">
+          <Field name="likelihood" />
+          <Field name="impact" />
+        </Card>
+        <Card
+          title={t('risks.residual')}
+          aside={<ScoreTag score={residualScoreOf(values)} />}
+          className="grow"
+        >
+          <Field name="resLikelihood" />
+          <Field name="resImpact" />
+        </Card>
+      </Columns>
+      <RatingWarnings score={scoreOf(values)} residual={residualScoreOf(values)} />
+    </>
+  );
+}
+
+export function RiskForm({ record }: Partial<RecordProps<'risks'>>) {
+  return (
+    <>
+      {record && <RiskNotices record={record} />}
+      <Field name="title" />
+      <Columns>
+        <Field name="assetId" />
+        <Field name="ownerId" />
+      </Columns>
+      <Columns>
+        <Field name="threatId" />
+        <Field name="vulnerabilityId" />
+      </Columns>
+      <Ratings />
+      <Field name="treatment" />
+      <Field name="measureIds" />
+      {record && <AcceptanceList record={record} />}
+      <More>
+        <Field name="description" />
+        <Field name="existingControls" />
+        <Field name="furtherAssetIds" />
+        <Columns>
+          <Field name="assessedOn" />
+          <Field name="ref" />
+        </Columns>
+      </More>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Mark } from '@/components/ui/Mark';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { type RouteName, routes } from '@/constants/routes';
+import { useWording } from '@/context/appearance';
+import { useOpen } from '@/hooks/useOpen';
+
+import { ProfileFooter } from './ProfileFooter';
+
+const groups = [
+  { phase: undefined, names: ['dashboard', 'workflow', 'myWork'] },
+  { phase: 'plan', names: ['scope', 'assets', 'threats', 'risks', 'controls', 'objectives'] },
+  { phase: 'do', names: ['measures', 'documents', 'incidents'] },
+  { phase: 'check', names: ['audits', 'reviews', 'readiness'] },
+  { phase: 'act', names: ['actions'] },
+] as const;
+
+const DrawerEntry = memo(function DrawerEntry({ name, active }: { name: RouteName; active: boolean }) {
+  const { t } = useWording();
+  const open = useOpen();
+  const color = active ? 'accent' : 'muted';
+  return (
+    <Tap
+      role="link"
+      aria-current={active ? 'page' : undefined}
+      onPress={() => open.screen(name)}
+      className={clsx(
+        'min-h-11 flex-row items-center gap-3 rounded-2xl pl-3.5 pr-1',
+        active ? 'bg-accent-tint' : 'web:hover:bg-field',
+      )}
+    >
+      <Icon name={routes[name].icon} color={color} />
+      <Text variant={active ? 'label' : 'body'} color={color} className="flex-1 !text-[13.5px]">
+        {t(`routes.${name}`)}
+      </Text>
+    </Tap>
+  );
+});
+
+export const DrawerContent = memo(function DrawerContent({ current }: { current: RouteName }) {
+  const { t } = useWording();
+  const route = routes[current];
+  const active = 'under' in route ? route.under : current;
+  return (
+    <View className="flex-1 bg-drawer">
+      <View className="flex-row items-center gap-2.5 px-6 pb-3 pt-5">
+        <Mark size={34} />
+        <Text variant="title">{t('common.appName')}</Text>
+      </View>
+      <ScrollView
+        role="navigation"
+        aria-label={t('shell.modules')}
+        contentContainerClassName="grow px-3 pb-1.5"
+      >
+        {groups.map(({ phase, names }) => (
+          <View key={names[0]}>
+            {phase && (
+              <Text variant="tag" color="faint" className="px-3.5 pt-2 !text-[11px] uppercase tracking-wider">
+                {t(`phases.${phase}`)}
+              </Text>
+            )}
+            {names.map((name) => (
+              <DrawerEntry key={name} name={name} active={name === active} />
+            ))}
+          </View>
+        ))}
+        <View className="min-h-2 grow" />
+        <DrawerEntry name="settings" active={active === 'settings'} />
+      </ScrollView>
+      <ProfileFooter />
+    </View>
+  );
+});

@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, Suspense } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useWording } from '@/context/appearance';
+import { causeOf } from '@/domain/failure';
+
+function Crash({ error, resetErrorBoundary }: FallbackProps) {
+  const { t } = useWording();
+  return (
+    <EmptyState
+      icon="bandage-outline"
+      tone="danger"
+      title={t('shell.crashed')}
+      text={t('shell.crashedHint', { cause: causeOf(error) })}
+    >
+      <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+    </EmptyState>
+  );
+}
+
+/** Around every screen. One that is out of view is unmounted, so a save redraws only what can be seen. */
+export function ScreenFrame({ children }: { children: ReactNode }) {
+  if (!useIsFocused()) return null;
+  return (
+    <View role="main" className="flex-1">
+      <ErrorBoundary FallbackComponent={Crash}>
+        <DialogHost>
+          <Suspense>{children}</Suspense>
+        </DialogHost>
+      </ErrorBoundary>
+    </View>
+  );
+}
