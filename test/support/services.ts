@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
+import { memoryStorage } from '@/dev/memoryStorage';
+import type { Services } from '@/lib/services';
+
+export function testClock(start = '2027-01-08T09:00:00') {
+  const listeners = new Set<() => void>();
+  let now = new Date(start);
+  return {
+    now: () => now,
+    onTick(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    moveTo(moment: string | Date) {
+      now = new Date(moment);
+      listeners.forEach((listener) => listener());
+    },
+  };
+}
+
+/** Services for a test outside the browser: everything in memory, and a clock that stands still. */
+export function testServices<Own extends Partial<Services>>(own = {} as Own) {
+  return {
+    ...memoryStorage(),
+    files: { pick: async () => [], save: async () => {} },
+    clock: testClock(),
+    newId: () => randomUUID(),
+    keyboard: { label: () => '', listen: () => () => {} },
+    writerLock: { acquire: async () => true },
+    systemLanguage: 'en',
+    ...own,
+  } satisfies Services;
+}
