@@ -4,6 +4,7 @@ import { dayOf, type Instant } from '@/domain/calendar';
 import type { Actor, Mode, Role } from '@/domain/permissions/actor';
 import type { Isms } from '@/domain/records/Records';
 import type { Services } from '@/lib/services';
+import type { History } from '@/lib/storage/HistoryLog';
 import { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
 
 import { createDraftsStore } from './drafts';
@@ -36,9 +37,13 @@ export async function openWorkspace(info: WorkspaceInfo, services: Services) {
     readOnly: false,
   }));
 
+  const history: History = storage.history;
+
   return {
     info,
     storage,
+    /** Read history and files through these two: in server mode they fetch what the device lacks. */
+    history,
     blobs: services.openBlobStore(info.database),
     isms,
     actor,

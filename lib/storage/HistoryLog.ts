@@ -16,6 +16,8 @@ const keyOf = (bucket: number, page: number) => `history/${bucket}/${page}`;
 
 const parse = (line: string) => JSON.parse(line) as HistoryEntry;
 
+export type History = Pick<HistoryLog, 'of' | 'all'>;
+
 /**
  * Who changed what, as pages of JSON lines under `history/<bucket>/<page>`. Nothing is read at the start,
  * and one record's history lies in one bucket.
