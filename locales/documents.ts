@@ -20,6 +20,12 @@ export const documents = {
     attachments: ['Attachments', 'Anhänge'],
     linkedIds: ['Evidence for', 'Nachweis für'],
   },
+  review: ['Review', 'Prüfung'],
+  reviewStates: {
+    overdue: ['Past review', 'Prüfung überfällig'],
+    soon: ['Within 30 days', 'In den nächsten 30 Tagen'],
+    later: ['Later', 'Später'],
+  },
   kinds: {
     policy: ['Security policy', 'Leitlinie'],
     topicPolicy: ['Topic policy', 'Richtlinie'],
