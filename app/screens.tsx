@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import type { Register, RegisterKind } from '@/components/workbench/register';
 import { Workbench } from '@/components/workbench/Workbench';
 import type { RouteName } from '@/constants/routes';
 
 import { frame } from './frame';
+import { settingsSections } from './settings';
 
 const registerScreens = Object.entries(frame.registers).map(
   ([kind, register]) =>
@@ -14,4 +16,5 @@ const registerScreens = Object.entries(frame.registers).map(
 /** What each route shows. */
 export const screens: Partial<Record<RouteName, ReactElement>> = {
   ...Object.fromEntries(registerScreens),
+  settings: <SettingsScreen sections={settingsSections} />,
 };

@@ -6,6 +6,7 @@ import { openBlobStore } from './blobs/openBlobStore';
 import { systemClock } from './clock';
 import { deviceFiles } from './files/deviceFiles';
 import { hardwareKeyboard } from './keyboard/hardwareKeyboard';
+import { createDeviceLicence, judgeSignedKey } from './licence/deviceLicence';
 import type { Services } from './services';
 import { deviceWriterLock } from './writerLock/deviceWriterLock';
 
@@ -14,6 +15,10 @@ export const createDeviceServices = (): Services => ({
   openBlobStore,
   files: deviceFiles,
   clock: systemClock,
+  licence: createDeviceLicence(
+    { openDatabase: createAsyncStorage, clock: systemClock },
+    judgeSignedKey(process.env.EXPO_PUBLIC_LICENCE_PUBLIC_KEY),
+  ),
   newId: randomUUID,
   keyboard: hardwareKeyboard,
   writerLock: deviceWriterLock,

@@ -2,6 +2,7 @@ import type { OpenBlobStore } from './blobs/BlobStore';
 import type { Clock } from './clock';
 import type { Files } from './files/Files';
 import type { Keyboard } from './keyboard/Keyboard';
+import type { LicenceService } from './licence/LicenceService';
 import type { OpenDatabase } from './storage/Database';
 import type { WriterLock } from './writerLock/WriterLock';
 
@@ -11,6 +12,8 @@ export interface Services {
   openBlobStore: OpenBlobStore;
   files: Files;
   clock: Clock;
+  /** For standalone mode. In server mode the licence is the organisation's. */
+  licence: LicenceService;
   newId: () => string;
   keyboard: Keyboard;
   writerLock: WriterLock;

@@ -2,15 +2,28 @@ import type { Services } from '@/lib/services';
 
 import { createLaunchStore } from './launch';
 import { createLayersStore } from './layers';
+import { createLicenceStore } from './licence';
 import { createPreferencesStore } from './preferences';
 import { createToastStore } from './toast';
 
 /** The stores that outlive any one workspace. */
 export function createStores(services: Services) {
   const device = services.openDatabase('bergfried');
+  const launch = createLaunchStore(device, services);
+  const licence = createLicenceStore(services.clock);
+
+  let stopGoverning: (() => void) | undefined;
+  launch.subscribe(({ stage }, previous) => {
+    if (stage === previous.stage) return;
+    stopGoverning?.();
+    stopGoverning =
+      stage.name === 'open' ? licence.getState().govern(stage.workspace.actor, services.licence) : undefined;
+  });
+
   return {
     preferences: createPreferencesStore(device, services.systemLanguage),
-    launch: createLaunchStore(device, services),
+    launch,
+    licence,
     toast: createToastStore(),
     layers: createLayersStore(),
   };

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { memoryStorage } from '@/dev/memoryStorage';
+import { judgeTestKey } from '@/dev/testLicences';
+import { createDeviceLicence } from '@/lib/licence/deviceLicence';
 import type { Services } from '@/lib/services';
 
 export function testClock(start = '2027-01-08T09:00:00') {
@@ -21,14 +23,14 @@ export function testClock(start = '2027-01-08T09:00:00') {
 
 /** Services for a test outside the browser: everything in memory, and a clock that stands still. */
 export function testServices<Own extends Partial<Services>>(own = {} as Own) {
+  const device = { ...memoryStorage(), clock: testClock(), ...own };
   return {
-    ...memoryStorage(),
+    licence: createDeviceLicence(device, judgeTestKey),
     files: { pick: async () => [], save: async () => {} },
-    clock: testClock(),
     newId: () => randomUUID(),
     keyboard: { label: () => '', listen: () => () => {} },
     writerLock: { acquire: async () => true },
     systemLanguage: 'en',
-    ...own,
+    ...device,
   } satisfies Services;
 }

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+
+import { isDay } from '@/domain/calendar';
+import { causeOf } from '@/domain/failure';
+import { createKeyPair, issueKey } from '@/domain/licence/key';
+
+const usage = `Usage:
+  npm run licence -- keygen --out FILE
+  npm run licence -- issue --private-key FILE --licensee NAME --until YYYY-MM-DD`;
+
+const text = { type: 'string' } as const;
+
+async function keygen(file: string) {
+  const { privateKey, publicKey } = createKeyPair();
+  await writeFile(file, `${privateKey}\n`, { mode: 0o600, flag: 'wx' });
+  return `The private key is in ${file}. Keep it secret, and out of the repository. The public key is:\n${publicKey}`;
+}
+
+async function issue(file: string, licensee: string, validUntil: string) {
+  if (!isDay(validUntil)) throw new Error('--until takes a date such as 2028-12-31.');
+  const id = randomUUID();
+  const key = issueKey({ id, licensee, validUntil }, (await readFile(file, 'utf8')).trim());
+  return `Licence ${id} for ${licensee}, until ${validUntil}:\n${key}`;
+}
+
+async function run() {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { out: text, 'private-key': text, licensee: text, until: text },
+  });
+  const { out, 'private-key': file, licensee, until } = values;
+  if (positionals[0] === 'keygen' && out) return keygen(out);
+  if (positionals[0] === 'issue' && file && licensee && until) return issue(file, licensee, until);
+  throw new Error(usage);
+}
+
+run().then(console.log, (error: unknown) => {
+  console.error(causeOf(error));
+  process.exitCode = 1;
+});
