@@ -27,6 +27,19 @@ export const assets = {
     fields: ['Further details', 'Weitere Angaben'],
   },
   kinds: { primary: ['Primary', 'Informationswert'], secondary: ['Secondary', 'Unterstützend'] },
+  owner: ['Owner', 'Zuständig'],
+  need: ['Protection need', 'Schutzbedarf'],
+  needs: {
+    1: ['Low', 'Gering'],
+    2: ['Normal', 'Normal'],
+    3: ['High', 'Hoch'],
+    4: ['Very high', 'Sehr hoch'],
+  },
+  flags: { orphaned: ['Not linked', 'Nicht verknüpft'] },
+  sorts: {
+    own: ['in your order', 'eigene Reihenfolge'],
+    need: ['highest need first', 'höchster Schutzbedarf zuerst'],
+  },
   overrideReasons: {
     cumulation: ['Cumulation', 'Kumulation'],
     distribution: ['Distribution', 'Verteilung'],

@@ -12,6 +12,9 @@ export const threats = {
     'A threat is something that could harm an asset, such as fire or phishing.',
     'Eine Bedrohung kann einem Wert schaden, etwa ein Brand oder Phishing.',
   ],
+  linked: ['Linked', 'Verknüpft'],
+  assetType: ['Asset type', 'Werttyp'],
+  unlinked: ['No asset linked', 'Kein Wert verknüpft'],
 } satisfies Texts;
 
 export const vulnerabilities = {

@@ -30,3 +30,6 @@ export const effectiveNeeds = (asset: Values<'assets'>, records: Records): Recor
   i: needOf(asset, 'i', records).value,
   a: needOf(asset, 'a', records).value,
 });
+
+export const highestNeed = (asset: Values<'assets'>, records: Records): number =>
+  Math.max(...Object.values(effectiveNeeds(asset, records)));
