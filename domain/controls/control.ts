@@ -1,8 +1,11 @@
+import { derived, unique } from '@/domain/collections';
 import type { Description } from '@/domain/records/description';
 import { answer, choice, choices, line, preset, required, text } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/Records';
 import type { RecordOf } from '@/domain/records/types';
 import { isEmpty } from '@/domain/records/values';
+
+import { spellingsOf } from './annexA';
 
 export const controlFields = {
   ref: required(line()),
@@ -28,14 +31,24 @@ export const controls: Description<'controls'> = {
     after.applicable === false &&
       isEmpty(after.justification) && { field: 'justification', code: 'exclusionNeedsReason' },
     !after.deleted &&
-      records
-        .where('controls', 'ref', after.ref)
+      spellingsOf(after)
+        .flatMap((ref) => records.where('controls', 'ref', ref))
         .some((other) => other.id !== after.id && other.catalogue === after.catalogue) && {
         field: 'ref',
         code: 'identifierTaken',
       },
   ],
 };
+
+const catalogues = derived((all: readonly Control[]) => unique(all.map((control) => control.catalogue)));
+
+export const cataloguesOf = (records: Records): string[] => catalogues(records.all('controls'));
+
+/** Reads "A.5.1 Policies" as identifier and title. Words that begin with no identifier serve as one. */
+export function controlFromWords(words: string): Pick<Control, 'ref' | 'title'> {
+  const [, ref = words, title = ''] = /^(\S*\d\S*?):?\s+(?:[–-]\s+)?(.+)$/.exec(words) ?? [];
+  return { ref, title };
+}
 
 export const lacksMeasure = (control: Control, records: Records): boolean =>
   control.applicable === true && records.where('measures', 'controlIds', control.id).length === 0;

@@ -1,0 +1,24 @@
+import type { Register } from '@/components/workbench/register';
+import { controlFromWords } from '@/domain/controls/control';
+import { controlList } from '@/domain/controls/list';
+
+import { AnnexAButton, AnnexAMenuItem } from './AnnexAActions';
+import { ControlForm } from './ControlForm';
+import { ControlRow, ControlTable } from './ControlTable';
+import { ControlStatus } from './ControlTags';
+import { SoaProgress } from './SoaProgress';
+
+export const controlRegister: Register<'controls'> = {
+  list: controlList,
+  title: 'controls.title',
+  wide: true,
+  Row: ControlRow,
+  rowHeight: 97,
+  List: ControlTable,
+  Summary: SoaProgress,
+  Form: ControlForm,
+  Status: ControlStatus,
+  fromTitle: controlFromWords,
+  ListMenu: AnnexAMenuItem,
+  EmptyActions: AnnexAButton,
+};
