@@ -1,5 +1,6 @@
 import { measureRegister } from '@/components/measures/measureRegister';
 import { riskRegister } from '@/components/risks/riskRegister';
+import { controlRegister } from '@/components/soa/controlRegister';
 import type { Frame } from '@/components/workbench/register';
 
 /** Every register, and what features add to all of them. */
@@ -7,6 +8,7 @@ export const frame: Frame = {
   registers: {
     risks: riskRegister,
     measures: measureRegister,
+    controls: controlRegister,
   },
   tabs: [],
   listMenus: [],
