@@ -37,5 +37,11 @@ export const actions = {
     done: ['Done', 'Erledigt'],
     verified: ['Verified', 'Geprüft'],
     overdue: ['Overdue', 'Überfällig'],
+    ineffective: ['Ineffective', 'Unwirksam'],
+  },
+  unfinished: ['Unfinished', 'Nicht abgeschlossen'],
+  flags: {
+    checkLate: ['Check is late', 'Prüfung überfällig'],
+    noFollowUp: ['Needs a follow-up', 'Folgemaßnahme fehlt'],
   },
 } satisfies Texts;

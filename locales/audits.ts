@@ -27,7 +27,12 @@ export const audits = {
     supplier: ['Supplier', 'Lieferant'],
     authority: ['Authority', 'Behörde'],
   },
-  statuses: { planned: ['Planned', 'Geplant'], done: ['Done', 'Durchgeführt'] },
+  statuses: {
+    planned: ['Planned', 'Geplant'],
+    done: ['Done', 'Durchgeführt'],
+    overdue: ['Overdue', 'Überfällig'],
+  },
+  year: ['Year', 'Jahr'],
 } satisfies Texts;
 
 export const findings = {
@@ -54,6 +59,12 @@ export const findings = {
     opportunity: ['Opportunity', 'Verbesserungspotenzial'],
   },
   grades: { major: ['Major', 'Hauptabweichung'], minor: ['Minor', 'Nebenabweichung'] },
+  states: {
+    needsAction: ['Needs an action', 'Maßnahme fehlt'],
+    open: ['Open', 'Offen'],
+    closed: ['Closed', 'Geschlossen'],
+    noted: ['Noted', 'Vermerkt'],
+  },
 } satisfies Texts;
 
 /** What each clause is about, in our own words. */

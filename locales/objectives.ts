@@ -22,6 +22,21 @@ export const objectives = {
     plan: ['Plan', 'Vorgehen'],
   },
   directions: { atLeast: ['At least', 'Mindestens'], atMost: ['At most', 'Höchstens'] },
+  progress: ['Progress', 'Fortschritt'],
+  percent: ['{{percent}} %', '{{percent}} %'],
+  states: {
+    met: ['Met', 'Erreicht'],
+    notMet: ['Not met', 'Nicht erreicht'],
+    unmeasured: ['Not measured', 'Nicht gemessen'],
+    noTarget: ['No target', 'Ohne Zielwert'],
+  },
+  trends: {
+    better: ['Improving', 'Verbessert'],
+    worse: ['Worsening', 'Verschlechtert'],
+    steady: ['Unchanged', 'Unverändert'],
+  },
+  measured: ['Current measurement', 'Aktueller Messwert'],
+  overdue: ['Overdue', 'Überfällig'],
 } satisfies Texts;
 
 export const measurements = {

@@ -86,6 +86,23 @@ export const problems = {
   ],
   notYourRisk: ['This risk belongs to another owner.', 'Dieses Risiko hat einen anderen Eigentümer.'],
 
+  needsAwareness: [
+    'Reporting deadlines run from this moment. Please enter it.',
+    'Ab diesem Zeitpunkt laufen die Meldefristen. Bitte tragen Sie ihn ein.',
+  ],
+  awareTooEarly: [
+    'This lies before the incident happened.',
+    'Dieser Zeitpunkt liegt vor dem Eintritt des Vorfalls.',
+  ],
+  sentTooEarly: [
+    'A report cannot have been sent before you became aware.',
+    'Eine Meldung kann nicht vor der Kenntniserlangung gesendet worden sein.',
+  ],
+
+  cannotFinalise: [
+    'Only the ISMS officer or management finalises a review.',
+    'Nur die oder der ISB oder die Geschäftsführung kann eine Bewertung abschließen.',
+  ],
   needsRootCause: [
     'A corrective action needs its root cause before it is done.',
     'Eine Korrekturmaßnahme braucht ihre Ursache, bevor sie erledigt ist.',

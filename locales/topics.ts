@@ -8,6 +8,7 @@ export * from './controls';
 export * from './criteria';
 export * from './documents';
 export * from './licence';
+export * from './incidents';
 export * from './measures';
 export * from './objectives';
 export * from './organisation';

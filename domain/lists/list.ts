@@ -50,6 +50,17 @@ export const joinValues = (values: readonly string[]) =>
 export const splitValues = (text: string | undefined) =>
   text ? text.split(',').map((value) => value.replaceAll('%2C', ',')) : [];
 
+/** A facet with the values `yes` and `no`, which waits under "More". */
+export const yesOrNo = <K extends Kind>(
+  label: TextKey,
+  holds: (record: RecordOf<K>, isms: Isms) => boolean,
+): Facet<K> => ({
+  label,
+  values: { labels: 'answers', options: ['yes', 'no'] },
+  of: (record, isms) => (holds(record, isms) ? 'yes' : 'no'),
+  rare: true,
+});
+
 export function optionsOf(field: Field): { labels: TextGroup; options: readonly string[] } {
   if (!('options' in field)) throw new Error('The field offers no choice');
   return field;

@@ -1,4 +1,4 @@
-import { describe } from '@/domain/records/descriptions';
+import { describe, isFinal } from '@/domain/records/descriptions';
 import { ownerIdOf, parentOf } from '@/domain/records/links';
 import type { Records } from '@/domain/records/Records';
 import type { Entry, Kind } from '@/domain/records/types';
@@ -38,6 +38,7 @@ const grants: Record<Kind, Grants> = {
   reviews: leadership,
   actions: { ...auditing, riskOwner: 'own', management: 'add' },
   documents: everyone,
+  incidents: everyone,
 };
 
 export function grantOf(actor: Actor, kind: Kind): Grant | undefined {
@@ -67,5 +68,6 @@ export function mayEdit(actor: Actor, entry: Entry, records: Records): boolean {
 
 export const mayDelete = (actor: Actor, entry: Entry, records: Records): boolean =>
   describe(entry.kind).lifetime === undefined &&
+  !isFinal(entry.kind, entry.record) &&
   mayEdit(actor, entry, records) &&
   (entry.kind !== 'risks' || mayActAs(actor, 'officer'));

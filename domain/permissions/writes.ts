@@ -2,6 +2,7 @@ import { unique } from '@/domain/collections';
 import type { Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
 import { entryOf, type Kind } from '@/domain/records/types';
+import { finalisingVerdict } from '@/domain/reviews/finalising';
 import { criteriaFields } from '@/domain/risks/criteria';
 import { acceptanceVerdict, mayDecide } from '@/domain/risks/signing';
 import { changesOnly } from '@/domain/writing/changedFields';
@@ -68,6 +69,7 @@ const reservations: ByKind<Verdict> = {
     after.acceptThreshold > (before?.acceptThreshold ?? criteriaFields.acceptThreshold.blank) &&
     !mayActAs(actor, 'management') && { field: 'acceptThreshold', code: 'managementOnly' },
   acceptances: ({ after }, records, actor) => acceptanceVerdict(after, records, actor),
+  reviews: (change, _records, actor) => finalisingVerdict(change, actor),
 };
 
 function isGranted({ kind, before, after }: Change, records: Records, actor: Actor): boolean {

@@ -28,6 +28,8 @@ export interface Description<K extends Kind> {
    * `permanent`: never deleted once something refers to it.
    */
   lifetime?: 'single' | 'frozen' | 'permanent';
+  /** The record has been signed off: `rules` refuse to change it, so nobody is offered to edit, delete or undo. */
+  isFinal?(record: RecordOf<K>): boolean;
   /** Values that follow from an edit. */
   settle?(change: Change<K>, context: WriteContext): Partial<Values<K>>;
   /** Edits to other records that belong to the same write. */

@@ -6,6 +6,7 @@ import { findings } from '@/domain/audits/finding';
 import { keysOf, mapValues } from '@/domain/collections';
 import { controls } from '@/domain/controls/control';
 import { documents } from '@/domain/documents/document';
+import { incidents } from '@/domain/incidents/incident';
 import { measures } from '@/domain/measures/measure';
 import { measurements } from '@/domain/objectives/measurement';
 import { objectives } from '@/domain/objectives/objective';
@@ -20,7 +21,7 @@ import { threats, vulnerabilities } from '@/domain/threats/threat';
 
 import type { Description } from './description';
 import { blanksOf, type Field, type Fields } from './fields';
-import type { Kind, Values } from './types';
+import type { Kind, RecordOf, Values } from './types';
 
 /** Each kind stands after those that it depends on. */
 const descriptions: { [K in Kind]: Description<K> } = {
@@ -42,6 +43,7 @@ const descriptions: { [K in Kind]: Description<K> } = {
   audits,
   findings,
   reviews,
+  incidents,
   actions,
   documents,
 };
@@ -52,6 +54,9 @@ export const isKind = (name: unknown): name is Kind =>
   typeof name === 'string' && Object.hasOwn(descriptions, name);
 
 export const describe = <K extends Kind>(kind: K): Description<K> => descriptions[kind];
+
+export const isFinal = <K extends Kind>(kind: K, record: RecordOf<K>): boolean =>
+  describe(kind).isFinal?.(record) ?? false;
 
 export type NamedField = Field & { name: string };
 

@@ -6,6 +6,7 @@ import type { findingFields } from '@/domain/audits/finding';
 import type { Instant } from '@/domain/calendar';
 import type { controlFields } from '@/domain/controls/control';
 import type { documentFields } from '@/domain/documents/document';
+import type { incidentFields } from '@/domain/incidents/incident';
 import type { measureFields } from '@/domain/measures/measure';
 import type { measurementFields } from '@/domain/objectives/measurement';
 import type { objectiveFields } from '@/domain/objectives/objective';
@@ -39,6 +40,7 @@ export interface FieldsByKind {
   audits: typeof auditFields;
   findings: typeof findingFields;
   reviews: typeof reviewFields;
+  incidents: typeof incidentFields;
   actions: typeof actionFields;
   documents: typeof documentFields;
 }

@@ -1,17 +1,27 @@
+import { dequal } from 'dequal/lite';
+
+import { keysOf } from '@/domain/collections';
+import { roles } from '@/domain/permissions/actor';
 import type { Description } from '@/domain/records/description';
 import {
+  choice,
   date,
   group,
   instant,
+  internal,
   line,
   link,
   links,
   managed,
+  number,
   required,
   rows,
   text,
 } from '@/domain/records/fields';
 import type { RecordOf } from '@/domain/records/types';
+import { isEmpty, isFilled, sameAt } from '@/domain/records/values';
+
+import { currentFacts } from './facts';
 
 /** The inputs of clause 9.3. */
 export const reviewInputs = {
@@ -27,6 +37,10 @@ export const reviewInputs = {
   opportunities: text(),
 };
 
+export type ReviewInput = keyof typeof reviewInputs;
+
+export const reviewInputNames = keysOf(reviewInputs);
+
 export const reviewFields = {
   ref: line(),
   title: line(),
@@ -36,12 +50,45 @@ export const reviewFields = {
   decisions: rows({ text: text(), actionId: managed(link('actions')) }),
   finalisedAt: managed(instant()),
   finalisedBy: managed(link('users')),
+  finalisedRole: managed(choice('users.roles', roles)),
+  /** As they stood on finalising. Read them through `factsOf`. */
+  facts: internal(
+    group({ since: date(), figures: rows({ name: line(), current: number(), previous: number() }) }),
+  ),
 };
 
 export type Review = RecordOf<'reviews'>;
+
+export const isFinalised = (review: Review): boolean => review.finalisedAt !== null;
+
+export const missingInputs = ({ inputs }: Pick<Review, 'inputs'>): ReviewInput[] =>
+  reviewInputNames.filter((name) => isEmpty(inputs[name]));
+
+export const hasDecision = ({ decisions }: Pick<Review, 'decisions'>): boolean =>
+  decisions.some((decision) => isFilled(decision.text));
+
+const decided = (review: Review) => review.decisions.map((decision) => decision.text);
+
+/** A decision may still raise its action afterwards, since that alters nothing that was said. */
+const keepsMinutes = (before: Review, after: Review) =>
+  ['deleted', ...keysOf(reviewFields)].every((name) =>
+    name === 'decisions' ? dequal(decided(before), decided(after)) : sameAt(before, after, name),
+  );
 
 export const reviews: Description<'reviews'> = {
   fields: reviewFields,
   numbering: { field: 'ref', prefix: 'MR' },
   titleField: 'title',
+  isFinal: isFinalised,
+  settle: ({ before, after }, context) =>
+    isFinalised(after) && !before?.finalisedAt
+      ? {
+          finalisedBy: context.actor.id,
+          finalisedRole: context.actor.role,
+          facts: currentFacts(after, context),
+        }
+      : {},
+  rules: ({ before, after }) => [
+    before !== undefined && isFinalised(before) && !keepsMinutes(before, after) && { code: 'frozen' },
+  ],
 };

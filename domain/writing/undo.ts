@@ -1,4 +1,4 @@
-import { describe } from '@/domain/records/descriptions';
+import { describe, isFinal } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
 import { type Kind, valueAt } from '@/domain/records/types';
 import { sameAt } from '@/domain/records/values';
@@ -46,7 +46,8 @@ export function planUndo(changes: readonly Change[], records: Records): Undo {
 /** A signature stays, and a record that exists once cannot be taken away again. */
 export const canUndo = (changes: readonly Change[]): boolean =>
   changes.length > 0 &&
-  changes.every(({ kind, before }) => {
+  changes.every(({ kind, before, after }) => {
+    if (isFinal(kind, after)) return false;
     const { lifetime } = describe(kind);
     return lifetime !== 'frozen' && (lifetime !== 'single' || before !== undefined);
   });

@@ -4,7 +4,7 @@ import { useServices } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import { mayAdd, mayEdit } from '@/domain/permissions/grants';
-import { describe } from '@/domain/records/descriptions';
+import { describe, isFinal } from '@/domain/records/descriptions';
 import { entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
@@ -38,7 +38,9 @@ export function RecordForm<K extends Kind>({ kind, record, onCreated, children }
   const [id] = useState(() => knownId ?? newId());
   const key = draftKey(kind, knownId ?? unsavedId);
   const isNew = knownId === undefined;
-  const readOnly = !(record ? mayEdit(actor, entryOf(kind, record), records) : mayAdd(actor, kind));
+  const readOnly = record
+    ? isFinal(kind, record) || !mayEdit(actor, entryOf(kind, record), records)
+    : !mayAdd(actor, kind);
   const draft = useMemo(() => recordDraft(workspace, kind, id, key), [workspace, kind, id, key]);
   const { control, trigger } = useDraftForm(kind, id, draft);
 

@@ -1,0 +1,65 @@
+import type { Instant } from '@/domain/calendar';
+import type { Description } from '@/domain/records/description';
+import {
+  answer,
+  choice,
+  choices,
+  instant,
+  line,
+  link,
+  links,
+  preset,
+  required,
+  rows,
+  text,
+} from '@/domain/records/fields';
+import type { RecordOf } from '@/domain/records/types';
+
+import { regimeNames, reportStages } from './regimes';
+
+export const incidentFields = {
+  ref: line(),
+  title: required(line()),
+  description: text(),
+  occurredAt: instant(),
+  awareAt: instant(),
+  status: preset(choice('incidents.statuses', ['open', 'closed']), 'open'),
+  ownerId: link('users'),
+  assetIds: links('assets'),
+  riskIds: links('risks'),
+  effect: text(),
+  personalData: answer(),
+  regimes: choices('incidents.regimes', regimeNames),
+  /** The app records reports and does not send them. */
+  reports: rows({
+    regime: preset(choice('incidents.regimes', regimeNames), 'bsig32'),
+    stage: preset(choice('incidents.stages', reportStages), 'early'),
+    sentAt: instant(),
+    reference: line(),
+  }),
+  lessons: text(),
+};
+
+export type Incident = RecordOf<'incidents'>;
+
+export type SentReport = Incident['reports'][number];
+
+const isBefore = (one: Instant | null, other: Instant | null) =>
+  one !== null && other !== null && Date.parse(one) < Date.parse(other);
+
+export const incidents: Description<'incidents'> = {
+  fields: incidentFields,
+  numbering: { field: 'ref', prefix: 'IN' },
+  titleField: 'title',
+  ownerField: 'ownerId',
+  rules: ({ after: { occurredAt, awareAt, regimes, reports } }) => [
+    regimes.length > 0 && awareAt === null && { field: 'awareAt', code: 'needsAwareness' },
+    isBefore(awareAt, occurredAt) && { field: 'awareAt', code: 'awareTooEarly' },
+    reports.some(({ sentAt }) => sentAt === null) && { field: 'reports', code: 'notAnInstant' },
+    reports.some(({ sentAt }) => isBefore(sentAt, awareAt)) && { field: 'reports', code: 'sentTooEarly' },
+  ],
+};
+
+/** When the incident counts as having come up. */
+export const incidentTime = ({ awareAt, occurredAt, updatedAt }: Incident): Instant =>
+  awareAt ?? occurredAt ?? updatedAt;
