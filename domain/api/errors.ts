@@ -1,3 +1,4 @@
+import type { KeyRefusal } from '@/domain/licence/licence';
 import type { RecordProblem } from '@/domain/writing/edit';
 
 /** Every way in which a call can fail as a whole, with its HTTP status. */
@@ -11,10 +12,7 @@ export const errorStatuses = {
   passwordTooCommon: 400,
   passwordUnchanged: 400,
   hashMismatch: 400,
-  invalidKey: 400,
-  expiredKey: 400,
-  revokedKey: 400,
-  noKeysAccepted: 400,
+  keyRefused: 400,
   moveIncomplete: 400,
   moveInvalid: 400,
 
@@ -59,6 +57,8 @@ export interface ErrorReply {
   retryAfter?: number;
   /** The record at fault, with `moveInvalid`. */
   problem?: RecordProblem;
+  /** Why, with `keyRefused`. */
+  refusal?: KeyRefusal;
 }
 
 export const isErrorCode = (value: unknown): value is ErrorCode =>
