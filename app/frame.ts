@@ -1,3 +1,5 @@
+import { documentRegister } from '@/components/documents/documentRegister';
+import { evidenceTab } from '@/components/evidence/evidenceTab';
 import { measureRegister } from '@/components/measures/measureRegister';
 import { riskRegister } from '@/components/risks/riskRegister';
 import { controlRegister } from '@/components/soa/controlRegister';
@@ -9,8 +11,9 @@ export const frame: Frame = {
     risks: riskRegister,
     measures: measureRegister,
     controls: controlRegister,
+    documents: documentRegister,
   },
-  tabs: [],
+  tabs: [evidenceTab],
   listMenus: [],
   recordMenus: [],
   emptyActions: [],

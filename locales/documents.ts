@@ -20,6 +20,14 @@ export const documents = {
     attachments: ['Attachments', 'Anhänge'],
     linkedIds: ['Evidence for', 'Nachweis für'],
   },
+  hints: {
+    title: ['e.g. Password policy', 'z. B. Passwortrichtlinie'],
+    folder: ['e.g. Policies/IT', 'z. B. Richtlinien/IT'],
+    version: ['e.g. 1.0', 'z. B. 1.0'],
+    address: ['If it is kept elsewhere', 'Falls es anderswo liegt'],
+  },
+  openAddress: ['Open the address', 'Adresse öffnen'],
+  addressFailed: ['The address cannot be opened', 'Die Adresse lässt sich nicht öffnen'],
   review: ['Review', 'Prüfung'],
   reviewStates: {
     overdue: ['Past review', 'Prüfung überfällig'],
@@ -42,4 +50,29 @@ export const documents = {
     confidential: ['Confidential', 'Vertraulich'],
     secret: ['Strictly confidential', 'Streng vertraulich'],
   },
+} satisfies Texts;
+
+export const folders = {
+  choose: ['Choose a folder', 'Ordner auswählen'],
+  actions: ['Actions for folder {{name}}', 'Aktionen zum Ordner {{name}}'],
+  newDocument: ['New document here', 'Neues Dokument hier'],
+  move: ['Rename or move', 'Umbenennen oder verschieben'],
+  moveHint: [
+    'A slash makes a subfolder. Everything in the folder goes along.',
+    'Ein Schrägstrich erzeugt einen Unterordner. Der gesamte Inhalt zieht mit um.',
+  ],
+  moved: ['Folder changed', 'Ordner geändert'],
+} satisfies Texts;
+
+export const evidence = {
+  title: ['Evidence', 'Nachweise'],
+  link: ['Link document', 'Dokument verknüpfen'],
+  empty: ['No evidence yet', 'Noch keine Nachweise'],
+  purpose: [
+    'Add what you would show an auditor: a PDF or an image of up to 25 MB, or a document that you already keep here.',
+    'Fügen Sie hinzu, was Sie im Audit vorlegen würden: ein PDF oder Bild mit bis zu 25 MB oder ein Dokument, das Sie hier bereits führen.',
+  ],
+  added: ['Evidence added', 'Nachweis hinzugefügt'],
+  filedIn: ['Filed under {{folder}}', 'Abgelegt unter {{folder}}'],
+  unlinked: ['Link removed. The document stays.', 'Verknüpfung gelöst. Das Dokument bleibt.'],
 } satisfies Texts;

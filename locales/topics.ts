@@ -7,6 +7,7 @@ export * from './common';
 export * from './controls';
 export * from './criteria';
 export * from './documents';
+export * from './files';
 export * from './licence';
 export * from './incidents';
 export * from './measures';

@@ -3,6 +3,8 @@ import { choice, date, line, link, links, preset, required } from '@/domain/reco
 import { files } from '@/domain/records/files';
 import type { RecordOf } from '@/domain/records/types';
 
+import { tidyPath } from './folders';
+
 const documentKinds = [
   'policy',
   'topicPolicy',
@@ -36,4 +38,5 @@ export const documents: Description<'documents'> = {
   numbering: { field: 'ref', prefix: 'D' },
   titleField: 'title',
   ownerField: 'ownerId',
+  settle: ({ after }) => ({ folder: tidyPath(after.folder) }),
 };

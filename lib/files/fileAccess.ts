@@ -1,16 +1,33 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { viewDocument } from '@react-native-documents/viewer';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Bytes } from '@/lib/blobs/BlobStore';
 
 import type { OutgoingFile, PickedFile } from './Files';
+import type { PickedAsset } from './PickedAsset';
+
+/** In the cache: our own, and those into which the two pickers copy. */
+const copyFolders = ['exports', 'DocumentPicker', 'ImagePicker'] as const;
+
+/** The receiving app may open a file only after its sheet has closed. */
+const handOverMs = 5 * 60_000;
+
+function remove(folder: Directory): void {
+  if (folder.exists) folder.delete();
+}
+
+export const removeCopies = (): void =>
+  copyFolders.forEach((name) => remove(new Directory(Paths.cache, name)));
+
+export const sizeOfPicked = ({ uri }: PickedAsset): number => new File(uri).size;
 
 export async function readPicked(
-  asset: DocumentPickerAsset,
+  { uri }: PickedAsset,
   ...[range]: Parameters<PickedFile['read']>
 ): Promise<Bytes> {
-  const file = new File(asset.uri);
+  const file = new File(uri);
   if (!range) return file.bytes();
   const handle = file.open();
   try {
@@ -21,14 +38,31 @@ export async function readPicked(
   }
 }
 
-export async function saveFile({ name, mime, parts }: OutgoingFile): Promise<void> {
-  const file = new File(Paths.cache, 'exports', name);
-  file.create({ intermediates: true, overwrite: true });
+async function write(file: File, parts: OutgoingFile['parts']): Promise<void> {
+  file.create({ intermediates: true });
   const handle = file.open();
   try {
     for await (const part of parts) handle.writeBytes(part);
   } finally {
     handle.close();
   }
-  await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
 }
+
+async function withCopy({ name, parts }: OutgoingFile, handOver: (uri: string) => Promise<unknown>) {
+  const folder = new Directory(Paths.cache, copyFolders[0], randomUUID());
+  try {
+    const file = new File(folder, name);
+    await write(file, parts);
+    await handOver(file.uri);
+    setTimeout(() => remove(folder), handOverMs);
+  } catch (error) {
+    remove(folder);
+    throw error;
+  }
+}
+
+export const saveFile = (file: OutgoingFile): Promise<void> =>
+  withCopy(file, (uri) => shareAsync(uri, { mimeType: file.mime, dialogTitle: file.name }));
+
+export const viewFile = (file: OutgoingFile): Promise<void> =>
+  withCopy(file, (uri) => viewDocument({ uri, mimeType: file.mime, headerTitle: file.name }));

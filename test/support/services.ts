@@ -26,7 +26,13 @@ export function testServices<Own extends Partial<Services>>(own = {} as Own) {
   const device = { ...memoryStorage(), clock: testClock(), ...own };
   return {
     licence: createDeviceLicence(device, judgeTestKey),
-    files: { pick: async () => [], save: async () => {} },
+    files: {
+      pick: async () => [],
+      takePhoto: async () => [],
+      save: async () => {},
+      view: async () => {},
+      removeCopies() {},
+    },
     newId: () => randomUUID(),
     keyboard: { label: () => '', listen: () => () => {} },
     writerLock: { acquire: async () => true },

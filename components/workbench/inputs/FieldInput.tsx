@@ -11,6 +11,7 @@ import { named, type NamedField } from '@/domain/records/descriptions';
 import { blanksOf, type Fields } from '@/domain/records/fields';
 import type { AnyValues, Kind } from '@/domain/records/types';
 
+import { FilesInput } from '../files/FilesInput';
 import { LinkInput, LinksInput } from '../links/LinkInputs';
 import type { PickerOptions } from '../links/LinkPicker';
 import { AnswerInput, ChoiceInput, ChoicesInput } from './ChoiceInputs';
@@ -70,6 +71,8 @@ export function FieldInput({ kind, field, picker, inputRef, ...untyped }: Props)
       return <LinkInput {...input} {...picker} targets={field.targets} />;
     case 'links':
       return <LinksInput {...input} {...picker} targets={field.targets} />;
+    case 'files':
+      return <FilesInput {...input} />;
     case 'rows':
       return (
         <RowsInput
@@ -81,7 +84,6 @@ export function FieldInput({ kind, field, picker, inputRef, ...untyped }: Props)
     case 'group':
       return <View className="gap-4">{partInputs(field.fields, input.value, input.onChange)}</View>;
     case 'instant':
-    case 'files':
       throw new Error(`A field of type ${field.type} brings its own input`);
   }
 }

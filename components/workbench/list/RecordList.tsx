@@ -1,13 +1,24 @@
-import { type ComponentType, memo, useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type ComponentType,
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 
 import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
 import { useWidth } from '@/context/appearance';
-import type { Kind, RecordOf, Stamp } from '@/domain/records/types';
+import type { Kind, RecordOf } from '@/domain/records/types';
 
 import type { ListProps, RecordProps, RegisterKind } from '../register';
 import { DraftMark, RowButton } from './Row';
 
-export const idOf = (record: Stamp) => record.id;
+/** A record, or what a module puts between records, such as a folder. */
+type Line<K extends Kind> = RecordOf<K> | { id: string; heading: ReactElement };
+
+export const idOf = ({ id }: { id: string }) => id;
 
 interface RowProps<K extends Kind> extends RecordProps<K> {
   kind: K;
@@ -31,15 +42,16 @@ export function RecordList<K extends RegisterKind>({
   register,
   selection,
   shown,
+  lines = shown,
   selectedId,
   onSelect,
-}: ListProps<K>) {
+}: ListProps<K> & { lines?: readonly Line<K>[] }) {
   const { list, Row, rowHeight } = register;
   const view = useRef<VirtualListRef>(null);
   const isPhone = useWidth() === 'phone';
 
   const revealSelected = useEffectEvent(() => {
-    const index = selectedId ? shown.findIndex((record) => record.id === selectedId) : -1;
+    const index = selectedId ? lines.findIndex((line) => line.id === selectedId) : -1;
     if (index >= 0 && !isPhone) void view.current?.scrollIndexIntoView({ index, animated: false });
   });
   useEffect(() => {
@@ -48,21 +60,24 @@ export function RecordList<K extends RegisterKind>({
   useEffect(() => revealSelected(), [selectedId]);
 
   const renderItem = useCallback(
-    (record: RecordOf<K>) => (
-      <MemoisedRow
-        kind={list.kind}
-        Row={Row}
-        record={record}
-        selected={record.id === selectedId}
-        onSelect={onSelect}
-      />
-    ),
+    (line: Line<K>) =>
+      'heading' in line ? (
+        line.heading
+      ) : (
+        <MemoisedRow
+          kind={list.kind}
+          Row={Row}
+          record={line}
+          selected={line.id === selectedId}
+          onSelect={onSelect}
+        />
+      ),
     [list.kind, Row, selectedId, onSelect],
   );
   return (
     <VirtualList
       ref={view}
-      items={shown}
+      items={lines}
       keyOf={idOf}
       renderItem={renderItem}
       rowHeight={rowHeight}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { FieldError, type InputProps } from '@/components/ui/Labelled';
+import { Text } from '@/components/ui/Text';
+import { useWording } from '@/context/appearance';
+import type { StoredFile } from '@/domain/records/files';
+
+import { AttachButtons } from './AttachButtons';
+import { FileList } from './FileList';
+
+const eachOnce = (files: StoredFile[]) => [...new Map(files.map((file) => [file.hash, file])).values()];
+
+export function FilesInput({ label, value, onChange, error, readOnly }: InputProps<readonly StoredFile[]>) {
+  const { t } = useWording();
+  const remove = (file: StoredFile) => onChange(value.filter((other) => other !== file));
+  return (
+    <Card title={label}>
+      {value.length > 0 ? (
+        <FileList files={value} onRemove={readOnly ? undefined : remove} />
+      ) : (
+        <Text variant="caption">{t('files.accepted')}</Text>
+      )}
+      <FieldError error={error} />
+      <View className="flex-row flex-wrap gap-2.5">
+        <AttachButtons disabled={readOnly} onStored={(added) => onChange(eachOnce([...value, ...added]))} />
+      </View>
+    </Card>
+  );
+}
