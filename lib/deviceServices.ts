@@ -7,6 +7,7 @@ import { systemClock } from './clock';
 import { deviceFiles } from './files/deviceFiles';
 import { hardwareKeyboard } from './keyboard/hardwareKeyboard';
 import { createDeviceLicence, judgeSignedKey } from './licence/deviceLicence';
+import { devicePdf } from './pdf/devicePdf';
 import type { Services } from './services';
 import { deviceWriterLock } from './writerLock/deviceWriterLock';
 
@@ -14,6 +15,7 @@ export const createDeviceServices = (): Services => ({
   openDatabase: createAsyncStorage,
   openBlobStore,
   files: deviceFiles,
+  pdf: devicePdf,
   clock: systemClock,
   licence: createDeviceLicence(
     { openDatabase: createAsyncStorage, clock: systemClock },

@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Files } from './files/Files';
 import type { Keyboard } from './keyboard/Keyboard';
 import type { LicenceService } from './licence/LicenceService';
+import type { Pdf } from './pdf/Pdf';
 import type { OpenDatabase } from './storage/Database';
 import type { WriterLock } from './writerLock/WriterLock';
 
@@ -11,6 +12,7 @@ export interface Services {
   openDatabase: OpenDatabase;
   openBlobStore: OpenBlobStore;
   files: Files;
+  pdf: Pdf;
   clock: Clock;
   /** For standalone mode. In server mode the licence is the organisation's. */
   licence: LicenceService;

@@ -14,6 +14,7 @@ export * from './measures';
 export * from './objectives';
 export * from './organisation';
 export * from './problems';
+export * from './reports';
 export * from './reviews';
 export * from './risks';
 export * from './scope';

@@ -1,0 +1,86 @@
+import type { PDFFont } from '@cantoo/pdf-lib';
+
+import { cached } from '@/domain/collections';
+
+import type { TextStyle } from '../theme';
+
+export type FontFiles = Record<TextStyle['face'], Uint8Array>;
+
+/** Text as a page holds it: glyph numbers in hex, and their width at a size of 1. */
+export interface Glyphs {
+  hex: string;
+  width: number;
+}
+
+const nothing: Glyphs = { hex: '', width: 0 };
+const joined = (one: Glyphs, other: Glyphs): Glyphs => ({
+  hex: one.hex + other.hex,
+  width: one.width + other.width,
+});
+
+const lineBreak = /\r\n|[\n\r\v\f\u2028\u2029]/;
+const invisible = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+/** A line may end after spaces, a hyphen or a slash, but not inside a number such as R-012. */
+const unbreakable = /[ \t]+|(?:[^ \t/-]|-(?=\d))+[/-]*|[/-]+/g;
+
+/**
+ * Sets text in one font, glyph by glyph and without ligatures, so that it prints and copies as it was typed.
+ * Each word is measured once: the font's own layout would take seconds over a long table.
+ */
+export class Typeface {
+  private readonly known = new Map<string, Glyphs>();
+  private readonly covered: ReadonlySet<number | undefined>;
+
+  constructor(readonly font: PDFFont) {
+    this.covered = new Set(font.getCharacterSet());
+  }
+
+  covers(text: string): boolean {
+    return [...text].every((letter) => this.covered.has(letter.codePointAt(0)));
+  }
+
+  widestWord(text: string): number {
+    const words = text.split(lineBreak).flatMap((line) => line.match(unbreakable) ?? []);
+    return words.reduce((widest, word) => Math.max(widest, this.set(word).width), 0);
+  }
+
+  wrap(text: string, room: number): Glyphs[] {
+    const paragraphs = text.normalize().trimEnd().split(lineBreak);
+    return paragraphs.flatMap((paragraph) => this.wrapParagraph(paragraph, room));
+  }
+
+  private wrapParagraph(paragraph: string, room: number): Glyphs[] {
+    const lines: Glyphs[] = [];
+    let line = nothing;
+    let space = nothing;
+    const add = (piece: Glyphs) => {
+      const fits = line.width + space.width + piece.width <= room;
+      if (!fits && line !== nothing) lines.push(line);
+      line = fits ? joined(joined(line, space), piece) : piece;
+      space = nothing;
+    };
+
+    for (const word of paragraph.match(unbreakable) ?? []) {
+      const glyphs = this.set(word);
+      if (word[0] === ' ' || word[0] === '\t') space = glyphs;
+      else if (glyphs.width <= room) add(glyphs);
+      else for (const letter of word) add(this.set(letter));
+    }
+    return [...lines, line];
+  }
+
+  private set(word: string): Glyphs {
+    return cached(this.known, word, this.measure);
+  }
+
+  private readonly measure = (word: string): Glyphs => {
+    const letters = [...word];
+    if (letters.length > 1) return letters.map((letter) => this.set(letter)).reduce(joined);
+    if (word === '\t') return this.set('    ');
+    if (invisible.test(word)) return nothing;
+    // An empty box would lose what was written, so a character that the font lacks prints as its code point.
+    if (!this.covers(word))
+      return this.set(`[U+${word.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')}]`);
+    return { hex: this.font.encodeText(word).asString(), width: this.font.widthOfTextAtSize(word, 1) };
+  };
+}

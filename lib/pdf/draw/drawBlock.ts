@@ -1,0 +1,62 @@
+import type { Block, Fact } from '@/domain/reports/model';
+import type { Wording } from '@/domain/wording/wording';
+
+import { cellPadding, colors, factLabelWidth, margins } from '../theme';
+import { drawMatrices } from './drawMatrices';
+import { drawTable } from './drawTable';
+import { type Flow, heightOf } from './Flow';
+
+const gap = 12;
+
+const factStacks = (flow: Flow, [label, value]: Fact) => [
+  { x: flow.left, lines: flow.lines(label, 'label', factLabelWidth - gap) },
+  { x: flow.left + factLabelWidth, lines: flow.lines(value, 'paragraph', flow.width - factLabelWidth) },
+];
+
+export function drawFacts(flow: Flow, facts: readonly Fact[]): void {
+  for (const fact of facts) {
+    flow.row(factStacks(flow, fact), cellPadding.y);
+    flow.rule();
+  }
+}
+
+function drawFigures(flow: Flow, figures: readonly Fact[]): void {
+  const [between, padding] = [8, 9];
+  const width = (flow.width + between) / figures.length - between;
+  const stacks = figures.map(([label, value], index) => ({
+    x: flow.left + index * (width + between) + padding,
+    lines: [
+      ...flow.lines(value, 'figure', width - 2 * padding),
+      ...flow.lines(label, 'remark', width - 2 * padding),
+    ],
+  }));
+  const height = heightOf(stacks) + 2 * padding;
+  flow.reserve(height);
+  for (const { x } of stacks) flow.canvas.box({ x: x - padding, y: flow.y, width, height }, colors.drawer, 7);
+  flow.row(stacks, padding);
+}
+
+export async function drawBlock(flow: Flow, block: Block, wording: Wording): Promise<void> {
+  switch (block.type) {
+    case 'heading':
+    case 'subheading':
+      if (block.type === 'heading' && flow.y > margins.top) flow.y += gap / 2;
+      return flow.keepWithNext(flow.lines(block.text, block.type));
+    case 'paragraph':
+    case 'remark':
+      flow.write(block.text, block.type);
+      break;
+    case 'facts':
+      drawFacts(flow, block.facts);
+      break;
+    case 'figures':
+      drawFigures(flow, block.figures);
+      break;
+    case 'matrices':
+      drawMatrices(flow, block.matrices);
+      break;
+    case 'table':
+      await drawTable(flow, block, wording);
+  }
+  flow.y += gap;
+}

@@ -1,0 +1,70 @@
+import fontkit from '@cantoo/fontkit';
+import { PDFDocument, type PDFImage } from '@cantoo/pdf-lib';
+
+import { gradient } from '@/constants/colors';
+import { present } from '@/domain/collections';
+import type { Report } from '@/domain/reports/model';
+import { type Wording, wordingFor } from '@/domain/wording/wording';
+import type { Bytes } from '@/lib/blobs/BlobStore';
+
+import { embedLogo, saveDocument } from '../document';
+import type { Logo } from '../Pdf';
+import { footerY, logoBox, margins, pageSize } from '../theme';
+import { drawBlock, drawFacts } from './drawBlock';
+import { Flow } from './Flow';
+import { type FontFiles, Typeface } from './Typeface';
+
+function drawCover(flow: Flow, report: Report, logo: PDFImage | undefined): void {
+  const { height } = flow.size;
+  gradient.forEach((color, index) => {
+    const y = (index * height) / gradient.length;
+    flow.canvas.box({ x: 0, y, width: 14, height: height - y }, color);
+  });
+  if (logo) {
+    const size = logo.scaleToFit(logoBox.width, logoBox.height);
+    flow.canvas.page.drawImage(logo, { ...size, x: flow.left, y: height - margins.top - size.height });
+  }
+  flow.y = height * 0.28;
+  flow.write(report.organisation, 'organisation');
+  flow.y += 4;
+  flow.write(report.title, 'title');
+  flow.y += 8;
+  if (report.subject) flow.write(report.subject, 'heading');
+  flow.write(report.purpose, 'lead', 480);
+  flow.y += 44;
+  drawFacts(flow, report.about);
+}
+
+function drawMargins(flow: Flow, report: Report, { t }: Wording): void {
+  // The cover holds a name that is too long for this one line.
+  const oneLine = (text: string) => flow.lines(text, 'remark', flow.width / 2 - 10).slice(0, 1);
+  flow.pages.forEach((canvas, index) => {
+    const atBothEnds = (y: number, start: string, end: string) => {
+      for (const line of oneLine(start)) canvas.text(line, flow.left, y);
+      for (const line of oneLine(end)) canvas.text(line, flow.left + flow.width - line.width, y);
+    };
+    if (index > 0) atBothEnds(26, report.organisation, present([report.title, report.subject]).join(' · '));
+    const pageNumber = t('reports.page', { page: index + 1, pages: flow.pages.length });
+    atBothEnds(flow.size.height - footerY - 10, report.edition, pageNumber);
+    canvas.flush();
+  });
+}
+
+export async function drawReport(report: Report, fonts: FontFiles, logo?: Logo): Promise<Bytes> {
+  const wording = wordingFor(report.language);
+  const document = await PDFDocument.create();
+  document.registerFontkit(fontkit);
+  const embed = async (file: Uint8Array) => new Typeface(await document.embedFont(file, { subset: true }));
+  const faces = {
+    display: await embed(fonts.display),
+    regular: await embed(fonts.regular),
+    strong: await embed(fonts.strong),
+  };
+  const flow = new Flow(document, faces, pageSize(report));
+
+  drawCover(flow, report, logo && (await embedLogo(document, logo)));
+  flow.newPage();
+  for (const block of report.blocks) await drawBlock(flow, block, wording);
+  drawMargins(flow, report, wording);
+  return saveDocument(document, report);
+}
