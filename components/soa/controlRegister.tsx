@@ -1,6 +1,8 @@
+import { ExportPdfButton } from '@/components/reports/ExportPdfButton';
 import type { Register } from '@/components/workbench/register';
 import { controlFromWords } from '@/domain/controls/control';
 import { controlList } from '@/domain/controls/list';
+import { soaReport } from '@/domain/reports/definitions/soa';
 
 import { AnnexAButton, AnnexAMenuItem } from './AnnexAActions';
 import { ControlForm } from './ControlForm';
@@ -19,6 +21,7 @@ export const controlRegister: Register<'controls'> = {
   Form: ControlForm,
   Status: ControlStatus,
   fromTitle: controlFromWords,
+  ListActions: ({ selection }) => <ExportPdfButton report={soaReport} filters={selection.filters} />,
   ListMenu: AnnexAMenuItem,
   EmptyActions: AnnexAButton,
 };
