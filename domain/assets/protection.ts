@@ -1,7 +1,7 @@
 import type { Records } from '@/domain/records/Records';
 import type { Values } from '@/domain/records/types';
 
-import type { Asset, Goal } from './asset';
+import { type Asset, type Goal, maxPrimaryLinks } from './asset';
 
 export type Need =
   { value: number; origin: 'own' | 'override' } | { value: number; origin: 'inherited'; from: Asset };
@@ -15,13 +15,23 @@ export const secondariesOf = (asset: Asset, records: Records): readonly Asset[] 
 export const isOrphaned = (asset: Asset, records: Records): boolean =>
   asset.kind === 'secondary' && primariesOf(asset, records).length === 0;
 
+export const hasRoomForPrimary = (asset: Pick<Asset, 'primaryIds'>, records: Records): boolean =>
+  primariesOf(asset, records).length < maxPrimaryLinks;
+
+/** The secondaries that deleting this primary would leave without one. */
+export const orphanedWithout = (primary: Asset, records: Records): Asset[] =>
+  secondariesOf(primary, records).filter((secondary) => primariesOf(secondary, records).length === 1);
+
+/** The primary that hands its need down: the one whose need is highest. */
+export const sourceOf = (asset: Pick<Asset, 'primaryIds'>, goal: Goal, records: Records): Asset | undefined =>
+  primariesOf(asset, records).sort((one, other) => other[goal] - one[goal])[0];
+
 /** A linked secondary asset inherits the highest need of its primaries, unless an override says otherwise. */
 export function needOf(asset: Values<'assets'>, goal: Goal, records: Records): Need {
-  const primaries = primariesOf(asset, records);
-  if (primaries.length === 0) return { value: asset[goal], origin: 'own' };
+  const from = sourceOf(asset, goal, records);
+  if (!from) return { value: asset[goal], origin: 'own' };
   const override = asset[`${goal}Override`];
   if (override !== null) return { value: override, origin: 'override' };
-  const from = primaries.reduce((highest, primary) => (primary[goal] > highest[goal] ? primary : highest));
   return { value: from[goal], origin: 'inherited', from };
 }
 

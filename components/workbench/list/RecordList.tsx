@@ -1,19 +1,11 @@
-import {
-  type ComponentType,
-  memo,
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-} from 'react';
+import { type ComponentType, memo, type ReactElement, useCallback } from 'react';
 
-import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
-import { useWidth } from '@/context/appearance';
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { Kind, RecordOf } from '@/domain/records/types';
 
 import type { ListProps, RecordProps, RegisterKind } from '../register';
 import { DraftMark, RowButton } from './Row';
+import { useListView } from './useListView';
 
 /** A record, or what a module puts between records, such as a folder. */
 type Line<K extends Kind> = RecordOf<K> | { id: string; heading: ReactElement };
@@ -47,17 +39,7 @@ export function RecordList<K extends RegisterKind>({
   onSelect,
 }: ListProps<K> & { lines?: readonly Line<K>[] }) {
   const { list, Row, rowHeight } = register;
-  const view = useRef<VirtualListRef>(null);
-  const isPhone = useWidth() === 'phone';
-
-  const revealSelected = useEffectEvent(() => {
-    const index = selectedId ? lines.findIndex((line) => line.id === selectedId) : -1;
-    if (index >= 0 && !isPhone) void view.current?.scrollIndexIntoView({ index, animated: false });
-  });
-  useEffect(() => {
-    if (view.current?.getState().scroll) void view.current.scrollToOffset({ offset: 0, animated: false });
-  }, [selection]);
-  useEffect(() => revealSelected(), [selectedId]);
+  const view = useListView(selection, selectedId, lines, idOf);
 
   const renderItem = useCallback(
     (line: Line<K>) =>
@@ -74,14 +56,5 @@ export function RecordList<K extends RegisterKind>({
       ),
     [list.kind, Row, selectedId, onSelect],
   );
-  return (
-    <VirtualList
-      ref={view}
-      items={lines}
-      keyOf={idOf}
-      renderItem={renderItem}
-      rowHeight={rowHeight}
-      endSpace={isPhone ? 96 : 0}
-    />
-  );
+  return <VirtualList {...view} keyOf={idOf} renderItem={renderItem} rowHeight={rowHeight} />;
 }
