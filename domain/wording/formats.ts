@@ -29,7 +29,8 @@ export function createFormats(language: Language) {
   const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 10 });
   const dates = new Map<Day, string>();
   const formatDay = (day: Day, pattern: string) => format(dateOf(day), pattern, { locale });
-  const monthNumber = (name: string) => Number(name) || (locale.match.month(name)?.value ?? -1) + 1;
+  const monthNumber = (name: string) =>
+    Number(name) || (locale.match.month(name, { width: 'abbreviated' })?.value ?? -1) + 1;
 
   return {
     formatDay,
