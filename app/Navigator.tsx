@@ -16,6 +16,7 @@ import { useColors, useWidth, useWording } from '@/context/appearance';
 import { NavigatorContext } from '@/context/navigator';
 import { keysOf, mapValues } from '@/domain/collections';
 
+import { withDetailHistory } from './detailHistory';
 import { frame } from './frame';
 import { screens } from './screens';
 
@@ -62,6 +63,7 @@ export function Navigator() {
           <DialogHost>
             <Drawer.Navigator
               backBehavior="fullHistory"
+              UNSTABLE_router={withDetailHistory}
               drawerContent={({ state }) => (
                 <DrawerContent current={routeNamed(state.routes[state.index]?.name)} />
               )}
