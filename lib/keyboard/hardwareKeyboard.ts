@@ -1,20 +1,37 @@
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { addListener, constants } from 'react-native-key-command';
 
-import { commandKeys } from '@/constants/shortcuts';
+import { commandKeys, isPlainKey, type PlainKey, plainKeys } from '@/constants/shortcuts';
 import { keysOf } from '@/domain/collections';
 
 import type { Keyboard } from './Keyboard';
 
 const isApple = Platform.OS === 'ios';
 
+const nativeNames: Partial<Record<PlainKey, string | number>> = {
+  ArrowUp: constants.keyInputUpArrow,
+  ArrowDown: constants.keyInputDownArrow,
+  ArrowLeft: constants.keyInputLeftArrow,
+  ArrowRight: constants.keyInputRightArrow,
+};
+
 export const hardwareKeyboard: Keyboard = {
-  label: (shortcut) => (isApple ? '⌘' : 'Ctrl+') + commandKeys[shortcut].toUpperCase(),
+  label: (shortcut) =>
+    isPlainKey(shortcut)
+      ? plainKeys[shortcut]
+      : (isApple ? '⌘' : 'Ctrl+') + commandKeys[shortcut].toUpperCase(),
   listen(handler) {
     const modifierFlags = isApple ? constants.keyModifierCommand : constants.keyModifierControl;
-    const removers = keysOf(commandKeys).map((shortcut) =>
-      addListener({ input: commandKeys[shortcut], modifierFlags }, () => handler(shortcut)),
-    );
+    const removers = [
+      ...keysOf(commandKeys).map((shortcut) =>
+        addListener({ input: commandKeys[shortcut], modifierFlags }, () => handler(shortcut)),
+      ),
+      ...keysOf(plainKeys).map((key) =>
+        addListener({ input: nativeNames[key] ?? key }, () => {
+          if (!TextInput.State.currentlyFocusedInput()) handler(key);
+        }),
+      ),
+    ];
     return () => removers.forEach((remove) => remove());
   },
 };

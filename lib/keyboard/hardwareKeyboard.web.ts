@@ -1,4 +1,4 @@
-import { commandKeys, type Shortcut } from '@/constants/shortcuts';
+import { commandKeys, isPlainKey, plainKeys, type Shortcut } from '@/constants/shortcuts';
 import { keysOf } from '@/domain/collections';
 
 import type { Keyboard } from './Keyboard';
@@ -8,8 +8,15 @@ const isApple = /Mac|iPad|iPhone/.test(navigator.userAgent);
 /** Desktop browsers keep ⌘N for a new window, so ⌘E makes a new entry as well. */
 const browserKeys = { ...commandKeys, new: 'e' };
 
+const isTyping = ({ target }: KeyboardEvent) =>
+  target instanceof Element && target.matches('input, textarea');
+
 function shortcutFor(event: KeyboardEvent): Shortcut | undefined {
-  if (!(event.metaKey || event.ctrlKey) || event.altKey || event.shiftKey) return undefined;
+  if (event.altKey) return undefined;
+  // Shift is let through here, because some layouts need it for digits.
+  if (!event.metaKey && !event.ctrlKey)
+    return isPlainKey(event.key) && !isTyping(event) ? event.key : undefined;
+  if (event.shiftKey) return undefined;
   const key = event.key.toLowerCase();
   return keysOf(commandKeys).find(
     (shortcut) => commandKeys[shortcut] === key || browserKeys[shortcut] === key,
@@ -17,7 +24,10 @@ function shortcutFor(event: KeyboardEvent): Shortcut | undefined {
 }
 
 export const hardwareKeyboard: Keyboard = {
-  label: (shortcut) => (isApple ? '⌘' : 'Ctrl+') + browserKeys[shortcut].toUpperCase(),
+  label: (shortcut) =>
+    isPlainKey(shortcut)
+      ? plainKeys[shortcut]
+      : (isApple ? '⌘' : 'Ctrl+') + browserKeys[shortcut].toUpperCase(),
   listen(handler) {
     const onKeyDown = (event: KeyboardEvent) => {
       const shortcut = shortcutFor(event);

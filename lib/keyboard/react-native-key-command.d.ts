@@ -1,7 +1,8 @@
 declare module 'react-native-key-command' {
-  export const constants: { keyModifierCommand: number; keyModifierControl: number };
+  export const constants: Record<`keyModifier${'Command' | 'Control'}`, number> &
+    Record<`keyInput${'Up' | 'Down' | 'Left' | 'Right'}Arrow`, string | number>;
   export function addListener(
-    command: { input: string; modifierFlags?: number },
+    command: { input: string | number; modifierFlags?: number },
     callback: () => void,
   ): () => void;
 }
