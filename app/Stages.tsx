@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { StandaloneSetup } from '@/components/launch/StandaloneSetup';
 import { Welcome } from '@/components/launch/Welcome';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +25,7 @@ export function Stages() {
       return (
         <Welcome>
           <StandaloneSetup />
+          <RestoreButton variant="link" />
         </Welcome>
       );
     case 'elsewhere':
@@ -41,6 +43,7 @@ export function Stages() {
           text={errorInWords(stage.error, wording)}
         >
           <Button variant="primary" label={t('common.retry')} onPress={start} />
+          <RestoreButton />
         </EmptyState>
       );
     case 'open':

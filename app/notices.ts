@@ -1,4 +1,6 @@
+import { BackupReminder } from '@/components/backup/BackupReminder';
+import { DamageNotice } from '@/components/backup/DamageNotice';
 import { LicenceNotice } from '@/components/licence/LicenceNotice';
 
 /** The banners at the top of the dashboard. Each shows itself only when it has something to say. */
-export const dashboardNotices = [LicenceNotice];
+export const dashboardNotices = [DamageNotice, LicenceNotice, BackupReminder];

@@ -1,24 +1,26 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { openBlobStore } from './blobs/openBlobStore';
 import { systemClock } from './clock';
+import { createCipher } from './crypto/createCipher';
 import { deviceFiles } from './files/deviceFiles';
 import { hardwareKeyboard } from './keyboard/hardwareKeyboard';
 import { createDeviceLicence, judgeSignedKey } from './licence/deviceLicence';
 import { devicePdf } from './pdf/devicePdf';
 import type { Services } from './services';
+import { openDatabase } from './storage/openDatabase';
 import { deviceWriterLock } from './writerLock/deviceWriterLock';
 
 export const createDeviceServices = (): Services => ({
-  openDatabase: createAsyncStorage,
+  openDatabase,
   openBlobStore,
+  createCipher,
   files: deviceFiles,
   pdf: devicePdf,
   clock: systemClock,
   licence: createDeviceLicence(
-    { openDatabase: createAsyncStorage, clock: systemClock },
+    { openDatabase, clock: systemClock },
     judgeSignedKey(process.env.EXPO_PUBLIC_LICENCE_PUBLIC_KEY),
   ),
   newId: randomUUID,

@@ -1,5 +1,6 @@
 import type { OpenBlobStore } from './blobs/BlobStore';
 import type { Clock } from './clock';
+import type { CreateCipher } from './crypto/Cipher';
 import type { Files } from './files/Files';
 import type { Keyboard } from './keyboard/Keyboard';
 import type { LicenceService } from './licence/LicenceService';
@@ -11,6 +12,7 @@ import type { WriterLock } from './writerLock/WriterLock';
 export interface Services {
   openDatabase: OpenDatabase;
   openBlobStore: OpenBlobStore;
+  createCipher: CreateCipher;
   files: Files;
   pdf: Pdf;
   clock: Clock;

@@ -3,6 +3,7 @@ export * from './acceptances';
 export * from './actions';
 export * from './assets';
 export * from './audits';
+export * from './backup';
 export * from './common';
 export * from './controls';
 export * from './criteria';

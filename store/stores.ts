@@ -1,5 +1,6 @@
 import type { Services } from '@/lib/services';
 
+import { createBackupsStore } from './backup/backups';
 import { createLaunchStore } from './launch';
 import { createLayersStore } from './layers';
 import { createLicenceStore } from './licence';
@@ -24,6 +25,7 @@ export function createStores(services: Services) {
     preferences: createPreferencesStore(device, services.systemLanguage),
     launch,
     licence,
+    backups: createBackupsStore(device, launch, services),
     toast: createToastStore(),
     layers: createLayersStore(),
   };

@@ -1,4 +1,4 @@
-import { groupBy } from '@/domain/collections';
+import { groupBy, present } from '@/domain/collections';
 import type { HistoryEntry } from '@/domain/history/entry';
 
 import type { Database, Staged } from './Database';
@@ -14,7 +14,17 @@ function bucketOf(id: string): number {
 
 const keyOf = (bucket: number, page: number) => `history/${bucket}/${page}`;
 
-const parse = (line: string) => JSON.parse(line) as HistoryEntry;
+function parse(line: string): HistoryEntry | undefined {
+  try {
+    const entry = JSON.parse(line) as HistoryEntry;
+    return entry.id && entry.fields ? entry : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** A line added to such a page would run into its broken end and be lost with it. */
+const isCutOff = (page: string) => page !== '' && !page.endsWith('\n');
 
 export type History = Pick<HistoryLog, 'of' | 'all'>;
 
@@ -23,6 +33,8 @@ export type History = Pick<HistoryLog, 'of' | 'all'>;
  * and one record's history lies in one bucket.
  */
 export class HistoryLog {
+  /** Pages that were found to hold something unreadable. Their other lines still count. */
+  readonly damaged = new Set<string>();
   private readonly lastPages = new Map<number, number>();
 
   constructor(
@@ -46,6 +58,7 @@ export class HistoryLog {
     for (const [bucket, added] of buckets) {
       let page = this.lastPageOf(bucket);
       let text = tails[keyOf(bucket, page)] ?? '';
+      if (isCutOff(text)) [page, text] = [page + 1, ''];
       for (const entry of added) {
         if (text.length > pageLength) [page, text] = [page + 1, ''];
         text += `${JSON.stringify(entry)}\n`;
@@ -58,22 +71,26 @@ export class HistoryLog {
 
   /** Oldest first. */
   async of(id: string): Promise<HistoryEntry[]> {
-    const lines = await this.linesIn(bucketOf(id));
-    return lines
-      .filter((line) => line.includes(id))
-      .map(parse)
-      .filter((entry) => entry.id === id);
+    return (await this.entriesIn(bucketOf(id), id)).filter((entry) => entry.id === id);
   }
 
   /** Everything, a bucket at a time. Each record's entries come together, oldest first. */
   async *all(): AsyncGenerator<HistoryEntry[]> {
-    for (const bucket of [...this.lastPages.keys()]) yield (await this.linesIn(bucket)).map(parse);
+    for (const bucket of [...this.lastPages.keys()]) yield await this.entriesIn(bucket);
   }
 
-  private async linesIn(bucket: number): Promise<string[]> {
+  private async entriesIn(bucket: number, mentioning = ''): Promise<HistoryEntry[]> {
     const keys = Array.from({ length: this.lastPageOf(bucket) + 1 }, (_, page) => keyOf(bucket, page));
     const pages = await this.database.getMany(keys);
-    return keys.flatMap((key) => pages[key]?.split('\n').slice(0, -1) ?? []);
+    return keys.flatMap((key) => {
+      const page = pages[key] ?? '';
+      const entries = page
+        .split('\n')
+        .filter((line) => line !== '' && line.includes(mentioning))
+        .map(parse);
+      if (isCutOff(page) || entries.includes(undefined)) this.damaged.add(key);
+      return present(entries);
+    });
   }
 
   private lastPageOf(bucket: number): number {

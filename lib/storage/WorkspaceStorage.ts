@@ -46,8 +46,12 @@ export class WorkspaceStorage {
     );
   }
 
-  get damaged(): { kind: Kind; key: string }[] {
-    return [...this.shards].flatMap(([kind, shards]) => shards.damaged.map((key) => ({ kind, key })));
+  /** A key without a kind is a page of the history, whose damage shows only once it has been read. */
+  get damaged(): { kind?: Kind; key: string }[] {
+    return [
+      ...[...this.shards].flatMap(([kind, shards]) => shards.damaged.map((key) => ({ kind, key }))),
+      ...[...this.history.damaged].map((key) => ({ key })),
+    ];
   }
 
   /** Stores all of it in one transaction, or none. Calls must not overlap. */

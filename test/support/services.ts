@@ -5,6 +5,8 @@ import { judgeTestKey } from '@/dev/testLicences';
 import { createDeviceLicence } from '@/lib/licence/deviceLicence';
 import type { Services } from '@/lib/services';
 
+import { nodeCipher } from './cipher';
+
 export function testClock(start = '2027-01-08T09:00:00') {
   const listeners = new Set<() => void>();
   let now = new Date(start);
@@ -26,6 +28,7 @@ export function testServices<Own extends Partial<Services>>(own = {} as Own) {
   const device = { ...memoryStorage(), clock: testClock(), ...own };
   return {
     licence: createDeviceLicence(device, judgeTestKey),
+    createCipher: nodeCipher,
     files: {
       pick: async () => [],
       takePhoto: async () => [],

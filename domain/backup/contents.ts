@@ -1,0 +1,40 @@
+import { describe, fieldsOf, kinds } from '@/domain/records/descriptions';
+import type { StoredFile } from '@/domain/records/files';
+import { filesOf } from '@/domain/records/links';
+import type { Records } from '@/domain/records/Records';
+import { refOf } from '@/domain/records/titles';
+import { type Entry, entryOf } from '@/domain/records/types';
+
+const holdersOfFiles = (records: Records): Entry[] =>
+  kinds
+    .filter((kind) => fieldsOf(kind).some(({ type }) => type === 'files'))
+    .flatMap((kind) => records.stored(kind).stored.map((record) => entryOf(kind, record)));
+
+/** Each file once. Those of deleted records count, since deleting can be undone. */
+export const filesIn = (records: Records): StoredFile[] => [
+  ...new Map(
+    holdersOfFiles(records)
+      .flatMap(filesOf)
+      .map((file) => [file.hash, file]),
+  ).values(),
+];
+
+/** Such as "Policy.pdf (D-004)", for each attachment that a user can see and whose bytes are not there. */
+export const missingFileNames = (records: Records, present: ReadonlySet<string>): string[] =>
+  holdersOfFiles(records).flatMap((entry) => {
+    const ref = refOf(entry.record);
+    return filesOf(entry)
+      .filter(({ hash }) => !entry.record.deleted && !present.has(hash))
+      .map(({ name }) => (ref ? `${name} (${ref})` : name));
+  });
+
+/** Nothing but what the first launch creates: the organisation and one person. */
+export const isUntouched = (records: Records): boolean =>
+  kinds.every((kind) => records.all(kind).length <= (kind === 'organisation' || kind === 'users' ? 1 : 0));
+
+/** How many records of each register there are now, and would be after a restore. */
+export const compareCounts = (current: Records | undefined, restored: Records) =>
+  kinds
+    .filter((kind) => describe(kind).lifetime !== 'single')
+    .map((kind) => ({ kind, current: current?.all(kind).length, restored: restored.all(kind).length }))
+    .filter((counts) => counts.current || counts.restored);

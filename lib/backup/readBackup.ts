@@ -1,0 +1,80 @@
+import { missingFileNames } from '@/domain/backup/contents';
+import { type Origin, parseOrigin } from '@/domain/backup/format';
+import { isHistoryEntry } from '@/domain/backup/history';
+import { Failure } from '@/domain/failure';
+import type { HistoryEntry } from '@/domain/history/entry';
+import { isKind } from '@/domain/records/descriptions';
+import { Records } from '@/domain/records/Records';
+import { type Entry, entryOf, type Kind } from '@/domain/records/types';
+import { parseRecord } from '@/domain/records/validation';
+import type { BlobStore } from '@/lib/blobs/BlobStore';
+import type { PickedFile } from '@/lib/files/Files';
+import type { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
+
+import { fileJoiner } from './fileJoiner';
+import { damagedAt, type Item } from './ItemParser';
+import type { Lock } from './passphrase';
+import { readItems } from './readItems';
+import type { OnProgress } from './writeBackup';
+
+export interface BackupContents {
+  origin: Origin;
+  records: Records;
+  fileCount: number;
+  missingFiles: string[];
+}
+
+/** Empty storage, which the caller erases if reading fails. */
+interface Target {
+  storage: Pick<WorkspaceStorage, 'save'>;
+  blobs: Pick<BlobStore, 'put'>;
+}
+
+const maxRecords = 500_000;
+const historyBatch = 100_000;
+
+function entryIn(kind: Kind, item: Item): Entry {
+  const { record, problem } = parseRecord(kind, item.value);
+  if (record) return entryOf(kind, record);
+  throw damagedAt({ ...item, section: problem.field ? `${kind}.${problem.field}` : kind });
+}
+
+/** Checks every item of a backup and stores it. A damaged attachment gets another hash, and so counts as missing. */
+export async function readBackup(
+  file: PickedFile,
+  { storage, blobs }: Target,
+  lock: Lock,
+  onProgress?: OnProgress,
+): Promise<BackupContents> {
+  const workspace = new Map<string | number, unknown>();
+  const entries = new Map<string, Entry>();
+  const history: HistoryEntry[] = [];
+  const hashes = new Set<string>();
+  const joinFile = fileJoiner();
+
+  for await (const items of readItems(file, lock, onProgress)) {
+    for (const item of items) {
+      const { section, key, value } = item;
+      if (isKind(section)) {
+        const entry = entryIn(section, item);
+        if (entries.has(entry.record.id)) throw damagedAt(item);
+        entries.set(entry.record.id, entry);
+      } else if (section === 'history' && isHistoryEntry(value)) {
+        history.push(value);
+      } else if (section === 'files') {
+        const bytes = joinFile(item);
+        if (bytes) hashes.add(await blobs.put(bytes));
+      } else if (section === 'workspace' && workspace.size < 4) {
+        workspace.set(key, value);
+      } else throw damagedAt(item);
+    }
+    if (entries.size > maxRecords) throw new Failure('backup.errors.tooMany', { limit: maxRecords });
+    if (history.length >= historyBatch) await storage.save([], history.splice(0));
+  }
+
+  const origin = parseOrigin(Object.fromEntries(workspace));
+  if (!origin) throw damagedAt({ section: 'workspace', key: 0 });
+  await storage.save([...entries.values()], history);
+  const records = new Records().with(entries.values());
+  return { origin, records, fileCount: hashes.size, missingFiles: missingFileNames(records, hashes) };
+}

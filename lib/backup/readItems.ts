@@ -1,0 +1,40 @@
+import { partBytes } from '@/domain/backup/format';
+import type { PickedFile } from '@/lib/files/Files';
+
+import { type Item, ItemParser } from './ItemParser';
+import { type Lock, unsealer } from './passphrase';
+import type { OnProgress } from './writeBackup';
+
+async function* itemsAsWritten(file: PickedFile, onProgress?: OnProgress): AsyncGenerator<Item[], undefined> {
+  const parser = new ItemParser();
+  for (let start = 0; start < file.size; start += partBytes) {
+    const length = Math.min(partBytes, file.size - start);
+    const items = parser.write(await file.read({ start, length }));
+    if (items.length > 0) yield items;
+    onProgress?.((start + length) / file.size);
+  }
+  parser.end();
+}
+
+/** The items of a backup, a part of the file at a time, and decrypted if the file begins with a salt. */
+export async function* readItems(
+  file: PickedFile,
+  lock: Lock,
+  onProgress?: OnProgress,
+): AsyncGenerator<Item[]> {
+  const batches = itemsAsWritten(file, onProgress);
+  const first = (await batches.next()).value ?? [];
+  if (first[0]?.section !== 'encryption') {
+    yield first;
+    return yield* batches;
+  }
+
+  const unseal = await unsealer(first[0], lock);
+  const parser = new ItemParser();
+  async function* opened(items: Item[]) {
+    for (const item of items) yield parser.write(await unseal(item));
+  }
+  yield* opened(first.slice(1));
+  for await (const items of batches) yield* opened(items);
+  parser.end();
+}

@@ -1,0 +1,73 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import { filesIn, missingFileNames } from '@/domain/backup/contents';
+import { type Origin, partBytes, withoutEmptyFields } from '@/domain/backup/format';
+import { Failure } from '@/domain/failure';
+import type { HistoryEntry } from '@/domain/history/entry';
+import { kinds } from '@/domain/records/descriptions';
+import type { Records } from '@/domain/records/Records';
+import type { Kind } from '@/domain/records/types';
+import type { BlobStore, Bytes } from '@/lib/blobs/BlobStore';
+
+import { writeJson } from './writeJson';
+
+export interface BackupSource {
+  origin: Origin;
+  records: Records;
+  /** In batches. */
+  history: Iterable<readonly HistoryEntry[]> | AsyncIterable<readonly HistoryEntry[]>;
+  blobs: Pick<BlobStore, 'get'>;
+}
+
+/** Hears of the share that is done, from 0 to 1. Throwing from it stops the work. */
+export type OnProgress = (share: number) => void;
+
+interface Listeners {
+  onProgress?: OnProgress;
+  onMissing?: (fileNames: string[]) => void;
+}
+
+/** What a record weighs beside the files, for the progress. */
+const recordBytes = 1_000;
+
+/** A file that the device cannot read must not prevent every backup. A server out of reach is worth a retry. */
+function countAsMissing(error: unknown): undefined {
+  if (error instanceof Failure) throw error;
+}
+
+/** The bytes of a backup, a part at a time. At most one attachment is in memory. */
+export function writeBackup(
+  { origin, records, history, blobs }: BackupSource,
+  { onProgress, onMissing }: Listeners = {},
+): AsyncGenerator<Bytes> {
+  const files = filesIn(records);
+  const weightOf = (kind: Kind) => records.stored(kind).stored.length * recordBytes;
+  const total = [...kinds.map(weightOf), ...files.map(({ size }) => size)].reduce(
+    (sum, each) => sum + each,
+    1,
+  );
+  let done = 0;
+  const advance = (weight: number) => onProgress?.((done += weight) / total);
+
+  function* recordsOf(kind: Kind) {
+    for (const record of records.stored(kind).stored) yield withoutEmptyFields(kind, record);
+    advance(weightOf(kind));
+  }
+
+  async function* fileParts() {
+    const written = new Set<string>();
+    for (const { hash, size } of files) {
+      const bytes = await blobs.get(hash).catch(countAsMissing);
+      for (let start = 0; bytes && start < bytes.length; start += partBytes)
+        yield [{ hash, size: bytes.length, start, data: toBase64(bytes.subarray(start, start + partBytes)) }];
+      if (bytes) written.add(hash);
+      advance(size);
+    }
+    onMissing?.(missingFileNames(records, written));
+  }
+
+  return writeJson(
+    { workspace: origin },
+    { ...Object.fromEntries(kinds.map((kind) => [kind, [recordsOf(kind)]])), history, files: fileParts() },
+  );
+}

@@ -1,0 +1,62 @@
+import { createStore } from 'zustand/vanilla';
+
+import { isMoment } from '@/domain/backup/format';
+import type { Instant } from '@/domain/calendar';
+import type { PickedFile } from '@/lib/files/Files';
+import type { Services } from '@/lib/services';
+import type { Database } from '@/lib/storage/Database';
+import type { Workspace } from '@/store/openWorkspace';
+
+import { type BackupOptions, exportBackup } from './exportBackup';
+import { createLeftovers } from './leftovers';
+import { lastBackupKey, type Launch, prepareRestore, type Restore } from './prepareRestore';
+
+interface BackupsState {
+  /** Of the open workspace: null if there has been none, undefined until that is known. */
+  lastBackupAt?: Instant | null;
+  /** Answers with the names of the attachments that it lacks. */
+  exportFrom: (workspace: Workspace, options?: BackupOptions) => Promise<string[]>;
+  prepareRestore: (file: PickedFile, options?: BackupOptions) => Promise<Restore>;
+  /** Erases the workspace and returns to the first launch. */
+  reset: (workspace: Workspace) => Promise<void>;
+}
+
+export function createBackupsStore(device: Database, launch: Launch, services: Services) {
+  const leftovers = createLeftovers(device, services);
+
+  const backups = createStore<BackupsState>((set) => ({
+    async exportFrom(workspace, options = {}) {
+      const { exportedAt, missingFiles } = await exportBackup(workspace, services, options);
+      set({ lastBackupAt: exportedAt });
+      // The backup is made, even if storage is too full to note its date.
+      await workspace.storage.database.setItem(lastBackupKey, exportedAt).catch(() => undefined);
+      return missingFiles;
+    },
+    prepareRestore: (file, options = {}) => prepareRestore(file, options, { launch, leftovers, services }),
+    async reset({ info }) {
+      await launch.getState().switchTo(undefined);
+      await leftovers.erase(info.database);
+    },
+  }));
+
+  async function clearUp(workspace: Workspace | undefined) {
+    await leftovers.eraseAllBut(workspace?.info.database);
+    services.files.removeCopies();
+  }
+
+  async function readLastBackup(workspace: Workspace | undefined) {
+    backups.setState({ lastBackupAt: undefined });
+    const stored = await workspace?.storage.database.getItem(lastBackupKey);
+    backups.setState({ lastBackupAt: isMoment(stored) ? stored : null });
+  }
+
+  launch.subscribe(({ stage }, { stage: before }) => {
+    if (stage === before || (stage.name !== 'open' && stage.name !== 'firstLaunch')) return;
+    const workspace = stage.name === 'open' ? stage.workspace : undefined;
+    const hasJustStarted = before.name === 'loading' || before.name === 'elsewhere';
+    // Neither may keep the app from starting, and the next start tries again.
+    void Promise.allSettled([readLastBackup(workspace), hasJustStarted && clearUp(workspace)]);
+  });
+
+  return backups;
+}

@@ -1,0 +1,33 @@
+import { dayOf } from '@/domain/calendar';
+import { organisationName } from '@/domain/organisation/organisation';
+import type { OnProgress } from '@/lib/backup/writeBackup';
+import type { Services } from '@/lib/services';
+import type { Workspace } from '@/store/openWorkspace';
+
+export interface BackupOptions {
+  passphrase?: string;
+  onProgress?: OnProgress;
+}
+
+export async function exportBackup(
+  { info, isms, history, blobs }: Workspace,
+  { files, clock, newId, createCipher }: Services,
+  { passphrase, onProgress }: BackupOptions,
+) {
+  const { writeBackup, sealBackup } = await import('@/lib/backup');
+  const { records } = isms.getState();
+  const exportedAt = clock.now().toISOString();
+  const origin = { id: info.id, createdAt: info.createdAt, userId: info.userId, exportedAt };
+  let missingFiles: string[] = [];
+
+  const parts = writeBackup(
+    { origin, records, history: history.all(), blobs },
+    { onProgress, onMissing: (names) => (missingFiles = names) },
+  );
+  await files.save({
+    name: `Bergfried ${organisationName(records)} ${dayOf(exportedAt)}.json`,
+    mime: 'application/json',
+    parts: passphrase ? sealBackup(parts, { passphrase, createCipher }, newId()) : parts,
+  });
+  return { exportedAt, missingFiles };
+}
