@@ -26,6 +26,9 @@ export const common = {
   showMore: ['Show more ({{count, number}})', 'Weitere anzeigen ({{count, number}})'],
   pickDate: ['Open calendar', 'Kalender öffnen'],
   dateFormat: ['DD/MM/YYYY', 'TT.MM.JJJJ'],
+  time: ['Time', 'Uhrzeit'],
+  timeFormat: ['hh:mm', 'hh:mm'],
+  now: ['Now', 'Jetzt'],
 } satisfies Texts;
 
 export const answers = {

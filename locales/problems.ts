@@ -18,6 +18,7 @@ export const problems = {
   notWhole: ['Enter a whole number.', 'Geben Sie eine ganze Zahl ein.'],
   notADate: ['Enter a date, such as 31/12/2027.', 'Geben Sie ein Datum ein, etwa 31.12.2027.'],
   notAnInstant: ['Enter a date and a time.', 'Geben Sie Datum und Uhrzeit ein.'],
+  inTheFuture: ['This lies in the future.', 'Dieser Zeitpunkt liegt in der Zukunft.'],
   numberTaken: ['This number has already been used.', 'Diese Nummer wurde bereits vergeben.'],
   unknownRecord: ['The linked record does not exist.', 'Der verknüpfte Eintrag existiert nicht.'],
 

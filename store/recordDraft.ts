@@ -9,7 +9,13 @@ import type { Workspace } from './openWorkspace';
 const noDraft: Draft = { values: {}, backlinks: [] };
 
 /** One record's draft, as its form works on it. `key` is where the drafts store keeps it. */
-export function recordDraft({ isms, actor, drafts }: Workspace, kind: Kind, id: string, key: string) {
+export function recordDraft(
+  { isms, actor, drafts }: Workspace,
+  kind: Kind,
+  id: string,
+  key: string,
+  preset: AnyValues = {},
+) {
   const stored = () => isms.getState().records.get(kind, id);
   const current = () => drafts.getState().drafts[key] ?? noDraft;
 
@@ -17,9 +23,10 @@ export function recordDraft({ isms, actor, drafts }: Workspace, kind: Kind, id: 
   function startingValues(): AnyValues {
     const { ownerField } = describe(kind);
     const { id: actorId, role, mode } = actor.getState();
-    return !stored() && ownerField && mode === 'server' && role !== 'officer'
-      ? { [ownerField]: actorId }
-      : {};
+    if (stored()) return {};
+    return ownerField && mode === 'server' && role !== 'officer'
+      ? { ...preset, [ownerField]: actorId }
+      : preset;
   }
   const base = (): AnyValues => ({ ...(stored() ?? blankValues(kind)), ...startingValues() });
   const shown = (draft = current()): AnyValues => ({ ...base(), ...draft.values });

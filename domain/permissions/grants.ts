@@ -61,6 +61,10 @@ function isOwn(actor: Actor, entry: Entry, records: Records): boolean {
 
 export const mayAdd = (actor: Actor, kind: Kind): boolean => grantOf(actor, kind) !== undefined;
 
+/** For kinds that are "own" through their parent, as a measurement is through its objective. */
+export const mayAddTo = (actor: Actor, kind: Kind, parent: Entry): boolean =>
+  grantOf(actor, kind) === 'own' ? ownerIdOf(parent) === actor.id : mayAdd(actor, kind);
+
 export function mayEdit(actor: Actor, entry: Entry, records: Records): boolean {
   const grant = grantOf(actor, entry.kind);
   return grant === 'all' || (grant !== undefined && isOwn(actor, entry, records));

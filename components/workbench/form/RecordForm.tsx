@@ -5,7 +5,7 @@ import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import { mayAdd, mayEdit } from '@/domain/permissions/grants';
 import { describe, isFinal } from '@/domain/records/descriptions';
-import { entryOf, type Kind, type RecordOf } from '@/domain/records/types';
+import { type AnyValues, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
 import { useToast } from '@/hooks/useToast';
@@ -20,12 +20,23 @@ interface Props<K extends Kind> {
   kind: K;
   /** Absent for a new record. Give the form a `key` if it is to show another. */
   record: RecordOf<K> | undefined;
+  /** What a new record starts with. */
+  preset?: AnyValues;
+  /** Keeps a new record's draft apart from the one in its register. */
+  draftId?: string;
   onCreated?: (id: string) => void;
   children: ReactNode;
 }
 
 /** Lets the fields inside it edit one record. What is typed is kept as a draft until it is saved or discarded. */
-export function RecordForm<K extends Kind>({ kind, record, onCreated, children }: Props<K>) {
+export function RecordForm<K extends Kind>({
+  kind,
+  record,
+  preset,
+  draftId = unsavedId,
+  onCreated,
+  children,
+}: Props<K>) {
   const workspace = useWorkspace();
   const { newId } = useServices();
   const { records } = useIsms();
@@ -36,12 +47,15 @@ export function RecordForm<K extends Kind>({ kind, record, onCreated, children }
 
   const knownId = describe(kind).lifetime === 'single' ? kind : record?.id;
   const [id] = useState(() => knownId ?? newId());
-  const key = draftKey(kind, knownId ?? unsavedId);
+  const key = draftKey(kind, knownId ?? draftId);
   const isNew = knownId === undefined;
   const readOnly = record
     ? isFinal(kind, record) || !mayEdit(actor, entryOf(kind, record), records)
     : !mayAdd(actor, kind);
-  const draft = useMemo(() => recordDraft(workspace, kind, id, key), [workspace, kind, id, key]);
+  const draft = useMemo(
+    () => recordDraft(workspace, kind, id, key, preset),
+    [workspace, kind, id, key, preset],
+  );
   const { control, trigger } = useDraftForm(kind, id, draft);
 
   const editor = useMemo((): Editor => {

@@ -3,6 +3,7 @@ import { type TextInput, View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/Checkbox';
 import { DateField } from '@/components/ui/DateField';
+import { InstantField } from '@/components/ui/InstantField';
 import type { InputProps } from '@/components/ui/Labelled';
 import { NumberField } from '@/components/ui/NumberField';
 import { TextField } from '@/components/ui/TextField';
@@ -55,6 +56,8 @@ export function FieldInput({ kind, field, picker, inputRef, ...untyped }: Props)
       return <NumberField {...input} />;
     case 'date':
       return <DateField {...input} />;
+    case 'instant':
+      return <InstantField {...input} />;
     case 'flag':
       return <Checkbox {...input} />;
     case 'answer':
@@ -83,7 +86,5 @@ export function FieldInput({ kind, field, picker, inputRef, ...untyped }: Props)
       );
     case 'group':
       return <View className="gap-4">{partInputs(field.fields, input.value, input.onChange)}</View>;
-    case 'instant':
-      throw new Error(`A field of type ${field.type} brings its own input`);
   }
 }
