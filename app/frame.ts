@@ -1,7 +1,13 @@
+import { actionRegister } from '@/components/actions/actionRegister';
 import { assetRegister, assetTemplateRegister } from '@/components/assets/assetRegisters';
+import { auditRegister } from '@/components/audits/auditRegister';
+import { findingRegister } from '@/components/audits/findingRegister';
 import { documentRegister } from '@/components/documents/documentRegister';
 import { evidenceTab } from '@/components/evidence/evidenceTab';
+import { incidentRegister } from '@/components/incidents/incidentRegister';
 import { measureRegister } from '@/components/measures/measureRegister';
+import { objectiveRegister } from '@/components/objectives/objectiveRegister';
+import { reviewRegister } from '@/components/reviews/reviewRegister';
 import { riskRegister } from '@/components/risks/riskRegister';
 import { controlRegister } from '@/components/soa/controlRegister';
 import { threatRegister, vulnerabilityRegister } from '@/components/threats/threatRegisters';
@@ -18,6 +24,12 @@ export const frame: Frame = {
     measures: measureRegister,
     controls: controlRegister,
     documents: documentRegister,
+    objectives: objectiveRegister,
+    incidents: incidentRegister,
+    audits: auditRegister,
+    findings: findingRegister,
+    reviews: reviewRegister,
+    actions: actionRegister,
   },
   tabs: [evidenceTab],
   listMenus: [],

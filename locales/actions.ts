@@ -44,4 +44,29 @@ export const actions = {
     checkLate: ['Check is late', 'Prüfung überfällig'],
     noFollowUp: ['Needs a follow-up', 'Folgemaßnahme fehlt'],
   },
+  hints: {
+    text: ['What will be done?', 'Was wird getan?'],
+    rootCause: [
+      'Why did it happen? Could it happen elsewhere?',
+      'Warum ist es passiert? Kann es auch anderswo passieren?',
+    ],
+    correction: ['What was done at once to fix the case?', 'Was wurde sofort getan, um den Fall zu beheben?'],
+    note: [
+      'How is the effect checked, and what was seen?',
+      'Wie wird die Wirkung geprüft, und was hat sich gezeigt?',
+    ],
+  },
+  raise: ['Raise action', 'Maßnahme anlegen'],
+  raised: ['Action raised', 'Maßnahme angelegt'],
+  check: ['Effectiveness check', 'Wirksamkeitsprüfung'],
+  checkHint: [
+    'Plan the check now. Once the action is done, record here whether it worked.',
+    'Planen Sie die Prüfung schon jetzt. Sobald die Maßnahme erledigt ist, halten Sie hier fest, ob sie gewirkt hat.',
+  ],
+  followUps: ['Followed up by', 'Folgemaßnahmen'],
+  needsFollowUp: [
+    'The action did not work. It stays unfinished until another takes it up.',
+    'Die Maßnahme hat nicht gewirkt. Sie bleibt offen, bis eine Folgemaßnahme sie aufgreift.',
+  ],
+  raiseFollowUp: ['Raise follow-up', 'Folgemaßnahme anlegen'],
 } satisfies Texts;

@@ -33,6 +33,22 @@ export const audits = {
     overdue: ['Overdue', 'Überfällig'],
   },
   year: ['Year', 'Jahr'],
+  hints: {
+    title: ['e.g. Internal audit, spring', 'z. B. Internes Audit Frühjahr'],
+    scope: ['Which sites, teams and processes?', 'Welche Standorte, Bereiche und Prozesse?'],
+    criteria: ['e.g. ISO/IEC 27001 and our own policies', 'z. B. ISO/IEC 27001 und eigene Richtlinien'],
+    conclusion: [
+      'Does the ISMS meet the criteria, and does it work?',
+      'Erfüllt das ISMS die Kriterien, und ist es wirksam?',
+    ],
+    independenceNote: [
+      'The ISMS officer would be auditing their own work. What keeps the audit impartial?',
+      'Die oder der ISB würde die eigene Arbeit prüfen. Wie bleibt das Audit unparteiisch?',
+    ],
+  },
+  chapter: ['Clause {{chapter}}', 'Abschnitt {{chapter}}'],
+  annex: ['Annex A', 'Anhang A'],
+  allClauses: ['Select all', 'Alle auswählen'],
 } satisfies Texts;
 
 export const findings = {
@@ -65,6 +81,16 @@ export const findings = {
     closed: ['Closed', 'Geschlossen'],
     noted: ['Noted', 'Vermerkt'],
   },
+  graded: {
+    major: ['Major nonconformity', 'Hauptabweichung'],
+    minor: ['Minor nonconformity', 'Nebenabweichung'],
+  },
+  hints: {
+    text: ['What did you see, and where?', 'Was haben Sie festgestellt, und wo?'],
+    requirement: ['What should have been the case?', 'Was hätte der Fall sein sollen?'],
+  },
+  add: ['Add finding', 'Feststellung erfassen'],
+  stillOpen: ['{{count, number}} open', '{{count, number}} offen'],
 } satisfies Texts;
 
 /** What each clause is about, in our own words. */

@@ -69,4 +69,36 @@ export const incidents = {
     atOnce: ['Without undue delay', 'Unverzüglich'],
     waiting: ['Not running yet', 'Frist läuft noch nicht'],
   },
+  span: {
+    days: ['{{days}} days', '{{days}} Tage'],
+    hours: ['{{hours}} h {{minutes}} min', '{{hours}} h {{minutes}} min'],
+    minutes: ['{{minutes}} min', '{{minutes}} min'],
+  },
+  left: ['{{span}} left', 'noch {{span}}'],
+  overdueBy: ['{{span}} overdue', '{{span}} überfällig'],
+  dueAt: ['Due {{when}}', 'Fällig am {{when}}'],
+  sentAt: ['Sent {{when}}', 'Gesendet am {{when}}'],
+  noLimit: ['The statute names no hours', 'Das Gesetz nennt keine Stundenfrist'],
+  runsFromReport: ['One month after the notification is sent', 'Einen Monat nach Versand der Meldung'],
+  runsFromAwareness: ['Enter when you became aware', 'Tragen Sie die Kenntniserlangung ein'],
+  statutes: [
+    'German statutes as of {{date}}. Report without undue delay: the deadlines are outer limits.',
+    'Rechtsstand {{date}}. Melden Sie unverzüglich: Die Fristen sind Höchstfristen.',
+  ],
+  recordsOnly: [
+    'Bergfried records reports and does not send them.',
+    'Bergfried dokumentiert Meldungen und versendet sie nicht.',
+  ],
+  considerDataProtection: [
+    'Personal data is affected. Check whether Art. 33 GDPR or § 169 TKG applies.',
+    'Personenbezogene Daten sind betroffen. Prüfen Sie, ob Art. 33 DSGVO oder § 169 TKG greift.',
+  ],
+  awareInFuture: [
+    'The time of awareness lies in the future, so the deadlines may be shown too late.',
+    'Die Kenntniserlangung liegt in der Zukunft. Die Fristen werden daher womöglich zu spät angezeigt.',
+  ],
+  logReport: ['Log report', 'Eintragen'],
+  editReport: ['Edit', 'Bearbeiten'],
+  logged: ['Report logged', 'Meldung eingetragen'],
+  unlogged: ['Report removed from the log', 'Eintrag der Meldung gelöscht'],
 } satisfies Texts;

@@ -37,10 +37,40 @@ export const objectives = {
   },
   measured: ['Current measurement', 'Aktueller Messwert'],
   overdue: ['Overdue', 'Überfällig'],
+  aims: {
+    atLeast: ['target at least {{target}}', 'Ziel mindestens {{target}}'],
+    atMost: ['target at most {{target}}', 'Ziel höchstens {{target}}'],
+  },
+  hints: {
+    text: ['e.g. Fewer people fall for phishing', 'z. B. Seltener auf Phishing hereinfallen'],
+    metric: ['e.g. Click rate in simulations', 'z. B. Klickrate in Simulationen'],
+    unit: ['e.g. %', 'z. B. %'],
+    baseline: ['Where you started', 'Stand zu Beginn'],
+    plan: [
+      'What will be done, with which means, and how is the result judged?',
+      'Was wird mit welchen Mitteln getan, und wie wird das Ergebnis bewertet?',
+    ],
+  },
 } satisfies Texts;
 
 export const measurements = {
   one: ['Measurement', 'Messwert'],
   many: ['Measurements', 'Messwerte'],
   fields: { objectiveId: ['Objective', 'Ziel'], value: ['Measured value', 'Messwert'] },
+  log: ['Log measurement', 'Messwert erfassen'],
+  edit: ['Edit {{name}}', '{{name}} bearbeiten'],
+  none: [
+    'Log the first value to see the progress and a chart.',
+    'Erfassen Sie den ersten Wert, um Fortschritt und Verlauf zu sehen.',
+  ],
+  outdated: [
+    'The latest value is older than the review interval. Please measure again.',
+    'Der letzte Wert ist älter als das Prüfintervall. Bitte messen Sie erneut.',
+  ],
+  valueOn: ['{{value}} on {{date}}', '{{value}} am {{date}}'],
+  series_one: ['Chart of one measurement: {{last}}', 'Diagramm mit einem Messwert: {{last}}'],
+  series_other: [
+    'Chart of {{count, number}} measurements: from {{first}} to {{last}}',
+    'Diagramm mit {{count, number}} Messwerten: von {{first}} bis {{last}}',
+  ],
 } satisfies Texts;

@@ -76,4 +76,79 @@ export const reviews = {
     opportunities: ['Opportunities from audits', 'Potenziale aus Audits'],
     improvementsRaised: ['Improvements raised', 'Angestoßene Verbesserungen'],
   },
+  hints: {
+    title: ['e.g. Annual review', 'z. B. Jahresbewertung'],
+    attendees: [
+      'Who took part? Someone from management should.',
+      'Wer hat teilgenommen? Die Geschäftsführung sollte dabei sein.',
+    ],
+    'inputs.earlierDecisions': ['What was done, and what is left?', 'Was ist umgesetzt, was steht noch aus?'],
+    'inputs.contextChanges': [
+      'New laws, sites, systems or threats?',
+      'Neue Gesetze, Standorte, Systeme oder Bedrohungen?',
+    ],
+    'inputs.partyNeeds': [
+      'Do customers or authorities expect something new?',
+      'Erwarten Kunden oder Behörden etwas Neues?',
+    ],
+    'inputs.deviations': [
+      'What keeps going wrong, and do the remedies work?',
+      'Was läuft wiederholt schief, und wirken die Korrekturen?',
+    ],
+    'inputs.measurements': ['What do the metrics and incidents show?', 'Was zeigen Kennzahlen und Vorfälle?'],
+    'inputs.auditResults': ['Which results matter most?', 'Welche Ergebnisse wiegen am schwersten?'],
+    'inputs.objectives': ['Which were missed, and why?', 'Welche Ziele wurden verfehlt, und warum?'],
+    'inputs.feedback': [
+      'Praise, complaints or questions from customers, staff and authorities',
+      'Lob, Beschwerden oder Fragen von Kunden, Beschäftigten und Behörden',
+    ],
+    'inputs.risks': [
+      'Which risks need management’s attention?',
+      'Welche Risiken brauchen die Aufmerksamkeit der Leitung?',
+    ],
+    'inputs.opportunities': ['What would help most next?', 'Was würde als Nächstes am meisten helfen?'],
+  },
+  inputsHeading: ['Inputs (clause 9.3)', 'Eingaben (Abschnitt 9.3)'],
+  inputsFilled: ['{{filled}} of {{total}} inputs', '{{filled}} von {{total}} Eingaben'],
+  facts: ['From the records', 'Aus den Einträgen'],
+  period: [
+    '“Now” covers {{from}} to {{to}}. “Before” is the previous review’s period.',
+    '„Jetzt“ umfasst die Zeit vom {{from}} bis {{to}}, „Zuvor“ den Zeitraum der vorigen Bewertung.',
+  ],
+  firstPeriod: [
+    'This is the first review, so “Now” covers everything up to {{to}}.',
+    'Dies ist die erste Bewertung. „Jetzt“ umfasst daher alles bis zum {{to}}.',
+  ],
+  decision: ['Decision {{number}}', 'Beschluss {{number}}'],
+  decisionCount_one: ['1 decision', '1 Beschluss'],
+  decisionCount_other: ['{{count, number}} decisions', '{{count, number}} Beschlüsse'],
+  addDecision: ['Add decision', 'Beschluss hinzufügen'],
+  noDecisions: [
+    'What should change or improve? Each decision can raise an action.',
+    'Was soll sich ändern oder besser werden? Aus jedem Beschluss kann eine Maßnahme entstehen.',
+  ],
+  finalise: ['Finalise', 'Abschließen'],
+  finaliseTitle: ['Finalise this review?', 'Bewertung abschließen?'],
+  finaliseText: [
+    'The review and its facts are frozen for good. Its decisions can still raise actions.',
+    'Die Bewertung und ihre Fakten werden endgültig festgeschrieben. Aus den Beschlüssen können weiter Maßnahmen entstehen.',
+  ],
+  switchRole: [
+    'Only the ISMS officer or management finalises a review. Change “Acting as” at the foot of the menu.',
+    'Nur ISB oder Geschäftsführung können eine Bewertung abschließen. Wechseln Sie die Rolle unten im Menü unter „Handeln als“.',
+  ],
+  gaps: {
+    inputs_one: ['One input is still empty.', 'Eine Eingabe ist noch leer.'],
+    inputs_other: ['{{count}} inputs are still empty.', '{{count}} Eingaben sind noch leer.'],
+    decision: ['No decision is recorded.', 'Es ist kein Beschluss erfasst.'],
+    management: [
+      'No attendee has the management role.',
+      'Niemand unter den Teilnehmenden hat die Rolle Geschäftsführung.',
+    ],
+  },
+  finalised: ['Review finalised', 'Bewertung abgeschlossen'],
+  finalisedBy: [
+    'Finalised by {{name}} ({{role}}) on {{when}}. The review and its facts no longer change.',
+    'Abgeschlossen von {{name}} ({{role}}) am {{when}}. Bewertung und Fakten ändern sich nicht mehr.',
+  ],
 } satisfies Texts;

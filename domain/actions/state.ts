@@ -9,7 +9,7 @@ export const isEffective = (action: Action): boolean =>
 
 export const isIneffective = (action: Action): boolean => action.effective === false;
 
-export const followUpsOf = (action: Action, records: Records): readonly Action[] =>
+export const followUpsOf = (action: Pick<Action, 'id'>, records: Records): readonly Action[] =>
   records.where('actions', 'followsActionId', action.id);
 
 export const lacksFollowUp = (action: Action, records: Records): boolean =>

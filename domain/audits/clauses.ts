@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/collections';
 import { choices } from '@/domain/records/fields';
 
 /** The auditable clauses of ISO/IEC 27001:2022, by number alone. */
@@ -8,3 +9,17 @@ export const clauseNumbers = [
 ] as const;
 
 export const clauses = () => choices('clauses', clauseNumbers);
+
+export type Clause = (typeof clauseNumbers)[number];
+
+/** Clauses 4 to 10, and A for the annex. */
+export const clausesByChapter = groupBy(clauseNumbers, (clause) => clause.slice(0, clause.indexOf('.')));
+
+/** Such as "4, 6.1, 9.2": a chapter that is chosen whole goes by its own number. */
+export const clausesInShort = (chosen: readonly string[]): string =>
+  [...clausesByChapter]
+    .flatMap(([chapter, all]) => {
+      const some = all.filter((clause) => chosen.includes(clause));
+      return some.length === all.length ? [chapter] : some;
+    })
+    .join(', ');

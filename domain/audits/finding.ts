@@ -23,3 +23,7 @@ export const findings: Description<'findings'> = {
   titleField: 'text',
   settle: ({ after }) => (after.type === 'nonconformity' ? {} : { grade: null }),
 };
+
+/** The text that names a finding's type, together with its grade if it has one. */
+export const findingClass = ({ type, grade }: Finding) =>
+  grade ? (`findings.graded.${grade}` as const) : (`findings.types.${type}` as const);

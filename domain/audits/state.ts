@@ -9,7 +9,7 @@ import type { Finding } from './finding';
 export const auditStatus = (audit: Audit, today: Day) =>
   audit.status === 'planned' && isPastDue(audit.date, today) ? 'overdue' : audit.status;
 
-export const findingsOf = (audit: Audit, records: Records): readonly Finding[] =>
+export const findingsOf = (audit: Pick<Audit, 'id'>, records: Records): readonly Finding[] =>
   records.where('findings', 'auditId', audit.id);
 
 export const findingStates = ['needsAction', 'open', 'closed', 'noted'] as const;

@@ -1,3 +1,4 @@
+import type { Day } from '@/domain/calendar';
 import { Failure } from '@/domain/failure';
 import type { Actor } from '@/domain/permissions/actor';
 import type { Verdict } from '@/domain/records/problem';
@@ -17,8 +18,10 @@ export function finalisingVerdict({ before, after }: Change<'reviews'>, actor: A
   );
 }
 
+export const isHeld = ({ date }: Pick<Review, 'date'>, today: Day): boolean => date !== null && date <= today;
+
 export function finalise(review: Pick<Review, 'id' | 'date'>, { now, today }: WriteContext): Edit {
   // What happened between today and its date would be missing from this review and from the next.
-  if (review.date !== null && review.date > today) throw new Failure('reviews.notHeldYet');
+  if (!isHeld(review, today)) throw new Failure('reviews.notHeldYet');
   return edit('reviews', review.id, { finalisedAt: now });
 }

@@ -18,6 +18,7 @@ import {
   rows,
   text,
 } from '@/domain/records/fields';
+import type { Records } from '@/domain/records/Records';
 import type { RecordOf } from '@/domain/records/types';
 import { isEmpty, isFilled, sameAt } from '@/domain/records/values';
 
@@ -59,6 +60,8 @@ export const reviewFields = {
 
 export type Review = RecordOf<'reviews'>;
 
+export type Decision = Review['decisions'][number];
+
 export const isFinalised = (review: Review): boolean => review.finalisedAt !== null;
 
 export const missingInputs = ({ inputs }: Pick<Review, 'inputs'>): ReviewInput[] =>
@@ -66,6 +69,9 @@ export const missingInputs = ({ inputs }: Pick<Review, 'inputs'>): ReviewInput[]
 
 export const hasDecision = ({ decisions }: Pick<Review, 'decisions'>): boolean =>
   decisions.some((decision) => isFilled(decision.text));
+
+export const managementAttended = ({ attendees }: Review, records: Records): boolean =>
+  records.getMany('users', attendees).some(({ role }) => role === 'management');
 
 const decided = (review: Review) => review.decisions.map((decision) => decision.text);
 
