@@ -8,7 +8,13 @@ export type EditValues<K extends Kind> = Partial<Values<K>> & { deleted?: boolea
 
 /** A wish to set some fields of a record. An unknown id creates the record. */
 export type Edit<K extends Kind = Kind> = {
-  [Each in K]: { kind: Each; id: string; values: EditValues<Each> };
+  [Each in K]: {
+    kind: Each;
+    id: string;
+    values: EditValues<Each>;
+    /** The stored record only held this one's place, so nothing is dated or planned as if it changed today. */
+    arrives?: boolean;
+  };
 }[K];
 
 export const edit = <K extends Kind>(kind: K, id: string, values: EditValues<K>) =>

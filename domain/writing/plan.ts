@@ -27,7 +27,7 @@ function mergedByRecord(edits: readonly Edit[]): Edit[] {
   return [...merged.values()];
 }
 
-function changeFor<K extends Kind>({ kind, id, values }: Edit<K>, context: WriteContext): Change<K> {
+function changeFor<K extends Kind>({ kind, id, values, arrives }: Edit<K>, context: WriteContext): Change<K> {
   const before = context.records.stored(kind).get(id);
   const edited: Record<string, unknown> = { deleted: false, ...((before ?? blankValues(kind)) as object) };
   for (const [name, value] of Object.entries<unknown>(values)) {
@@ -39,7 +39,7 @@ function changeFor<K extends Kind>({ kind, id, values }: Edit<K>, context: Write
     updatedBy: context.actor.id,
   }) as unknown as RecordOf<K>;
   const change = { kind, before, after };
-  Object.assign(after, describe(kind).settle?.(change, context));
+  Object.assign(after, describe(kind).settle?.(arrives ? { ...change, before: undefined } : change, context));
   return change;
 }
 
@@ -94,9 +94,10 @@ function planEdits(edits: readonly Edit[], context: WriteContext): Plan {
 export function planWrite(edits: readonly Edit[], context: WriteContext): Plan {
   const plan = planEdits(edits, context);
   if (plan.problems.length > 0) return plan;
-  const followUps = plan.changes.flatMap(
-    (change) => describe(change.kind).followUps?.(change, context) ?? [],
-  );
+  const arriving = new Set(edits.filter((each) => each.arrives).map((each) => each.id));
+  const followUps = plan.changes
+    .filter((change) => !arriving.has(change.after.id))
+    .flatMap((change) => describe(change.kind).followUps?.(change, context) ?? []);
   return followUps.length > 0 ? planEdits([...edits, ...followUps], context) : plan;
 }
 
