@@ -1,0 +1,70 @@
+import type { AccountEvent } from '@/domain/api/accounts';
+import type { CodeRequest, PasswordChangeRequest, PasswordRequest } from '@/domain/api/auth';
+
+import type { Caller } from '../access';
+import { logEvent } from '../accounts/events';
+import { ApiError } from '../ApiError';
+import type { Account } from '../storage/model';
+import { writeAs } from '../transactions';
+import { newOffer, newRecoveryCodes, spendCode } from './codes';
+import { codeLimits, guess, passwordLimits } from './guessing';
+import { hashNewPassword, isPassword } from './passwords';
+import { profileOf } from './profile';
+
+/** A stolen token is no way round the limit on guessing. */
+async function askPassword(caller: Caller, password: string) {
+  const { username, passwordHash } = caller.account;
+  const limits = passwordLimits(username, caller.address);
+  if (!(await guess(caller, limits, () => isPassword(caller, password, passwordHash))))
+    throw new ApiError('wrongPassword');
+}
+
+/** Other devices have to sign in again, with the new credentials. */
+const changeOwn = (caller: Caller, event: AccountEvent, values: Partial<Account>) =>
+  writeAs(caller, async (locked, account) => {
+    await locked.tables.accounts.update(account.username, values);
+    await locked.tables.sessions.removeAll(account.username, caller.tokenHash);
+    await logEvent(locked, event, account);
+    return profileOf(locked.own, { ...account, ...values });
+  });
+
+export async function changePassword(caller: Caller, { password, newPassword }: PasswordChangeRequest) {
+  const { username, passwordHash: oldHash } = caller.account;
+  await askPassword(caller, password);
+  if (await isPassword(caller, newPassword, oldHash)) throw new ApiError('passwordUnchanged');
+  const passwordHash = await hashNewPassword(caller, newPassword, username);
+  return changeOwn(caller, 'passwordChanged', {
+    passwordHash,
+    mustChangePassword: false,
+    offeredSecret: null,
+  });
+}
+
+export async function offerSecondFactor(caller: Caller, { password }: PasswordRequest) {
+  const { username, mustChangePassword } = caller.account;
+  if (mustChangePassword) throw new ApiError('passwordChangeRequired');
+  await askPassword(caller, password);
+  const offer = newOffer(username);
+  await writeAs(caller, ({ tables }) => tables.accounts.update(username, { offeredSecret: offer.secret }));
+  return offer;
+}
+
+export async function confirmSecondFactor(caller: Caller, { otp }: CodeRequest) {
+  const { username, offeredSecret: secret } = caller.account;
+  const confirmed = await guess(
+    caller,
+    codeLimits(username),
+    async () => secret !== null && spendCode({ secret, lastStep: 0, recoveryHashes: [] }, otp, caller.now()),
+  );
+  if (!confirmed) throw new ApiError('wrongCode');
+  const { shown, hashes } = newRecoveryCodes();
+  const secondFactor = { ...confirmed, recoveryHashes: hashes };
+  const profile = await changeOwn(caller, 'secondFactorAdded', { secondFactor, offeredSecret: null });
+  return { ...profile, recoveryCodes: shown };
+}
+
+export async function removeSecondFactor(caller: Caller, { password }: PasswordRequest) {
+  if (caller.account.requireSecondFactor) throw new ApiError('secondFactorRequired');
+  await askPassword(caller, password);
+  return changeOwn(caller, 'secondFactorRemoved', { secondFactor: null });
+}

@@ -1,0 +1,29 @@
+import type { Profile } from '@/domain/api/auth';
+import type { Kind, RecordOf } from '@/domain/records/types';
+
+import { type Caller, requiredStepOf } from '../access';
+import type { SignedInAccount } from '../storage/model';
+import type { OrganisationTables } from '../storage/Store';
+import { runAs } from '../transactions';
+
+async function currentRecord<K extends Kind>({ log }: OrganisationTables, id: string) {
+  const stored = await log.current(id);
+  return stored && (JSON.parse(stored.row) as { data: RecordOf<K> }).data;
+}
+
+export async function profileOf(own: OrganisationTables, account: SignedInAccount): Promise<Profile> {
+  const { userId, username, role, organisationId, secondFactor } = account;
+  return {
+    userId,
+    username,
+    displayName: (await currentRecord<'users'>(own, userId))?.displayName ?? username,
+    role,
+    organisationId,
+    organisationName: (await currentRecord<'organisation'>(own, 'organisation'))?.name ?? '',
+    hasSecondFactor: secondFactor !== null,
+    recoveryCodesLeft: secondFactor?.recoveryHashes.length ?? 0,
+    requiredStep: requiredStepOf(account),
+  };
+}
+
+export const readProfile = (caller: Caller) => runAs(caller, (own) => profileOf(own, caller.account));

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Day } from '@/domain/calendar';
+import type { KeyVerdict } from '@/domain/licence/licence';
+
+import type { Store } from './storage/Store';
+import { Ledgers } from './sync/Ledgers';
+
+/** What is handed in to the server. */
+export interface Parts {
+  store: Store;
+  judgeKey: (key: string, today: Day) => Promise<KeyVerdict>;
+  now?: () => Date;
+  /** For revs and ids. Tokens and secrets never come from it. */
+  newId?: () => string;
+  /** Argon2id's cost: memory in KiB, and passes. */
+  hashing?: { memoryCost: number; timeCost: number };
+}
+
+export interface Context extends Required<Parts> {
+  ledgers: Ledgers;
+}
+
+export const createContext = ({
+  store,
+  judgeKey,
+  now = () => new Date(),
+  newId = randomUUID,
+  hashing = { memoryCost: 65_536, timeCost: 3 },
+}: Parts): Context => ({ store, judgeKey, now, newId, hashing, ledgers: new Ledgers({ now, newId }) });

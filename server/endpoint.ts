@@ -1,0 +1,60 @@
+import { type Schema, ValidationError } from 'yup';
+
+import { isErrorCode } from '@/domain/api/errors';
+import { isId } from '@/domain/records/fields';
+
+import type { Visit } from './access';
+import { ApiError } from './ApiError';
+
+/** A route's work, apart from HTTP. */
+export interface Endpoint<Params = Record<string, string>, Reply = unknown> {
+  /** Throws unless the visitor may call it. Known before the body is read. */
+  admit(visit: Visit): unknown;
+  answer(visit: Visit, input: unknown, params: Params): Promise<{ status: number; reply: Reply }>;
+  mostBytes: number;
+}
+
+interface Options<Input, Reply> {
+  input?: Pick<Schema<Input>, 'validateSync'>;
+  mostBytes?: number;
+  statusOf?: (reply: Reply) => number;
+}
+
+/** No request nests deeper, and code that walks one that did would run out of stack. */
+const mostLevels = 16;
+
+const nestsDeeper = (value: unknown, levels: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  !ArrayBuffer.isView(value) &&
+  (levels === 0 || Object.values(value).some((inner) => nestsDeeper(inner, levels - 1)));
+
+function read<Input>(schema: Options<Input, unknown>['input'], input: unknown): Input {
+  if (nestsDeeper(input, mostLevels)) throw new ApiError('badRequest', { detail: 'It nests too deeply.' });
+  try {
+    return schema?.validateSync(input ?? {}, { strict: true }) as Input;
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    if (isErrorCode(error.message)) throw new ApiError(error.message);
+    throw new ApiError('badRequest', { detail: `${error.path || 'The body'} is missing or not valid.` });
+  }
+}
+
+export const endpoint = <Who, Input, Params extends object, Reply>(
+  admit: (visit: Visit) => Who,
+  work: (who: Who, input: Input, params: Params) => Promise<Reply>,
+  {
+    input: schema,
+    mostBytes = 20_000,
+    statusOf = (reply) => (reply ? 200 : 204),
+  }: Options<Input, Reply> = {},
+): Endpoint<Params, Reply> => ({
+  admit,
+  mostBytes,
+  async answer(visit, input, params) {
+    const who = admit(visit);
+    if (!Object.values(params).every(isId)) throw new ApiError('notFound');
+    const reply = await work(who, read(schema, input), params);
+    return { status: statusOf(reply), reply };
+  },
+});

@@ -1,0 +1,91 @@
+import { type MoveFinishRequest, moveLimits, type MovePart } from '@/domain/api/move';
+import { linksTo } from '@/domain/records/links';
+import { edit } from '@/domain/writing/edit';
+
+import type { Caller } from '../access';
+import { logEvent } from '../accounts/events';
+import { ApiError } from '../ApiError';
+import { profileOf } from '../auth/profile';
+import { refuseIfReadOnly } from '../licence';
+import type { Ledger } from '../sync/Ledger';
+import { type Locked, writeAs } from '../transactions';
+import { carryIn, isUnused, parsePart } from './records';
+
+function refuseIfUsed({ records }: Ledger) {
+  if (!isUnused(records)) throw new ApiError('organisationNotEmpty');
+}
+
+function moveOf({ organisation: { move } }: Locked, moveId: string) {
+  if (move?.id !== moveId) throw new ApiError('notFound');
+  return move;
+}
+
+export const startMove = (caller: Caller) =>
+  writeAs(caller, async (locked) => {
+    await locked.ledgers.open(locked, refuseIfUsed);
+    await refuseIfReadOnly(locked);
+    const moveId = locked.newId();
+    await locked.own.moveParts.clear();
+    await locked.own.update({ move: { id: moveId, finished: false } });
+    return { moveId };
+  });
+
+export async function addPart(
+  caller: Caller,
+  part: MovePart,
+  { moveId, index }: Record<'moveId' | 'index', string>,
+) {
+  if (!/^\d+$/.test(index) || Number(index) >= moveLimits.parts) throw new ApiError('notFound');
+  const json = JSON.stringify(parsePart(part));
+  await writeAs(caller, async (locked) => {
+    if (moveOf(locked, moveId).finished) throw new ApiError('organisationNotEmpty');
+    await locked.own.moveParts.set(Number(index), json);
+    if ((await locked.own.moveParts.total()).bytes > moveLimits.bytes) throw new ApiError('tooLarge');
+  });
+}
+
+async function joinedParts({ own: { moveParts } }: Locked, count: number): Promise<MovePart> {
+  if ((await moveParts.total()).parts !== count) throw new ApiError('moveIncomplete');
+  const parts: MovePart[] = [];
+  while (parts.length < count) {
+    const json = await moveParts.get(parts.length);
+    if (!json) throw new ApiError('moveIncomplete');
+    parts.push(JSON.parse(json) as MovePart);
+  }
+  return { records: parts.flatMap((part) => part.records), history: parts.flatMap((part) => part.history) };
+}
+
+/** Removes the person that was made for the officer's account, once their own has moved in. */
+function replacePerson(ledger: Ledger, oldId: string, newId: string): boolean {
+  const old = ledger.records.find(oldId);
+  if (!old || !ledger.records.get('users', newId) || linksTo(old, ledger.records).length > 0) return false;
+  ledger.write([edit('users', oldId, { deleted: true })], newId);
+  return true;
+}
+
+export const finishMove = (
+  caller: Caller,
+  request: MoveFinishRequest,
+  { moveId }: Record<'moveId', string>,
+) =>
+  writeAs(caller, async (locked, account) => {
+    const { own, tables } = locked;
+    if (moveOf(locked, moveId).finished) return profileOf(own, account);
+
+    const workspace = await joinedParts(locked, request.parts);
+    const { userId: wanted = account.userId } = request;
+    const isFree = (await own.accounts()).every((each) => each.userId !== wanted);
+    const userId = await locked.ledgers.open(locked, (ledger) => {
+      refuseIfUsed(ledger);
+      carryIn(ledger, workspace);
+      return isFree && replacePerson(ledger, account.userId, wanted) ? wanted : account.userId;
+    });
+    if (userId !== account.userId) {
+      await tables.accounts.update(account.username, { userId });
+      await tables.sessions.removeAll(account.username, caller.tokenHash);
+    }
+    await own.moveParts.clear();
+    await own.update({ move: { id: moveId, finished: true } });
+    await logEvent(locked, 'movedIn', account);
+    return profileOf(own, { ...account, userId });
+  });

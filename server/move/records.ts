@@ -1,0 +1,72 @@
+import type { MovePart } from '@/domain/api/move';
+import { isHistoryEntry } from '@/domain/backup/history';
+import { groupBy, present } from '@/domain/collections';
+import { describe, isKind, kinds } from '@/domain/records/descriptions';
+import type { Problem, Verdict } from '@/domain/records/problem';
+import type { Records } from '@/domain/records/Records';
+import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
+import { parseRecord } from '@/domain/records/validation';
+
+import { ApiError } from '../ApiError';
+import { isReservedId } from '../sync/identity';
+import type { Ledger } from '../sync/Ledger';
+
+const invalid = (kind: Kind, id: unknown, problem: Problem) =>
+  new ApiError('moveInvalid', { problem: { ...problem, kind, id: typeof id === 'string' ? id : '' } });
+
+function unreadable(what: string): never {
+  throw new ApiError('moveInvalid', { detail: `${what} cannot be read.` });
+}
+
+function parseEntry(given: Partial<Entry> | null): Entry {
+  if (!isKind(given?.kind)) return unreadable('A record');
+  const { record, problem } = parseRecord(given.kind, given.record);
+  if (problem) throw invalid(given.kind, given.record?.id, problem);
+  return entryOf(
+    given.kind,
+    'recordedBeforeMove' in record ? { ...record, recordedBeforeMove: true } : record,
+  );
+}
+
+/** Checks each item on its own, and marks the signatures, which the server did not witness. */
+export const parsePart = ({ records, history }: MovePart): MovePart => ({
+  records: records.map(parseEntry),
+  history: history.every(isHistoryEntry) ? history : unreadable('An entry of the history'),
+});
+
+/** The organisation's name and its people are there from the start. */
+export const isUnused = (records: Records): boolean =>
+  kinds.every(
+    (kind) => kind === 'organisation' || kind === 'users' || records.stored(kind).stored.length === 0,
+  );
+
+/** A rule that fails for the record both as new and as unchanged is about its state, not about a step. */
+function brokenRule<K extends Kind>(kind: K, after: RecordOf<K>, records: Records): Verdict {
+  const problemsAfter = (before?: RecordOf<K>) =>
+    present(describe(kind).rules?.({ kind, before, after }, records) ?? []);
+  return (
+    problemsAfter().find(({ code }) => problemsAfter(after).some((other) => other.code === code)) ?? false
+  );
+}
+
+function verdictOn({ kind, record }: Entry, before: Records, after: Records): Verdict {
+  const isOnlyOne =
+    (before.findStored(record.id)?.kind ?? kind) === kind && after.findStored(record.id)?.record === record;
+  const fitsKind =
+    !isReservedId(kind, record.id) && (describe(kind).lifetime !== 'single' || record.id === kind);
+  if (!isOnlyOne || !fitsKind) return { field: 'id', code: 'invalid' };
+  return !record.deleted && brokenRule(kind, record, after);
+}
+
+/** Adds a whole workspace, each record with its own history. People who are already there stay as they are. */
+export function carryIn(ledger: Ledger, { records, history }: MovePart): void {
+  const before = ledger.records;
+  const arriving = records.filter(({ kind, record }) => kind !== 'users' || !before.get('users', record.id));
+  const after = before.with(arriving);
+  for (const entry of arriving) {
+    const problem = verdictOn(entry, before, after);
+    if (problem) throw invalid(entry.kind, entry.record.id, problem);
+  }
+  const histories = groupBy(history, (entry) => entry.id);
+  ledger.add(arriving, ({ record }) => histories.get(record.id) ?? []);
+}

@@ -1,0 +1,100 @@
+import type { AccountLogEntry } from '@/domain/api/accounts';
+import type { Instant } from '@/domain/calendar';
+
+import type {
+  Account,
+  Guesses,
+  LoggedEvent,
+  Organisation,
+  Rejection,
+  Revocation,
+  Session,
+  SignedInAccount,
+  StoredHistory,
+  StoredRow,
+  Version,
+} from './model';
+
+/** Up to `rows` versions after the stamp `since`. It ends with the one that takes it to `bytes`. */
+export interface Range {
+  since: number;
+  rows: number;
+  bytes: number;
+}
+
+/** What one organisation holds. Nothing here can reach another's. */
+export interface OrganisationTables {
+  read(): Promise<Organisation | undefined>;
+  /** Reads, and keeps every other writer of the organisation waiting until the transaction ends. */
+  lock(): Promise<Organisation | undefined>;
+  update(values: Partial<Organisation>): Promise<unknown>;
+  accounts(): Promise<Account[]>;
+  log: {
+    append(versions: readonly Version[]): Promise<unknown>;
+    rows(range: Range, which: 'all' | 'current'): Promise<StoredRow[]>;
+    history(range: Range, recordId?: string): Promise<StoredHistory[]>;
+    current(recordId: string): Promise<StoredRow | undefined>;
+    has(rev: string): Promise<boolean>;
+    madeBy(changeIds: readonly string[]): Promise<{ changeId: string; row: string }[]>;
+  };
+  rejections: {
+    add(rejections: readonly Rejection[]): Promise<unknown>;
+    of(changeIds: readonly string[]): Promise<Rejection[]>;
+  };
+  attachments: {
+    add(hash: string, bytes: Uint8Array<ArrayBuffer>): Promise<unknown>;
+    get(hash: string): Promise<Uint8Array<ArrayBuffer> | undefined>;
+    among(hashes: readonly string[]): Promise<string[]>;
+  };
+  moveParts: {
+    set(index: number, json: string): Promise<unknown>;
+    get(index: number): Promise<string | undefined>;
+    total(): Promise<{ parts: number; bytes: number }>;
+    clear(): Promise<unknown>;
+  };
+  events: {
+    add(entry: AccountLogEntry): Promise<unknown>;
+    /** Newest first. */
+    before(number: number, limit: number): Promise<LoggedEvent[]>;
+  };
+}
+
+export interface Tables {
+  addOrganisation(organisation: Organisation): Promise<unknown>;
+  organisation(id: string): OrganisationTables;
+  accounts: {
+    /** False if the user name is taken. */
+    add(account: Account): Promise<boolean>;
+    get(username: string): Promise<Account | undefined>;
+    update(username: string, values: Partial<Account>): Promise<unknown>;
+  };
+  sessions: {
+    add(session: Session): Promise<unknown>;
+    accountOf(tokenHash: string, now: Instant): Promise<SignedInAccount | undefined>;
+    remove(tokenHash: string): Promise<unknown>;
+    removeAll(username: string, keptHash?: string): Promise<unknown>;
+  };
+  guesses: {
+    /** Adds one in a single step. A count that has run out starts anew. */
+    count(first: Omit<Guesses, 'count'>, now: Instant): Promise<Guesses>;
+    takeBack(subject: string, source: string): Promise<unknown>;
+    clear(subject: string): Promise<unknown>;
+  };
+  revocations: {
+    add(revocation: Revocation): Promise<unknown>;
+    get(licenceId: string): Promise<Revocation | undefined>;
+  };
+  /** Sessions and counts of guesses. */
+  removeExpired(now: Instant): Promise<unknown>;
+  ping(): Promise<unknown>;
+}
+
+export type Work<Result> = (tables: Tables) => Promise<Result>;
+
+/** All that the server keeps. Work must not start other work, since each may hold a connection. */
+export interface Store {
+  run<Result>(work: Work<Result>): Promise<Result>;
+  /** All or nothing. */
+  transaction<Result>(work: Work<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,83 @@
+import type { AccountLogEntry, Deed } from '@/domain/api/accounts';
+import type { Instant } from '@/domain/calendar';
+import type { Licence } from '@/domain/licence/licence';
+import type { Role } from '@/domain/permissions/actor';
+
+/** Its name is a record like any other. */
+export interface Organisation {
+  id: string;
+  trialStart: Instant | null;
+  licence: Licence | null;
+  requireSecondFactor: boolean;
+  /** The move that was begun last. */
+  move: { id: string; finished: boolean } | null;
+}
+
+export interface SecondFactor {
+  secret: string;
+  /** The time step of the last code taken, so that none is taken twice. */
+  lastStep: number;
+  recoveryHashes: string[];
+}
+
+export interface Account {
+  username: string;
+  organisationId: string;
+  userId: string;
+  role: Role;
+  active: boolean;
+  passwordHash: string;
+  mustChangePassword: boolean;
+  secondFactor: SecondFactor | null;
+  /** Becomes the second factor's once a code confirms it. */
+  offeredSecret: string | null;
+  created: Deed;
+  lastReset: Deed | null;
+}
+
+export interface Session {
+  tokenHash: string;
+  username: string;
+  expiresAt: Instant;
+}
+
+/** The account behind a token, with what its organisation asks of it. */
+export type SignedInAccount = Account & Pick<Organisation, 'requireSecondFactor'>;
+
+/** Guesses at one `subject` from one `source`, counted until `expiresAt`. */
+export interface Guesses {
+  subject: string;
+  source: string;
+  count: number;
+  expiresAt: Instant;
+}
+
+export type LoggedEvent = AccountLogEntry & { number: number };
+
+/** One entry of the append-only log. */
+export interface Version {
+  /** Milliseconds since 1970. */
+  stamp: number;
+  recordId: string;
+  rev: string;
+  /** Null for what the server wrote itself. */
+  changeId: string | null;
+  /** The `Row` as JSON, ready to be sent. */
+  row: string;
+  /** The `HistoryEntry[]` that led to this version, as JSON. */
+  history: string;
+}
+
+export type StoredRow = Pick<Version, 'stamp' | 'row'>;
+export type StoredHistory = Pick<Version, 'stamp' | 'history'>;
+
+/** The answer, as JSON, to a change that was not applied. */
+export interface Rejection {
+  changeId: string;
+  result: string;
+}
+
+export interface Revocation {
+  licenceId: string;
+  revokedAt: Instant;
+}

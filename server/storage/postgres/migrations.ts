@@ -1,0 +1,103 @@
+import { type Migration, sql } from 'kysely';
+
+// Records are kept as JSON text: `jsonb` cannot hold a NUL character, and text is sent on without parsing.
+const first = sql`
+  create table organisations (
+    id text collate "C" primary key,
+    trial_start timestamptz,
+    licence json,
+    require_second_factor boolean not null,
+    move json
+  );
+
+  create table accounts (
+    username text collate "C" primary key,
+    organisation_id text collate "C" not null references organisations on delete cascade,
+    user_id text not null,
+    role text not null,
+    active boolean not null,
+    password_hash text not null,
+    must_change_password boolean not null,
+    second_factor json,
+    offered_secret text,
+    created json not null,
+    last_reset json,
+    unique (organisation_id, user_id)
+  );
+
+  create table sessions (
+    token_hash text collate "C" primary key,
+    username text collate "C" not null references accounts on delete cascade,
+    expires_at timestamptz not null
+  );
+  create index on sessions (username);
+  create index on sessions (expires_at);
+
+  create table guesses (
+    subject text collate "C",
+    source text collate "C",
+    count integer not null,
+    expires_at timestamptz not null,
+    primary key (subject, source)
+  );
+
+  create table revocations (
+    licence_id text primary key,
+    revoked_at timestamptz not null
+  );
+
+  -- Without a foreign key, which would be checked for each row: a writer holds its organisation's lock.
+  create table versions (
+    organisation_id text collate "C",
+    stamp bigint,
+    record_id text collate "C" not null,
+    rev text collate "C" not null,
+    change_id text collate "C",
+    "row" text not null,
+    history text not null,
+    primary key (organisation_id, stamp),
+    unique (rev, organisation_id),
+    unique (change_id, organisation_id)
+  );
+  create index on versions (record_id, organisation_id, stamp);
+
+  create table rejections (
+    organisation_id text collate "C" references organisations on delete cascade,
+    change_id text collate "C",
+    result text not null,
+    primary key (organisation_id, change_id)
+  );
+
+  create table attachments (
+    organisation_id text collate "C" references organisations on delete cascade,
+    hash text collate "C",
+    bytes bytea not null,
+    primary key (organisation_id, hash)
+  );
+  -- PDFs and images are compressed already.
+  alter table attachments alter bytes set storage external;
+
+  create table move_parts (
+    organisation_id text collate "C" references organisations on delete cascade,
+    index integer,
+    "json" text not null,
+    primary key (organisation_id, index)
+  );
+
+  create table events (
+    organisation_id text collate "C" references organisations on delete cascade,
+    number bigint generated always as identity,
+    at timestamptz not null,
+    by text,
+    event text not null,
+    username text not null,
+    role text not null,
+    address text not null,
+    primary key (organisation_id, number)
+  );
+`;
+
+/** Run in the order of their names. One that has been released is never changed. */
+export const migrations: Record<string, Migration> = {
+  '001-first': { up: async (db) => void (await first.execute(db)) },
+};

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+
+import type { OrganisationTables } from '../Store';
+import { logTable } from './log';
+import type { Database } from './Schema';
+
+const anyOf = (values: readonly string[]) => sql<string>`any(${values})`;
+
+export function organisationTables(db: Database, organisationId: string): OrganisationTables {
+  const isOurs = sql<boolean>`organisation_id = ${organisationId}`;
+  const organisation = () => db.selectFrom('organisations').selectAll().where('id', '=', organisationId);
+  const attachments = () => db.selectFrom('attachments').where(isOurs);
+  const moveParts = () => db.selectFrom('moveParts').where(isOurs);
+
+  return {
+    read: () => organisation().executeTakeFirst(),
+    lock: () => organisation().forNoKeyUpdate().executeTakeFirst(),
+    update: (values) =>
+      db.updateTable('organisations').set(values).where('id', '=', organisationId).execute(),
+    accounts: () => db.selectFrom('accounts').selectAll().where(isOurs).orderBy('username').execute(),
+    log: logTable(db, organisationId),
+
+    rejections: {
+      add: (rejections) =>
+        db
+          .insertInto('rejections')
+          .values(rejections.map((rejection) => ({ ...rejection, organisationId })))
+          .execute(),
+      of: (changeIds) =>
+        db
+          .selectFrom('rejections')
+          .select(['changeId', 'result'])
+          .where(isOurs)
+          .where('changeId', '=', anyOf(changeIds))
+          .execute(),
+    },
+
+    attachments: {
+      add: (hash, bytes) =>
+        db
+          .insertInto('attachments')
+          .values({ organisationId, hash, bytes })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute(),
+      get: async (hash) =>
+        (await attachments().select('bytes').where('hash', '=', hash).executeTakeFirst())?.bytes,
+      among: async (hashes) =>
+        (await attachments().select('hash').where('hash', '=', anyOf(hashes)).execute()).map(
+          ({ hash }) => hash,
+        ),
+    },
+
+    moveParts: {
+      set: (index, json) =>
+        db
+          .insertInto('moveParts')
+          .values({ organisationId, index, json })
+          .onConflict((conflict) =>
+            conflict.columns(['organisationId', 'index']).doUpdateSet({ json: sql`excluded."json"` }),
+          )
+          .execute(),
+      get: async (index) =>
+        (await moveParts().select('json').where('index', '=', index).executeTakeFirst())?.json,
+      total: () =>
+        moveParts()
+          .select(sql<number>`count(*)`.as('parts'))
+          .select(sql<number>`coalesce(sum(octet_length("json")), 0)`.as('bytes'))
+          .executeTakeFirstOrThrow(),
+      clear: () => db.deleteFrom('moveParts').where(isOurs).execute(),
+    },
+
+    events: {
+      add: (entry) =>
+        db
+          .insertInto('events')
+          .values({ ...entry, organisationId })
+          .execute(),
+      before: (number, limit) =>
+        db
+          .selectFrom('events')
+          .select(['number', 'at', 'by', 'event', 'username', 'role', 'address'])
+          .where(isOurs)
+          .where('number', '<', number)
+          .orderBy('number', 'desc')
+          .limit(limit)
+          .execute(),
+    },
+  };
+}
