@@ -1,12 +1,15 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { App } from '@/app/App';
 import { testServices } from '@/test/support/services';
 
+const largeTablet = { width: 1366, height: 1024, scale: 2, fontScale: 1 };
+Dimensions.set({ window: largeTablet, screen: largeTablet });
+
 const patiently = { timeout: 20_000 };
-const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name, includeHiddenElements: true }, patiently));
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }, patiently));
 const rate = (label, name) =>
   fireEvent.press(within(screen.getByLabelText(label)).getByRole('radio', { name }));
 
