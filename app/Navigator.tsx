@@ -9,6 +9,7 @@ import { useMemo } from 'react';
 
 import { DrawerContent } from '@/components/shell/DrawerContent';
 import { ScreenFrame } from '@/components/shell/ScreenFrame';
+import { ConflictWatch } from '@/components/sync/ConflictSheet';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { FrameContext } from '@/components/workbench/register';
 import { isRouteName, type ParamList, routes } from '@/constants/routes';
@@ -82,6 +83,7 @@ export function Navigator() {
                 </Drawer.Screen>
               ))}
             </Drawer.Navigator>
+            <ConflictWatch />
           </DialogHost>
         </FrameContext>
       </NavigatorContext>

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { RestoreButton } from '@/components/backup/RestoreButton';
-import { StandaloneSetup } from '@/components/launch/StandaloneSetup';
-import { Welcome } from '@/components/launch/Welcome';
+import { FirstLaunch } from '@/components/launch/FirstLaunch';
+import { ServerGate } from '@/components/launch/ServerGate';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useStores } from '@/context/app';
@@ -22,12 +22,7 @@ export function Stages() {
     case 'loading':
       return null;
     case 'firstLaunch':
-      return (
-        <Welcome>
-          <StandaloneSetup />
-          <RestoreButton variant="link" />
-        </Welcome>
-      );
+      return <FirstLaunch last={stage.last} expired={stage.expired} />;
     case 'elsewhere':
       return (
         <EmptyState icon="browsers-outline" title={t('shell.elsewhere')} text={t('shell.elsewhereHint')}>
@@ -46,11 +41,19 @@ export function Stages() {
           <RestoreButton />
         </EmptyState>
       );
-    case 'open':
+    case 'open': {
+      const { info, sync } = stage.workspace;
       return (
-        <WorkspaceContext value={stage.workspace}>
-          <Navigator key={stage.workspace.info.database} />
+        <WorkspaceContext key={info.database} value={stage.workspace}>
+          {sync ? (
+            <ServerGate sync={sync}>
+              <Navigator />
+            </ServerGate>
+          ) : (
+            <Navigator />
+          )}
         </WorkspaceContext>
       );
+    }
   }
 }

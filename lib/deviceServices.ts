@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
+import { deviceNetwork } from './backend/deviceNetwork';
 import { openBlobStore } from './blobs/openBlobStore';
 import { systemClock } from './clock';
 import { createCipher } from './crypto/createCipher';
@@ -23,6 +24,7 @@ export const createDeviceServices = (): Services => ({
     { openDatabase, clock: systemClock },
     judgeSignedKey(process.env.EXPO_PUBLIC_LICENCE_PUBLIC_KEY),
   ),
+  network: deviceNetwork,
   newId: randomUUID,
   keyboard: hardwareKeyboard,
   writerLock: deviceWriterLock,

@@ -1,3 +1,4 @@
+import type { Network } from './backend/Backend';
 import type { OpenBlobStore } from './blobs/BlobStore';
 import type { Clock } from './clock';
 import type { CreateCipher } from './crypto/Cipher';
@@ -16,6 +17,7 @@ export interface Services {
   files: Files;
   pdf: Pdf;
   clock: Clock;
+  network: Network;
   /** For standalone mode. In server mode the licence is the organisation's. */
   licence: LicenceService;
   newId: () => string;

@@ -48,6 +48,19 @@ export const problems = {
     'Sie können nur im eigenen Namen und in der eigenen Rolle unterzeichnen.',
   ],
 
+  awaitsSigner: [
+    'The server lost this signature when it was restored. It is kept here until its signer’s device sends it again.',
+    'Der Server hat diese Unterzeichnung bei einer Wiederherstellung verloren. Sie bleibt hier erhalten, bis das Gerät der unterzeichnenden Person sie erneut sendet.',
+  ],
+  fileRefused: [
+    'The server does not take the file “{{name}}”.',
+    'Der Server nimmt die Datei „{{name}}“ nicht an.',
+  ],
+  tooLargeToSend: [
+    'This record is larger than the server takes. Shorten its texts.',
+    'Dieser Eintrag ist größer, als der Server annimmt. Kürzen Sie seine Texte.',
+  ],
+
   primaryCannotLink: [
     'A primary asset cannot be linked to other primary assets.',
     'Ein Informationswert kann nicht mit anderen Informationswerten verknüpft werden.',

@@ -1,5 +1,6 @@
 // Each export is the first part of its texts' keys. A record kind's texts go by the kind's name.
 export * from './acceptances';
+export * from './account';
 export * from './actions';
 export * from './assets';
 export * from './audits';
@@ -20,7 +21,9 @@ export * from './reports';
 export * from './reviews';
 export * from './risks';
 export * from './scope';
+export * from './serverErrors';
 export * from './settings';
 export * from './shell';
+export * from './sync';
 export * from './threats';
 export * from './workbench';

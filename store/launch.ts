@@ -2,26 +2,45 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Role } from '@/domain/permissions/actor';
 import { edit } from '@/domain/writing/edit';
+import { type Credentials, type SignIn, signIn } from '@/lib/backend/signIn';
 import type { Services } from '@/lib/services';
 import type { Database } from '@/lib/storage/Database';
 
-import { openWorkspace, type Workspace, type WorkspaceInfo } from './openWorkspace';
+import { eraseWorkspace, openWorkspace, type Workspace, type WorkspaceInfo } from './openWorkspace';
+import { createPointers } from './pointers';
+import { createSession, serverInfo } from './session';
+
+export interface SignedOut {
+  last?: SignIn;
+  /** It was the server that ended the session. */
+  expired?: boolean;
+}
 
 export type Stage =
-  | { name: 'loading' | 'firstLaunch' | 'elsewhere' }
+  | { name: 'loading' | 'elsewhere' }
+  | ({ name: 'firstLaunch' } & SignedOut)
   | { name: 'failed'; error: unknown }
   | { name: 'open'; workspace: Workspace };
 
+export type SignOutKind = 'here' | 'everywhere' | 'erase';
+
 interface LaunchState {
   stage: Stage;
+  /** The device's standalone workspace, which stays while a server's is open. */
+  standalone?: WorkspaceInfo;
   start: (options?: { takeOver: boolean }) => Promise<void>;
   /** Makes this the device's workspace, or with none returns to the first launch. Erases nothing. */
   switchTo: (workspace: Workspace | undefined) => Promise<void>;
   createStandalone: (names: { organisation: string; user: string }) => Promise<void>;
   actAs: (role: Role) => Promise<void>;
+  signIn: (credentials: Credentials) => Promise<void>;
+  /** Opens the workspace of someone who is signed in. */
+  resume: (signIn: SignIn) => Promise<void>;
+  signOut: (kind: SignOutKind) => Promise<void>;
+  leaveServer: () => Promise<void>;
+  /** Once it has moved to a server. */
+  eraseStandalone: () => Promise<void>;
 }
-
-const pointerKey = 'workspace';
 
 export const newStandaloneInfo = ({ newId, clock }: Services): WorkspaceInfo => ({
   id: newId(),
@@ -35,35 +54,59 @@ export const newStandaloneInfo = ({ newId, clock }: Services): WorkspaceInfo => 
 /** Which workspace is open on this device, and how far opening it has come. */
 export const createLaunchStore = (device: Database, services: Services) =>
   createStore<LaunchState>((set, get) => {
-    function enter(stage: Stage) {
-      const previous = get().stage;
-      if (previous.name === 'open') previous.workspace.close();
+    const pointers = createPointers(device, services.network);
+    const standAside = () => enter({ name: 'elsewhere' });
+
+    function current(): Workspace | undefined {
+      const { stage } = get();
+      return stage.name === 'open' ? stage.workspace : undefined;
+    }
+
+    /** Ends once the workspace that was open has finished its last write. */
+    async function enter(stage: Stage) {
+      const closing = current()?.close();
       set({ stage });
+      current()?.sync?.start();
+      await closing;
+    }
+
+    async function showSignIn(last: SignIn, expired?: boolean) {
+      await pointers.signOut(last);
+      await enter({ name: 'firstLaunch', last, expired });
+    }
+
+    async function storedStage(): Promise<Stage> {
+      const { standalone, last } = await pointers.read();
+      set({ standalone });
+      if (last?.token) {
+        const session = createSession(last, services, () => void showSignIn(last, true));
+        return {
+          name: 'open',
+          workspace: await openWorkspace(serverInfo(last, services), services, session),
+        };
+      }
+      if (last || !standalone) return { name: 'firstLaunch', last };
+      return { name: 'open', workspace: await openWorkspace(standalone, services) };
     }
 
     return {
       stage: { name: 'loading' },
 
       async start({ takeOver } = { takeOver: false }) {
-        const standAside = () => enter({ name: 'elsewhere' });
         try {
           if (!(await services.writerLock.acquire({ takeOver, onLost: standAside }))) return standAside();
-          const pointer = await device.getItem(pointerKey);
-          if (!pointer) return enter({ name: 'firstLaunch' });
-          enter({
-            name: 'open',
-            workspace: await openWorkspace(JSON.parse(pointer) as WorkspaceInfo, services),
-          });
+          await current()?.close();
+          await enter(await storedStage());
         } catch (error) {
-          enter({ name: 'failed', error });
+          await enter({ name: 'failed', error });
         }
       },
 
       async switchTo(workspace) {
-        await (workspace
-          ? device.setItem(pointerKey, JSON.stringify(workspace.info))
-          : device.removeItem(pointerKey));
-        enter(workspace ? { name: 'open', workspace } : { name: 'firstLaunch' });
+        await pointers.setStandalone(workspace?.info);
+        await pointers.setSignIn(undefined);
+        set({ standalone: workspace?.info });
+        await enter(workspace ? { name: 'open', workspace } : { name: 'firstLaunch' });
       },
 
       async createStandalone({ organisation, user }) {
@@ -76,10 +119,30 @@ export const createLaunchStore = (device: Database, services: Services) =>
       },
 
       async actAs(role) {
-        const { stage } = get();
-        if (stage.name !== 'open') return;
-        stage.workspace.actor.setState({ role });
-        await device.setItem(pointerKey, JSON.stringify({ ...stage.workspace.info, role }));
+        const workspace = current();
+        if (workspace?.info.mode !== 'standalone') return;
+        workspace.actor.setState({ role });
+        await pointers.setStandalone({ ...workspace.info, role });
+      },
+
+      signIn: async (credentials) => get().resume(await signIn(credentials, services.network)),
+      resume: (next) => pointers.setSignIn(next).then(() => get().start()),
+      leaveServer: () => pointers.setSignIn(undefined).then(() => get().start()),
+
+      async signOut(kind) {
+        const workspace = current();
+        const session = workspace?.sync?.session;
+        if (!session) return;
+        if (kind === 'everywhere') await session.backend.call('POST /auth/logout-everywhere');
+        if (kind === 'erase') await workspace.close().then(() => eraseWorkspace(workspace.info, services));
+        await showSignIn(session.signIn);
+      },
+
+      async eraseStandalone() {
+        const { standalone } = get();
+        await pointers.setStandalone(undefined);
+        set({ standalone: undefined });
+        if (standalone) await eraseWorkspace(standalone, services);
       },
     };
   });

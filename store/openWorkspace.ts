@@ -1,13 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 
 import { dayOf, type Instant } from '@/domain/calendar';
+import { historyEntry } from '@/domain/history/entry';
 import type { Actor, Mode, Role } from '@/domain/permissions/actor';
 import type { Isms } from '@/domain/records/Records';
+import { entryOf } from '@/domain/records/types';
+import type { Change } from '@/domain/writing/edit';
 import type { Services } from '@/lib/services';
 import type { History } from '@/lib/storage/HistoryLog';
 import { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
 
 import { createDraftsStore } from './drafts';
+import type { Session } from './session';
+import { openSync, type Sync } from './sync/openSync';
 import { createWriter } from './writer';
 
 /** What the device remembers of its workspace. Switching to another is one write of this. */
@@ -22,7 +27,7 @@ export interface WorkspaceInfo {
 }
 
 /** Reads a workspace and builds the stores that live for as long as it is open. */
-export async function openWorkspace(info: WorkspaceInfo, services: Services) {
+export async function openWorkspace(info: WorkspaceInfo, services: Services, session?: Session) {
   const database = services.openDatabase(info.database);
   const drafts = createDraftsStore(database);
   const [storage] = await Promise.all([WorkspaceStorage.open(database), drafts.persist.rehydrate()]);
@@ -37,22 +42,43 @@ export async function openWorkspace(info: WorkspaceInfo, services: Services) {
     readOnly: false,
   }));
 
-  const history: History = storage.history;
+  const blobs = services.openBlobStore(info.database);
+
+  // In server mode it is the server that keeps the history.
+  const store = (changes: readonly Change[]): Promise<void> =>
+    sync?.enqueue(changes) ??
+    storage.save(
+      changes.map(({ kind, after }) => entryOf(kind, after)),
+      changes.map((change) => historyEntry(change, actor.getState().role)),
+    );
+  const writer = createWriter({ services, isms, actor, store });
+  const sync: Sync | undefined =
+    session && (await openSync({ storage, blobs, isms, drafts, ...writer }, session, services));
+  const history: History = sync?.history ?? storage.history;
+
+  const stopClock = services.clock.onTick(() => {
+    const today = dayOf(services.clock.now());
+    if (today !== isms.getState().today) isms.setState({ today });
+  });
 
   return {
     info,
     storage,
     /** Read history and files through these two: in server mode they fetch what the device lacks. */
     history,
-    blobs: services.openBlobStore(info.database),
+    blobs: sync?.blobs.store ?? blobs,
     isms,
     actor,
     drafts,
-    writer: createWriter({ services, storage, isms, actor }),
-    close: services.clock.onTick(() => {
-      const today = dayOf(services.clock.now());
-      if (today !== isms.getState().today) isms.setState({ today });
-    }),
+    writer,
+    /** Absent in standalone mode. */
+    sync,
+    close() {
+      stopClock();
+      sync?.stop();
+      session?.close();
+      return writer.close();
+    },
   };
 }
 

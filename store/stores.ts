@@ -18,7 +18,9 @@ export function createStores(services: Services) {
     if (stage === previous.stage) return;
     stopGoverning?.();
     stopGoverning =
-      stage.name === 'open' ? licence.getState().govern(stage.workspace.actor, services.licence) : undefined;
+      stage.name === 'open'
+        ? licence.getState().govern(stage.workspace.actor, stage.workspace.sync?.licence ?? services.licence)
+        : undefined;
   });
 
   return {

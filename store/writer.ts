@@ -2,28 +2,37 @@ import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { dayOf } from '@/domain/calendar';
-import { historyEntry } from '@/domain/history/entry';
+import { Failure } from '@/domain/failure';
 import type { Actor } from '@/domain/permissions/actor';
 import type { Isms } from '@/domain/records/Records';
-import { entryOf } from '@/domain/records/types';
 import type { Change, Edit, WriteContext } from '@/domain/writing/edit';
 import { planOrRefuse } from '@/domain/writing/plan';
 import type { Services } from '@/lib/services';
-import type { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
 
 /** As a function, the edits are worked out when it is their turn, from the records as they stand then. */
 export type Edits = readonly Edit[] | ((context: WriteContext) => readonly Edit[]);
 
 interface WriterParts {
   services: Pick<Services, 'clock' | 'newId'>;
-  storage: WorkspaceStorage;
   isms: StoreApi<Isms>;
   actor: StoreApi<Actor>;
+  store: (changes: readonly Change[]) => Promise<void>;
 }
 
+/** Runs what touches the records, one task at a time. */
+export type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
 /** The one way in which the app changes a record. */
-export function createWriter({ services, storage, isms, actor }: WriterParts) {
-  const inTurn = pLimit(1);
+export function createWriter({ services, isms, actor, store }: WriterParts) {
+  const oneAtATime = pLimit(1);
+  let isClosed = false;
+  const inTurn: InTurn = (task) => (isClosed ? Promise.reject(new Failure('sync.closed')) : oneAtATime(task));
+
+  /** Another tab may own the storage from now on, so a late reply must not be written. */
+  function close(): Promise<void> {
+    isClosed = true;
+    return oneAtATime(() => undefined);
+  }
 
   function context(): WriteContext {
     const now = services.clock.now();
@@ -45,15 +54,12 @@ export function createWriter({ services, storage, isms, actor }: WriterParts) {
         current,
       );
       if (changes.length === 0) return changes;
-      await storage.save(
-        changes.map(({ kind, after }) => entryOf(kind, after)),
-        changes.map((change) => historyEntry(change, current.actor.role)),
-      );
+      await store(changes);
       isms.setState({ records, today: current.today });
       return changes;
     });
 
-  return { write, context };
+  return { write, context, inTurn, close };
 }
 
 export type Writer = ReturnType<typeof createWriter>;

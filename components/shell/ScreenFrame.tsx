@@ -3,9 +3,11 @@ import { type ReactNode, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
 
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { BannerContext } from '@/components/ui/Page';
 import { useWording } from '@/context/appearance';
 import { causeOf } from '@/domain/failure';
 
@@ -23,6 +25,8 @@ function Crash({ error, resetErrorBoundary }: FallbackProps) {
   );
 }
 
+const banner = <SyncBanner />;
+
 /** Around every screen. One that is out of view is unmounted, so a save redraws only what can be seen. */
 export function ScreenFrame({ children }: { children: ReactNode }) {
   if (!useIsFocused()) return null;
@@ -30,7 +34,9 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
     <View role="main" className="flex-1">
       <ErrorBoundary FallbackComponent={Crash}>
         <DialogHost>
-          <Suspense>{children}</Suspense>
+          <BannerContext value={banner}>
+            <Suspense>{children}</Suspense>
+          </BannerContext>
         </DialogHost>
       </ErrorBoundary>
     </View>

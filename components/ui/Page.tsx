@@ -1,6 +1,6 @@
 import { DrawerActions } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useWidth, useWording } from '@/context/appearance';
@@ -8,6 +8,9 @@ import { useNavigator } from '@/context/navigator';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** What stands below the title of every screen. */
+export const BannerContext = createContext<ReactNode>(null);
 
 interface HeaderProps {
   title: string;
@@ -20,25 +23,29 @@ export function PageHeader({ title, subtitle, actions }: HeaderProps) {
   const { t } = useWording();
   const navigator = useNavigator();
   const width = useWidth();
+  const banner = useContext(BannerContext);
   return (
-    <View className="min-h-[52px] flex-row items-center gap-1.5">
-      {width !== 'desk' && (
-        <View className="-ml-2">
-          <IconButton
-            icon="menu"
-            color="ink"
-            label={t('shell.openMenu')}
-            onPress={() => navigator.dispatch(DrawerActions.openDrawer())}
-          />
+    <View>
+      <View className="min-h-[52px] flex-row items-center gap-1.5">
+        {width !== 'desk' && (
+          <View className="-ml-2">
+            <IconButton
+              icon="menu"
+              color="ink"
+              label={t('shell.openMenu')}
+              onPress={() => navigator.dispatch(DrawerActions.openDrawer())}
+            />
+          </View>
+        )}
+        <View className="flex-1">
+          <Text role="heading" variant={/\S{13}/.test(title) ? 'heading' : 'title'}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </View>
-      )}
-      <View className="flex-1">
-        <Text role="heading" variant={/\S{13}/.test(title) ? 'heading' : 'title'}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {actions}
       </View>
-      {actions}
+      {banner}
     </View>
   );
 }

@@ -26,7 +26,10 @@ function parse(line: string): HistoryEntry | undefined {
 /** A line added to such a page would run into its broken end and be lost with it. */
 const isCutOff = (page: string) => page !== '' && !page.endsWith('\n');
 
-export type History = Pick<HistoryLog, 'of' | 'all'>;
+export interface History extends Pick<HistoryLog, 'of'> {
+  /** With `onGap`, a server that is out of reach is no error: it is called, and what the device has is given. */
+  all(onGap?: () => void): ReturnType<HistoryLog['all']>;
+}
 
 /**
  * Who changed what, as pages of JSON lines under `history/<bucket>/<page>`. Nothing is read at the start,

@@ -48,6 +48,10 @@ export class Shards<Item extends { id: string }> {
     return opened;
   }
 
+  get(id: string): Item | undefined {
+    return this.shards.get(this.homes.get(id) ?? -1)?.get(id);
+  }
+
   items(): Item[] {
     return [...this.shards.values()].flatMap((shard) => [...shard.values()]);
   }

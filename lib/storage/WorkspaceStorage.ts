@@ -59,12 +59,14 @@ export class WorkspaceStorage {
     entries: readonly Entry[],
     history: readonly HistoryEntry[],
     alongside: readonly Staged[] = [],
+    removed: readonly Entry[] = [],
   ): Promise<void> {
     try {
       const parts = [await this.history.stage(history), ...alongside];
-      for (const [kind, group] of groupBy(entries, (entry) => entry.kind)) {
-        const staged = this.shards.get(kind)?.stage(group.map((entry) => entry.record));
-        if (staged) parts.push(staged);
+      const byKind = groupBy(entries, (entry) => entry.kind);
+      for (const [kind, shards] of this.shards) {
+        const removedIds = removed.filter((entry) => entry.kind === kind).map(({ record }) => record.id);
+        parts.push(shards.stage(byKind.get(kind)?.map(({ record }) => record) ?? [], removedIds));
       }
       await this.database.setMany(Object.fromEntries(parts.flatMap((part) => Object.entries(part.entries))));
       for (const part of parts) part.stored?.();

@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { memoryStorage } from '@/dev/memoryStorage';
 import { judgeTestKey } from '@/dev/testLicences';
+import { isLoopback } from '@/lib/backend/address';
+import type { Network } from '@/lib/backend/Backend';
+import { createHttp } from '@/lib/backend/httpBackend';
 import { createDeviceLicence } from '@/lib/licence/deviceLicence';
 import type { Services } from '@/lib/services';
 
@@ -23,6 +26,15 @@ export function testClock(start = '2027-01-08T09:00:00') {
   };
 }
 
+/** It never says that a sync is due. */
+export const testNetwork: Network = {
+  connect: createHttp({ proxy: false }),
+  allowsPlainHttp: isLoopback,
+  suggestedAddress: '',
+  isOnline: async () => true,
+  onSyncDue: () => () => {},
+};
+
 /** Services for a test outside the browser: everything in memory, and a clock that stands still. */
 export function testServices<Own extends Partial<Services>>(own = {} as Own) {
   const device = { ...memoryStorage(), clock: testClock(), ...own };
@@ -36,6 +48,7 @@ export function testServices<Own extends Partial<Services>>(own = {} as Own) {
       view: async () => {},
       removeCopies() {},
     },
+    network: testNetwork,
     newId: () => randomUUID(),
     keyboard: { label: () => '', listen: () => () => {} },
     writerLock: { acquire: async () => true },

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useWording } from '@/context/appearance';
+import type { PasswordRequest, SecondFactorOffer, SecondFactorReply } from '@/domain/api/auth';
+import { useRequestForm } from '@/hooks/useRequestForm';
+
+import type { StepProps } from './PasswordChange';
+import { currentPasswordField, PasswordField } from './PasswordField';
+import { QrCode } from './QrCode';
+import { RecoveryCodes } from './RecoveryCodes';
+import { Submit } from './Submit';
+
+interface AskProps {
+  hint: string;
+  label: string;
+  send: (request: PasswordRequest) => Promise<unknown>;
+}
+
+function AskPassword({ hint, label, send }: AskProps) {
+  const { t } = useWording();
+  const form = useRequestForm({ password: currentPasswordField }, send);
+  return (
+    <>
+      <Text color="muted">{hint}</Text>
+      <PasswordField label={t('signIn.password')} autoFocus {...form.input('password')} />
+      <Submit form={form} label={label} />
+    </>
+  );
+}
+
+function Pairing({
+  offer,
+  send,
+}: {
+  offer: SecondFactorOffer;
+  send: (code: { otp: string }) => Promise<void>;
+}) {
+  const { t } = useWording();
+  const form = useRequestForm({ otp: { blamedFor: ['serverErrors.wrongCode'] } }, send);
+  return (
+    <>
+      <Text color="muted">{t('secondFactor.scan')}</Text>
+      <QrCode text={offer.uri} label={t('secondFactor.qrCode')} />
+      <Text variant="label" selectable className="text-center">
+        {offer.secret.match(/.{1,4}/g)?.join(' ')}
+      </Text>
+      <TextField
+        label={t('signIn.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        {...form.input('otp')}
+      />
+      <Submit form={form} label={t('secondFactor.confirm')} />
+    </>
+  );
+}
+
+/** The password, then the QR code, then the recovery codes. */
+export function SecondFactorSetup({ session: { backend }, onDone }: StepProps) {
+  const { t } = useWording();
+  const [offer, setOffer] = useState<SecondFactorOffer>();
+  const [reply, setReply] = useState<SecondFactorReply>();
+
+  if (reply) {
+    const { recoveryCodes, ...profile } = reply;
+    return <RecoveryCodes codes={recoveryCodes} onKept={() => onDone(profile)} />;
+  }
+  return offer ? (
+    <Pairing
+      offer={offer}
+      send={(code) => backend.call('POST /auth/second-factor/confirm', code).then(setReply)}
+    />
+  ) : (
+    <AskPassword
+      hint={t('secondFactor.hint')}
+      label={t('common.continue')}
+      send={(request) => backend.call('POST /auth/second-factor', request).then(setOffer)}
+    />
+  );
+}
+
+export function SecondFactorRemoval({ session: { backend }, onDone }: StepProps) {
+  const { t } = useWording();
+  return (
+    <AskPassword
+      hint={t('secondFactor.removeHint')}
+      label={t('secondFactor.remove')}
+      send={(request) => backend.call('POST /auth/second-factor/remove', request).then(onDone)}
+    />
+  );
+}

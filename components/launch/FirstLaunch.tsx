@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
+import { useStores } from '@/context/app';
+import { useWording } from '@/context/appearance';
+import type { Mode } from '@/domain/permissions/actor';
+import type { SignedOut } from '@/store/launch';
+
+import { SignInForm } from './SignInForm';
+import { StandaloneSetup } from './StandaloneSetup';
+import { Welcome } from './Welcome';
+
+const modes = ['standalone', 'server'] as const;
+
+function Standalone() {
+  const { t } = useWording();
+  const { standalone, leaveServer } = useStore(useStores().launch);
+  if (!standalone) return <StandaloneSetup />;
+  return (
+    <>
+      <Text color="muted">{t('mode.kept')}</Text>
+      <Button variant="primary" label={t('mode.reopen')} onPress={leaveServer} />
+    </>
+  );
+}
+
+export function FirstLaunch({ last, expired }: SignedOut) {
+  const { t } = useWording();
+  const [mode, setMode] = useState<Mode>(last ? 'server' : 'standalone');
+  return (
+    <Welcome>
+      <Segments<Mode>
+        label={t('mode.label')}
+        options={modes.map((value) => ({ value, label: t(`mode.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'standalone' ? (
+        <Standalone />
+      ) : (
+        <>
+          {expired && <Notice text={t('signIn.expired')} />}
+          <SignInForm address={last?.address} username={last?.profile.username} />
+          <Text variant="caption" className="text-center">
+            {t('signIn.hint')}
+          </Text>
+        </>
+      )}
+    </Welcome>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import { PasswordField, verbatim } from '@/components/account/PasswordField';
+import { Submit } from '@/components/account/Submit';
+import { TextField } from '@/components/ui/TextField';
+import { useServices, useStores } from '@/context/app';
+import { useWording } from '@/context/appearance';
+import { useRequestForm } from '@/hooks/useRequestForm';
+import { failedWith } from '@/lib/backend/Backend';
+
+const addressFailures = [
+  'signIn.notAnAddress',
+  'signIn.plainHttp',
+  'signIn.noAnswer',
+  'serverErrors.notBergfried',
+] as const;
+
+export function SignInForm({ address, username }: { address?: string; username?: string }) {
+  const { t } = useWording();
+  const { network } = useServices();
+  const { signIn } = useStores().launch.getState();
+  const [asksForCode, setAsksForCode] = useState(false);
+
+  const form = useRequestForm(
+    {
+      address: { initial: address ?? network.suggestedAddress, blamedFor: addressFailures },
+      username: { initial: username },
+      password: { blamedFor: ['serverErrors.wrongCredentials'] },
+      otp: { optional: true, blamedFor: ['serverErrors.wrongOtp'] },
+    },
+    (typed) =>
+      signIn({ ...typed, username: typed.username.trim(), otp: typed.otp || undefined }).catch(
+        (error: unknown) => {
+          if (!failedWith(error, 'otpRequired')) throw error;
+          setAsksForCode(true);
+        },
+      ),
+  );
+
+  return (
+    <>
+      <TextField
+        label={t('signIn.address')}
+        placeholder={t('signIn.addressExample')}
+        inputMode="url"
+        {...verbatim}
+        {...form.input('address')}
+      />
+      <TextField
+        label={t('signIn.username')}
+        autoComplete="username"
+        {...verbatim}
+        {...form.input('username')}
+      />
+      <PasswordField label={t('signIn.password')} {...form.input('password')} />
+      {asksForCode && (
+        <TextField
+          label={t('signIn.code')}
+          note={t('serverErrors.otpRequired')}
+          autoComplete="one-time-code"
+          autoFocus
+          {...verbatim}
+          {...form.input('otp')}
+        />
+      )}
+      <Submit form={form} label={t('signIn.submit')} />
+    </>
+  );
+}

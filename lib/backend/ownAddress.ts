@@ -1,0 +1,2 @@
+/** An installed app came from no server. */
+export const ownAddress = '';

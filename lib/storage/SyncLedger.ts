@@ -1,0 +1,113 @@
+import { blankValues, kinds } from '@/domain/records/descriptions';
+import type { Kind, RecordOf } from '@/domain/records/types';
+import type { Copy, Queued } from '@/domain/sync/copy';
+import type { Cursor } from '@/domain/sync/cursor';
+
+import type { Staged } from './Database';
+import { Shards } from './Shards';
+import type { WorkspaceStorage } from './WorkspaceStorage';
+
+interface Rev {
+  id: string;
+  rev: string | null;
+}
+
+interface QueueItem {
+  id: string;
+  kind: Kind;
+  order: number;
+  queued: Queued;
+}
+
+interface Position {
+  cursor: Cursor;
+  /** The last revs that newer ones replaced. After a restore they show how much of the log is shared. */
+  formerRevs: string[];
+  /** The record kinds and the damaged shards. When they change, everything is pulled again. */
+  readWith: string;
+}
+
+const positionKey = 'sync/position';
+const mostFormerRevs = 200;
+
+/** A field that the other side's release does not know yet is blank. */
+export const withBlanks = (kind: Kind, record: RecordOf): RecordOf => ({ ...blankValues(kind), ...record });
+
+function revive({ queued, ...item }: QueueItem): QueueItem {
+  const { base, theirs } = queued;
+  return {
+    ...item,
+    queued: {
+      ...queued,
+      base: base && withBlanks(item.kind, base),
+      theirs: theirs && { ...theirs, data: withBlanks(item.kind, theirs.data) },
+    },
+  };
+}
+
+/** What sync keeps beside the records: each one's rev, the queue and the cursor. */
+export class SyncLedger {
+  /** Oldest first. */
+  readonly queue: Map<string, QueueItem>;
+  private nextOrder: number;
+
+  private constructor(
+    private readonly revShards: Shards<Rev>,
+    private readonly queueShards: Shards<QueueItem>,
+    public position: Position,
+  ) {
+    const items = queueShards.items().sort((one, other) => one.order - other.order);
+    this.queue = new Map(items.map((item) => [item.id, item]));
+    this.nextOrder = (items.at(-1)?.order ?? 0) + 1;
+  }
+
+  static async open({ database, damaged }: WorkspaceStorage): Promise<SyncLedger> {
+    const keys = await database.getAllKeys();
+    const [revs, queue, text] = await Promise.all([
+      Shards.open<Rev>(database, keys, 'sync/revs'),
+      Shards.open<QueueItem>(database, keys, 'sync/queue', revive),
+      database.getItem(positionKey),
+    ]);
+    const stored = text ? (JSON.parse(text) as Position) : { cursor: {}, formerRevs: [], readWith: '' };
+    const readWith = [...kinds, ...damaged.map(({ key }) => key), ...revs.damaged, ...queue.damaged].join();
+    const cursor = stored.readWith === readWith ? stored.cursor : { ...stored.cursor, since: undefined };
+    return new SyncLedger(revs, queue, { ...stored, cursor, readWith });
+  }
+
+  revOf(id: string): string | null {
+    return this.revShards.get(id)?.rev ?? null;
+  }
+
+  /** For the same transaction as the copies' records. `removed` are ids that leave the device altogether. */
+  stage(copies: readonly Copy[], removed: readonly string[], cursor?: Cursor): Staged[] {
+    const revs: Rev[] = [];
+    const items: QueueItem[] = [];
+    const settled = [...removed];
+    const formerRevs = [...this.position.formerRevs];
+
+    for (const { kind, record, rev, queued } of copies) {
+      const { id } = record;
+      const [formerRev, item] = [this.revOf(id), this.queue.get(id)];
+      if (rev !== formerRev) revs.push({ id, rev });
+      if (rev !== formerRev && formerRev) formerRevs.push(formerRev);
+      if (queued === item?.queued) continue;
+      if (queued) items.push({ id, kind, order: item?.order ?? this.nextOrder++, queued });
+      else settled.push(id);
+    }
+
+    const position = {
+      ...this.position,
+      cursor: { ...this.position.cursor, ...cursor },
+      formerRevs: formerRevs.slice(-mostFormerRevs),
+    };
+    const own: Staged = {
+      entries: { [positionKey]: JSON.stringify(position) },
+      stored: () => {
+        this.position = position;
+        for (const id of settled) this.queue.delete(id);
+        for (const item of items) this.queue.set(item.id, item);
+      },
+    };
+    return [this.revShards.stage(revs), this.queueShards.stage(items, settled), own];
+  }
+}

@@ -1,0 +1,49 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { createStore } from 'zustand/vanilla';
+
+import type { Profile } from '@/domain/api/auth';
+import type { SignIn } from '@/lib/backend/signIn';
+import type { Services } from '@/lib/services';
+
+import type { WorkspaceInfo } from './openWorkspace';
+
+/** Each server, organisation and user has a database of its own, so no queue leaves under another's token. */
+export function serverInfo({ address, profile }: SignIn, { clock }: Services): WorkspaceInfo {
+  const { organisationId, userId, role } = profile;
+  const hash = bytesToHex(sha256(utf8ToBytes(JSON.stringify([address, organisationId, userId]))));
+  return {
+    id: organisationId,
+    database: `bergfried-${hash.slice(0, 32)}`,
+    mode: 'server',
+    createdAt: clock.now().toISOString(),
+    userId,
+    role,
+  };
+}
+
+/** A signed-in user's line to their server. */
+export function createSession(signIn: SignIn, { network }: Services, onSignedOut?: () => void) {
+  const { address, token } = signIn;
+  const profile = createStore<Profile>(() => signIn.profile);
+  const calls = new AbortController();
+  const backend = network.connect({
+    address,
+    token,
+    signal: calls.signal,
+    onTurnedAway(reason) {
+      if (reason !== 'signedOut') profile.setState({ requiredStep: reason });
+      else if (!calls.signal.aborted) onSignedOut?.();
+    },
+  });
+  return {
+    signIn,
+    profile,
+    backend,
+    /** Where the server cannot be asked, the profile stays as it is known. */
+    refresh: () => backend.call('GET /auth/profile').then(profile.setState, () => undefined),
+    close: () => calls.abort(),
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

@@ -1,0 +1,106 @@
+import { protocol, type PushedChange, type PushResult } from '@/domain/api/sync';
+import { present } from '@/domain/collections';
+import type { Problem } from '@/domain/records/problem';
+import { answered, type Copy, retried } from '@/domain/sync/copy';
+import { anchorAfter, type Cursor } from '@/domain/sync/cursor';
+import { dispatched, inPushes, isDue, type Parcel } from '@/domain/sync/sending';
+import { failedWith, ServerFailure } from '@/lib/backend/Backend';
+
+import type { SyncParts } from './parts';
+import { readable } from './pull';
+
+/** Answers are stored a round at a time, so that a long queue redraws the screen seldom. */
+const changesPerRound = 5_000;
+
+type Answer = [PushedChange, PushResult];
+
+const rowsIn = (answers: Answer[]) => answers.flatMap(([, result]) => ('row' in result ? [result.row] : []));
+
+const refusal = ({ change }: Parcel, reason: Problem): Answer => [
+  change,
+  { changeId: change.changeId, outcome: 'refused', reason },
+];
+
+async function send(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anchor']): Promise<Answer[]> {
+  const [first] = parcels;
+  if (!first) return [];
+  try {
+    const changes = parcels.map(({ change }) => change);
+    const { results } = await parts.backend.call('POST /sync/push', {
+      protocol,
+      anchor: anchor?.rev,
+      changes,
+    });
+    return changes.map((change, index) => {
+      const result = results[index];
+      if (result?.changeId !== change.changeId) throw new ServerFailure('notBergfried');
+      return [change, 'row' in result ? { ...result, row: readable(result.row) } : result];
+    });
+  } catch (error) {
+    if (!failedWith(error, 'tooLarge') || parcels.length > 1) throw error;
+    return [refusal(first, { code: 'tooLargeToSend' })];
+  }
+}
+
+async function deliver(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anchor']): Promise<Answer[]> {
+  const refusedHashes = await parts.blobs.send(parcels.flatMap(({ files }) => files.map(({ hash }) => hash)));
+  const ready: Parcel[] = [];
+  const refusals: Answer[] = [];
+  for (const parcel of parcels) {
+    const file = parcel.files.find(({ hash }) => refusedHashes.has(hash));
+    if (file) refusals.push(refusal(parcel, { code: 'fileRefused', values: { name: file.name } }));
+    else ready.push(parcel);
+  }
+  return [...refusals, ...(await send(parts, ready, anchor))];
+}
+
+function nextRound({ replica, userId, newId }: SyncParts): Copy[] {
+  const round: Copy[] = [];
+  for (const id of replica.ledger.queue.keys()) {
+    const copy = replica.queuedCopy(id);
+    if (copy && isDue(copy, replica.stateOf)) round.push(dispatched(copy, userId, newId));
+    if (round.length === changesPerRound) break;
+  }
+  return round;
+}
+
+async function pushRound(parts: SyncParts, round: Copy[]): Promise<Answer[]> {
+  const { replica } = parts;
+  const answers: Answer[] = [];
+  let { anchor } = replica.ledger.position.cursor;
+  const settle = ([{ id }, result]: Answer) => {
+    const copy = replica.queuedCopy(id);
+    return copy && answered(copy, result);
+  };
+  try {
+    for (const parcels of inPushes(round)) {
+      const delivered = await deliver(parts, parcels, anchor);
+      anchor = anchorAfter(anchor, rowsIn(delivered));
+      answers.push(...delivered);
+    }
+  } finally {
+    if (answers.length > 0)
+      await replica.update(() => ({ copies: present(answers.map(settle)), cursor: { anchor } }));
+  }
+  return answers;
+}
+
+/** Sends the queue, oldest first. Each change is stored as sent before it leaves. */
+export async function push(parts: SyncParts): Promise<void> {
+  const { replica } = parts;
+  const refusedIds: string[] = [];
+  let anyApplied = false;
+  for (;;) {
+    const round = await replica.update(() => ({ copies: nextRound(parts) }));
+    if (round.length === 0) break;
+    for (const [{ id }, { outcome }] of await pushRound(parts, round)) {
+      anyApplied ||= outcome === 'applied';
+      if (outcome === 'refused') refusedIds.push(id);
+    }
+  }
+  if (!anyApplied || refusedIds.length === 0) return;
+
+  // A record keeps its place when it is edited again, so it may have relied on one behind it.
+  await replica.update(() => ({ copies: replica.queuedCopies(refusedIds).map(retried) }));
+  await push(parts);
+}
