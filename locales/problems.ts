@@ -61,6 +61,16 @@ export const problems = {
     'Dieser Eintrag ist größer, als der Server annimmt. Kürzen Sie seine Texte.',
   ],
 
+  managementApproves: ['Only management approves this.', 'Das kann nur die Geschäftsführung freigeben.'],
+  officerApproves: [
+    'Only the ISMS officer or management approves a document.',
+    'Ein Dokument können nur ISB oder Geschäftsführung freigeben.',
+  ],
+  auditorApproves: [
+    'Only an auditor or management approves an audit report.',
+    'Einen Auditbericht können nur Auditor(in) oder Geschäftsführung freigeben.',
+  ],
+
   primaryCannotLink: [
     'A primary asset cannot be linked to other primary assets.',
     'Ein Informationswert kann nicht mit anderen Informationswerten verknüpft werden.',

@@ -2,6 +2,7 @@
 export * from './acceptances';
 export * from './account';
 export * from './actions';
+export * from './approvals';
 export * from './assets';
 export * from './audits';
 export * from './backup';
@@ -13,6 +14,7 @@ export * from './files';
 export * from './importing';
 export * from './incidents';
 export * from './licence';
+export * from './history';
 export * from './measures';
 export * from './objectives';
 export * from './organisation';

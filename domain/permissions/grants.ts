@@ -38,6 +38,7 @@ const grants: Record<Kind, Grants> = {
   reviews: leadership,
   actions: { ...auditing, riskOwner: 'own', management: 'add' },
   documents: everyone,
+  approvals: { officer: 'add', auditor: 'add', management: 'add' },
   incidents: everyone,
 };
 

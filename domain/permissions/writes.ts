@@ -1,3 +1,4 @@
+import { approvalVerdict } from '@/domain/approvals/permission';
 import { unique } from '@/domain/collections';
 import type { Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
@@ -69,6 +70,7 @@ const reservations: ByKind<Verdict> = {
     after.acceptThreshold > (before?.acceptThreshold ?? criteriaFields.acceptThreshold.blank) &&
     !mayActAs(actor, 'management') && { field: 'acceptThreshold', code: 'managementOnly' },
   acceptances: ({ after }, records, actor) => acceptanceVerdict(after, records, actor),
+  approvals: ({ after }, records, actor) => approvalVerdict(after, records, actor),
   reviews: (change, _records, actor) => finalisingVerdict(change, actor),
 };
 

@@ -1,4 +1,5 @@
 import { actions } from '@/domain/actions/action';
+import { approvals } from '@/domain/approvals/approval';
 import { assets } from '@/domain/assets/asset';
 import { assetTemplates } from '@/domain/assets/assetTemplate';
 import { audits } from '@/domain/audits/audit';
@@ -46,6 +47,7 @@ const descriptions: { [K in Kind]: Description<K> } = {
   incidents,
   actions,
   documents,
+  approvals,
 };
 
 export const kinds = keysOf(descriptions);

@@ -1,4 +1,5 @@
 import type { actionFields } from '@/domain/actions/action';
+import type { approvalFields } from '@/domain/approvals/approval';
 import type { assetFields } from '@/domain/assets/asset';
 import type { assetTemplateFields } from '@/domain/assets/assetTemplate';
 import type { auditFields } from '@/domain/audits/audit';
@@ -43,6 +44,7 @@ export interface FieldsByKind {
   incidents: typeof incidentFields;
   actions: typeof actionFields;
   documents: typeof documentFields;
+  approvals: typeof approvalFields;
 }
 
 export type Kind = keyof FieldsByKind;

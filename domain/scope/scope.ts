@@ -56,3 +56,7 @@ export const scopeVersions: Description<'scopeVersions'> = {
 const blankScope = blanksOf(scopeFields);
 
 export const scopeOf = (records: Records): Scope => records.get('scope', 'scope') ?? blankScope;
+
+/** Newest first. */
+export const scopeVersionsOf = (records: Records): ScopeVersion[] =>
+  [...records.all('scopeVersions')].sort((one, other) => (other.version ?? 0) - (one.version ?? 0));

@@ -1,0 +1,5 @@
+import type { Texts } from './pair';
+
+export const history = {
+  tab: ['History', 'Verlauf'],
+} satisfies Texts;
