@@ -12,6 +12,7 @@ import { graceDays, isReadOnly, standingOf, trialDays } from '@/domain/licence/s
 import type { Caller } from './access';
 import { logEvent } from './accounts/events';
 import { ApiError } from './ApiError';
+import type { Context } from './context';
 import type { Organisation } from './storage/model';
 import type { Tables } from './storage/Store';
 import { type Locked, runAs, writeAs } from './transactions';
@@ -46,6 +47,9 @@ export async function activateLicence(caller: Caller, { key }: LicenceKeyRequest
     return status;
   });
 }
+
+export const revokeLicence = ({ store, now }: Context, licenceId: string) =>
+  store.run(({ revocations }) => revocations.add({ licenceId, revokedAt: now().toISOString() }));
 
 /** The last moment at which some device may rightly have let its user edit. */
 async function endOfEditing({ tables, organisation: { trialStart, licence }, now }: Locked): Promise<Date> {

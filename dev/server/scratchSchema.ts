@@ -8,10 +8,10 @@ export async function runSql(url: string, text: string, values?: unknown[]) {
   return client.query(text, values).finally(() => client.end());
 }
 
-/** A schema of its own in a database, and an address that sees nothing else. */
-export async function scratchSchema(databaseUrl: string) {
-  const name = `scratch_${randomBytes(8).toString('hex')}`;
-  await runSql(databaseUrl, `create schema ${name}`);
-  const url = `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}options=${encodeURIComponent(`-c search_path=${name}`)}`;
+/** A schema of its own in a database, and an address that sees nothing else. Its connections bear its name. */
+export async function scratchSchema(databaseUrl: string, name = `scratch_${randomBytes(8).toString('hex')}`) {
+  await runSql(databaseUrl, `create schema if not exists ${name}`);
+  const query = `application_name=${name}&options=${encodeURIComponent(`-c search_path=${name}`)}`;
+  const url = `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}${query}`;
   return { name, url, drop: () => runSql(databaseUrl, `drop schema ${name} cascade`) };
 }

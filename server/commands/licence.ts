@@ -3,12 +3,16 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { isDay } from '@/domain/calendar';
-import { causeOf } from '@/domain/failure';
 import { createKeyPair, issueKey } from '@/domain/licence/key';
+
+import { revokeLicence } from '../licence';
+import { withDatabase } from '../settings';
+import { fail } from './fail';
 
 const usage = `Usage:
   npm run licence -- keygen --out FILE
-  npm run licence -- issue --private-key FILE --licensee NAME --until YYYY-MM-DD`;
+  npm run licence -- issue --private-key FILE --licensee NAME --until YYYY-MM-DD
+  npm run licence -- revoke --id LICENCE    (in the database of DATABASE_URL)`;
 
 const text = { type: 'string' } as const;
 
@@ -25,18 +29,22 @@ async function issue(file: string, licensee: string, validUntil: string) {
   return `Licence ${id} for ${licensee}, until ${validUntil}:\n${key}`;
 }
 
+async function revoke(id: string) {
+  if (!/^[0-9a-f-]{36}$/.test(id)) throw new Error('--id takes the id that `issue` printed.');
+  await withDatabase((context) => revokeLicence(context, id));
+  return `Licence ${id} is revoked.`;
+}
+
 async function run() {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { out: text, 'private-key': text, licensee: text, until: text },
+    options: { out: text, 'private-key': text, licensee: text, until: text, id: text },
   });
-  const { out, 'private-key': file, licensee, until } = values;
+  const { out, 'private-key': file, licensee, until, id } = values;
   if (positionals[0] === 'keygen' && out) return keygen(out);
   if (positionals[0] === 'issue' && file && licensee && until) return issue(file, licensee, until);
+  if (positionals[0] === 'revoke' && id) return revoke(id);
   throw new Error(usage);
 }
 
-run().then(console.log, (error: unknown) => {
-  console.error(causeOf(error));
-  process.exitCode = 1;
-});
+run().then(console.log, fail);

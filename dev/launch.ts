@@ -1,0 +1,62 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { roles } from '@/domain/permissions/actor';
+import { fail } from '@/server/commands/fail';
+import { createContext } from '@/server/context';
+import { settings } from '@/server/settings';
+import { openPostgres } from '@/server/storage/postgres/openPostgres';
+
+import { Scenario } from './Scenario';
+import { memoryStore } from './server/memoryStore';
+import { scratchSchema } from './server/scratchSchema';
+import { seedOrganisation, testLogins, testPassword } from './server/seed';
+import { buildStandIn } from './server/standIn';
+import { judgeTestKey, testLicences } from './testLicences';
+
+const { DATABASE_URL: databaseUrl, RCT_METRO_PORT: appPort = '8081', npm_execpath: npm = '' } = process.env;
+const appOrigins = [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`];
+
+/** Apart from what `npm start` uses, so that the test logins never open a real server. */
+const schema = 'bergfried_dev';
+
+const greeting = (origin: string) => `
+Bergfried
+  App       ${appOrigins[0]}
+  Server    ${origin} (${databaseUrl ? `PostgreSQL, schema ${schema}` : 'in memory'})
+
+Logins, each with the password ${testPassword}
+${roles.map((role) => `  ${testLogins[role].username.padEnd(14)}role ${role}`).join('\n')}
+
+Licence keys
+${[...testLicences].map(([key, { validUntil }]) => `  ${key.padEnd(14)}until ${validUntil}`).join('\n')}
+
+Switches
+  curl -X POST '${origin}/dev/switches?delayMs=0&offline=false&conflict=true'
+`;
+
+async function startStandIn() {
+  const store = databaseUrl
+    ? await openPostgres((await scratchSchema(databaseUrl, schema)).url)
+    : memoryStore();
+  const parts = { store, judgeKey: judgeTestKey };
+  const isSeeded = await store.run(({ accounts }) => accounts.get(testLogins.officer.username));
+  if (!isSeeded) await seedOrganisation(createContext(parts), { scenario: new Scenario() });
+
+  const { server } = buildStandIn({ ...parts, origins: [...appOrigins, ...settings.origins] });
+  server.addHook('onClose', store.close);
+  console.log(greeting(await server.listen({ host: settings.host, port: settings.port })));
+  return server;
+}
+
+async function launch() {
+  const server = await startStandIn();
+  const command = ['run', '--silent', 'expo', '--', 'start', 'dev', '--web', '--port', appPort];
+  const expo = spawn(process.execPath, [npm, ...command], { stdio: 'inherit' });
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
+  await once(expo, 'exit');
+  process.exitCode = expo.exitCode ?? 0;
+  await server.close();
+}
+
+launch().catch(fail);

@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { buildServer } from './buildServer';
+import { fail } from './commands/fail';
+import { openParts, settings } from './settings';
+
+const dist = path.resolve(__dirname, '../dist');
+
+/** How long calls under way get to finish. */
+const shutdownMs = 20_000;
+
+async function main() {
+  const { host, port, ...options } = settings;
+  const parts = await openParts();
+  const webRoot = existsSync(dist) ? dist : undefined;
+  const server = buildServer({ ...parts, ...options, webRoot, log: process.stdout });
+  server.addHook('onClose', parts.store.close);
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      setTimeout(() => server.server.closeAllConnections(), shutdownMs).unref();
+      server.close().then(() => server.log.info('stopped'), fail);
+    });
+  }
+  await server.listen({ host, port }).catch(async (error: unknown) => {
+    await server.close();
+    throw error;
+  });
+  if (!webRoot) server.log.warn('Serving the API alone. `npm run build` makes the web app.');
+}
+
+main().catch(fail);
