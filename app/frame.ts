@@ -4,6 +4,8 @@ import { auditRegister } from '@/components/audits/auditRegister';
 import { findingRegister } from '@/components/audits/findingRegister';
 import { documentRegister } from '@/components/documents/documentRegister';
 import { evidenceTab } from '@/components/evidence/evidenceTab';
+import { ExportMenuItems } from '@/components/export/ExportMenuItems';
+import { ImportButton, ImportMenuItem } from '@/components/import/ImportActions';
 import { incidentRegister } from '@/components/incidents/incidentRegister';
 import { measureRegister } from '@/components/measures/measureRegister';
 import { objectiveRegister } from '@/components/objectives/objectiveRegister';
@@ -32,8 +34,8 @@ export const frame: Frame = {
     actions: actionRegister,
   },
   tabs: [evidenceTab],
-  listMenus: [],
+  listMenus: [ImportMenuItem, ExportMenuItems],
   recordMenus: [],
-  emptyActions: [],
+  emptyActions: [ImportButton],
   formSections: [],
 };

@@ -23,7 +23,8 @@ export const importing = {
     'Zeilen samt Kopfzeile kopieren und hier einfügen',
   ],
   pasted: ['Pasted rows', 'Eingefügte Zeilen'],
-  reading: ['Reading the file', 'Datei wird gelesen'],
+  reading: ['Reading “{{name}}”', '„{{name}}“ wird gelesen'],
+  failed: ['Not imported', 'Nicht importiert'],
   checking: ['Checking the rows', 'Zeilen werden geprüft'],
 
   preview: ['Preview', 'Vorschau'],
@@ -94,7 +95,6 @@ export const importing = {
   open_one: ['1 question is open', '1 Frage ist offen'],
   open_other: ['{{count, number}} questions are open', '{{count, number}} Fragen sind offen'],
 
-  options: ['Options', 'Optionen'],
   create: ['Also create {{records}}', 'Auch {{records}} anlegen'],
   exceptions: {
     withdrawn_one: ['Include 1 withdrawn entry', '1 zurückgezogenen Eintrag aufnehmen'],

@@ -18,6 +18,8 @@ export interface Sheet {
   rows: readonly (readonly Cell[])[];
 }
 
+export const isoText = ({ day, time }: DateCell): string => (time ? `${day} ${time}` : day);
+
 export const instantCell = (instant: Instant): DateCell => ({
   day: dayOf(instant),
   time: lightFormat(instant, 'HH:mm'),

@@ -2,6 +2,7 @@ import type { CellObject } from 'write-excel-file/universal-single-thread';
 
 import { palettes } from '@/constants/colors';
 import type { Cell, Sheet } from '@/domain/export/sheet';
+import { Failure } from '@/domain/failure';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Language } from '@/locales';
 
@@ -55,8 +56,24 @@ function sheetNames(sheets: readonly Sheet[]): string[] {
   });
 }
 
+const longestCell = 32_767;
+
+/** Excel would call the file damaged and cut the text off. */
+function refuseLongCells({ header, rows, titles = [] }: Sheet): void {
+  rows.forEach((row, index) => {
+    const column = header[row.findIndex((cell) => typeof cell === 'string' && cell.length > longestCell)];
+    if (column !== undefined)
+      throw new Failure('exporting.cellTooLong', {
+        column,
+        row: titles.length + index + 2,
+        limit: longestCell,
+      });
+  });
+}
+
 /** A workbook with typed cells and a frozen header that filters. Text is never taken for a formula. */
 export async function writeXlsx(sheets: readonly Sheet[], language: Language): Promise<Bytes> {
+  sheets.forEach(refuseLongCells);
   const { default: write } = await import('write-excel-file/universal-single-thread');
   const names = sheetNames(sheets);
   const workbook = write(

@@ -1,0 +1,59 @@
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { useWording } from '@/context/appearance';
+import type { Answers } from '@/domain/import/Inquiry';
+import type { ImportRequest, Preview } from '@/domain/import/preview';
+
+import { CatalogueField, EditionReport } from './Catalogue';
+import { OutcomeTiles, useShownOutcome } from './OutcomeTiles';
+import { Questions, Switches } from './Questions';
+import { RowList } from './RowList';
+
+interface Props {
+  request: ImportRequest;
+  preview: Preview;
+  onChange: (request: ImportRequest) => void;
+  onAssign: () => void;
+}
+
+export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
+  const { t } = useWording();
+  const { rows, questions, switches, catalogue, ignored, toCheck, records } = preview;
+  const [shown, setShown] = useShownOutcome(preview);
+  const answer = (answers: Answers) => onChange({ ...request, answers: { ...request.answers, ...answers } });
+
+  return (
+    <>
+      <OutcomeTiles rows={rows} shown={shown} onChange={setShown} />
+      {ignored.length > 0 && (
+        <Notice
+          tone="neutral"
+          text={t('importing.ignored', { names: ignored.join(', ') })}
+          action={<Button variant="link" label={t('importing.assign')} onPress={onAssign} />}
+        />
+      )}
+      {catalogue !== undefined && (
+        <CatalogueField
+          value={request.catalogue ?? catalogue}
+          onChange={(name) => onChange({ ...request, catalogue: name })}
+        />
+      )}
+      {questions.length > 0 && <Questions questions={questions} onAnswer={answer} />}
+      {switches.length > 0 && <Switches switches={switches} onAnswer={answer} />}
+      {request.kind === 'controls' && <EditionReport preview={preview} />}
+      {toCheck.length > 0 && (
+        <Card title={t('importing.toCheck', { count: toCheck.length })}>
+          <RowList rows={toCheck} records={records} first={3} />
+        </Card>
+      )}
+      {shown ? (
+        <Card title={t(`importing.outcomes.${shown}`)}>
+          <RowList key={shown} rows={rows[shown]} records={records} />
+        </Card>
+      ) : (
+        <Notice tone="warning" text={t('importing.noRows')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { cached, unique } from '@/domain/collections';
+import type { Kind } from '@/domain/records/types';
+import { wordingFor } from '@/domain/wording/wording';
+import { languages } from '@/locales';
+
+import { type Target, titleFieldOf } from '../targets';
+import {
+  combined,
+  commonHeaders,
+  descriptionWords,
+  headersByKind,
+  kindWords,
+  numberWords,
+  titleWords,
+} from '../vocabulary/headers';
+import { phrases, wordsOf } from '../words';
+
+export const namesOfKind = (kind: Kind): string[] => [
+  ...languages.map(wordingFor).flatMap(({ t }) => [t(`${kind}.one`), t(`${kind}.many`)]),
+  ...phrases(kindWords[kind]),
+];
+
+const qualified = (names: readonly string[], words: string) => phrases(combined(names.join(', '), words));
+
+/** The best first: the app's own labels, then synonyms, then what follows from the kinds' names. */
+function namesOf(kind: Kind, target: Target): string[] {
+  const { name, field } = target;
+  const isTitle = name === titleFieldOf(kind);
+  const own = namesOfKind(kind);
+  const labels = languages.map((language) => target.label(wordingFor(language)));
+  const common = phrases(commonHeaders[isTitle ? 'title' : name]);
+  const particular = phrases(headersByKind[kind]?.[name]);
+
+  if (name === 'ref') return [...labels, ...qualified(own, numberWords), ...common, ...particular];
+  if (isTitle)
+    return [
+      ...labels,
+      ...qualified(own, titleWords),
+      ...phrases(titleWords),
+      ...own,
+      ...particular,
+      ...common,
+    ];
+  const names = [...labels, ...particular, ...common];
+  if (name === 'description') return [...labels, ...qualified(own, descriptionWords), ...names];
+  if (!('targets' in field) || field.targets === 'any') return names;
+  const isOnlyWay = !field.targets.includes(kind) && !field.targets.includes('users');
+  const linked = [...names, ...(isOnlyWay ? field.targets.flatMap(namesOfKind) : [])];
+  return [...linked, ...qualified(linked, `${numberWords}, name`)];
+}
+
+const inAnyOrder = (words: readonly string[]) => [...words].sort().join(' ');
+
+function indexOf(kind: Kind, target: Target) {
+  const names = unique(namesOf(kind, target)).map(wordsOf);
+  const ranks = new Map<string, number>();
+  names.forEach((words, rank) => {
+    // German joins words with an s or an n: Maßnahmennummer, Bedrohungsname.
+    for (const key of [words.join(''), words.join('s'), words.join('n'), inAnyOrder(words)])
+      if (key && !ranks.has(key)) ranks.set(key, rank);
+  });
+  return { names, ranks };
+}
+
+const indexes = new WeakMap<Target, ReturnType<typeof indexOf>>();
+
+const prepositions = new Set(phrases('of, for, in, des, der, fuer, zur, zum, bei, laut, gemaess'));
+const longestHeader = { letters: 120, words: 6 };
+
+/** A German compound ends in what it is: a Risikoeigentümer is an Eigentümer. */
+const endsIn = (word: string, name: string) => word === name || (name.length > 4 && word.endsWith(name));
+
+export interface HeaderMatch {
+  /** Up to 1. */
+  score: number;
+  /** `whole`: the header is a name of the target. `head`: its main word is. `part`: it only holds one. */
+  extent: 'whole' | 'head' | 'part';
+}
+
+export function matchHeader(kind: Kind, target: Target, header: string): HeaderMatch | undefined {
+  if (!header || header.length > longestHeader.letters) return undefined;
+  const { names, ranks } = cached(indexes, target, () => indexOf(kind, target));
+  const rankOf = (words: string[]) => ranks.get(words.join('')) ?? ranks.get(inAnyOrder(words));
+  const spaced = header.replace(/([a-z])([A-Z])/g, '$1 $2');
+  const words = wordsOf(spaced.replace(/[([][^]*/, '')).filter((word) => !/^\d$/.test(word));
+
+  const [rank, bareRank] = [rankOf(wordsOf(spaced)), rankOf(words)];
+  const ranked = (best: number, place: number) => best - (0.05 * place) / (place + 20);
+  if (rank !== undefined) return { score: ranked(1, rank), extent: 'whole' };
+  if (bareRank !== undefined) return { score: ranked(0.94, bareRank), extent: 'whole' };
+  if (words.length > longestHeader.words) return undefined;
+
+  const head = words[words.findIndex((word) => prepositions.has(word)) - 1] ?? words.at(-1) ?? '';
+  const matches = names
+    .filter((name) => name.length > 0 && name.every((part) => words.some((word) => endsIn(word, part))))
+    .map((name): HeaderMatch => {
+      const isHead = name.some((part) => endsIn(head, part));
+      const coverage = Math.min(1, name.join('').length / words.join('').length);
+      return { score: (isHead ? 0.45 : 0.4) + 0.3 * coverage, extent: isHead ? 'head' : 'part' };
+    });
+  return matches.sort((one, other) => other.score - one.score)[0];
+}

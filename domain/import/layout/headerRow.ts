@@ -1,0 +1,85 @@
+import { present } from '@/domain/collections';
+import type { Kind } from '@/domain/records/types';
+
+import { isRefLike, splitLabel } from '../identifiers';
+import { filledCells, type Row, type Table, textAt } from '../table';
+import { type Target, targetsOf } from '../targets';
+import { shareOf } from '../words';
+import { type HeaderMatch, matchHeader } from './headerNames';
+
+export const noHeader = -1;
+
+/** How far down a header is looked for. */
+export const headerDepth = 30;
+
+export interface Header {
+  text: string;
+  /** What stands over this column and its neighbours, such as "Residual risk". */
+  group: string;
+}
+
+const widthOf = (rows: readonly Row[]) => rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
+
+/** How many cells an ordinary row fills. */
+export function usualFill(rows: readonly Row[]): number {
+  const fills = rows.slice(0, 200).map((row) => filledCells(row).length);
+  return fills.sort((one, other) => one - other)[fills.length >> 1] ?? 0;
+}
+
+/** A header may take two rows: groups above, and their parts below. */
+export function headersAt({ rows }: Table, index: number): Header[] {
+  const [above, row] = [rows[index - 1], rows[index]];
+  const isJoined = above && row && above.line === row.line - 1 && above.cells.slice(1).some(Boolean);
+  let group = '';
+  return Array.from({ length: widthOf(rows) }, (_, column) => {
+    const [upper, own] = [isJoined ? textAt(above, column) : '', textAt(row, column)];
+    if (upper || !own) group = own && upper;
+    return { text: own || upper, group };
+  });
+}
+
+export function matchColumn(kind: Kind, target: Target, { text, group }: Header): HeaderMatch | undefined {
+  const alone = matchHeader(kind, target, text);
+  const grouped = group && target.field.type === 'rating' && matchHeader(kind, target, `${group} ${text}`);
+  if (!grouped) return alone;
+  // Of "EW" under "Risk after treatment", the name that explains more of both wins.
+  return { score: 0.7 + 0.3 * grouped.score, extent: alone?.extent ?? grouped.extent };
+}
+
+const looksLikeData = (text: string) =>
+  isRefLike(text) || /^\d[\d.,/: -]*$/.test(text) || splitLabel(text) !== undefined;
+
+function headerScore(kind: Kind, top: Table, index: number): number {
+  const headers = headersAt(top, index);
+  const matches = headers.map(({ text }) =>
+    present(targetsOf(kind).map((target) => matchHeader(kind, target, text))),
+  );
+  const known = matches.filter((each) => each.some(({ extent }) => extent === 'whole')).length;
+  const likely = matches.filter((each) => each.length > 0).length;
+  return known && known + likely / 4 - headers.filter(({ text }) => looksLikeData(text)).length * 1.25;
+}
+
+/** Words above a column of numbers, dates or identifiers. */
+function standsOut(row: Row, below: readonly Row[]): boolean {
+  const isDataColumn = (column: number) =>
+    shareOf(present(below.map((each) => textAt(each, column))), looksLikeData) > 0.7;
+  return (
+    !filledCells(row).some(looksLikeData) && row.cells.some((cell, column) => cell && isDataColumn(column))
+  );
+}
+
+/** The row that names the most fields, or else the first full row if it differs from those below. */
+export function proposeHeaderRow(kind: Kind, table: Table): number {
+  const top = { ...table, rows: table.rows.slice(0, headerDepth) };
+  const fill = usualFill(table.rows);
+  const fills = (count: number) => count > fill / 2;
+  const scores = top.rows.map((_, index) =>
+    fills(headersAt(top, index).filter(({ text }) => text).length) ? headerScore(kind, top, index) : 0,
+  );
+  const best = Math.max(0, ...scores);
+  const first = top.rows.findIndex((row) => fills(filledCells(row).length));
+  // One known word far down is a value, such as an asset that is called "System".
+  if (best >= 2 || (best > 0 && scores.indexOf(best) <= first + 1)) return scores.indexOf(best);
+  const row = top.rows[first];
+  return row && standsOut(row, top.rows.slice(first + 1)) ? first : noHeader;
+}

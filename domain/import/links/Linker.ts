@@ -1,0 +1,125 @@
+import { cached, present, unique } from '@/domain/collections';
+import { describe, kinds } from '@/domain/records/descriptions';
+import type { Kind } from '@/domain/records/types';
+import { idsIn } from '@/domain/records/values';
+import { type Edit, edit } from '@/domain/writing/edit';
+
+import { isRefLike } from '../identifiers';
+import { type Item, type Job, labelOf, textIn } from '../job';
+import { isList, overflowOf, type Target } from '../targets';
+import { leaveUnanswered } from '../values/values';
+import { oneLine } from '../words';
+import { Directory } from './Directory';
+import { namesIn } from './names';
+import { canStandIn, placeholderFor, revival } from './placeholders';
+
+/** Null where nothing is linked, and undefined while a question is open. */
+type Link = { name: string; id: string | null | undefined };
+
+export function kindsLinkedBy({ field }: Target): readonly Kind[] {
+  if (!('targets' in field)) return [];
+  return field.targets === 'any' ? kinds.filter((kind) => describe(kind).titleField) : field.targets;
+}
+
+/** Turns the names in cells into links, and makes placeholders for records that do not exist yet. */
+export class Linker {
+  readonly placeholders = new Map<string, Edit>();
+  private readonly directories = new Map<Kind, Directory>();
+  private readonly cells = new Map<string, Link[]>();
+  private readonly names = new Map<string, Link>();
+
+  constructor(private readonly job: Job) {}
+
+  /** Lets rows link to other rows of the same file. */
+  include(items: readonly Item[]): void {
+    const { kind, records } = this.job;
+    const ids = new Set(items.map((item) => item.id));
+    const rows = items.map(({ id, existing, values }) => ({ ...existing, ...values, id }));
+    this.directories.set(
+      kind,
+      new Directory(kind, [...rows, ...records.all(kind).filter(({ id }) => !ids.has(id))]),
+    );
+  }
+
+  link(item: Item, target: Target): void {
+    const { kind, wording } = this.job;
+    const text = textIn(item.cells, target.name);
+    if (!text) return;
+    const links = cached(this.cells, `${target.name}\n${text}`, () => this.linksIn(text, target));
+    if (links.some(({ id }) => id === undefined)) return leaveUnanswered(item, target, this.job);
+
+    const unlinked = links.flatMap(({ name, id }) => (id ? [] : name)).join(', ');
+    if (unlinked)
+      item.remarks.push(
+        wording.t('importing.remarks.unlinked', { field: target.label(wording), names: unlinked }),
+      );
+
+    const ids = unique(present(links.map(({ id }) => id)));
+    const list = target.field.type === 'links' ? target.name : overflowOf(kind, target.name);
+    if (list !== target.name && ids.length > 0) item.values[target.name] = ids.shift();
+    if (list && ids.length > 0) item.values[list] = unique([...idsIn(item.values[list]), ...ids]);
+  }
+
+  private linksIn(text: string, target: Target): Link[] {
+    const linked = kindsLinkedBy(target);
+    const [takesList, arePeople] = [isList(this.job.kind, target), linked.join() === 'users'];
+    const isKnown = (name: string) => this.find(linked, name).length > 0;
+    const names = namesIn(text, {
+      isKnown,
+      // "Beck, Anna" is one person, and "Plan, test and record" one measure.
+      standsAlone: (part) =>
+        takesList && (arePeople ? part.includes(' ') : /^[^\s()]+( [^\s()]+)?$/.test(part)),
+    });
+    const resolve = (name: string) =>
+      cached(this.names, `${linked.join()}\n${name}`, () => ({ name, id: this.idFor(name, target) }));
+    if (takesList || names.length < 2) return names.map(resolve);
+    if (!arePeople && !names.every((name) => isRefLike(name) || isKnown(name)))
+      return [resolve(oneLine(text))];
+    return names.map((name, index) => (index === 0 ? resolve(name) : { name, id: null }));
+  }
+
+  private idFor(name: string, target: Target): Link['id'] {
+    const { inquiry, wording } = this.job;
+    const [kind, ...others] = kindsLinkedBy(target);
+    const found = this.find(kindsLinkedBy(target), name);
+    if (found.length === 1) return found[0]?.value;
+    if (found.length === 0)
+      return kind && others.length === 0 && canStandIn(kind) && inquiry.creates(kind, name)
+        ? this.create(kind, name)
+        : null;
+    return inquiry.ask(`${kind}=${name}`, () => ({
+      text: wording.t('importing.questions.which', { field: target.label(wording), value: name }),
+      options: [...found.slice(0, 50), { value: null, label: wording.t('importing.leaveEmpty') }],
+    })) as Link['id'];
+  }
+
+  private find(linked: readonly Kind[], name: string) {
+    return linked.flatMap((kind) =>
+      this.directoryOf(kind)
+        .find(name)
+        .map((record) => ({
+          value: record.id,
+          label: present([
+            labelOf(kind, record),
+            textIn(record, 'catalogue'),
+            textIn(record, 'function'),
+          ]).join(' · '),
+        })),
+    );
+  }
+
+  private create(kind: Kind, name: string): string {
+    const { records, newId } = this.job;
+    const values = placeholderFor(kind, name, records);
+    const holders = describe(kind).numbering ? records.stored(kind).where('ref', textIn(values, 'ref')) : [];
+    const deleted = holders.find((holder) => holder.deleted);
+    const id = deleted?.id ?? newId();
+    this.placeholders.set(id, edit(kind, id, { ...(deleted && revival(kind)), ...values }));
+    this.directoryOf(kind).add({ ...values, id });
+    return id;
+  }
+
+  private directoryOf(kind: Kind): Directory {
+    return cached(this.directories, kind, () => new Directory(kind, this.job.records.all(kind)));
+  }
+}

@@ -1,0 +1,44 @@
+import { present } from '@/domain/collections';
+
+import { isRefLike, splitLabel } from '../identifiers';
+import { saysNothing } from '../vocabulary/values';
+
+const separators = /[;|,/]|^["•*–-]/;
+
+/** Quotes a name that would otherwise be read as a list, or as no name at all. */
+export const asListEntry = (name: string): string =>
+  separators.test(name) || saysNothing(name) ? `"${name}"` : name;
+
+const partsOf = (text: string, separator: RegExp | string) =>
+  present(text.split(separator).map((part) => part.trim()));
+
+interface Knowledge {
+  /** Whether a record has exactly this name or number. */
+  isKnown(name: string): boolean;
+  /** Whether unknown words between commas are names of their own. */
+  standsAlone(part: string): boolean;
+}
+
+/** The names in a cell. Lines and semicolons part them; commas and slashes only where they part names. */
+export function namesIn(text: string, { isKnown, standsAlone }: Knowledge): string[] {
+  const isName = (part: string) => isRefLike(part) || splitLabel(part) !== undefined || isKnown(part);
+
+  function split(entry: string): string[] {
+    const refs = partsOf(entry, /[\s,/&+]+|\b(?:and|und)\b/);
+    if (refs.length > 1 && refs.every((ref) => isRefLike(ref) && /\D/.test(ref)) && new Set(refs).size > 1)
+      return refs;
+    const parts = partsOf(entry, /,| \/ /);
+    if (parts.length > 1 && parts.every(isName)) return parts;
+    if (isName(entry)) return [entry];
+    const listed = partsOf(entry, ',');
+    return listed.every((part) => isName(part) || standsAlone(part)) ? listed : [entry];
+  }
+
+  return partsOf(text, '\n').flatMap((line) => {
+    if (/^".+"$/.test(line)) return line.slice(1, -1);
+    if (!splitLabel(line) && isKnown(line)) return line;
+    return partsOf(line.replace(/^(?:[•*–-]|\d\d?[.)]) +/, ''), /[;|]/)
+      .filter((entry) => !saysNothing(entry))
+      .flatMap(split);
+  });
+}

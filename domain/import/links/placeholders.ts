@@ -1,0 +1,55 @@
+import { annexACatalogue, annexARefOf } from '@/domain/controls/annexA';
+import { blankValues, describe, fieldOf, fieldsOf } from '@/domain/records/descriptions';
+import type { Records } from '@/domain/records/Records';
+import type { AnyValues, Kind, RecordOf } from '@/domain/records/types';
+import { sameAt } from '@/domain/records/values';
+
+import { annexSpelling, isRefLike, splitLabel } from '../identifiers';
+import { textIn } from '../job';
+import { hasField, titleFieldOf } from '../targets';
+
+const isNaming = (kind: Kind, name: string) => name === 'ref' || name === titleFieldOf(kind);
+
+export const canStandIn = (kind: Kind): boolean =>
+  fieldsOf(kind).every(({ name, required }) => !required || isNaming(kind, name));
+
+export const annexCatalogueIn = (records: Records): string =>
+  records.all('controls').find(annexARefOf)?.catalogue ?? annexACatalogue;
+
+/** A record of which a link gives only the name or the number. Its own file fills it in later. */
+export function placeholderFor(kind: Kind, name: string, records: Records): AnyValues {
+  if (kind === 'controls') {
+    const [, qualified, catalogue] = /^(.+?) \[(.+)\]$/.exec(name) ?? [];
+    if (qualified) return { ref: qualified, catalogue };
+    const { ref, title } = splitLabel(name) ?? { ref: name, title: '' };
+    const annexRef = annexSpelling(ref);
+    return { ref: annexRef ?? ref, title, catalogue: annexRef ? annexCatalogueIn(records) : '' };
+  }
+  const titleField = titleFieldOf(kind);
+  if (!hasField(kind, 'ref')) return { [titleField]: name };
+  if (isRefLike(name)) return { ref: name, [titleField]: fieldOf(kind, titleField).required ? name : '' };
+  const { ref, title } = splitLabel(name) ?? { ref: '', title: name };
+  return { ref, [titleField]: title };
+}
+
+/** Holds nothing but a name, and no number that a file gave along with it. */
+export function isPlaceholder(kind: Kind, record: RecordOf): boolean {
+  const ref = textIn(record, 'ref');
+  const hasOwnNumber = /-\d{3,}$/.test(ref) && ref.startsWith(`${describe(kind).numbering?.prefix}-`);
+  return (
+    (hasOwnNumber || ref === textIn(record, titleFieldOf(kind))) &&
+    fieldsOf(kind).every(
+      ({ name, internal }) => internal || isNaming(kind, name) || sameAt(record, blankValues(kind), name),
+    )
+  );
+}
+
+/** A number is never used twice, so the deleted record that holds it comes back, emptied. */
+export const revival = (kind: Kind): AnyValues => ({
+  ...Object.fromEntries(
+    fieldsOf(kind).flatMap(({ name, type, blank, managed }) =>
+      managed || type === 'files' ? [] : [[name, blank]],
+    ),
+  ),
+  deleted: false,
+});

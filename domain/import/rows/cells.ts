@@ -1,0 +1,73 @@
+import { groupBy, present } from '@/domain/collections';
+import type { Kind } from '@/domain/records/types';
+
+import { isRefLike, splitLabel } from '../identifiers';
+import { type Item, type Job, textIn } from '../job';
+import { matchHeader } from '../layout/headerNames';
+import { shownColumns } from '../layout/layout';
+import { type Row, textAt } from '../table';
+import { targetsOf, titleFieldOf } from '../targets';
+import { splitQuantity } from '../values/numbers';
+import { isOpenRiskWord, saysNothing } from '../vocabulary/values';
+import { oneLine } from '../words';
+
+type Cells = Item['cells'];
+
+/** What people write into one cell and the app keeps in several fields, or the other way round. */
+const rearrangements: Partial<Record<Kind, (cells: Cells) => Cells>> = {
+  users: ({ firstName, ...cells }) => ({
+    ...cells,
+    displayName: present([firstName, cells.displayName]).join(' '),
+  }),
+  objectives(cells) {
+    const [target, baseline] = [splitQuantity(cells.target), splitQuantity(cells.baseline)];
+    return {
+      direction: target.bound,
+      unit: target.unit || baseline.unit,
+      ...cells,
+      target: target.amount,
+      baseline: baseline.amount,
+    };
+  },
+  // So that a status column can say which risks are closed.
+  risks: (cells) => (isOpenRiskWord(textIn(cells, 'closedReason')) ? { ...cells, closedReason: '' } : cells),
+};
+
+function withLabelSplit(kind: Kind, { refAndTitle, ...cells }: Cells): Cells {
+  const text = String(refAndTitle);
+  const { ref, title } =
+    splitLabel(text) ?? (isRefLike(text) ? { ref: text, title: '' } : { ref: '', title: text });
+  return { ref, [titleFieldOf(kind)]: title, ...cells };
+}
+
+/** Gathers a row's filled cells under the names of their targets. */
+export function createGatherer({ kind, layout, wording }: Job): (row: Row) => Cells {
+  const byTarget = groupBy(shownColumns(layout, wording), (column) => column.target);
+  const sources = targetsOf(kind).flatMap((target) =>
+    (byTarget.get(target.name) ?? []).map(({ index, name }, place) => {
+      const { type } = target.field;
+      const isDetail = type === 'rows' && matchHeader(kind, target, name)?.extent !== 'whole';
+      return {
+        index,
+        name: target.name,
+        isDetail,
+        caption: isDetail || (type === 'text' && place > 0) ? `${name}: ` : '',
+      };
+    }),
+  );
+
+  return (row) => {
+    let cells: Cells = {};
+    for (const { index, name, caption, isDetail } of sources) {
+      const cell = row.cells[index] ?? '';
+      if (cell === '') continue;
+      const part = caption ? caption + (isDetail ? oneLine(textAt(row, index)) : cell) : cell;
+      cells[name] = name in cells ? `${cells[name]}\n${part}` : part;
+    }
+    if ('refAndTitle' in cells) cells = withLabelSplit(kind, cells);
+    cells = rearrangements[kind]?.(cells) ?? cells;
+    if (!/\d/.test(textIn(cells, 'ref')) && saysNothing(textIn(cells, 'ref'))) cells.ref = '';
+    for (const name in cells) if (cells[name] === '') delete cells[name];
+    return cells;
+  };
+}

@@ -1,0 +1,91 @@
+import { isRefLike } from '../identifiers';
+import { type Item, type Job, labelOf, leaveOut, textIn } from '../job';
+import { usualFill } from '../layout/headerRow';
+import { filledCells, type Row, textAt } from '../table';
+import { hasField, titleFieldOf } from '../targets';
+import { isTotalWord, isWithdrawnWord } from '../vocabulary/values';
+import { headline, oneLine } from '../words';
+import { createGatherer } from './cells';
+
+/** "[Withdrawn: moved to AC-2]" or "ENTFALLEN", but not "Deleted files are kept". */
+const marksWithdrawal = (text: string) => isWithdrawnWord(/^[[(](\p{L}+)/u.exec(text)?.[1] ?? text);
+
+/** Tells records from the rows between them. It takes the rows in order, because a heading holds for those below. */
+export function createSorter(job: Job): (row: Row, next: Row | undefined) => Item {
+  const { kind, layout, inquiry, wording } = job;
+  const { table, headerRow, columns } = layout;
+  const gather = createGatherer(job);
+  const title = titleFieldOf(kind);
+  const header = table.rows[headerRow];
+  const top = table.rows.slice(0, headerRow + 1);
+  const isWide = usualFill(table.rows.slice(headerRow + 1)) >= 3;
+  const naming = ['ref', 'refAndTitle', title, 'description', 'threatId', 'vulnerabilityId'];
+  const firstNaming = columns.findIndex((name) => name !== null && naming.includes(name));
+  const firstUsed = columns.findIndex(Boolean);
+  const isOutline = columns.indexOf('section') < firstNaming;
+  let section = '';
+
+  const isNamed = (cells: Item['cells']) => naming.some((name) => name in cells);
+  const repeats = (row: Row, other: Row) =>
+    row.cells.every((cell, column) => cell === (other.cells[column] ?? ''));
+
+  function isHeading(row: Row, cells: Item['cells'], next: Row | undefined): boolean {
+    const start = row.cells.findIndex((cell) => cell !== '');
+    const { length } = filledCells(row);
+    const ref = textIn(cells, 'ref');
+    if (!isNamed(cells)) return start < firstNaming && length <= 2;
+    if (length > 2) return false;
+    const isChapter = ref && next && textIn(gather(next), 'ref').startsWith(ref.replace(/\.?$/, '.'));
+    return (
+      isChapter ||
+      (length === 1 &&
+        start <= firstUsed &&
+        (ref ? !isRefLike(ref) && !(title in cells) && columns.length > 1 : isWide))
+    );
+  }
+
+  function isWithdrawn(row: Row, cells: Item['cells']): boolean {
+    const isStatus = (column: number) => !columns[column] || columns[column] === 'implStatus';
+    return (
+      marksWithdrawal(textIn(cells, title)) ||
+      marksWithdrawal(textIn(cells, 'description')) ||
+      row.cells.some((_, column) => isStatus(column) && isWithdrawnWord(textAt(row, column)))
+    );
+  }
+
+  function reasonToSkip(row: Row, { cells, label }: Item, next: Row | undefined) {
+    const first = String(row.cells.find((cell) => cell !== ''));
+    if (top.some((other) => repeats(row, other))) return 'repeatedHeader';
+    if (isTotalWord(first)) return 'total';
+    if (isHeading(row, cells, next) && !(title in cells && inquiry.allows('headings', label))) {
+      section = headline((labelOf(kind, cells) || first).replace(/: [^]{40,}/, ''));
+      return 'heading';
+    }
+    return (
+      kind === 'controls' && isWithdrawn(row, cells) && !inquiry.allows('withdrawn', label) && 'withdrawn'
+    );
+  }
+
+  return (row, next) => {
+    const cells = gather(row);
+    const label = (labelOf(kind, cells) || oneLine(filledCells(row).join(' · '))).slice(0, 200);
+    const item: Item = { line: row.line, label, cells, values: {}, id: '', remarks: [] };
+    const skipped = reasonToSkip(row, item, next);
+    const lacking = kind === 'controls' ? !('ref' in cells) && 'ref' : !isNamed(cells) && title;
+
+    if (skipped) leaveOut(item, 'skipped', wording.t(`importing.skipped.${skipped}`));
+    else if (header && row.cells.slice(header.cells.length).some(Boolean))
+      leaveOut(item, 'refused', wording.t('importing.refused.tooManyCells'));
+    else if (lacking)
+      leaveOut(
+        item,
+        'refused',
+        wording.t('importing.refused.missing', { field: wording.field(kind, lacking) }),
+      );
+
+    if (isOutline && 'section' in cells && skipped !== 'heading' && skipped !== 'repeatedHeader')
+      section = textIn(cells, 'section');
+    if (section && hasField(kind, 'section')) cells.section ??= section;
+    return item;
+  };
+}

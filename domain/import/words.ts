@@ -1,0 +1,50 @@
+const spelledOut: Readonly<Record<string, string>> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
+
+const fold = (text: string) =>
+  text.toLowerCase().replace(/[äöüß]/g, (letter) => spelledOut[letter] ?? letter);
+
+export const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{N}#]+/gu) ?? [];
+
+/** Equal for "Eigentümer", "EIGENTUEMER" and "eigentuemer:". A bare symbol stands for itself. */
+export const wordKey = (text: string): string => wordsOf(text).join('') || text;
+
+/** Names keep their punctuation: "C" is not "C++". */
+export const nameKey = (text: string): string => fold(text).replace(/\s+/g, ' ');
+
+/** The vocabularies list their phrases in one string each. */
+export const phrases = (list = ''): string[] => (list ? list.split(/,\s+/) : []);
+
+export function isOneOf(list: string): (text: string) => boolean {
+  const keys = new Set(phrases(list).map(wordKey));
+  return (text) => text.length < 40 && keys.has(wordKey(text));
+}
+
+export const oneLine = (text: string): string => (/[\n\t]/.test(text) ? text.split(/\s+/).join(' ') : text);
+
+const excerptLength = 60;
+
+export const excerpt = (text: string): string =>
+  oneLine(text.length > excerptLength ? `${text.slice(0, excerptLength).trimEnd()} …` : text);
+
+/** Whether two titles could be wordings of the same thing. */
+export function areRelated(one: string, other: string): boolean {
+  const stemsOf = (text: string) => wordsOf(text).map((word) => word.slice(0, 4));
+  const stems = new Set(stemsOf(one));
+  return one === other || stemsOf(other).some((stem) => stems.has(stem));
+}
+
+export const withoutMarkdownLinks = (text: string): string =>
+  text.replace(/\[([^[\]]{1,200})\]\([^()\s]{1,500}\)/g, '$1');
+
+const headlineLength = 200;
+
+/** A title for an entry that has only a text: its first sentence, or as much of it as fits. */
+export function headline(text: string): string {
+  const [paragraph = ''] = withoutMarkdownLinks(text.slice(0, 2_000)).split('\n');
+  const sentence = /^.{20,}?\p{L}{4}[.!?](?= [\p{Lu}(]|$)/u.exec(paragraph)?.[0] ?? paragraph;
+  if (sentence.length <= headlineLength) return sentence;
+  return `${sentence.slice(0, headlineLength).replace(/\s+\S*$/, '')} …`;
+}
+
+export const shareOf = <Item>(items: readonly Item[], holds: (item: Item) => unknown): number =>
+  items.filter((item) => holds(item)).length / (items.length || 1);
