@@ -9,6 +9,7 @@ import { ImportButton, ImportMenuItem } from '@/components/import/ImportActions'
 import { incidentRegister } from '@/components/incidents/incidentRegister';
 import { measureRegister } from '@/components/measures/measureRegister';
 import { objectiveRegister } from '@/components/objectives/objectiveRegister';
+import { ListReportsItem, RecordReportItem } from '@/components/reports/ReportMenus';
 import { reviewRegister } from '@/components/reviews/reviewRegister';
 import { riskRegister } from '@/components/risks/riskRegister';
 import { controlRegister } from '@/components/soa/controlRegister';
@@ -34,8 +35,8 @@ export const frame: Frame = {
     actions: actionRegister,
   },
   tabs: [evidenceTab],
-  listMenus: [ImportMenuItem, ExportMenuItems],
-  recordMenus: [],
+  listMenus: [ListReportsItem, ImportMenuItem, ExportMenuItems],
+  recordMenus: [RecordReportItem],
   emptyActions: [ImportButton],
   formSections: [],
 };

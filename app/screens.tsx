@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ReadinessScreen } from '@/components/readiness/ReadinessScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import type { Register, RegisterKind } from '@/components/workbench/register';
 import { Workbench } from '@/components/workbench/Workbench';
@@ -16,5 +17,6 @@ const registerScreens = Object.entries(frame.registers).map(
 /** What each route shows. */
 export const screens: Partial<Record<RouteName, ReactElement>> = {
   ...Object.fromEntries(registerScreens),
+  readiness: <ReadinessScreen />,
   settings: <SettingsScreen sections={settingsSections} />,
 };

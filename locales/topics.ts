@@ -4,6 +4,7 @@ export * from './account';
 export * from './actions';
 export * from './approvals';
 export * from './assets';
+export * from './auditPack';
 export * from './audits';
 export * from './backup';
 export * from './common';

@@ -1,19 +1,77 @@
+import type { Approval } from '@/domain/approvals/approval';
+import { readSnapshot } from '@/domain/approvals/snapshot';
+import { dateOf, type Day } from '@/domain/calendar';
+import type { HistoryEntry } from '@/domain/history/entry';
+import type { Records } from '@/domain/records/Records';
+import { approvalCovering, asApproved } from '@/domain/reports/approved';
 import type { Report } from '@/domain/reports/model';
-import type { ReportFormat } from '@/domain/reports/report';
+import {
+  type Changes,
+  composeReport,
+  fileNameOf,
+  type ReportDefinition,
+  type ReportFormat,
+  type ReportSource,
+} from '@/domain/reports/report';
 import { sheetsOf } from '@/domain/reports/sheets';
-import type { BlobStore, Bytes } from '@/lib/blobs/BlobStore';
-import type { Pdf } from '@/lib/pdf/Pdf';
+import type { Bytes } from '@/lib/blobs/BlobStore';
+import type { Services } from '@/lib/services';
 import { writeXlsx, xlsxMime } from '@/lib/spreadsheet/writeXlsx';
 
-export const reportMimes: Record<ReportFormat, string> = { pdf: 'application/pdf', xlsx: xlsxMime };
+import type { Workspace } from './openWorkspace';
+
+export interface ReportMeans {
+  services: Pick<Services, 'pdf' | 'files'>;
+  workspace: Pick<Workspace, 'isms' | 'blobs'> & { history: Pick<Workspace['history'], 'all'> };
+}
+
+const mimes: Record<ReportFormat, string> = { pdf: 'application/pdf', xlsx: xlsxMime };
+
+/** The records as they were approved, unless the snapshot is lost, damaged or out of reach. */
+export const readFrozen = (
+  approval: Approval,
+  { blobs }: ReportMeans['workspace'],
+): Promise<Records | undefined> =>
+  blobs
+    .get(approval.snapshot[0]?.hash ?? '')
+    .then((bytes) => bytes && readSnapshot(bytes, approval))
+    .catch(() => undefined);
+
+export async function readChanges(since: Day, { history }: ReportMeans['workspace']): Promise<Changes> {
+  const start = dateOf(since).getTime();
+  const parts: HistoryEntry[][] = [];
+  for await (const part of history.all()) parts.push(part.filter((entry) => Date.parse(entry.at) >= start));
+  return { since, entries: parts.flat() };
+}
 
 export async function renderReport(
   report: Report,
   format: ReportFormat,
-  { pdf, blobs }: { pdf: Pdf; blobs: Pick<BlobStore, 'get'> },
+  { services, workspace }: ReportMeans,
 ): Promise<Bytes> {
   if (format === 'xlsx') return writeXlsx(sheetsOf(report), report.language);
   // A logo that cannot be fetched just now must not hold a report back.
-  const bytes = report.logo && (await blobs.get(report.logo.hash).catch(() => undefined));
-  return pdf.render(report, report.logo && bytes && { mime: report.logo.mime, bytes });
+  const bytes = report.logo && (await workspace.blobs.get(report.logo.hash).catch(() => undefined));
+  return services.pdf.render(report, report.logo && bytes && { ...report.logo, bytes });
+}
+
+/**
+ * Hands a report to the user, and answers with the file's name. While an approval stands, the report is that
+ * version, printed from its snapshot: a version number never appears on anything but what was approved.
+ */
+export async function saveReport(
+  definition: ReportDefinition,
+  format: ReportFormat,
+  given: ReportSource,
+  means: ReportMeans,
+): Promise<string> {
+  const standing = given.approval
+    ? undefined
+    : approvalCovering(definition, given.isms.records, given.subjectId);
+  const frozen = standing && (await readFrozen(standing, means.workspace));
+  const source = { ...given, ...(standing && frozen && asApproved(standing, frozen)) };
+  const name = fileNameOf(definition, format, source);
+  const bytes = await renderReport(composeReport(definition, source), format, means);
+  await means.services.files.save({ name, mime: mimes[format], parts: [bytes] });
+  return name;
 }

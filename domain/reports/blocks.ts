@@ -1,5 +1,6 @@
-import type { Day } from '@/domain/calendar';
+import type { Day, Instant } from '@/domain/calendar';
 import { present } from '@/domain/collections';
+import { instantCell } from '@/domain/export/sheet';
 import { isFilled } from '@/domain/records/values';
 
 import type { Block, Cell, Column, Fact, Table } from './model';
@@ -35,3 +36,19 @@ export const table = <Item>(
 });
 
 export const dayCell = (day: Day | null): Cell => (day ? { day } : null);
+
+export const momentCell = (instant: Instant | null): Cell => (instant ? instantCell(instant) : null);
+
+/** Columns about something that each item has, or may have. */
+export const columnsOfPart = <Item, Part>(
+  partOf: (item: Item) => Part | undefined,
+  columns: readonly ColumnOf<NoInfer<Part>>[],
+): ColumnOf<Item>[] =>
+  columns.map(([label, place, cell]) => [
+    label,
+    place,
+    (item) => {
+      const part = partOf(item);
+      return part === undefined ? null : cell(part);
+    },
+  ]);

@@ -44,8 +44,8 @@ export interface Matrix {
   /** The names of the axes, whose steps count from 1 at the lower left. */
   up: string;
   across: string;
-  /** From the top. */
-  rows: readonly (readonly { text: string; level: Level }[])[];
+  /** From the top. The caption names the level, which greyscale would hide. */
+  rows: readonly (readonly { text: string; level: Level; caption: string }[])[];
 }
 
 export type Block =
@@ -68,8 +68,6 @@ export interface Report {
   about: readonly Fact[];
   /** The short form of `about`, for the foot of each page. */
   edition: string;
-  /** Without an extension. */
-  fileName: string;
   landscape: boolean;
   blocks: readonly Block[];
 }

@@ -35,7 +35,7 @@ export function printedTable({ columns }: Table, wording: Wording) {
         cells.push([{ text, style: 'tag', tone: cell.tone }]);
         if (cell.note) addNote(cell.note);
       } else {
-        cells.push([{ text: orDash(text), style: index === 0 ? 'key' : 'cell' }]);
+        cells.push([{ text: orDash(text), style: index === 0 && place === 0 ? 'key' : 'cell' }]);
       }
     });
     return cells;

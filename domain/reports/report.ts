@@ -1,9 +1,10 @@
-import { type Day, dayOf, type Instant } from '@/domain/calendar';
+import type { Approval, SubjectKind } from '@/domain/approvals/approval';
+import type { clauseNumbers } from '@/domain/audits/clauses';
+import { type Day, dayOf } from '@/domain/calendar';
 import { present } from '@/domain/collections';
 import type { HistoryEntry } from '@/domain/history/entry';
 import { filtersInWords } from '@/domain/lists/inWords';
 import type { Filters, ListSpec } from '@/domain/lists/list';
-import type { Signature } from '@/domain/organisation/signature';
 import type { Isms } from '@/domain/records/Records';
 import { refOf } from '@/domain/records/titles';
 import type { Kind } from '@/domain/records/types';
@@ -14,10 +15,10 @@ import type { Block, Fact, Report } from './model';
 
 export type ReportFormat = 'pdf' | 'xlsx';
 
-export interface ReportApproval extends Pick<Signature, 'signerName' | 'signerRole'> {
-  version: number | null;
-  approvedAt: Instant | null;
-  note: string;
+/** The history from the start of a day on. */
+export interface Changes {
+  since: Day;
+  entries: readonly HistoryEntry[];
 }
 
 /** All that a report may depend on. An approved version prints by passing its frozen records here. */
@@ -29,9 +30,11 @@ export interface ReportSource {
   /** The audit or review that the report is about. */
   subjectId?: string;
   /** Without one, the report is a draft. */
-  approval?: ReportApproval;
-  changes?: { since: Day; history: readonly HistoryEntry[] };
+  approval?: Approval;
+  changes?: Changes;
 }
+
+export type Clause = (typeof clauseNumbers)[number];
 
 export interface ReportDefinition {
   title: TextKey;
@@ -40,13 +43,17 @@ export interface ReportDefinition {
   form: 'table' | 'text';
   /** The list whose filters narrow it. */
   list?: ListSpec<Kind>;
+  /** What is approved when this report is. An audit or a review has a report of its own. */
+  approves?: SubjectKind;
+  /** Where the audit pack's index lists it. */
+  clauses: readonly Clause[];
   body(source: ReportSource): readonly (Block | false)[];
 }
 
 export const formatsOf = ({ form }: ReportDefinition): ReportFormat[] =>
   form === 'table' ? ['pdf', 'xlsx'] : ['pdf'];
 
-function approvalFacts(approval: ReportApproval | undefined, { t, instant }: Wording): Fact[] {
+function approvalFacts(approval: Approval | undefined, { t, instant }: Wording): Fact[] {
   if (!approval) return [[t('fields.version'), t('reports.draft')]];
   return present<Fact>([
     [t('fields.version'), String(approval.version)],
@@ -56,15 +63,28 @@ function approvalFacts(approval: ReportApproval | undefined, { t, instant }: Wor
   ]);
 }
 
+function identityOf({ isms, wording, subjectId, approval }: ReportSource) {
+  const subject = isms.records.find(subjectId);
+  const ref = subject && refOf(subject.record);
+  return {
+    ref,
+    subject: subject && ref ? wording.label(subject.kind, subject.record, isms.records) : '',
+    version: approval && `${wording.t('fields.version')} ${approval.version}`,
+    day: approval?.approvedAt ? dayOf(approval.approvedAt) : isms.today,
+  };
+}
+
+export function fileNameOf({ title }: ReportDefinition, format: ReportFormat, source: ReportSource): string {
+  const { ref, version, day } = identityOf(source);
+  return `${present([source.wording.t(title), ref, version, day]).join(' ')}.${format}`;
+}
+
 export function composeReport(definition: ReportDefinition, source: ReportSource): Report {
   const { isms, wording, approval, filters = {} } = source;
   const { t } = wording;
   const { list } = definition;
   const organisation = isms.records.get('organisation', 'organisation');
-  const subject = isms.records.find(source.subjectId);
-  const ref = subject ? refOf(subject.record) : '';
-  const day = approval?.approvedAt ? dayOf(approval.approvedAt) : isms.today;
-  const version = approval && `${t('fields.version')} ${approval.version}`;
+  const { subject, version, day } = identityOf(source);
   const filter = present([
     ...(list ? filtersInWords({ list, filters }, wording, isms.records) : []),
     source.changes && t('reports.since', { date: wording.date(source.changes.since) }),
@@ -75,7 +95,7 @@ export function composeReport(definition: ReportDefinition, source: ReportSource
     organisation: organisation?.name ?? '',
     logo: organisation?.logo[0],
     title: t(definition.title),
-    subject: subject && ref ? wording.label(subject.kind, subject.record, isms.records) : '',
+    subject,
     purpose: t(definition.purpose),
     about: present<Fact>([
       [t('reports.asOf'), wording.date(day)],
@@ -87,7 +107,6 @@ export function composeReport(definition: ReportDefinition, source: ReportSource
       wording.date(day),
       filter && t('reports.filtered'),
     ]).join(' · '),
-    fileName: present([t(definition.title), ref, version, day]).join(' '),
     landscape: definition.form === 'table',
     blocks: present(definition.body(source)),
   };

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
+import { safeFileName } from '@/domain/export/fileName';
 import { Failure } from '@/domain/failure';
 
 import { readPicked, removeCopies, saveFile, sizeOfPicked, viewFile } from './fileAccess';
@@ -15,14 +16,6 @@ const toPickedFile = (asset: PickedAsset, name: string): PickedFile => ({
       throw new Failure('errors.fileUnreadable', { name }, { cause });
     }),
 });
-
-/** A title becomes part of a file's name, and must not turn into a path there. */
-export const safeFileName = (name: string): string =>
-  name
-    .replace(/[\p{Cc}\\/:*?"<>|]+/gu, ' ')
-    .replace(/^[.\s]+/, '')
-    .trim()
-    .slice(-150);
 
 export const deviceFiles: Files = {
   async pick({ types, multiple } = {}) {

@@ -5,10 +5,11 @@ export interface Logo {
   /** `image/png` or `image/jpeg`. */
   mime: string;
   bytes: Bytes;
+  hash: string;
 }
 
 export interface Pdf {
   render(report: Report, logo?: Logo): Promise<Bytes>;
   /** Fails on an image that no report could show. */
-  checkLogo(logo: Logo): Promise<void>;
+  checkLogo(logo: Omit<Logo, 'hash'>): Promise<void>;
 }

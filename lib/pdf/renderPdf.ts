@@ -6,7 +6,7 @@ import { stampFooters } from './html/stampFooters';
 import type { Pdf } from './Pdf';
 import { margins, pageSize } from './theme';
 
-export { checkLogo } from './document';
+export { checkLogo } from './logo';
 
 export const renderPdf: Pdf['render'] = async (report, logo) => {
   // iOS takes the margins from here, and Android from the style sheet.

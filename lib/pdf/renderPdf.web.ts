@@ -7,7 +7,7 @@ import { drawReport } from './draw/drawReport';
 import type { FontFiles } from './draw/Typeface';
 import type { Pdf } from './Pdf';
 
-export { checkLogo } from './document';
+export { checkLogo } from './logo';
 
 async function download(font: number): Promise<Uint8Array> {
   const response = await fetch(Asset.fromModule(font).uri);

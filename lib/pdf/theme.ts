@@ -14,7 +14,7 @@ export const footerY = 26;
 
 export const logoBox = { width: 170, height: 56 };
 
-export const cellPadding = { x: 5, y: 4.5 };
+export const cellPadding = { x: 5.5, y: 4.5 };
 
 export const matrixCell = { width: 50, height: 30, gap: 3 };
 
@@ -31,10 +31,11 @@ export const textStyles = {
   title: { face: 'display', size: 32, leading: 39, color: colors.ink },
   organisation: { face: 'display', size: 15, leading: 22, color: colors.accent },
   lead: { face: 'regular', size: 13, leading: 19, color: colors.muted },
-  heading: { face: 'display', size: 14, leading: 20, color: colors.ink },
+  heading: { face: 'display', size: 14, leading: 24, color: colors.ink },
   subheading: { face: 'strong', size: 11, leading: 16, color: colors.accent },
   figure: { face: 'display', size: 18, leading: 23, color: colors.ink },
   count: { face: 'strong', size: 10.5, leading: 15, color: colors.ink },
+  level: { face: 'regular', size: 6.5, leading: 8, color: colors.muted },
   paragraph: { face: 'regular', size: 10.5, leading: 15, color: colors.ink },
   label: { face: 'regular', size: 10.5, leading: 15, color: colors.faint },
   remark: { face: 'regular', size: 9, leading: 13, color: colors.faint },

@@ -49,6 +49,10 @@ export function testServices<Own extends Partial<Services>>(own = {} as Own) {
       removeCopies() {},
     },
     network: testNetwork,
+    pdf: {
+      render: async (report) => new TextEncoder().encode(JSON.stringify(report)),
+      checkLogo: async () => {},
+    },
     newId: () => randomUUID(),
     keyboard: { label: () => '', listen: () => () => {} },
     writerLock: { acquire: async () => true },

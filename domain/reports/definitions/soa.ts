@@ -2,15 +2,12 @@ import { groupBy } from '@/domain/collections';
 import type { Control } from '@/domain/controls/control';
 import { controlList } from '@/domain/controls/list';
 import { tallyControls } from '@/domain/controls/progress';
-import { selection } from '@/domain/lists/list';
-import { select } from '@/domain/lists/select';
 import type { Records } from '@/domain/records/Records';
 
 import { type ColumnOf, figures, heading, table } from '../blocks';
-import { fieldsFor, labelsOf, refsOf } from '../fromRecords';
+import { fieldsFor, labelsOf, listed, refsOf } from '../fromRecords';
 import type { ReportDefinition, ReportSource } from '../report';
-
-const statusTones = { notStarted: 'neutral', partial: 'warning', implemented: 'success' } as const;
+import { statusTag } from '../tags';
 
 const measuresOf = (control: Control, records: Records) =>
   records.where('measures', 'controlIds', control.id);
@@ -39,9 +36,7 @@ function columns(source: ReportSource): ColumnOf<Control>[] {
   const risksOf = (control: Control) =>
     measuresOf(control, records).flatMap(({ id }) => records.where('risks', 'measureIds', id));
   const status = ({ applicable, implStatus }: Control) =>
-    applicable === false
-      ? null
-      : { text: t(`controls.statuses.${implStatus}`), tone: statusTones[implStatus] };
+    applicable === false ? null : statusTag('controls.statuses', implStatus, source.wording);
 
   return [
     column('ref', 0),
@@ -66,8 +61,10 @@ export const soaReport: ReportDefinition = {
   purpose: 'reports.soa.purpose',
   form: 'table',
   list: controlList,
+  approves: 'controls',
+  clauses: ['6.1', 'A.5', 'A.6', 'A.7', 'A.8'],
   body(source) {
-    const shown = select(selection(controlList, source.filters), source.isms);
+    const shown = listed(controlList, source);
     const unnamed = source.wording.t('controls.many');
     if (shown.length === 0) return [table(unnamed, shown, columns(source))];
     return [...groupBy(shown, (control) => control.catalogue)].flatMap(([catalogue, controls]) => [

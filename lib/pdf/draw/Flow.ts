@@ -17,7 +17,7 @@ export const heightOf = (stacks: readonly Stack[]): number =>
 
 /** Rows up to this height move to the next page whole. Taller ones are split. */
 const keptTogether = 130;
-const belowHeading = 4;
+const belowHeading = 3;
 
 /** Fills pages from top to bottom. */
 export class Flow {
@@ -80,7 +80,7 @@ export class Flow {
       this.newPage();
       onNewPage?.();
     }
-    this.drawWhatFits(headings, this.y);
+    if (headings.lines.length > 0) this.row([headings]);
     this.y += gap;
   }
 

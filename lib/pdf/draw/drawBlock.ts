@@ -14,8 +14,10 @@ const factStacks = (flow: Flow, [label, value]: Fact) => [
 ];
 
 export function drawFacts(flow: Flow, facts: readonly Fact[]): void {
-  for (const fact of facts) {
-    flow.row(factStacks(flow, fact), cellPadding.y);
+  const rows = facts.map((fact) => factStacks(flow, fact));
+  flow.reserve(rows.slice(0, 3).reduce((height, row) => height + flow.startOf(row, cellPadding.y), 0));
+  for (const row of rows) {
+    flow.row(row, cellPadding.y);
     flow.rule();
   }
 }

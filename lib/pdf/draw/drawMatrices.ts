@@ -21,10 +21,11 @@ function drawMatrix(flow: Flow, { title, up, across, rows }: Matrix, x: number):
     const y = top + row * pitch.y;
     centre(String(rows.length - row), 'remark', left - 8, y + matrixCell.height / 2);
     centre(String(row + 1), 'remark', left + row * pitch.x + matrixCell.width / 2, foot + 6);
-    cells.forEach(({ text, level }, column) => {
+    cells.forEach(({ text, level, caption }, column) => {
       const box = { ...matrixCell, x: left + column * pitch.x, y };
       canvas.box(box, colors[`heat-${level}`], 4);
-      centre(text, 'count', box.x + box.width / 2, y + box.height / 2);
+      centre(text, 'count', box.x + box.width / 2, y + 11);
+      centre(caption, 'level', box.x + box.width / 2, y + 23);
     });
   });
   centre(across, 'remark', left + (rows.length * pitch.x) / 2, foot + 19);

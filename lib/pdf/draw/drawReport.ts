@@ -1,28 +1,33 @@
-import fontkit from '@cantoo/fontkit';
-import { PDFDocument, type PDFImage } from '@cantoo/pdf-lib';
+import fontkit, { type Font } from '@cantoo/fontkit';
+import { PDFDocument, type PDFEmbeddedPage } from '@cantoo/pdf-lib';
 
-import { gradient } from '@/constants/colors';
-import { present } from '@/domain/collections';
+import { derived, present } from '@/domain/collections';
 import type { Report } from '@/domain/reports/model';
 import { type Wording, wordingFor } from '@/domain/wording/wording';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 
-import { embedLogo, saveDocument } from '../document';
+import { embedLogo } from '../logo';
 import type { Logo } from '../Pdf';
-import { footerY, logoBox, margins, pageSize } from '../theme';
+import { saveDocument } from '../saveDocument';
+import { colors, footerY, logoBox, margins, pageSize } from '../theme';
 import { drawBlock, drawFacts } from './drawBlock';
 import { Flow } from './Flow';
 import { type FontFiles, Typeface } from './Typeface';
 
-function drawCover(flow: Flow, report: Report, logo: PDFImage | undefined): void {
+/** Once for all reports, since parsing takes longer than drawing a short one. */
+const parseFont = derived((file: Uint8Array) => {
+  const font = fontkit.create(file) as Font;
+  // A glyph that fontkit first meets inside another, as u in ü, would lose its character for copying and search.
+  for (const codePoint of font.characterSet) font.glyphForCodePoint(codePoint);
+  return font;
+});
+
+function drawCover(flow: Flow, report: Report, logo: PDFEmbeddedPage | undefined): void {
   const { height } = flow.size;
-  gradient.forEach((color, index) => {
-    const y = (index * height) / gradient.length;
-    flow.canvas.box({ x: 0, y, width: 14, height: height - y }, color);
-  });
+  flow.canvas.box({ x: 0, y: 0, width: 14, height }, colors.accent);
   if (logo) {
-    const size = logo.scaleToFit(logoBox.width, logoBox.height);
-    flow.canvas.page.drawImage(logo, { ...size, x: flow.left, y: height - margins.top - size.height });
+    const size = logo.scale(Math.min(logoBox.width / logo.width, logoBox.height / logo.height));
+    flow.canvas.page.drawPage(logo, { ...size, x: flow.left, y: height - margins.top - size.height });
   }
   flow.y = height * 0.28;
   flow.write(report.organisation, 'organisation');
@@ -53,7 +58,7 @@ function drawMargins(flow: Flow, report: Report, { t }: Wording): void {
 export async function drawReport(report: Report, fonts: FontFiles, logo?: Logo): Promise<Bytes> {
   const wording = wordingFor(report.language);
   const document = await PDFDocument.create();
-  document.registerFontkit(fontkit);
+  document.registerFontkit({ create: parseFont });
   const embed = async (file: Uint8Array) => new Typeface(await document.embedFont(file, { subset: true }));
   const faces = {
     display: await embed(fonts.display),

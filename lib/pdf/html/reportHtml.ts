@@ -38,7 +38,10 @@ function matrixHtml({ title, note, up, across, rows }: Matrix): Markup {
   const step = (value: number) => markup`<td class="remark">${value}</td>`;
   const axis = markup`<td rowspan="${rows.length}"><p class="remark upright">${up}</p></td>`;
   const grid = rows.map((cells, row) => {
-    const counts = cells.map(({ text, level }) => markup`<td class="count ${level}">${text}</td>`);
+    const counts = cells.map(
+      ({ text, level, caption }) =>
+        markup`<td class="count ${level}">${text}${styled(caption, 'level')}</td>`,
+    );
     return markup`<tr>${row === 0 ? axis : ''}${step(rows.length - row)}${counts}</tr>`;
   });
   const foot = [

@@ -4,7 +4,7 @@ import type { Report } from '@/domain/reports/model';
 import { wordingFor } from '@/domain/wording/wording';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 
-import { saveDocument } from '../document';
+import { saveDocument } from '../saveDocument';
 import { footerY, margins } from '../theme';
 
 /** A web view cannot count its pages. The footer holds only the app's own words, which Helvetica covers. */

@@ -58,6 +58,6 @@ tr { break-inside: avoid }
 .figures div { flex: 1; padding: 9pt; border-radius: 7pt; background: ${colors.drawer} }
 figure { flex: 1 }
 figure table { border-spacing: ${matrixCell.gap}pt; text-align: center }
-.count { width: ${matrixCell.width}pt; height: ${matrixCell.height}pt; border-radius: 4pt }
+.count { width: ${matrixCell.width}pt; height: ${matrixCell.height}pt; padding-bottom: 3pt; border-radius: 4pt; vertical-align: bottom }
 .upright { writing-mode: vertical-rl; transform: rotate(180deg); white-space: nowrap }`;
 }
