@@ -30,3 +30,4 @@ export * from './shell';
 export * from './sync';
 export * from './threats';
 export * from './workbench';
+export * from './workshop';
