@@ -14,7 +14,8 @@ import { seedOrganisation, testLogins, testPassword } from './server/seed';
 import { buildStandIn } from './server/standIn';
 import { judgeTestKey, testLicences } from './testLicences';
 
-const { DATABASE_URL: databaseUrl, RCT_METRO_PORT: appPort = '8081', npm_execpath: npm = '' } = process.env;
+const databaseUrl = process.env.DATABASE_URL;
+const appPort = process.env.RCT_METRO_PORT ?? '8081';
 const appOrigins = [`http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`];
 
 /** Apart from what `npm start` uses, so that the test logins never open a real server. */
@@ -52,7 +53,7 @@ async function startStandIn() {
 async function launch() {
   const server = await startStandIn();
   const command = ['run', '--silent', 'expo', '--', 'start', 'dev', '--web', '--port', appPort];
-  const expo = spawn(process.execPath, [npm, ...command], { stdio: 'inherit' });
+  const expo = spawn(process.execPath, [process.env.npm_execpath ?? '', ...command], { stdio: 'inherit' });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   await once(expo, 'exit');
   process.exitCode = expo.exitCode ?? 0;
