@@ -47,6 +47,14 @@ export const backup = {
     'These {{count, number}} attachments are missing from the backup. Their records are included.',
     'Diese {{count, number}} Anhänge fehlen in der Sicherung. Ihre Einträge sind enthalten.',
   ],
+  unreadable_one: [
+    'One entry was damaged when the backup was made, and cannot be restored.',
+    'Ein Eintrag war beim Sichern beschädigt und lässt sich nicht wiederherstellen.',
+  ],
+  unreadable_other: [
+    '{{count, number}} entries were damaged when the backup was made, and cannot be restored.',
+    '{{count, number}} Einträge waren beim Sichern beschädigt und lassen sich nicht wiederherstellen.',
+  ],
 
   restore: ['Import backup', 'Sicherung importieren'],
   checking: ['Checking the backup', 'Sicherung wird geprüft'],
@@ -55,7 +63,7 @@ export const backup = {
   now: ['Now', 'Jetzt'],
   files: ['Files', 'Dateien'],
   replaceWarning: [
-    'This replaces everything of “{{name}}” on this device and cannot be undone.',
+    'This replaces all data of “{{name}}” on this device and cannot be undone.',
     'Das ersetzt alle Daten von „{{name}}“ auf diesem Gerät und lässt sich nicht rückgängig machen.',
   ],
   startRestore: ['Restore', 'Wiederherstellen'],

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { useShowDialog } from '@/components/ui/DialogHost';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +25,7 @@ export function BackupSection() {
       <Text color="muted">{t('backup.purpose')}</Text>
       <DamageNotice />
       <LastBackup />
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         <Button
           icon="download-outline"
           label={t('backup.export')}
@@ -41,7 +40,7 @@ export function BackupSection() {
             onPress={() => showDialog((close) => <ResetDialog onClose={close} />)}
           />
         )}
-      </View>
+      </ButtonRow>
       {obstacle && <Text variant="caption">{t(`backup.obstacles.${obstacle}`)}</Text>}
     </Card>
   );

@@ -9,12 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { useStores } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
+import { type Gaps, hasGaps } from '@/domain/backup/contents';
 import { errorInWords } from '@/domain/wording/errors';
 import { useBusy } from '@/hooks/useBusy';
 import { useToast } from '@/hooks/useToast';
 
 import { DamageNotice } from './DamageNotice';
-import { MissingFiles } from './MissingFiles';
+import { BackupGaps } from './BackupGaps';
 import { useNewPassphrase } from './useNewPassphrase';
 import { useProgress } from './useProgress';
 
@@ -27,7 +28,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { share, onProgress } = useProgress();
   const [isProtected, setProtected] = useState(false);
   const [failure, setFailure] = useState('');
-  const [gaps, setGaps] = useState<string[]>();
+  const [gaps, setGaps] = useState<Gaps>();
   const newPassphrase = useNewPassphrase();
 
   const [start, busy] = useBusy(async () => {
@@ -35,8 +36,8 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
     if (passphrase === undefined) return;
     setFailure('');
     try {
-      const missingFiles = await exportFrom(workspace, { passphrase, onProgress });
-      if (missingFiles.length > 0 || workspace.storage.damaged.length > 0) return setGaps(missingFiles);
+      const found = await exportFrom(workspace, { passphrase, onProgress });
+      if (hasGaps(found) || workspace.storage.damaged.length > 0) return setGaps(found);
       toast.show({ tone: 'success', title: t('backup.exported'), detail: t('backup.keepElsewhere') });
       onClose();
     } catch (error) {
@@ -49,7 +50,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
     return (
       <Sheet title={t('backup.exportedWithGaps')} onClose={onClose} footer={done}>
         <DamageNotice />
-        <MissingFiles names={gaps} />
+        <BackupGaps gaps={gaps} />
       </Sheet>
     );
   }

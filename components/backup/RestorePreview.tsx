@@ -10,7 +10,7 @@ import { organisationName } from '@/domain/organisation/organisation';
 import type { Records } from '@/domain/records/Records';
 import type { BackupContents } from '@/lib/backup/readBackup';
 
-import { MissingFiles } from './MissingFiles';
+import { BackupGaps } from './BackupGaps';
 
 function Line({ cells, isHead }: { cells: string[]; isHead?: boolean }) {
   return (
@@ -20,7 +20,7 @@ function Line({ cells, isHead }: { cells: string[]; isHead?: boolean }) {
           key={index}
           role={isHead ? 'columnheader' : 'cell'}
           variant={isHead ? 'caption' : 'body'}
-          className={index === 0 ? 'flex-1' : 'min-w-16 text-right'}
+          className={index === 0 ? 'flex-1' : 'min-w-[72px] text-right'}
         >
           {cell}
         </Text>
@@ -45,13 +45,13 @@ export function RestorePreview({ backup, current }: { backup: BackupContents; cu
       {current && (
         <Notice tone="danger" text={t('backup.replaceWarning', { name: organisationName(current) })} />
       )}
-      <MissingFiles names={backup.missingFiles} />
+      <BackupGaps gaps={backup.gaps} />
       <View role="table" aria-label={t('backup.contents')}>
         <Line isHead cells={present([t('backup.contents'), current && t('backup.now'), t('backup.title')])} />
         {compareCounts(current, backup.records).map((counts) => (
           <Line key={counts.kind} cells={cells(t(`${counts.kind}.many`), counts.current, counts.restored)} />
         ))}
-        <Line cells={cells(t('backup.files'), current && filesIn(current).length, backup.fileCount)} />
+        <Line cells={cells(t('backup.files'), current && filesIn(current).length, filesIn(backup.records).length)} />
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,6 +20,8 @@ import { type Entry, entryOf } from '@/domain/records/types';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
 import { useWrite } from '@/hooks/useWrite';
+
+const documentsOnly = ['documents'] as const;
 
 function LinkedDocument({ document, onUnlink }: { document: Document; onUnlink?: () => void }) {
   const { t } = useWording();
@@ -62,7 +65,7 @@ function Evidence({ entry }: { entry: Entry }) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         <AttachButtons
           primary
           disabled={disabled}
@@ -76,7 +79,7 @@ function Evidence({ entry }: { entry: Entry }) {
           disabled={disabled}
           onPress={() => setPicking(true)}
         />
-      </View>
+      </ButtonRow>
       {documents.length === 0 ? (
         <EmptyState icon="document-attach-outline" title={t('evidence.empty')} text={t('evidence.purpose')} />
       ) : (
@@ -109,8 +112,6 @@ function Evidence({ entry }: { entry: Entry }) {
     </>
   );
 }
-
-const documentsOnly = ['documents'] as const;
 
 export const evidenceTab: DetailTab = {
   name: 'evidence',

@@ -5,6 +5,15 @@ import type { Records } from '@/domain/records/Records';
 import { refOf } from '@/domain/records/titles';
 import { type Entry, entryOf } from '@/domain/records/types';
 
+/** What a backup cannot bring back. */
+export interface Gaps {
+  missingFiles: string[];
+  /** How many stored records and history entries were malformed. */
+  unreadable: number;
+}
+
+export const hasGaps = ({ missingFiles, unreadable }: Gaps): boolean => missingFiles.length + unreadable > 0;
+
 const holdersOfFiles = (records: Records): Entry[] =>
   kinds
     .filter((kind) => fieldsOf(kind).some(({ type }) => type === 'files'))

@@ -1,4 +1,4 @@
-import { missingFileNames } from '@/domain/backup/contents';
+import { type Gaps, missingFileNames } from '@/domain/backup/contents';
 import { type Origin, parseOrigin } from '@/domain/backup/format';
 import { isHistoryEntry } from '@/domain/backup/history';
 import { Failure } from '@/domain/failure';
@@ -20,8 +20,7 @@ import type { OnProgress } from './writeBackup';
 export interface BackupContents {
   origin: Origin;
   records: Records;
-  fileCount: number;
-  missingFiles: string[];
+  gaps: Gaps;
 }
 
 /** Empty storage, which the caller erases if reading fails. */
@@ -51,6 +50,7 @@ export async function readBackup(
   const history: HistoryEntry[] = [];
   const hashes = new Set<string>();
   const joinFile = fileJoiner();
+  let unreadable = 0;
 
   for await (const items of readItems(file, lock, onProgress)) {
     for (const item of items) {
@@ -66,7 +66,9 @@ export async function readBackup(
         if (bytes) hashes.add(await blobs.put(bytes));
       } else if (section === 'workspace' && workspace.size < 4) {
         workspace.set(key, value);
-      } else throw damagedAt(item);
+      } else if (section === 'unreadable') {
+ unreadable += 1;
+} else throw damagedAt(item);
     }
     if (entries.size > maxRecords) throw new Failure('backup.errors.tooMany', { limit: maxRecords });
     if (history.length >= historyBatch) await storage.save([], history.splice(0));
@@ -76,5 +78,5 @@ export async function readBackup(
   if (!origin) throw damagedAt({ section: 'workspace', key: 0 });
   await storage.save([...entries.values()], history);
   const records = new Records().with(entries.values());
-  return { origin, records, fileCount: hashes.size, missingFiles: missingFileNames(records, hashes) };
+  return { origin, records, gaps: { missingFiles: missingFileNames(records, hashes), unreadable } };
 }

@@ -1,12 +1,14 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { filesIn, missingFileNames } from '@/domain/backup/contents';
+import { filesIn, type Gaps, missingFileNames } from '@/domain/backup/contents';
 import { type Origin, partBytes, withoutEmptyFields } from '@/domain/backup/format';
+import { isHistoryEntry } from '@/domain/backup/history';
 import { Failure } from '@/domain/failure';
 import type { HistoryEntry } from '@/domain/history/entry';
 import { kinds } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
+import { parseRecord } from '@/domain/records/validation';
 import type { BlobStore, Bytes } from '@/lib/blobs/BlobStore';
 
 import { writeJson } from './writeJson';
@@ -24,7 +26,7 @@ export type OnProgress = (share: number) => void;
 
 interface Listeners {
   onProgress?: OnProgress;
-  onMissing?: (fileNames: string[]) => void;
+  onGaps?: (gaps: Gaps) => void;
 }
 
 /** What a record weighs beside the files, for the progress. */
@@ -38,20 +40,29 @@ function countAsMissing(error: unknown): undefined {
 /** The bytes of a backup, a part at a time. At most one attachment is in memory. */
 export function writeBackup(
   { origin, records, history, blobs }: BackupSource,
-  { onProgress, onMissing }: Listeners = {},
+  { onProgress, onGaps }: Listeners = {},
 ): AsyncGenerator<Bytes> {
   const files = filesIn(records);
   const weightOf = (kind: Kind) => records.stored(kind).stored.length * recordBytes;
-  const total = [...kinds.map(weightOf), ...files.map(({ size }) => size)].reduce(
-    (sum, each) => sum + each,
-    1,
-  );
+  const weights = [...kinds.map(weightOf), ...files.map(({ size }) => size)];
+  const total = weights.reduce((sum, weight) => sum + weight, 1);
   let done = 0;
   const advance = (weight: number) => onProgress?.((done += weight) / total);
 
+  // What a restore would refuse is set aside, so that one bad entry cannot make the whole backup worthless.
+  const unreadable: unknown[] = [];
+  const setAside = (entry: unknown) => void unreadable.push(entry);
+
   function* recordsOf(kind: Kind) {
-    for (const record of records.stored(kind).stored) yield withoutEmptyFields(kind, record);
+    for (const record of records.stored(kind).stored) {
+      if (parseRecord(kind, record).problem) setAside({ kind, record });
+      else yield withoutEmptyFields(kind, record);
+    }
     advance(weightOf(kind));
+  }
+
+  async function* historyEntries() {
+    for await (const batch of history) yield batch.filter((entry) => isHistoryEntry(entry) || setAside(entry));
   }
 
   async function* fileParts() {
@@ -63,11 +74,16 @@ export function writeBackup(
       if (bytes) written.add(hash);
       advance(size);
     }
-    onMissing?.(missingFileNames(records, written));
+    onGaps?.({ missingFiles: missingFileNames(records, written), unreadable: unreadable.length });
   }
 
   return writeJson(
     { workspace: origin },
-    { ...Object.fromEntries(kinds.map((kind) => [kind, [recordsOf(kind)]])), history, files: fileParts() },
+    {
+      ...Object.fromEntries(kinds.map((kind) => [kind, [recordsOf(kind)]])),
+      history: historyEntries(),
+      unreadable: [unreadable],
+      files: fileParts(),
+    },
   );
 }

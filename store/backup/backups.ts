@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Gaps } from '@/domain/backup/contents';
 import { isMoment } from '@/domain/backup/format';
 import type { Instant } from '@/domain/calendar';
 import type { PickedFile } from '@/lib/files/Files';
@@ -14,8 +15,7 @@ import { lastBackupKey, type Launch, prepareRestore, type Restore } from './prep
 interface BackupsState {
   /** Of the open workspace: null if there has been none, undefined until that is known. */
   lastBackupAt?: Instant | null;
-  /** Answers with the names of the attachments that it lacks. */
-  exportFrom: (workspace: Workspace, options?: BackupOptions) => Promise<string[]>;
+  exportFrom: (workspace: Workspace, options?: BackupOptions) => Promise<Gaps>;
   prepareRestore: (file: PickedFile, options?: BackupOptions) => Promise<Restore>;
   /** Erases the workspace and returns to the first launch. */
   reset: (workspace: Workspace) => Promise<void>;
@@ -26,11 +26,11 @@ export function createBackupsStore(device: Database, launch: Launch, services: S
 
   const backups = createStore<BackupsState>((set) => ({
     async exportFrom(workspace, options = {}) {
-      const { exportedAt, missingFiles } = await exportBackup(workspace, services, options);
+      const { exportedAt, gaps } = await exportBackup(workspace, services, options);
       set({ lastBackupAt: exportedAt });
       // The backup is made, even if storage is too full to note its date.
       await workspace.storage.database.setItem(lastBackupKey, exportedAt).catch(() => undefined);
-      return missingFiles;
+      return gaps;
     },
     prepareRestore: (file, options = {}) => prepareRestore(file, options, { launch, leftovers, services }),
     async reset({ info }) {

@@ -1,3 +1,4 @@
+import type { Gaps } from '@/domain/backup/contents';
 import { dayOf } from '@/domain/calendar';
 import { organisationName } from '@/domain/organisation/organisation';
 import type { OnProgress } from '@/lib/backup/writeBackup';
@@ -18,16 +19,16 @@ export async function exportBackup(
   const { records } = isms.getState();
   const exportedAt = clock.now().toISOString();
   const origin = { id: info.id, createdAt: info.createdAt, userId: info.userId, exportedAt };
-  let missingFiles: string[] = [];
+  const gaps: Gaps = { missingFiles: [], unreadable: 0 };
 
   const parts = writeBackup(
     { origin, records, history: history.all(), blobs },
-    { onProgress, onMissing: (names) => (missingFiles = names) },
+    { onProgress, onGaps: (found) => Object.assign(gaps, found) },
   );
   await files.save({
     name: `Bergfried ${organisationName(records)} ${dayOf(exportedAt)}.json`,
     mime: 'application/json',
     parts: passphrase ? sealBackup(parts, { passphrase, createCipher }, newId()) : parts,
   });
-  return { exportedAt, missingFiles };
+  return { exportedAt, gaps };
 }

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { FieldError, type InputProps } from '@/components/ui/Labelled';
 import { Text } from '@/components/ui/Text';
@@ -22,9 +21,9 @@ export function FilesInput({ label, value, onChange, error, readOnly }: InputPro
         <Text variant="caption">{t('files.accepted')}</Text>
       )}
       <FieldError error={error} />
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         <AttachButtons disabled={readOnly} onStored={(added) => onChange(eachOnce([...value, ...added]))} />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
