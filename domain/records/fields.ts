@@ -4,6 +4,7 @@ import { type Day, type Instant, isDay, isInstant } from '@/domain/calendar';
 import { mapValues } from '@/domain/collections';
 import type { TextGroup } from '@/locales';
 
+import { passesQuickly, withQuickCheck } from './quickCheck';
 import type { Kind } from './types';
 
 export const fieldLimits = { line: 2_000, text: 50_000, links: 10_000, rows: 500 };
@@ -38,13 +39,18 @@ export const blanksOf = <F extends Fields>(fields: F) =>
 export const isId = (value: unknown): value is string =>
   typeof value === 'string' && /^[\w.:-]{1,100}$/.test(value);
 
-const textUpTo = (limit: number) => yup.string().defined().max(limit, 'tooLong');
+const isBoolean = (value: unknown) => typeof value === 'boolean';
 
-const nullOr = (code: string, isValid: (text: string) => boolean) =>
-  yup
-    .string()
-    .nullable()
-    .test(code, code, (value) => value === null || (value !== undefined && isValid(value)));
+const textUpTo = (limit: number) =>
+  withQuickCheck(
+    yup.string().defined().max(limit, 'tooLong'),
+    (value) => typeof value === 'string' && value.length <= limit,
+  );
+
+function nullOr(code: string, isValid: (text: string) => boolean) {
+  const check = (value: unknown) => value === null || (typeof value === 'string' && isValid(value));
+  return withQuickCheck(yup.string().nullable().test(code, code, check), check);
+}
 
 const objectOf = (fields: Fields) =>
   yup
@@ -52,12 +58,13 @@ const objectOf = (fields: Fields) =>
     .defined()
     .noUnknown();
 
-const distinctItems = (isItem: (item: unknown) => boolean) =>
-  yup
-    .array()
-    .defined()
-    .max(fieldLimits.links, 'tooMany')
-    .test('items', 'invalid', (items) => items.every(isItem) && new Set(items).size === items.length);
+function distinctItems(isItem: (item: unknown) => boolean) {
+  const areGood = (items: unknown[]) => items.every(isItem) && new Set(items).size === items.length;
+  return withQuickCheck(
+    yup.array().defined().max(fieldLimits.links, 'tooMany').test('items', 'invalid', areGood),
+    (value) => Array.isArray(value) && value.length <= fieldLimits.links && areGood(value),
+  );
+}
 
 export const line = (): Field<string> => ({ type: 'line', schema: textUpTo(fieldLimits.line), blank: '' });
 
@@ -83,19 +90,25 @@ export function number({ min = -1e15, max = 1e15, whole = false } = {}): Field<n
     .max(max, 'tooLarge')
     .nullable()
     .defined();
-  return { type: 'number', schema: whole ? schema.integer('notWhole') : schema, blank: null };
+  const isWholeAndInRange = (value: unknown) =>
+    Number.isInteger(value) && Number(value) >= min && Number(value) <= max;
+  return {
+    type: 'number',
+    schema: withQuickCheck(whole ? schema.integer('notWhole') : schema, isWholeAndInRange),
+    blank: null,
+  };
 }
 
 export const flag = (blank = false): Field<boolean> => ({
   type: 'flag',
-  schema: yup.boolean().defined(),
+  schema: withQuickCheck(yup.boolean().defined(), isBoolean),
   blank,
 });
 
 /** Yes, no, or not decided yet. */
 export const answer = (): Field<boolean | null> => ({
   type: 'answer',
-  schema: yup.boolean().nullable().defined(),
+  schema: withQuickCheck(yup.boolean().nullable().defined(), isBoolean),
   blank: null,
 });
 
@@ -112,7 +125,9 @@ export function choice<const Option extends string>(
     type: 'choice',
     labels,
     options,
-    schema: yup.string().oneOf(options).nullable().defined(),
+    schema: withQuickCheck(yup.string().oneOf(options).nullable().defined(), (value) =>
+      options.some((option) => option === value),
+    ),
     blank: null,
   };
 }
@@ -162,7 +177,10 @@ export const rows = <F extends Fields>(
 /** The field always holds a value, and starts with this one. */
 export const preset = <Value>(field: Field<Value | null>, blank: NoInfer<Value>): Field<Value> => ({
   ...field,
-  schema: field.schema.nonNullable('required') as yup.Schema,
+  schema: withQuickCheck(
+    field.schema.nonNullable('required') as yup.Schema,
+    (value) => value !== null && passesQuickly(field.schema, value),
+  ),
   blank,
 });
 

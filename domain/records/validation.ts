@@ -6,6 +6,7 @@ import { problems as problemTexts } from '@/locales/problems';
 import { blankValues, fieldsOf, type NamedField } from './descriptions';
 import { isId } from './fields';
 import type { Problem, ProblemCode } from './problem';
+import { passesQuickly } from './quickCheck';
 import { type AnyValues, type Kind, type RecordOf, valueAt } from './types';
 import { isEmpty } from './values';
 
@@ -17,7 +18,7 @@ const isBlank = ({ blank }: NamedField, value: unknown) =>
 
 export function fieldProblem(field: NamedField, value: unknown): Problem | undefined {
   if (field.required && isEmpty(value)) return { field: field.name, code: 'required' };
-  if (isBlank(field, value)) return undefined;
+  if (isBlank(field, value) || passesQuickly(field.schema, value)) return undefined;
   try {
     field.schema.validateSync(value, { strict: true });
     return undefined;

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+
+import { fieldsOf, kinds } from './descriptions';
+import { passesQuickly } from './quickCheck';
+
+const samples = [
+  ...[undefined, null, true, false, {}, [], [null], ['a'], ['a', 'a'], ['no id']],
+  ...[-1, 0, 1, 2.5, 4, 5, 6, 26, 1e16, NaN, Infinity],
+  ...['', '3', 'no id', '2027-02-28', '2027-02-29', '2027-01-08T09:00:00.000Z'],
+  ...[2_000, 2_001, 50_001].map((length) => 'x'.repeat(length)),
+  Array.from({ length: 10_001 }, (_, index) => String(index)),
+];
+
+test('a quick check lets nothing through that its schema refuses', () => {
+  const passed = kinds.flatMap((kind) =>
+    fieldsOf(kind).flatMap((field) =>
+      [...samples, ...('options' in field ? field.options : [])]
+        .filter((value) => passesQuickly(field.schema, value))
+        .map((value) => ({
+          field: `${kind}.${field.name}`,
+          value,
+          valid: field.schema.isValidSync(value, { strict: true }),
+        })),
+    ),
+  );
+  expect(passed.length).toBeGreaterThan(500);
+  expect(passed.filter(({ valid }) => !valid)).toEqual([]);
+});
