@@ -12,6 +12,8 @@ export default defineConfig({
   use: {
     launchOptions,
     viewport: { width: 1366, height: 1024 },
+    // It would copy the whole app into each fresh profile. The test of the offline start allows it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,

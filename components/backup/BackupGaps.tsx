@@ -13,7 +13,11 @@ export function BackupGaps({ gaps: { missingFiles, unreadable } }: { gaps: Gaps 
       {missingFiles.length > 0 && (
         <>
           <Notice tone="warning" text={t('backup.missing', { count: missingFiles.length })} />
-          <ShortList items={unique(missingFiles)} keyOf={String} renderItem={(name) => <Text className="px-1 py-2">{name}</Text>} />
+          <ShortList
+            items={unique(missingFiles)}
+            keyOf={String}
+            renderItem={(name) => <Text className="px-1 py-2">{name}</Text>}
+          />
         </>
       )}
     </>

@@ -14,8 +14,8 @@ import { errorInWords } from '@/domain/wording/errors';
 import { useBusy } from '@/hooks/useBusy';
 import { useToast } from '@/hooks/useToast';
 
-import { DamageNotice } from './DamageNotice';
 import { BackupGaps } from './BackupGaps';
+import { DamageNotice } from './DamageNotice';
 import { useNewPassphrase } from './useNewPassphrase';
 import { useProgress } from './useProgress';
 

@@ -51,7 +51,9 @@ export function RestorePreview({ backup, current }: { backup: BackupContents; cu
         {compareCounts(current, backup.records).map((counts) => (
           <Line key={counts.kind} cells={cells(t(`${counts.kind}.many`), counts.current, counts.restored)} />
         ))}
-        <Line cells={cells(t('backup.files'), current && filesIn(current).length, filesIn(backup.records).length)} />
+        <Line
+          cells={cells(t('backup.files'), current && filesIn(current).length, filesIn(backup.records).length)}
+        />
       </View>
     </>
   );

@@ -62,14 +62,16 @@ export class ItemParser {
   }
 
   end(): void {
-    if (this.head.format === backupFormat && !this.parser.isEnded) throw new Failure('backup.errors.truncated');
+    if (this.head.format === backupFormat && !this.parser.isEnded)
+      throw new Failure('backup.errors.truncated');
     if (!this.isSupported) throw this.refusal();
   }
 
   private writeLine(line: Bytes): void {
     if (this.isBetweenItems && endsWithComma(line) && this.addWhole(line.subarray(0, -2))) return;
     this.parser.write(line);
-    this.isBetweenItems = typeof this.last.key === 'number' && this.sinceLast.tokens === 1 && endsWithComma(line);
+    this.isBetweenItems =
+      typeof this.last.key === 'number' && this.sinceLast.tokens === 1 && endsWithComma(line);
   }
 
   /** Most items fill one line, and the engine's own parser reads those several times quicker. */
@@ -84,7 +86,11 @@ export class ItemParser {
 
   private add({ section, key }: Place, value: unknown): void {
     const previous = section === this.last.section && this.last.key;
-    const item = { section, key: typeof key === 'number' && typeof previous === 'number' ? previous + 1 : key, value };
+    const item = {
+      section,
+      key: typeof key === 'number' && typeof previous === 'number' ? previous + 1 : key,
+      value,
+    };
     this.items.push((this.last = item));
     this.sinceLast.bytes = this.sinceLast.tokens = 0;
   }

@@ -67,8 +67,8 @@ export async function readBackup(
       } else if (section === 'workspace' && workspace.size < 4) {
         workspace.set(key, value);
       } else if (section === 'unreadable') {
- unreadable += 1;
-} else throw damagedAt(item);
+        unreadable += 1;
+      } else throw damagedAt(item);
     }
     if (entries.size > maxRecords) throw new Failure('backup.errors.tooMany', { limit: maxRecords });
     if (history.length >= historyBatch) await storage.save([], history.splice(0));

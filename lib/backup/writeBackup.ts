@@ -62,7 +62,8 @@ export function writeBackup(
   }
 
   async function* historyEntries() {
-    for await (const batch of history) yield batch.filter((entry) => isHistoryEntry(entry) || setAside(entry));
+    for await (const batch of history)
+      yield batch.filter((entry) => isHistoryEntry(entry) || setAside(entry));
   }
 
   async function* fileParts() {

@@ -6,7 +6,11 @@ export function stayOnDevice(): void {
   // A private window refuses both or lacks them, and the app works without.
   const ask = async (request: () => Promise<unknown>) => request();
   setTimeout(
-    () => Promise.allSettled([ask(() => navigator.storage.persist()), ask(() => navigator.serviceWorker.register('/sw.js'))]),
+    () =>
+      Promise.allSettled([
+        ask(() => navigator.storage.persist()),
+        ask(() => navigator.serviceWorker.register('/sw.js')),
+      ]),
     delayMs,
   );
 }

@@ -17,6 +17,8 @@ execSync(`npm run -s expo -- export ${platforms} ${bytecode} --source-maps --out
   env: { ...process.env, EXPO_PUBLIC_LICENCE_PUBLIC_KEY: makerKeys.publicKey },
 });
 
+if (target === 'web') execSync(`tsx buildServiceWorker.ts ${folder}`, { stdio: 'inherit' });
+
 const sources = readdirSync(folder, { recursive: true, encoding: 'utf8' })
   .filter((name) => name.endsWith('.map'))
   .flatMap((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources as string[]);
