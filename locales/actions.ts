@@ -68,5 +68,5 @@ export const actions = {
     'The action did not work. It stays unfinished until another takes it up.',
     'Die Maßnahme hat nicht gewirkt. Sie bleibt offen, bis eine Folgemaßnahme sie aufgreift.',
   ],
-  raiseFollowUp: ['Raise follow-up', 'Folgemaßnahme anlegen'],
+  raiseFollowUp: ['Raise follow-up', 'Folgemaßnahme'],
 } satisfies Texts;

@@ -32,6 +32,10 @@ export const incidents = {
   },
   hints: {
     title: ['e.g. Ransomware on the file server', 'z. B. Ransomware auf dem Dateiserver'],
+    description: [
+      'What was noticed, by whom, and what was done first?',
+      'Was wurde von wem bemerkt, und was wurde zuerst getan?',
+    ],
     effect: [
       'Which services, how many people, for how long?',
       'Welche Dienste, wie viele Betroffene, wie lange?',

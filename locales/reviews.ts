@@ -109,6 +109,7 @@ export const reviews = {
     'inputs.opportunities': ['What would help most next?', 'Was würde als Nächstes am meisten helfen?'],
   },
   inputsHeading: ['Inputs (clause 9.3)', 'Eingaben (Abschnitt 9.3)'],
+  earlierActions: ['Actions from the previous review', 'Maßnahmen aus der vorigen Bewertung'],
   inputsFilled: ['{{filled}} of {{total}} inputs', '{{filled}} von {{total}} Eingaben'],
   facts: ['From the records', 'Aus den Einträgen'],
   period: [

@@ -28,14 +28,17 @@ export function ActionLines({ actions }: { actions: readonly Action[] }) {
   );
 }
 
-/** What the form's finding or incident has led to. */
-export function RaisedActions() {
-  const { t } = useWording();
-  const actions = actionsFrom(useEditor().id, useIsms().records);
+export function ActionsCard({ title, actions }: { title: string; actions: readonly Action[] }) {
   if (actions.length === 0) return null;
   return (
-    <Card title={t('actions.many')} className="!gap-0 !pb-1">
+    <Card title={title} className="!gap-0 !pb-1">
       <ActionLines actions={actions} />
     </Card>
   );
+}
+
+/** What the form's finding or incident has led to. */
+export function RaisedActions() {
+  const { t } = useWording();
+  return <ActionsCard title={t('actions.many')} actions={actionsFrom(useEditor().id, useIsms().records)} />;
 }

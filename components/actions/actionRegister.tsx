@@ -12,6 +12,7 @@ import { useIsms } from '@/hooks/useIsms';
 
 import { ActionSource } from './ActionSource';
 import { EffectivenessCheck } from './EffectivenessCheck';
+import { FollowUpButton, FollowUps } from './FollowUps';
 
 const { Field, useValues } = formFor('actions');
 
@@ -69,6 +70,7 @@ function ActionForm({ record }: Partial<RecordProps<'actions'>>) {
         {(kind === 'corrective' || correction !== '') && <Field name="correction" />}
       </Columns>
       <EffectivenessCheck />
+      <FollowUps />
       <More>
         <Field
           name="followsActionId"
@@ -91,4 +93,5 @@ export const actionRegister: Register<'actions'> = {
   rowHeight: 97,
   Form: ActionForm,
   Status: ActionStatus,
+  FormActions: FollowUpButton,
 };

@@ -27,10 +27,10 @@ function ObjectiveRow({ record }: RecordProps<'objectives'>) {
       caption={[record.ref, standingInWords(record, records, wording)]}
       personId={record.ownerId}
     >
-      <ObjectiveStatus record={record} />
-      <View className="min-w-10 grow">
+      <View className="mb-0.5 w-full">
         <ObjectiveBar record={record} />
       </View>
+      <ObjectiveStatus record={record} />
       {record.due !== null && <DueDate day={record.due} today={today} settled={isMet} />}
     </RowText>
   );
@@ -67,7 +67,7 @@ function ObjectiveForm({ record }: Partial<RecordProps<'objectives'>>) {
 export const objectiveRegister: Register<'objectives'> = {
   list: objectiveList,
   Row: ObjectiveRow,
-  rowHeight: 97,
+  rowHeight: 113,
   Form: ObjectiveForm,
   Status: ObjectiveStatus,
 };

@@ -1,15 +1,17 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { ActionsCard } from '@/components/actions/ActionLines';
 import { FieldError } from '@/components/ui/Labelled';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useEditor } from '@/components/workbench/form/editor';
 import { formFor, useField } from '@/components/workbench/form/Field';
 import { useWording } from '@/context/appearance';
+import { actionsFrom } from '@/domain/actions/state';
 import { isDay } from '@/domain/calendar';
 import { mapValues } from '@/domain/collections';
-import { factsFor, factsOf } from '@/domain/reviews/facts';
+import { factsFor, factsOf, previousReview } from '@/domain/reviews/facts';
 import { reviewInputNames, reviewInputs } from '@/domain/reviews/review';
 import { useIsms } from '@/hooks/useIsms';
 
@@ -27,11 +29,14 @@ function useFacts() {
 
   return useMemo(() => {
     const facts = factsOf({ id, date, finalisedAt, facts: frozen }, isms);
+    const previous = previousReview({ id, date }, isms.records);
     const to = dateInWords(date);
     return {
       period: facts.since
         ? t('reviews.period', { from: dateInWords(facts.since), to })
         : t('reviews.firstPeriod', { to }),
+      // They go on changing, so a finalised review keeps to its figures.
+      earlierActions: previous && !finalisedAt ? actionsFrom(previous.id, isms.records) : [],
       tables: mapValues(reviewInputs, (_, name) => {
         const own = factsFor(name, facts);
         return own.length > 0 && <FactTable label={field('reviews', `inputs.${name}`)} facts={own} />;
@@ -45,7 +50,7 @@ export function ReviewInputs() {
   const { t, field, hint } = useWording();
   const { inputs } = useValues('inputs');
   const { label, onChange, error, readOnly } = useField('inputs');
-  const { period, tables } = useFacts();
+  const { period, earlierActions, tables } = useFacts();
 
   return (
     <View role="group" aria-label={label} className="mt-2 gap-5">
@@ -56,8 +61,9 @@ export function ReviewInputs() {
         <Text variant="caption">{period}</Text>
       </View>
       <FieldError error={error} />
+      <ActionsCard title={t('reviews.earlierActions')} actions={earlierActions} />
       {reviewInputNames.map((name) => (
-        <View key={name} className="flex-row flex-wrap items-start gap-x-4 gap-y-2">
+        <View key={name} className="flex-row flex-wrap gap-x-4 gap-y-2">
           <View className="shrink grow basis-72">
             <TextField
               multiline

@@ -25,6 +25,7 @@ export const actionList: ListSpec<'actions'> = {
       label: 'actions.fields.source',
       values: optionsOf(actionFields.source),
       of: (action) => action.source,
+      rare: true,
     },
     kind: {
       label: 'fields.kind',

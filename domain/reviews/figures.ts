@@ -22,8 +22,11 @@ export type FigureName = keyof typeof texts.figures;
 export type Figure =
   { days: (isms: Isms) => readonly (Day | null | false)[] } | { count: (isms: Isms) => number };
 
-const events = <K extends Kind>(kind: K, when: (record: RecordOf<K>) => Day | null | false): Figure => ({
-  days: ({ records }) => records.all(kind).map(when),
+const events = <K extends Kind>(
+  kind: K,
+  when: (record: RecordOf<K>, isms: Isms) => Day | null | false,
+): Figure => ({
+  days: (isms) => isms.records.all(kind).map((record) => when(record, isms)),
 });
 
 const standing = <K extends Kind>(kind: K, counts: (record: RecordOf<K>, isms: Isms) => boolean): Figure => ({
@@ -81,7 +84,10 @@ export const figuresByInput: Record<ReviewInput, Partial<Record<FigureName, Figu
     ),
   },
   measurements: {
-    measurements: events('measurements', (measurement) => measurement.date),
+    measurements: events(
+      'measurements',
+      ({ objectiveId, date }, { records }) => records.get('objectives', objectiveId) !== undefined && date,
+    ),
     incidents: events('incidents', (incident) => dayOf(incidentTime(incident))),
     incidentsReportable: events(
       'incidents',
