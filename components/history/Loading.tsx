@@ -1,0 +1,20 @@
+import { ActivityIndicator } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useColors, useWording } from '@/context/appearance';
+import { errorInWords } from '@/domain/wording/errors';
+
+/** Stands in for what `useLoaded` has not brought yet, or could not bring. */
+export function Loading({ error, retry }: { error?: unknown; retry: () => void }) {
+  const wording = useWording();
+  const { accent } = useColors();
+  if (!error) return <ActivityIndicator aria-label={wording.t('history.loading')} color={accent} />;
+  return (
+    <Notice
+      tone="warning"
+      text={errorInWords(error, wording)}
+      action={<Button variant="link" label={wording.t('common.retry')} onPress={retry} />}
+    />
+  );
+}
