@@ -24,6 +24,28 @@ export const users = {
     role: ['Role', 'Rolle'],
     active: ['Active', 'Aktiv'],
   },
+  hints: { function: ['e.g. Head of IT', 'z. B. IT-Leitung'] },
+  byName: ['by name', 'nach Name'],
+  roleNote: [
+    'The part that the person plays in the ISMS. It grants no rights: on a server, those belong to the account.',
+    'Die Aufgabe der Person im ISMS. Rechte ergeben sich daraus nicht: Auf einem Server gehören sie zum Konto.',
+  ],
+  activeNote: [
+    'Deactivate someone who leaves. Their name stays in records and history, and is no longer offered.',
+    'Deaktivieren Sie, wer ausscheidet. Der Name bleibt in Einträgen und im Verlauf, wird aber nicht mehr angeboten.',
+  ],
+  deactivate: ['Deactivate', 'Deaktivieren'],
+  deactivated: ['Deactivated', 'Deaktiviert'],
+  reactivate: ['Reactivate', 'Wieder aktivieren'],
+  reactivated: ['Reactivated', 'Wieder aktiviert'],
+  stillOwns_one: [
+    'One record still names this person as responsible. Hand it over if it is open.',
+    'Ein Eintrag nennt diese Person noch als verantwortlich. Übergeben Sie ihn, falls er offen ist.',
+  ],
+  stillOwns_other: [
+    '{{count, number}} records still name this person as responsible. Hand over those that are open.',
+    '{{count, number}} Einträge nennen diese Person noch als verantwortlich. Übergeben Sie die offenen.',
+  ],
   roles: {
     officer: ['ISMS officer', 'ISB'],
     riskOwner: ['Risk owner', 'Risikoeigentümer'],
