@@ -2,13 +2,17 @@ import { actionRegister } from '@/components/actions/actionRegister';
 import { assetRegister, assetTemplateRegister } from '@/components/assets/assetRegisters';
 import { auditRegister } from '@/components/audits/auditRegister';
 import { findingRegister } from '@/components/audits/findingRegister';
+import { connectionsTab } from '@/components/connections/connectionsTab';
 import { documentRegister } from '@/components/documents/documentRegister';
 import { evidenceTab } from '@/components/evidence/evidenceTab';
 import { ExportMenuItems } from '@/components/export/ExportMenuItems';
+import { DeletedRecordsItem } from '@/components/history/DeletedRecords';
+import { historyTab } from '@/components/history/historyTab';
 import { ImportButton, ImportMenuItem } from '@/components/import/ImportActions';
 import { incidentRegister } from '@/components/incidents/incidentRegister';
 import { measureRegister } from '@/components/measures/measureRegister';
 import { objectiveRegister } from '@/components/objectives/objectiveRegister';
+import { userRegister } from '@/components/people/userRegister';
 import { ListReportsItem, RecordReportItem } from '@/components/reports/ReportMenus';
 import { reviewRegister } from '@/components/reviews/reviewRegister';
 import { riskRegister } from '@/components/risks/riskRegister';
@@ -33,9 +37,10 @@ export const frame: Frame = {
     findings: findingRegister,
     reviews: reviewRegister,
     actions: actionRegister,
+    users: userRegister,
   },
-  tabs: [evidenceTab],
-  listMenus: [ListReportsItem, ImportMenuItem, ExportMenuItems],
+  tabs: [connectionsTab, evidenceTab, historyTab],
+  listMenus: [ListReportsItem, ImportMenuItem, ExportMenuItems, DeletedRecordsItem],
   recordMenus: [RecordReportItem],
   emptyActions: [ImportButton],
   formSections: [],

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { CriteriaScreen } from '@/components/criteria/CriteriaScreen';
 import { ReadinessScreen } from '@/components/readiness/ReadinessScreen';
+import { ScopeScreen } from '@/components/scope/ScopeScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import type { Register, RegisterKind } from '@/components/workbench/register';
 import { Workbench } from '@/components/workbench/Workbench';
@@ -18,5 +20,7 @@ const registerScreens = Object.entries(frame.registers).map(
 export const screens: Partial<Record<RouteName, ReactElement>> = {
   ...Object.fromEntries(registerScreens),
   readiness: <ReadinessScreen />,
+  scope: <ScopeScreen />,
+  criteria: <CriteriaScreen />,
   settings: <SettingsScreen sections={settingsSections} />,
 };
