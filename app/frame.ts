@@ -17,8 +17,10 @@ import { ListReportsItem, RecordReportItem } from '@/components/reports/ReportMe
 import { reviewRegister } from '@/components/reviews/reviewRegister';
 import { riskRegister } from '@/components/risks/riskRegister';
 import { controlRegister } from '@/components/soa/controlRegister';
+import { StarterButton, StarterMenuItem } from '@/components/starter/StarterActions';
 import { threatRegister, vulnerabilityRegister } from '@/components/threats/threatRegisters';
 import type { Frame } from '@/components/workbench/register';
+import { WorkshopButton, WorkshopListItem, WorkshopRecordItem } from '@/components/workshop/WorkshopActions';
 
 /** Every register, and what features add to all of them. */
 export const frame: Frame = {
@@ -40,8 +42,15 @@ export const frame: Frame = {
     users: userRegister,
   },
   tabs: [connectionsTab, evidenceTab, historyTab],
-  listMenus: [ListReportsItem, ImportMenuItem, ExportMenuItems, DeletedRecordsItem],
-  recordMenus: [RecordReportItem],
-  emptyActions: [ImportButton],
+  listMenus: [
+    WorkshopListItem,
+    StarterMenuItem,
+    ListReportsItem,
+    ImportMenuItem,
+    ExportMenuItems,
+    DeletedRecordsItem,
+  ],
+  recordMenus: [WorkshopRecordItem, RecordReportItem],
+  emptyActions: [WorkshopButton, StarterButton, ImportButton],
   formSections: [],
 };

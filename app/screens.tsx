@@ -6,6 +6,7 @@ import { ScopeScreen } from '@/components/scope/ScopeScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import type { Register, RegisterKind } from '@/components/workbench/register';
 import { Workbench } from '@/components/workbench/Workbench';
+import { Workshop } from '@/components/workshop/Workshop';
 import type { RouteName } from '@/constants/routes';
 
 import { frame } from './frame';
@@ -19,6 +20,7 @@ const registerScreens = Object.entries(frame.registers).map(
 /** What each route shows. */
 export const screens: Partial<Record<RouteName, ReactElement>> = {
   ...Object.fromEntries(registerScreens),
+  workshop: <Workshop />,
   readiness: <ReadinessScreen />,
   scope: <ScopeScreen />,
   criteria: <CriteriaScreen />,

@@ -9,6 +9,7 @@ import { type Asset, type Goal, goals } from '@/domain/assets/asset';
 import { effectiveNeeds } from '@/domain/assets/protection';
 import { type UsualType, usualTypeOf } from '@/domain/assets/usualTypes';
 import { present } from '@/domain/collections';
+import type { Values } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
 
 export const typeIcons: Record<UsualType, IconName> = {
@@ -60,7 +61,7 @@ export function NeedTags({ record: needs }: { record: Record<Goal, number> }) {
   );
 }
 
-export function AssetNeeds({ record }: RecordProps<'assets'>) {
+export function AssetNeeds({ record }: { record: Values<'assets'> }) {
   return <NeedTags record={effectiveNeeds(record, useIsms().records)} />;
 }
 

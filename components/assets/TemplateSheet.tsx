@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { StarterButton } from '@/components/starter/StarterActions';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -34,7 +35,13 @@ export function TemplateSheet({ onClose }: { onClose: () => void }) {
   );
 
   return (
-    <Sheet title={t('assetTemplates.apply')} fill light onClose={onClose}>
+    <Sheet
+      title={t('assetTemplates.apply')}
+      fill
+      light
+      onClose={onClose}
+      footer={<StarterButton kind="assetTemplates" />}
+    >
       <View className="px-6 pb-2">
         <SearchField
           label={t('assetTemplates.search')}

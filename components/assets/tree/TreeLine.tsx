@@ -77,7 +77,10 @@ export const TreeLine = memo(function TreeLine({
       ) : (
         <RowButton selected={selected} onPress={() => onSelect(row.asset.id)}>
           <View
-            className={clsx('flex-row items-center', row.type === 'primary' ? 'pr-16' : 'pr-4')}
+            className={clsx(
+              'flex-row items-center',
+              row.type === 'primary' && row.children > 0 ? 'pr-16' : 'pr-4',
+            )}
             style={{ height: height - 1 }}
           >
             <Grip />

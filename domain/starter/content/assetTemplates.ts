@@ -1,0 +1,42 @@
+import type { StarterTemplate } from '../starter';
+
+export const assetTemplates = {
+  customerData: { title: ['Customer data', 'Kundendaten'], type: 'information', c: 3, i: 3, a: 2 },
+  staffRecords: { title: ['Personnel records', 'Personaldaten'], type: 'information', c: 4, i: 3, a: 2 },
+  accounts: { title: ['Financial records', 'Finanzdaten'], type: 'information', c: 3, i: 3, a: 2 },
+  knowHow: { title: ['Trade secrets', 'Geschäftsgeheimnisse'], type: 'information', c: 4, i: 3, a: 2 },
+  coreProcess: {
+    title: ['Core business process', 'Kerngeschäftsprozess'],
+    type: 'process',
+    c: 2,
+    i: 3,
+    a: 4,
+  },
+  erp: { title: ['ERP system', 'ERP-System'], type: 'application', c: 3, i: 3, a: 3 },
+  website: {
+    title: ['Website and customer portal', 'Website und Kundenportal'],
+    type: 'application',
+    c: 2,
+    i: 3,
+    a: 3,
+  },
+  mail: { title: ['Mail and collaboration', 'E-Mail und Zusammenarbeit'], type: 'cloud', c: 3, i: 2, a: 3 },
+  directory: { title: ['Directory service', 'Verzeichnisdienst'], type: 'server', c: 4, i: 4, a: 4 },
+  fileServer: { title: ['File server', 'Dateiserver'], type: 'server', c: 3, i: 3, a: 3 },
+  backupSystem: { title: ['Backup system', 'Datensicherungssystem'], type: 'server', c: 3, i: 4, a: 3 },
+  laptops: { title: ['Laptops', 'Laptops'], type: 'device', c: 3, i: 2, a: 2 },
+  phones: { title: ['Smartphones and tablets', 'Smartphones und Tablets'], type: 'device', c: 3, i: 2, a: 2 },
+  network: {
+    title: ['Office network and internet access', 'Büronetz und Internetzugang'],
+    type: 'network',
+    c: 3,
+    i: 3,
+    a: 3,
+  },
+  controlSystem: { title: ['Process control system', 'Prozessleitsystem'], type: 'ot', c: 2, i: 4, a: 4 },
+  archive: { title: ['Paper archive', 'Papierarchiv'], type: 'media', c: 3, i: 2, a: 2 },
+  office: { title: ['Office building', 'Bürogebäude'], type: 'site', c: 2, i: 2, a: 2 },
+  serverRoom: { title: ['Server room', 'Serverraum'], type: 'site', c: 3, i: 3, a: 4 },
+  staff: { title: ['Staff', 'Beschäftigte'], type: 'people', c: 3, i: 2, a: 3 },
+  itProvider: { title: ['IT service provider', 'IT-Dienstleister'], type: 'supplier', c: 3, i: 3, a: 3 },
+} satisfies Record<string, StarterTemplate>;
