@@ -6,6 +6,16 @@ import { isId } from '@/domain/records/fields';
 import type { Visit } from './access';
 import { ApiError } from './ApiError';
 
+/** A reply that is put together from stored JSON without parsing it. */
+export class Serialised<Reply> {
+  declare readonly reply?: Reply;
+
+  constructor(
+    readonly json: string,
+    readonly status = 200,
+  ) {}
+}
+
 /** A route's work, apart from HTTP. */
 export interface Endpoint<Params = Record<string, string>, Reply = unknown> {
   /** Throws unless the visitor may call it. Known before the body is read. */
@@ -17,7 +27,6 @@ export interface Endpoint<Params = Record<string, string>, Reply = unknown> {
 interface Options<Input, Reply> {
   input?: Pick<Schema<Input>, 'validateSync'>;
   mostBytes?: number;
-  statusOf?: (reply: Reply) => number;
 }
 
 /** No request nests deeper, and code that walks one that did would run out of stack. */
@@ -43,11 +52,7 @@ function read<Input>(schema: Options<Input, unknown>['input'], input: unknown): 
 export const endpoint = <Who, Input, Params extends object, Reply>(
   admit: (visit: Visit) => Who,
   work: (who: Who, input: Input, params: Params) => Promise<Reply>,
-  {
-    input: schema,
-    mostBytes = 20_000,
-    statusOf = (reply) => (reply ? 200 : 204),
-  }: Options<Input, Reply> = {},
+  { input: schema, mostBytes = 20_000 }: Options<Input, Reply> = {},
 ): Endpoint<Params, Reply> => ({
   admit,
   mostBytes,
@@ -55,6 +60,7 @@ export const endpoint = <Who, Input, Params extends object, Reply>(
     const who = admit(visit);
     if (!Object.values(params).every(isId)) throw new ApiError('notFound');
     const reply = await work(who, read(schema, input), params);
-    return { status: statusOf(reply), reply };
+    if (reply === undefined) return { status: 204, reply };
+    return { status: reply instanceof Serialised ? reply.status : 200, reply };
   },
 });

@@ -28,11 +28,11 @@ import {
 } from './auth/credentials';
 import { readProfile } from './auth/profile';
 import { signIn, signOut, signOutEverywhere } from './auth/signIn';
-import { type Endpoint, endpoint } from './endpoint';
+import { type Endpoint, endpoint, type Serialised } from './endpoint';
 import { activateLicence, checkLicence } from './licence';
 import { addPart, finishMove, startMove } from './move/move';
-import { pull, readHistory, type Serialised } from './sync/pull';
-import { push, pushStatus } from './sync/push';
+import { pull, readHistory } from './sync/pull';
+import { push } from './sync/push';
 
 async function health({ store }: Visit) {
   await store.run(({ ping }) => ping()).catch(() => Promise.reject(new ApiError('unavailable')));
@@ -62,7 +62,7 @@ export const endpoints: { [R in Route]: Endpoint<ParamsOf<R>, ReplyOf<R> | Seria
   'PUT /accounts/policy': endpoint(officer, setPolicy, { input: accountPolicy }),
   'GET /accounts/log': endpoint(officer, readEvents, { input: accountLogQuery }),
 
-  'POST /sync/push': endpoint(member, push, { input: pushRequest, mostBytes, statusOf: pushStatus }),
+  'POST /sync/push': endpoint(member, push, { input: pushRequest, mostBytes }),
   'GET /sync/pull': endpoint(member, pull, { input: pullQuery }),
   'GET /sync/history': endpoint(member, readHistory, { input: historyQuery }),
 

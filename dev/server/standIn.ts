@@ -24,7 +24,7 @@ function overtake(visit: Visit, body: unknown): Promise<number> {
   return writeAs(signedIn(visit), (locked) =>
     locked.ledgers.open(locked, (ledger) => {
       const entries = present(changes.map(({ id }) => ledger.records.findStored(id)));
-      ledger.add(entries, () => []);
+      for (const entry of entries) ledger.add(entry, []);
       return entries.length;
     }),
   );

@@ -10,9 +10,8 @@ import { keysOf } from '@/domain/collections';
 import { identify, type Visit } from '../access';
 import { ApiError } from '../ApiError';
 import type { Context } from '../context';
-import type { Endpoint } from '../endpoint';
+import { type Endpoint, Serialised } from '../endpoint';
 import { endpoints } from '../endpoints';
-import { Serialised } from '../sync/pull';
 import { quickCompression } from './compression';
 
 export interface ApiOptions {

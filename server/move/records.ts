@@ -68,5 +68,5 @@ export function carryIn(ledger: Ledger, { records, history }: MovePart): void {
     if (problem) throw invalid(entry.kind, entry.record.id, problem);
   }
   const histories = groupBy(history, (entry) => entry.id);
-  ledger.add(arriving, ({ record }) => histories.get(record.id) ?? []);
+  for (const entry of arriving) ledger.add(entry, histories.get(entry.record.id) ?? []);
 }

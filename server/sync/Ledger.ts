@@ -2,11 +2,12 @@ import type { Row } from '@/domain/api/sync';
 import { dayOf, type Instant } from '@/domain/calendar';
 import { type HistoryEntry, historyEntry } from '@/domain/history/entry';
 import { Records } from '@/domain/records/Records';
-import { type Entry, entryOf } from '@/domain/records/types';
+import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import type { Edit } from '@/domain/writing/edit';
 import { planOrRefuse } from '@/domain/writing/plan';
 
 import type { StoredRow, Version } from '../storage/model';
+import { WorkingTable } from './WorkingTable';
 
 export interface Sources {
   now: () => Date;
@@ -15,22 +16,30 @@ export interface Sources {
 
 /** An organisation's current records, as its log gives them up to `tip`, and the versions to be appended. */
 export class Ledger {
-  records = new Records();
   tip: StoredRow = { stamp: 0, row: '' };
   /** The length of all rows seen: an upper estimate of what it holds. */
   size = 1;
   readonly unsaved: Version[] = [];
+  private readonly tables = new Map<Kind, WorkingTable>();
   private readonly revs = new Map<string, string>();
 
   constructor(private readonly sources: Sources) {}
 
+  /** A new object each time, so that nothing which was derived from an earlier state is used again. */
+  get records(): Records {
+    return new Records(this.tables);
+  }
+
+  put(kind: Kind, id: string, record: RecordOf | undefined): void {
+    this.tables.set(kind, (this.tables.get(kind) ?? new WorkingTable()).put(id, record));
+  }
+
   read(stored: readonly StoredRow[]): void {
-    const entries = stored.map((version) => {
+    for (const version of stored) {
       const { collection, id, rev, data } = JSON.parse(version.row) as Row;
+      this.put(collection, id, data);
       this.advance(version, id, rev);
-      return entryOf(collection, data);
-    });
-    this.records = this.records.with(entries);
+    }
   }
 
   rowOf(id: string): Row | undefined {
@@ -44,9 +53,9 @@ export class Ledger {
     return new Date(Math.max(this.sources.now().getTime(), this.tip.stamp + 1)).toISOString();
   }
 
-  /** Takes a record that carries the `nextStamp`. It is for the caller to put it into `records`. */
-  append({ kind, record }: Entry, history: readonly HistoryEntry[], changeId: string | null = null): Row {
-    const row = { collection: kind, id: record.id, rev: this.sources.newId(), data: record };
+  /** Takes a record that has been `put` and carries the `nextStamp`. */
+  append({ kind, record }: Entry, history: readonly HistoryEntry[], changeId: string | null = null): Version {
+    const row: Row = { collection: kind, id: record.id, rev: this.sources.newId(), data: record };
     const version = {
       stamp: Date.parse(record.updatedAt),
       recordId: row.id,
@@ -57,38 +66,32 @@ export class Ledger {
     };
     this.unsaved.push(version);
     this.advance(version, row.id, row.rev);
-    return row;
+    return version;
   }
 
-  /** Stamps and adds records that have been checked. */
-  add(entries: readonly Entry[], historyOf: (stamped: Entry) => readonly HistoryEntry[]): void {
-    const added = entries.map(({ kind, record }) => {
-      const stamped = entryOf(kind, { ...record, updatedAt: this.nextStamp() });
-      this.append(stamped, historyOf(stamped));
-      return stamped;
-    });
-    this.records = this.records.with(added);
+  /** Stamps and adds a record that has been checked. */
+  add({ kind, record }: Entry, history: readonly HistoryEntry[]): void {
+    const stamped = { ...record, updatedAt: this.nextStamp() };
+    this.put(kind, record.id, stamped);
+    this.append(entryOf(kind, stamped), history);
   }
 
   /** The server's own edits, with an officer's rights. */
   write(edits: readonly Edit[], by: string): void {
-    const { records, sources } = this;
     const { changes } = planOrRefuse(edits, {
-      records,
+      records: this.records,
       actor: { id: by, role: 'officer', mode: 'server', readOnly: false },
       now: this.nextStamp(),
-      today: dayOf(sources.now()),
-      newId: sources.newId,
+      today: dayOf(this.sources.now()),
+      newId: this.sources.newId,
     });
     for (const change of changes)
-      this.add([entryOf(change.kind, change.after)], ({ record }) => [
-        historyEntry({ ...change, after: record }, 'officer'),
-      ]);
+      this.add(entryOf(change.kind, change.after), [historyEntry(change, 'officer')]);
   }
 
-  private advance({ stamp, row }: StoredRow, id: string, rev: string) {
+  private advance(version: StoredRow, id: string, rev: string) {
     this.revs.set(id, rev);
-    this.tip = { stamp, row };
-    this.size += row.length;
+    this.tip = version;
+    this.size += version.row.length;
   }
 }

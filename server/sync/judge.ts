@@ -1,4 +1,4 @@
-import type { PushedChange, PushResult } from '@/domain/api/sync';
+import type { PushedChange } from '@/domain/api/sync';
 import { historyEntry } from '@/domain/history/entry';
 import type { Actor } from '@/domain/permissions/actor';
 import { isKind } from '@/domain/records/descriptions';
@@ -9,6 +9,7 @@ import { parseRecord } from '@/domain/records/validation';
 import { checkChange } from '@/domain/writing/check';
 import type { Change } from '@/domain/writing/edit';
 
+import { type Answer, applied, rejected } from './answers';
 import { createRenumberer, isReservedId } from './identity';
 import type { Ledger } from './Ledger';
 
@@ -31,15 +32,15 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>)
     (isMarked(after) && !isMarked(before) && { code: 'notYourSignature' }) ||
     (after.deleted && accountHolders.has(after.id) && { code: 'permanent' });
 
-  return (pushed: PushedChange, actor: Actor): PushResult => {
+  return (pushed: PushedChange, actor: Actor): Answer => {
     const { changeId, collection: kind, id, baseRev, data } = pushed;
-    const refused = (reason: Problem): PushResult => ({ changeId, outcome: 'refused', reason });
+    const refused = (reason: Problem) => rejected({ changeId, outcome: 'refused', reason });
 
     const field = malformedPart(pushed);
     if (field) return refused({ field, code: 'invalid' });
     const stored = ledger.rowOf(id);
     if (stored && stored.collection !== kind) return refused({ field: 'id', code: 'invalid' });
-    if (stored && stored.rev !== baseRev) return { changeId, outcome: 'conflict', row: stored };
+    if (stored && stored.rev !== baseRev) return rejected({ changeId, outcome: 'conflict', row: stored });
     if (!stored && baseRev !== null) return refused({ code: 'unknownRecord' });
 
     const stamp = { id, deleted: data.deleted ?? false, updatedAt: ledger.nextStamp(), updatedBy: actor.id };
@@ -47,21 +48,15 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>)
     if (parsed.problem) return refused(parsed.problem);
 
     const before = stored?.data;
-    const change = {
-      kind,
-      before,
-      after: renumbered({ kind, before, after: parsed.record }, ledger.records),
-    };
-    const entry = entryOf(kind, change.after);
-    const records = ledger.records.with([entry]);
-    const problem = checkChange(change, records, actor)[0] ?? serverVerdict(change);
-    if (problem) return refused(problem);
-
-    ledger.records = records;
-    return {
-      changeId,
-      outcome: 'applied',
-      row: ledger.append(entry, [historyEntry(change, actor.role)], changeId),
-    };
+    const after = renumbered({ kind, before, after: parsed.record }, ledger.records);
+    const change = { kind, before, after };
+    ledger.put(kind, id, after);
+    const problem = checkChange(change, ledger.records, actor)[0] ?? serverVerdict(change);
+    if (problem) {
+      ledger.put(kind, id, before);
+      return refused(problem);
+    }
+    const { row } = ledger.append(entryOf(kind, after), [historyEntry(change, actor.role)], changeId);
+    return applied(changeId, row);
   };
 }

@@ -2,15 +2,10 @@ import type { HistoryQuery, HistoryReply, Page, PullQuery, PullReply } from '@/d
 
 import type { Caller } from '../access';
 import { ApiError } from '../ApiError';
+import { Serialised } from '../endpoint';
 import type { OrganisationTables } from '../storage/Store';
 import { runAs } from '../transactions';
 import { isFull, pageAfter } from './pages';
-
-/** A reply that is put together from stored JSON without parsing it. */
-export class Serialised<Reply> {
-  declare readonly reply?: Reply;
-  constructor(readonly json: string) {}
-}
 
 /** A device that has seen a rev which the log lacks is ahead of a server that was restored. */
 export async function checkAnchor({ log }: OrganisationTables, anchor: string | undefined) {

@@ -2,8 +2,8 @@ import { addressOf, type InputOf, type ReplyOf, type Route } from '@/domain/api/
 import { identify } from '@/server/access';
 import { ApiError } from '@/server/ApiError';
 import type { Context } from '@/server/context';
+import { Serialised } from '@/server/endpoint';
 import { endpoints } from '@/server/endpoints';
-import { Serialised } from '@/server/sync/pull';
 
 export interface Request {
   token?: string;
