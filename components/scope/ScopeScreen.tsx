@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { ScrollView, View } from 'react-native';
 
+import { ApprovalLine } from '@/components/approvals/ApprovalLine';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuHeading } from '@/components/ui/Menu';
@@ -11,6 +12,7 @@ import { idOf } from '@/components/workbench/list/RecordList';
 import { DraftMark, RowButton, RowText } from '@/components/workbench/list/Row';
 import { routes } from '@/constants/routes';
 import { useWidth, useWording } from '@/context/appearance';
+import { scopeSubject } from '@/domain/approvals/approval';
 import { mayAdd } from '@/domain/permissions/grants';
 import { type ScopeVersion, scopeVersionsOf } from '@/domain/scope/scope';
 import { useActor } from '@/hooks/useActor';
@@ -61,6 +63,7 @@ export function ScopeScreen() {
       >
         <View className="border-b border-line px-4 pb-2 pt-4">
           <PageHeader title={t('scope.many')} subtitle={t('scope.versions', { count: versions.length })} />
+          {scope && <ApprovalLine subject={scopeSubject} />}
         </View>
         {isBegun ? (
           <RowButton selected={showsDetail && !version} onPress={() => select(current)}>

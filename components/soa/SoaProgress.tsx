@@ -2,9 +2,11 @@ import { clsx } from 'clsx';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 
+import { ApprovalLine } from '@/components/approvals/ApprovalLine';
 import { Text } from '@/components/ui/Text';
 import { solidClass } from '@/components/ui/tones';
 import { useWording } from '@/context/appearance';
+import { soaSubject } from '@/domain/approvals/approval';
 import { keysOf } from '@/domain/collections';
 import { tallyControls } from '@/domain/controls/progress';
 import type { Selection } from '@/domain/lists/list';
@@ -25,7 +27,7 @@ export function SoaProgress({ selection: { list, filters } }: { selection: Selec
   const toDo = tally.implemented + tally.partial + tally.notStarted + tally.undecided;
 
   return (
-    <View className="gap-1.5">
+    <View className="-mb-1">
       <View
         role="progressbar"
         aria-label={t('controls.statuses.implemented')}
@@ -42,12 +44,15 @@ export function SoaProgress({ selection: { list, filters } }: { selection: Selec
           />
         ))}
       </View>
-      <Text variant="caption">
-        {keysOf(tally)
-          .filter((standing) => tally[standing] > 0)
-          .map((standing) => t(`controls.tally.${standing}`, { count: tally[standing] }))
-          .join(' · ')}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+        <Text variant="caption" className="shrink grow basis-52 py-1.5">
+          {keysOf(tally)
+            .filter((standing) => tally[standing] > 0)
+            .map((standing) => t(`controls.tally.${standing}`, { count: tally[standing] }))
+            .join(' · ')}
+        </Text>
+        <ApprovalLine subject={soaSubject} />
+      </View>
     </View>
   );
 }

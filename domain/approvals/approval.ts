@@ -41,7 +41,7 @@ export const approvalFields = {
   digest: internal(required(line())),
   /** The records that the subject's report reads, as they stood. */
   snapshot: internal(required(files(1))),
-  /** The files that the snapshot shows. Naming them here keeps them in backups and on the server. */
+  /** A document's files, or the logo on a report. Naming them here keeps them in backups and on the server. */
   keptFiles: internal(files()),
 };
 

@@ -2,10 +2,20 @@ import { present } from '@/domain/collections';
 import { signatureOf } from '@/domain/organisation/signature';
 import type { StoredFile } from '@/domain/records/files';
 import { filesOf } from '@/domain/records/links';
+import type { Records } from '@/domain/records/Records';
+import { isFinalised } from '@/domain/reviews/review';
 import { type Edit, edit, type WriteContext } from '@/domain/writing/edit';
 
 import type { Subject } from './approval';
 import { digestOf } from './digest';
+
+/** Whether there is something finished to sign. */
+export function isReadyForApproval({ kind, id }: Subject, records: Records): boolean {
+  if (kind === 'audits') return records.get(kind, id)?.status === 'done';
+  if (kind === 'reviews') return records.getMany(kind, [id]).some(isFinalised);
+  // The built-in criteria hold without a record.
+  return kind === 'criteria' || records.all(kind).length > 0;
+}
 
 /** `snapshot` names the stored bytes of `writeSnapshot`, made from the same records as the context holds. */
 export function approve(
@@ -22,7 +32,9 @@ export function approve(
     note,
     ...signatureOf(actor, records),
     digest: digestOf(subject, records),
-    snapshot: [{ name: 'snapshot.json.gz', mime: 'application/gzip', ...snapshot }],
-    keptFiles: present([records.find(subject.id), records.find('organisation')]).flatMap(filesOf),
+    snapshot: [{ name: 'snapshot.json', mime: 'application/json', ...snapshot }],
+    keptFiles: present([records.find(subject.kind === 'documents' ? subject.id : 'organisation')]).flatMap(
+      filesOf,
+    ),
   });
 }

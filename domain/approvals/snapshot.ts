@@ -1,3 +1,4 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 
 import { pick } from '@/domain/collections';
@@ -14,10 +15,10 @@ const snapshotVersion = 1;
 
 interface Snapshot {
   version: number;
-  entries: Entry[];
+  /** The entries as JSON, in gzip and Base64, so that the largest SoA stays far below the limit for a file. */
+  gzip: string;
 }
 
-/** Compressed JSON. */
 export function writeSnapshot(subject: Subject, records: Records): Uint8Array<ArrayBuffer> {
   const entries = snapshotContents(subject, records).map(({ kind, record }) => ({
     kind,
@@ -26,15 +27,16 @@ export function writeSnapshot(subject: Subject, records: Records): Uint8Array<Ar
       ...filledValues(fieldsOf(kind), record),
     },
   }));
-  const json = JSON.stringify({ version: snapshotVersion, entries });
-  return new Uint8Array(gzipSync(strToU8(json), { level: 1, mtime: 0 }));
+  const gzip = toBase64(gzipSync(strToU8(JSON.stringify(entries)), { level: 1, mtime: 0 }));
+  return new Uint8Array(strToU8(JSON.stringify({ version: snapshotVersion, gzip } satisfies Snapshot)));
 }
 
 /** The records as they were approved, with that approval as their only and standing one. */
 export function readSnapshot(bytes: Uint8Array, approval: Approval): Records {
   try {
-    const { version, entries } = JSON.parse(strFromU8(gunzipSync(bytes))) as Snapshot;
+    const { version, gzip } = JSON.parse(strFromU8(bytes)) as Snapshot;
     if (version > snapshotVersion) throw new Failure('approvals.errors.newer');
+    const entries = JSON.parse(strFromU8(gunzipSync(fromBase64(gzip)))) as Entry[];
     return new Records().with([
       ...entries
         .filter(({ kind }) => isKind(kind))
