@@ -1,4 +1,5 @@
 import { actionRegister } from '@/components/actions/actionRegister';
+import { ApprovalSection } from '@/components/approvals/ApprovalSection';
 import { assetRegister, assetTemplateRegister } from '@/components/assets/assetRegisters';
 import { auditRegister } from '@/components/audits/auditRegister';
 import { findingRegister } from '@/components/audits/findingRegister';
@@ -52,5 +53,5 @@ export const frame: Frame = {
   ],
   recordMenus: [WorkshopRecordItem, RecordReportItem],
   emptyActions: [WorkshopButton, StarterButton, ImportButton],
-  formSections: [],
+  formSections: [ApprovalSection],
 };

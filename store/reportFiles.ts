@@ -1,5 +1,4 @@
 import type { Approval } from '@/domain/approvals/approval';
-import { readSnapshot } from '@/domain/approvals/snapshot';
 import { dateOf, type Day } from '@/domain/calendar';
 import type { HistoryEntry } from '@/domain/history/entry';
 import type { Records } from '@/domain/records/Records';
@@ -18,6 +17,7 @@ import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Services } from '@/lib/services';
 import { writeXlsx, xlsxMime } from '@/lib/spreadsheet/writeXlsx';
 
+import { approvedRecords } from './approvals';
 import type { Workspace } from './openWorkspace';
 
 export interface ReportMeans {
@@ -31,11 +31,7 @@ const mimes: Record<ReportFormat, string> = { pdf: 'application/pdf', xlsx: xlsx
 export const readFrozen = (
   approval: Approval,
   { blobs }: ReportMeans['workspace'],
-): Promise<Records | undefined> =>
-  blobs
-    .get(approval.snapshot[0]?.hash ?? '')
-    .then((bytes) => bytes && readSnapshot(bytes, approval))
-    .catch(() => undefined);
+): Promise<Records | undefined> => approvedRecords(approval, blobs).catch(() => undefined);
 
 export async function readChanges(since: Day, { history }: ReportMeans['workspace']): Promise<Changes> {
   const start = dateOf(since).getTime();

@@ -1,3 +1,4 @@
+import { ApprovalTag } from '@/components/approvals/ApprovalTag';
 import { DueDate } from '@/components/ui/DueDate';
 import { Tag } from '@/components/ui/Tag';
 import { RowText } from '@/components/workbench/list/Row';
@@ -13,9 +14,8 @@ import { Indented } from './Indented';
 
 function DocumentStatus({ record }: RecordProps<'documents'>) {
   const { t } = useWording();
-  return (
-    isPastReview(record, useIsms().today) && <Tag tone="danger" label={t('documents.reviewStates.overdue')} />
-  );
+  if (!isPastReview(record, useIsms().today)) return <ApprovalTag subject={record} quiet />;
+  return <Tag tone="danger" label={t('documents.reviewStates.overdue')} />;
 }
 
 function DocumentRow({ record }: RecordProps<'documents'>) {
