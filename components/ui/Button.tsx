@@ -54,7 +54,7 @@ export function Button({
       onPress={() => press()}
       className={clsx(
         'min-h-11 max-w-full flex-row items-center justify-center rounded-2xl',
-        isLink ? 'gap-1' : 'gap-2',
+        label && (isLink ? 'gap-1' : 'gap-2'),
         box,
         className,
       )}

@@ -31,7 +31,7 @@ export function SaveBar({ children }: { children?: ReactNode }) {
     >
       {children}
       <View className="grow flex-row items-center gap-2.5">
-        <View className="w-0 grow">
+        <View className={clsx('w-0 grow', (isDirty || editor.readOnly) && 'min-w-20')}>
           <Text variant="caption" numberOfLines={2} className="text-right">
             {editor.readOnly ? t('detail.viewOnly') : isDirty && t('detail.unsaved')}
           </Text>

@@ -2,7 +2,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu, MenuHeading, MenuItem } from '@/components/ui/Menu';
 import { PageHeader } from '@/components/ui/Page';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import type { Selection } from '@/domain/lists/list';
 import { sortNameOf } from '@/domain/lists/select';
@@ -23,6 +23,8 @@ export function ListHeader<K extends RegisterKind>({ register, selection, shownC
   const kind: RegisterKind = list.kind;
   const { t } = useWording();
   const { listMenus } = useFrame();
+  // Beside the drawer's button, a long title needs the room that "New" would take.
+  const isNarrow = useWidth() === 'tablet';
   const [, setParams] = useParams();
   const total = useIsms().records.all(kind).length;
   const activeSort = list.sorts[sortNameOf(selection)];
@@ -65,7 +67,7 @@ export function ListHeader<K extends RegisterKind>({ register, selection, shownC
               {...creation}
               variant="primary"
               icon="add"
-              label={t('common.new')}
+              label={isNarrow ? '' : t('common.new')}
               name={creation.label}
             />
           )}
