@@ -47,6 +47,10 @@ export const backup = {
     'These {{count, number}} attachments are missing from the backup. Their records are included.',
     'Diese {{count, number}} Anhänge fehlen in der Sicherung. Ihre Einträge sind enthalten.',
   ],
+  serverOutOfReach: [
+    'The server could not be reached, so the backup holds only what this device has. Export again once you are connected.',
+    'Der Server war nicht erreichbar, daher enthält die Sicherung nur, was auf diesem Gerät liegt. Exportieren Sie erneut, sobald die Verbindung steht.',
+  ],
   unreadable_one: [
     'One entry was damaged when the backup was made, and cannot be restored.',
     'Ein Eintrag war beim Sichern beschädigt und lässt sich nicht wiederherstellen.',
@@ -73,8 +77,8 @@ export const backup = {
   nothingChanged: ['Nothing on this device was changed.', 'Auf diesem Gerät wurde nichts verändert.'],
   obstacles: {
     shared: [
-      'An import would overwrite your colleagues’ work. To open a backup, sign out and import it on the first screen. From there it can move into an organisation that has no records yet.',
-      'Ein Import würde die Arbeit der anderen überschreiben. Um eine Sicherung zu öffnen, melden Sie sich ab und importieren sie auf dem Startbildschirm. Von dort kann sie in eine Organisation ohne Einträge umziehen.',
+      'An import would overwrite your colleagues’ work. To open a backup, sign out and import it in standalone mode. From there it can move into an organisation that has no records yet.',
+      'Ein Import würde die Arbeit der anderen überschreiben. Um eine Sicherung zu öffnen, melden Sie sich ab und importieren sie im Einzelplatzmodus. Von dort kann sie in eine Organisation ohne Einträge umziehen.',
     ],
     readOnly: [
       'Without a licence, a backup can only be imported into an empty app.',

@@ -103,8 +103,8 @@ export const createLaunchStore = (device: Database, services: Services) =>
       },
 
       async switchTo(workspace) {
-        await pointers.setStandalone(workspace?.info);
         await pointers.setSignIn(undefined);
+        await pointers.setStandalone(workspace?.info);
         set({ standalone: workspace?.info });
         await enter(workspace ? { name: 'open', workspace } : { name: 'firstLaunch' });
       },

@@ -5,10 +5,11 @@ import { useWording } from '@/context/appearance';
 import type { Gaps } from '@/domain/backup/contents';
 import { unique } from '@/domain/collections';
 
-export function BackupGaps({ gaps: { missingFiles, unreadable } }: { gaps: Gaps }) {
+export function BackupGaps({ gaps: { missingFiles, unreadable, serverOutOfReach } }: { gaps: Gaps }) {
   const { t } = useWording();
   return (
     <>
+      {serverOutOfReach && <Notice tone="warning" text={t('backup.serverOutOfReach')} />}
       {unreadable > 0 && <Notice tone="warning" text={t('backup.unreadable', { count: unreadable })} />}
       {missingFiles.length > 0 && (
         <>

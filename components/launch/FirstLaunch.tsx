@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
@@ -19,7 +20,14 @@ const modes = ['standalone', 'server'] as const;
 function Standalone() {
   const { t } = useWording();
   const { standalone, leaveServer } = useStore(useStores().launch);
-  if (!standalone) return <StandaloneSetup />;
+  if (!standalone) {
+    return (
+      <>
+        <StandaloneSetup />
+        <RestoreButton variant="link" />
+      </>
+    );
+  }
   return (
     <>
       <Text color="muted">{t('mode.kept')}</Text>

@@ -10,9 +10,12 @@ export interface Gaps {
   missingFiles: string[];
   /** How many stored records and history entries were malformed. */
   unreadable: number;
+  /** So the history is only what the device had fetched before. */
+  serverOutOfReach?: boolean;
 }
 
-export const hasGaps = ({ missingFiles, unreadable }: Gaps): boolean => missingFiles.length + unreadable > 0;
+export const hasGaps = ({ missingFiles, unreadable, serverOutOfReach = false }: Gaps): boolean =>
+  serverOutOfReach || missingFiles.length + unreadable > 0;
 
 const holdersOfFiles = (records: Records): Entry[] =>
   kinds

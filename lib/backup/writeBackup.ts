@@ -3,7 +3,6 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { filesIn, type Gaps, missingFileNames } from '@/domain/backup/contents';
 import { type Origin, partBytes, withoutEmptyFields } from '@/domain/backup/format';
 import { isHistoryEntry } from '@/domain/backup/history';
-import { Failure } from '@/domain/failure';
 import type { HistoryEntry } from '@/domain/history/entry';
 import { kinds } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
@@ -31,11 +30,6 @@ interface Listeners {
 
 /** What a record weighs beside the files, for the progress. */
 const recordBytes = 1_000;
-
-/** A file that the device cannot read must not prevent every backup. A server out of reach is worth a retry. */
-function countAsMissing(error: unknown): undefined {
-  if (error instanceof Failure) throw error;
-}
 
 /** The bytes of a backup, a part at a time. At most one attachment is in memory. */
 export function writeBackup(
@@ -69,7 +63,8 @@ export function writeBackup(
   async function* fileParts() {
     const written = new Set<string>();
     for (const { hash, size } of files) {
-      const bytes = await blobs.get(hash).catch(countAsMissing);
+      // A failing disk or server is when a backup is needed most, so such a file is named and passed over.
+      const bytes = await blobs.get(hash).catch(() => undefined);
       for (let start = 0; bytes && start < bytes.length; start += partBytes)
         yield [{ hash, size: bytes.length, start, data: toBase64(bytes.subarray(start, start + partBytes)) }];
       if (bytes) written.add(hash);

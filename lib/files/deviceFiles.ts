@@ -19,11 +19,14 @@ const toPickedFile = (asset: PickedAsset, name: string): PickedFile => ({
 
 export const deviceFiles: Files = {
   async pick({ types, multiple } = {}) {
-    const { assets } = await getDocumentAsync({ type: types, multiple, base64: false }).catch(
-      (cause: unknown) => {
-        throw new Failure('files.accessDenied', undefined, { cause });
-      },
-    );
+    const { assets } = await getDocumentAsync({
+      type: types,
+      multiple,
+      base64: false,
+      copyToCacheDirectory: true,
+    }).catch((cause: unknown) => {
+      throw new Failure('files.accessDenied', undefined, { cause });
+    });
     return assets?.map((asset) => toPickedFile(asset, asset.name)) ?? [];
   },
   async takePhoto() {

@@ -14,8 +14,8 @@ const copyFolders = ['exports', 'DocumentPicker', 'ImagePicker'] as const;
 /** The receiving app may open a file only after its sheet has closed. */
 const handOverMs = 5 * 60_000;
 
-function remove(folder: Directory): void {
-  if (folder.exists) folder.delete();
+function remove(copy: Directory | File): void {
+  if (copy.exists) copy.delete();
 }
 
 export const removeCopies = (): void =>
@@ -28,7 +28,7 @@ export async function readPicked(
   ...[range]: Parameters<PickedFile['read']>
 ): Promise<Bytes> {
   const file = new File(uri);
-  if (!range) return file.bytes();
+  if (!range) return file.bytes().finally(() => setTimeout(() => remove(file), handOverMs));
   const handle = file.open();
   try {
     handle.offset = range.start;

@@ -39,8 +39,8 @@ export function createBackupsStore(device: Database, launch: Launch, services: S
     },
   }));
 
-  async function clearUp(workspace: Workspace | undefined) {
-    await leftovers.eraseAllBut(workspace?.info.database);
+  async function clearUp() {
+    await leftovers.eraseAllBut(launch.getState().standalone?.database);
     services.files.removeCopies();
   }
 
@@ -55,7 +55,7 @@ export function createBackupsStore(device: Database, launch: Launch, services: S
     const workspace = stage.name === 'open' ? stage.workspace : undefined;
     const hasJustStarted = before.name === 'loading' || before.name === 'elsewhere';
     // Neither may keep the app from starting, and the next start tries again.
-    void Promise.allSettled([readLastBackup(workspace), hasJustStarted && clearUp(workspace)]);
+    void Promise.allSettled([readLastBackup(workspace), hasJustStarted && clearUp()]);
   });
 
   return backups;

@@ -22,7 +22,7 @@ export async function exportBackup(
   const gaps: Gaps = { missingFiles: [], unreadable: 0 };
 
   const parts = writeBackup(
-    { origin, records, history: history.all(), blobs },
+    { origin, records, history: history.all(() => (gaps.serverOutOfReach = true)), blobs },
     { onProgress, onGaps: (found) => Object.assign(gaps, found) },
   );
   await files.save({

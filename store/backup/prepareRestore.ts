@@ -48,7 +48,7 @@ async function replaceWith(info: WorkspaceInfo, { launch, leftovers, services }:
       replaced && leftovers.erase(replaced.info.database),
     ]);
   } catch (error) {
-    restored.close();
+    await restored.close();
     throw error;
   }
 }
