@@ -48,7 +48,6 @@ export const reports = {
       'Which controls apply, why, and how far they are implemented.',
       'Welche Controls gelten, warum, und wie weit sie umgesetzt sind.',
     ],
-    excluded: ['Excluded', 'Ausgeschlossen'],
   },
   scope: {
     title: ['Context and scope', 'Kontext und Geltungsbereich'],
@@ -201,11 +200,6 @@ export const reports = {
       'Alle Dokumente mit Version, Zuständigkeit, Freigabe und nächster Prüfung.',
     ],
     approval: ['Approval', 'Freigabe'],
-    standings: {
-      approved: ['Approved', 'Freigegeben'],
-      changed: ['Changed since approval', 'Seit Freigabe geändert'],
-      none: ['Not approved', 'Nicht freigegeben'],
-    },
   },
   incidents: {
     title: ['Incident register', 'Vorfallregister'],
@@ -229,13 +223,6 @@ export const reports = {
     when: ['When', 'Zeitpunkt'],
     record: ['Record', 'Eintrag'],
     what: ['Change', 'Änderung'],
-    before: ['Old', 'Alt'],
-    after: ['New', 'Neu'],
     who: ['By', 'Von'],
-    events: {
-      created: ['Created', 'Angelegt'],
-      deleted: ['Deleted', 'Gelöscht'],
-      restored: ['Restored', 'Wiederhergestellt'],
-    },
   },
 } satisfies Texts;

@@ -28,7 +28,7 @@ async function readSource({ workspace }: ReportMeans, wording: Wording): Promise
   const isms = workspace.isms.getState();
   const frozen = new Map<string, Records | undefined>();
   for (const approval of isms.records.all('approvals'))
-    frozen.set(approval.id, await readFrozen(approval, workspace));
+    if (approval.subjectKind !== 'documents') frozen.set(approval.id, await readFrozen(approval, workspace));
   const changes = await readChanges(currentSince(isms), workspace).catch(() => undefined);
   return { isms, wording, frozen, changes };
 }

@@ -37,7 +37,8 @@ test('a released SoA prints as it was approved until its table changes, and then
 
 test('without its snapshot, a release lends its number to nothing', async () => {
   const { stored, approveAsManagement, exportSoa } = setUp();
-  stored.delete((await approveAsManagement(soaSubject)).hash);
+  await approveAsManagement(soaSubject);
+  stored.clear();
   expect(String((await exportSoa('pdf')).file)).toContain('["Version","Draft"]');
 });
 

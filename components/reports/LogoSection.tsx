@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { Image, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,6 +14,7 @@ import { entryOf } from '@/domain/records/types';
 import { edit } from '@/domain/writing/edit';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
+import { useLoaded } from '@/hooks/useLoaded';
 import { useToast } from '@/hooks/useToast';
 import { useWrite } from '@/hooks/useWrite';
 import { pickLogo } from '@/store/logo';
@@ -21,13 +22,12 @@ import { pickLogo } from '@/store/logo';
 /** On white in both themes, as on paper. */
 function Preview({ file: { name, mime, hash } }: { file: StoredFile }) {
   const { blobs } = useWorkspace();
-  const [uri, setUri] = useState<string>();
-  useEffect(() => {
-    blobs.get(hash).then(
-      (bytes) => setUri(bytes && `data:${mime};base64,${toBase64(bytes)}`),
-      () => setUri(undefined),
-    );
-  }, [blobs, hash, mime]);
+  const { value: uri } = useLoaded(
+    useCallback(async () => {
+      const bytes = await blobs.get(hash);
+      return bytes && `data:${mime};base64,${toBase64(bytes)}`;
+    }, [blobs, hash, mime]),
+  );
 
   if (!uri) return <Text>{name}</Text>;
   return (
@@ -61,7 +61,7 @@ export function LogoSection() {
     <Card large title={t('reports.logo.title')}>
       <Text color="muted">{t('reports.logo.hint')}</Text>
       <View className="flex-row flex-wrap items-center gap-2.5">
-        {logo && <Preview key={logo.hash} file={logo} />}
+        {logo && <Preview file={logo} />}
         <Button icon="image-outline" label={t('reports.logo.choose')} disabled={locked} onPress={choose} />
         {logo && (
           <Button

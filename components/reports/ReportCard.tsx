@@ -34,16 +34,12 @@ export function ReportCard({ report, subjectId, source, disabled, children }: Pr
   const exportReport = useExportReport();
   const title = t(report.title);
   return (
-    <Card
-      title={title}
-      aside={report.approves && !disabled && <Edition report={report} subjectId={subjectId} />}
-      className="grow"
-    >
+    <Card title={title} className="grow">
       <Text variant="caption" className="-mt-2 grow">
         {t(report.purpose)}
       </Text>
       {children}
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-2.5">
         {formatsOf(report).map((format) => (
           <Button
             key={format}
@@ -54,6 +50,7 @@ export function ReportCard({ report, subjectId, source, disabled, children }: Pr
             onPress={() => exportReport(report, format, source())}
           />
         ))}
+        {report.approves && !disabled && <Edition report={report} subjectId={subjectId} />}
       </View>
     </Card>
   );

@@ -36,11 +36,11 @@ export function ListReportsItem({ selection }: { selection: Selection }) {
   return <MenuItem icon="document-text-outline" label={title} onPress={() => showDialog(sheet)} />;
 }
 
-/** An audit's report, or a review's minutes. */
+/** The report on one record, such as an audit or the scope. The SoA is about all controls, and so about none of them. */
 export function RecordReportItem({ entry: { kind, record } }: { entry: Entry }) {
   const { t } = useWording();
   const exportReport = useExportReport();
-  const report = (kind === 'audits' || kind === 'reviews') && reportApproving(kind);
+  const report = kind !== 'controls' && reportApproving(kind);
   if (!report) return null;
   return (
     <MenuItem

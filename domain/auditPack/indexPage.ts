@@ -57,12 +57,11 @@ export function indexPage(
   const tableOf = (rows: Markup[]) => (rows.length > 0 ? [markup`<table>${rows}</table>`] : []);
 
   const reports = partOf('reports');
+  const printed = reports.filter((item) => item.type === 'report').filter(({ format }) => format === 'pdf');
   const shown = documents.map((document) => ({ document, clauses: clausesShownBy(document, records) }));
   const clauseRows = clauseNumbers.map((clause) =>
     row(option('clauses', clause), '', [
-      ...reports
-        .filter((item) => item.type === 'report' && item.definition.clauses.includes(clause))
-        .map(link),
+      ...printed.filter(({ definition }) => definition.clauses.includes(clause)).map(link),
       ...shown.filter(({ clauses }) => clauses.includes(clause)).map(({ document }) => cited(document)),
     ]),
   );

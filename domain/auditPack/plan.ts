@@ -24,7 +24,7 @@ import { pathGiver } from './paths';
 export interface PackSource {
   isms: Isms;
   wording: Wording;
-  /** The records of each approval whose snapshot could be read, by the approval's id. */
+  /** The records of each approved report whose snapshot could be read, by the approval's id. */
   frozen: ReadonlyMap<string, Records | undefined>;
   /** Absent if the history could not be read. */
   changes: Changes | undefined;
@@ -32,7 +32,7 @@ export interface PackSource {
 
 type Content =
   | { type: 'report'; definition: ReportDefinition; format: ReportFormat; source: ReportSource }
-  | { type: 'file'; file: StoredFile; documentId: string }
+  | { type: 'file'; file: StoredFile; documentId?: string }
   | { type: 'unreadable' };
 
 export type PackPart = 'reports' | 'approved' | 'evidence';
@@ -78,15 +78,11 @@ function approvedVersion(approval: Approval, { isms, wording, frozen }: PackSour
     subject && refOf(subject.record),
     `${t('fields.version')} ${approval.version}`,
   ]).join(' ');
-  if (!records) return [{ type: 'unreadable', names: [name] }];
-
   const definition = reportApproving(approval.subjectKind);
-  if (definition) return [reportFile(definition, 'pdf', { wording, ...asApproved(approval, records) })];
-  return records
-    .getMany('documents', [approval.subjectId])
-    .flatMap(({ id, attachments }) =>
-      attachments.map((file): Named => ({ type: 'file', file, documentId: id, names: [name, file.name] })),
-    );
+  if (!definition)
+    return approval.keptFiles.map((file) => ({ type: 'file', file, names: [name, file.name] }));
+  if (!records) return [{ type: 'unreadable', names: [name] }];
+  return [reportFile(definition, 'pdf', { wording, ...asApproved(approval, records) })];
 }
 
 const evidence = (records: Records): Named[] =>

@@ -1,4 +1,4 @@
-import type { SubjectKind } from '@/domain/approvals/approval';
+import type { Kind } from '@/domain/records/types';
 
 import { acceptanceLog } from './definitions/acceptanceLog';
 import { actionLog } from './definitions/actionLog';
@@ -36,5 +36,5 @@ export const reportCatalogue: readonly ReportDefinition[] = [
 ];
 
 /** A document has none: what is approved of it are its files. */
-export const reportApproving = (kind: SubjectKind): ReportDefinition | undefined =>
+export const reportApproving = (kind: Kind): ReportDefinition | undefined =>
   reportCatalogue.find((report) => report.approves === kind);

@@ -187,6 +187,6 @@ test('changes read newest first, with the old and the new value in words', () =>
   const changes = { since: '2027-01-01', entries: scenario.history.slice(-2) };
   expect(rowsOf(compose(changesReport, scenario, { changes }))).toMatchObject([
     { Record: 'M-001 Keep offline backups', Change: 'Deleted', By: 'Erika Example' },
-    { Change: 'Responsible person', Old: 'Łukasz Wójcik', New: 'Gül Şahin' },
+    { Change: 'Responsible person', Before: 'Łukasz Wójcik', After: 'Gül Şahin' },
   ]);
 });

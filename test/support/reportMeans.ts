@@ -3,9 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { memoryBlobStore } from '@/dev/memoryStorage';
 import type { Scenario } from '@/dev/Scenario';
 import type { Subject } from '@/domain/approvals/approval';
-import { approve } from '@/domain/approvals/approve';
-import { writeSnapshot } from '@/domain/approvals/snapshot';
 import type { Bytes } from '@/lib/blobs/BlobStore';
+import { prepareApproval } from '@/store/approvals';
 import type { ReportMeans } from '@/store/reportFiles';
 
 import { testServices } from './services';
@@ -41,10 +40,7 @@ export function reportMeans(scenario: Scenario) {
   });
 
   async function approveAsManagement(subject: Subject) {
-    const bytes = writeSnapshot(subject, scenario.records);
-    const snapshot = { hash: await blobs.put(bytes), size: bytes.length };
-    scenario.as({ role: 'management' }).write((context) => [approve(subject, '', snapshot, context)]);
-    return snapshot;
+    scenario.as({ role: 'management' }).write(await prepareApproval(subject, '', scenario.records, blobs));
   }
 
   return { means, blobs, stored, saved, approveAsManagement };

@@ -19,7 +19,6 @@ export function RecordActions({ entry, onDeleted }: { entry: Entry; onDeleted?: 
   const register = useRegister(entry.kind);
   const showDialog = useShowDialog();
   const { lifetime } = describe(entry.kind);
-  if (lifetime === 'single') return null;
 
   return (
     <Menu

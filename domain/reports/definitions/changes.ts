@@ -1,31 +1,31 @@
+import { differencesOf } from '@/domain/history/differences';
 import type { HistoryEntry } from '@/domain/history/entry';
+import { comparisonOf } from '@/domain/history/past';
 import { nameOf } from '@/domain/organisation/user';
-import { fieldsOf } from '@/domain/records/descriptions';
-import { valueInWords } from '@/domain/wording/values';
 
 import { momentCell, table } from '../blocks';
 import type { ReportDefinition, ReportSource } from '../report';
 
-/** A line for each changed field, or else one for the event. */
+/** A line for each changed field, after one for the event unless that is a plain change. */
 function linesOf(entry: HistoryEntry, { isms, wording }: ReportSource) {
-  const lines = fieldsOf(entry.kind).flatMap((field) => {
-    const values = entry.fields[field.name];
-    if (!values) return [];
-    const [before = '', after = ''] = values.map((value) =>
-      valueInWords(field, value, wording, isms.records),
-    );
-    return { entry, what: wording.field(entry.kind, field.name), before, after };
-  });
-  return entry.event === 'changed'
-    ? lines
-    : [{ entry, what: wording.t(`reports.changes.events.${entry.event}`), before: '', after: '' }, ...lines];
+  const { t } = wording;
+  const lines = differencesOf(comparisonOf(entry), wording, isms.records).map(
+    ({ label, before, after, isList }) => ({
+      entry,
+      what: label,
+      before: isList && before ? `${t('history.sides.removed')}: ${before}` : before,
+      after: isList && after ? `${t('history.sides.added')}: ${after}` : after,
+    }),
+  );
+  if (entry.event === 'changed') return lines;
+  return [{ entry, what: t(`history.events.${entry.event}`), before: '', after: '' }, ...lines];
 }
 
 export const changesReport: ReportDefinition = {
   title: 'reports.changes.title',
   purpose: 'reports.changes.purpose',
   form: 'table',
-  clauses: ['6.3'],
+  clauses: [],
   body(source) {
     if (!source.changes) return [];
     const { t, label } = source.wording;
@@ -45,8 +45,8 @@ export const changesReport: ReportDefinition = {
         [t('reports.changes.record'), 3, ({ entry }) => recordOf(entry)],
         [t('fields.kind'), 'beneath', ({ entry }) => t(`${entry.kind}.one`)],
         [t('reports.changes.what'), 1, (line) => line.what],
-        [t('reports.changes.before'), 3, (line) => line.before],
-        [t('reports.changes.after'), 3, (line) => line.after],
+        [t('history.sides.before'), 3, (line) => line.before],
+        [t('history.sides.after'), 3, (line) => line.after],
         [t('reports.changes.who'), 0, ({ entry }) => nameOf(entry.by, records)],
         [t('users.fields.role'), 'beneath', ({ entry }) => t(`users.roles.${entry.role}`)],
       ]),

@@ -25,8 +25,8 @@ export const documentListReport: ReportDefinition = {
     return [
       counts(documents, source, [
         ['documents.many'],
-        ['reports.documents.standings.approved', (document) => standing(document) === 'approved'],
-        ['reports.documents.standings.changed', (document) => standing(document) === 'changed'],
+        ['approvals.standings.approved', (document) => standing(document) === 'approved'],
+        ['approvals.standings.changed', (document) => standing(document) === 'changed'],
         ['documents.reviewStates.overdue', (document) => isPastReview(document, today)],
       ]),
       table(t('documents.many'), documents, [
@@ -42,7 +42,7 @@ export const documentListReport: ReportDefinition = {
         [
           t('reports.documents.approval'),
           0,
-          (each) => statusTag('reports.documents.standings', standing(each), wording),
+          (each) => statusTag('approvals.standings', standing(each), wording),
         ],
         ...columnsOfPart(
           (document: Document) => latestApproval(document, records),

@@ -64,7 +64,7 @@ export const riskRegisterReport: ReportDefinition = {
         column('ref', 0),
         [t('risks.one'), 5, (risk) => wording.title('risks', risk, records)],
         column('description', 'sheet'),
-        column('assetId', 2),
+        column('assetId', 3),
         column('furtherAssetIds', 'beneath'),
         column('threatId', 4),
         column('vulnerabilityId', 'labelled'),

@@ -24,7 +24,7 @@ function totals(controls: readonly Control[], { wording: { t, number } }: Report
     [t('controls.statuses.implemented'), number(tally.implemented)],
     [t('controls.statuses.partial'), number(tally.partial)],
     [t('controls.statuses.notStarted'), number(tally.notStarted)],
-    [t('reports.soa.excluded'), number(tally.excluded)],
+    [t('controls.standings.excluded'), number(tally.excluded)],
     [t('answers.undecided'), number(tally.undecided)],
   ]);
 }

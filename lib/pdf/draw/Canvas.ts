@@ -1,4 +1,5 @@
 import type { PDFFont, PDFName, PDFPage } from '@cantoo/pdf-lib';
+import { strToU8, zlibSync } from 'fflate';
 
 import { cached } from '@/domain/collections';
 
@@ -64,10 +65,11 @@ export class Canvas {
     );
   }
 
-  /** Compresses what was drawn into the page. */
+  /** Compresses what was drawn into the page, lightly: the usual level takes as long as the layout. */
   flush(): void {
     const { context } = this.page.doc;
-    this.page.node.addContentStream(context.register(context.flateStream(this.operators.join('\n'))));
+    const content = zlibSync(strToU8(this.operators.join('\n')), { level: 1 });
+    this.page.node.addContentStream(context.register(context.stream(content, { Filter: 'FlateDecode' })));
     this.operators = [];
   }
 
