@@ -53,7 +53,11 @@ async function startStandIn() {
 async function launch() {
   const server = await startStandIn();
   const command = ['run', '--silent', 'expo', '--', 'start', 'dev', '--web', '--port', appPort];
-  const expo = spawn(process.execPath, [process.env.npm_execpath ?? '', ...command], { stdio: 'inherit' });
+  const env = { ...process.env, EXPO_PUBLIC_STAND_IN: server.listeningOrigin };
+  const expo = spawn(process.execPath, [process.env.npm_execpath ?? '', ...command], {
+    stdio: 'inherit',
+    env,
+  });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   await once(expo, 'exit');
   process.exitCode = expo.exitCode ?? 0;

@@ -5,6 +5,7 @@ import { useWorkspace } from '@/context/workspace';
 import { unique } from '@/domain/collections';
 import type { Change } from '@/domain/writing/edit';
 import { canUndo, planUndo } from '@/domain/writing/undo';
+import { isOutOfReach } from '@/lib/backend/Backend';
 import type { Edits } from '@/store/writer';
 
 import { useToast } from './useToast';
@@ -14,7 +15,7 @@ import { useToast } from './useToast';
  * Answers with the changes, or with nothing if the write failed.
  */
 export function useWrite() {
-  const { writer } = useWorkspace();
+  const { writer, sync } = useWorkspace();
   const { t, field } = useWording();
   const toast = useToast();
 
@@ -42,11 +43,12 @@ export function useWrite() {
           const action = canUndo(changes)
             ? { label: t('common.undo'), run: () => void undo(changes) }
             : undefined;
-          toast.show({ tone: 'success', title: done, detail, action });
+          const later = isOutOfReach(sync?.status.getState().error) ? t('sync.later') : undefined;
+          toast.show({ tone: 'success', title: done, detail: detail ?? later, action });
         }
         return changes;
       });
     },
-    [writer, t, field, toast],
+    [writer, sync, t, field, toast],
   );
 }

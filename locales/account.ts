@@ -26,8 +26,8 @@ export const signIn = {
     'Verwenden Sie eine https://-Adresse. Über HTTP würden Passwort und Daten unverschlüsselt gesendet.',
   ],
   noAnswer: [
-    'No server answers at this address. Check its spelling.',
-    'Unter dieser Adresse antwortet kein Server. Prüfen Sie die Schreibweise.',
+    'No server answers at this address. Check its spelling. In a browser, open the app from the server’s own address.',
+    'Unter dieser Adresse antwortet kein Server. Prüfen Sie die Schreibweise. Im Browser öffnen Sie die App über die Adresse des Servers.',
   ],
   noConnection: [
     'This device has no connection. Connect to a network and try again.',

@@ -17,7 +17,6 @@ export const sync = {
   review: ['Review', 'Ansehen'],
   later: ['It will sync when you are online.', 'Wird synchronisiert, sobald Sie online sind.'],
   states: {
-    synced: ['Synced', 'Synchronisiert'],
     pending: ['Pending', 'Ausstehend'],
     conflict: ['Conflict', 'Konflikt'],
     refused: ['Refused', 'Abgelehnt'],
@@ -116,12 +115,16 @@ export const mode = {
   move: ['Move workspace in', 'Arbeitsbereich übertragen'],
   moveBackup: ['Move a backup in', 'Sicherung übertragen'],
   moveHint: [
-    'The {{count, number}} records of “{{source}}” go to “{{target}}” at {{address}}, with their history and files. Everyone with an account there can read them. This cannot be undone.',
-    'Die {{count, number}} Einträge von „{{source}}“ werden mit Verlauf und Dateien in „{{target}}“ auf {{address}} übertragen. Alle mit einem Konto dort können sie lesen. Das lässt sich nicht rückgängig machen.',
+    'All records of “{{source}}” go to “{{target}}” at {{address}}, with their history and files. Everyone with an account there can read them. This cannot be undone.',
+    'Alle Einträge von „{{source}}“ werden mit Verlauf und Dateien in „{{target}}“ auf {{address}} übertragen. Alle mit einem Konto dort können sie lesen. Das lässt sich nicht rückgängig machen.',
   ],
   moveSignatures: [
     'Acceptances and approvals are marked as recorded before the move.',
     'Akzeptanzen und Freigaben werden als vor dem Umzug erfasst gekennzeichnet.',
+  ],
+  moveErases: [
+    'The standalone workspace is then removed from this device.',
+    'Der Einzelplatz-Arbeitsbereich wird danach von diesem Gerät entfernt.',
   ],
   sameAs: ['I am {{name}} in that workspace', 'Ich bin in diesem Arbeitsbereich {{name}}'],
   moved: ['Workspace moved in', 'Arbeitsbereich übertragen'],

@@ -79,7 +79,10 @@ export const createLaunchStore = (device: Database, services: Services) =>
       const { standalone, last } = await pointers.read();
       set({ standalone });
       if (last?.token) {
-        const session = createSession(last, services, () => void showSignIn(last, true));
+        const session = createSession(last, services, {
+          onSignedOut: () => void showSignIn(last, true),
+          onRenewed: get().resume,
+        });
         return {
           name: 'open',
           workspace: await openWorkspace(serverInfo(last, services), services, session),

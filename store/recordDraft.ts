@@ -16,7 +16,7 @@ export function recordDraft(
   key: string,
   preset: AnyValues = {},
 ) {
-  const stored = () => isms.getState().records.get(kind, id);
+  const stored = () => isms.getState().records.stored(kind).get(id);
   const current = () => drafts.getState().drafts[key] ?? noDraft;
 
   /** Anyone but the officer may go on editing only what is their own, so a new record starts as theirs. */

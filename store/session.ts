@@ -22,10 +22,24 @@ export function serverInfo({ address, profile }: SignIn, { clock }: Services): W
   };
 }
 
+interface Listeners {
+  onSignedOut?: () => void;
+  /** A required step is done, or the account became another person's when a workspace moved in. */
+  onRenewed?: (signIn: SignIn) => void;
+}
+
 /** A signed-in user's line to their server. */
-export function createSession(signIn: SignIn, { network }: Services, onSignedOut?: () => void) {
+export function createSession(
+  signIn: SignIn,
+  { network }: Services,
+  { onSignedOut, onRenewed }: Listeners = {},
+) {
   const { address, token } = signIn;
   const profile = createStore<Profile>(() => signIn.profile);
+  profile.subscribe((now, before) => {
+    if (now.userId !== before.userId || (before.requiredStep && !now.requiredStep))
+      onRenewed?.({ ...signIn, profile: now });
+  });
   const calls = new AbortController();
   const backend = network.connect({
     address,

@@ -5,6 +5,7 @@ import { createLaunchStore } from './launch';
 import { createLayersStore } from './layers';
 import { createLicenceStore } from './licence';
 import { createPreferencesStore } from './preferences';
+import { createModeChanges } from './sync/changeMode';
 import { createToastStore } from './toast';
 
 /** The stores that outlive any one workspace. */
@@ -28,6 +29,7 @@ export function createStores(services: Services) {
     launch,
     licence,
     backups: createBackupsStore(device, launch, services),
+    modeChanges: createModeChanges(device, launch, services),
     toast: createToastStore(),
     layers: createLayersStore(),
   };

@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useServices } from '@/context/app';
 import { useWording } from '@/context/appearance';
-import type { Records } from '@/domain/records/Records';
 import { useToast } from '@/hooks/useToast';
 import type { PickedFile } from '@/lib/files/Files';
 
-import { RestoreSheet } from './RestoreSheet';
+import { RestoreSheet, type RestoreSheetProps } from './RestoreSheet';
 
 /** Needs no open workspace, so the first launch offers it too. */
 export function RestoreButton({
   current,
+  whenChecked,
   ...button
-}: { current?: Records } & Pick<ButtonProps, 'variant' | 'disabled'>) {
+}: Pick<RestoreSheetProps, 'current' | 'whenChecked'> &
+  Partial<Pick<ButtonProps, 'label' | 'variant' | 'disabled'>>) {
   const { t } = useWording();
   const { files } = useServices();
   const { showError } = useToast();
@@ -28,8 +29,15 @@ export function RestoreButton({
 
   return (
     <>
-      <Button {...button} icon="refresh-outline" label={t('backup.restore')} onPress={pick} />
-      {file && <RestoreSheet file={file} current={current} onClose={() => setFile(undefined)} />}
+      <Button icon="refresh-outline" label={t('backup.restore')} onPress={pick} {...button} />
+      {file && (
+        <RestoreSheet
+          file={file}
+          current={current}
+          whenChecked={whenChecked}
+          onClose={() => setFile(undefined)}
+        />
+      )}
     </>
   );
 }

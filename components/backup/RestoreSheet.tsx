@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -17,20 +17,23 @@ import { PassphraseField } from './PassphraseField';
 import { RestorePreview } from './RestorePreview';
 import { useRestore } from './useRestore';
 
-interface Props {
+export interface RestoreSheetProps {
   file: PickedFile;
   /** What the restore would replace. */
   current?: Records;
+  /** Shown for a sound backup in place of the offer to restore it. */
+  whenChecked?: (restore: Restore, close: () => void) => ReactNode;
   onClose: () => void;
 }
 
-export function RestoreSheet({ file, current, onClose }: Props) {
+export function RestoreSheet({ file, current, whenChecked, onClose }: RestoreSheetProps) {
   const wording = useWording();
   const { t } = wording;
   const toast = useToast();
   const { step, share, unlock } = useRestore(file);
   const [passphrase, setPassphrase] = useState('');
   const atStake = current && !isUntouched(current) ? current : undefined;
+  if (step.name === 'ready' && whenChecked) return whenChecked(step.restore, onClose);
 
   const apply = (restore: Restore) =>
     restore.apply().then(

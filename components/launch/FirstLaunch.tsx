@@ -52,7 +52,7 @@ export function FirstLaunch({ last, expired }: SignedOut) {
       ) : (
         <>
           {expired && <Notice text={t('signIn.expired')} />}
-          <SignInForm address={last?.address} username={last?.profile.username} />
+          <SignInForm last={last} />
           <Text variant="caption" className="text-center">
             {t('signIn.hint')}
           </Text>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -20,14 +20,11 @@ const forms = { passwordChangeRequired: PasswordChange, secondFactorRequired: Se
 
 function Step({ step, session }: { step: RequiredStep; session: Session }) {
   const { t } = useWording();
-  const { resume } = useStores().launch.getState();
   const Form = forms[step];
-  // It may have been done on another device since.
-  useEffect(() => void session.refresh(), [session]);
   return (
     <>
       <Notice icon="lock-closed-outline" text={t(`account.steps.${step}`)} />
-      <Form session={session} onDone={(profile) => resume({ ...session.signIn, profile })} />
+      <Form session={session} onDone={session.profile.setState} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useServices, useStores } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { failedWith } from '@/lib/backend/Backend';
+import type { SignIn } from '@/lib/backend/signIn';
 
 const addressFailures = [
   'signIn.notAnAddress',
@@ -15,7 +16,7 @@ const addressFailures = [
   'serverErrors.notBergfried',
 ] as const;
 
-export function SignInForm({ address, username }: { address?: string; username?: string }) {
+export function SignInForm({ last, onSignedIn }: { last?: SignIn; onSignedIn?: () => void }) {
   const { t } = useWording();
   const { network } = useServices();
   const { signIn } = useStores().launch.getState();
@@ -23,13 +24,14 @@ export function SignInForm({ address, username }: { address?: string; username?:
 
   const form = useRequestForm(
     {
-      address: { initial: address ?? network.suggestedAddress, blamedFor: addressFailures },
-      username: { initial: username },
+      address: { initial: last?.address ?? network.suggestedAddress, blamedFor: addressFailures },
+      username: { initial: last?.profile.username },
       password: { blamedFor: ['serverErrors.wrongCredentials'] },
       otp: { optional: true, blamedFor: ['serverErrors.wrongOtp'] },
     },
     (typed) =>
-      signIn({ ...typed, username: typed.username.trim(), otp: typed.otp || undefined }).catch(
+      signIn({ ...typed, username: typed.username.trim(), otp: typed.otp || undefined }).then(
+        onSignedIn,
         (error: unknown) => {
           if (!failedWith(error, 'otpRequired')) throw error;
           setAsksForCode(true);

@@ -1,6 +1,8 @@
 import * as yup from 'yup';
 
 import type { HistoryEntry } from '@/domain/history/entry';
+import { kinds } from '@/domain/records/descriptions';
+import type { Records } from '@/domain/records/Records';
 import type { Entry } from '@/domain/records/types';
 
 import { id } from './schemas';
@@ -27,3 +29,9 @@ export type MoveFinishRequest = yup.InferType<typeof moveFinishRequest>;
 export interface MoveStartReply {
   moveId: string;
 }
+
+/** The organisation's name and its people are there from the start. */
+export const isUnused = (records: Records): boolean =>
+  kinds.every(
+    (kind) => kind === 'organisation' || kind === 'users' || records.stored(kind).stored.length === 0,
+  );

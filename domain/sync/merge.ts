@@ -22,6 +22,9 @@ export interface Difference {
   preselected: Side;
 }
 
+/** What a record is made from when there was none. */
+export const blankVersion = (kind: Kind): AnyValues => ({ ...blankValues(kind), deleted: false });
+
 const identityOf = (item: unknown) =>
   typeof item === 'object' && item !== null ? JSON.stringify(Object.entries(item).sort()) : item;
 
@@ -56,7 +59,7 @@ export function differencesOf({ kind, base, mine, theirs }: Versions): Differenc
   const offered = fieldsOf(kind).filter(({ name, internal }) => !internal && !isGivenNumber(name));
   return ['deleted', ...offered.map(({ name }) => name)]
     .filter((name) => !sameAt(mine, theirs, name))
-    .map((name) => differenceAt(name, base ?? { ...blankValues(kind), deleted: false }, mine, theirs));
+    .map((name) => differenceAt(name, base ?? blankVersion(kind), mine, theirs));
 }
 
 export type Choices = Readonly<Record<string, Side | undefined>>;

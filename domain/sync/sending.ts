@@ -1,4 +1,4 @@
-import { type PushedChange, pushLimits } from '@/domain/api/sync';
+import type { PushedChange } from '@/domain/api/sync';
 import { signatureFields } from '@/domain/organisation/signature';
 import { describe } from '@/domain/records/descriptions';
 import type { StoredFile } from '@/domain/records/files';
@@ -32,12 +32,9 @@ export function dispatched(copy: Copy, userId: string, newId: () => string): Cop
 export interface Parcel {
   change: PushedChange;
   files: StoredFile[];
-  bytes: number;
 }
 
-const encoder = new TextEncoder();
-
-function parcelOf({ kind, record, rev, queued: { base, sent } = {} }: Copy): Parcel | undefined {
+export function parcelOf({ kind, record, rev, queued: { base, sent } = {} }: Copy): Parcel | undefined {
   if (!sent) return undefined;
   const { changeId, data = record } = sent;
   const change = { changeId, collection: kind, id: record.id, baseRev: rev, data };
@@ -45,23 +42,5 @@ function parcelOf({ kind, record, rev, queued: { base, sent } = {} }: Copy): Par
   return {
     change,
     files: filesOf(entryOf(kind, data)).filter((file) => !had.some(({ hash }) => hash === file.hash)),
-    bytes: encoder.encode(JSON.stringify(change)).length + 1,
   };
-}
-
-/** The sent changes in their order, cut into pushes. One that exceeds a push travels alone. */
-export function* inPushes(copies: readonly Copy[]): Generator<Parcel[]> {
-  let [parcels, bytes]: [Parcel[], number] = [[], 0];
-  for (const copy of copies) {
-    const parcel = parcelOf(copy);
-    if (!parcel) continue;
-    const isFull = parcels.length === pushLimits.changes || bytes + parcel.bytes > pushLimits.bytes;
-    if (isFull && parcels.length > 0) {
-      yield parcels;
-      [parcels, bytes] = [[], 0];
-    }
-    parcels.push(parcel);
-    bytes += parcel.bytes;
-  }
-  if (parcels.length > 0) yield parcels;
 }

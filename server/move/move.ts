@@ -1,4 +1,4 @@
-import { type MoveFinishRequest, moveLimits, type MovePart } from '@/domain/api/move';
+import { isUnused, type MoveFinishRequest, moveLimits, type MovePart } from '@/domain/api/move';
 import { linksTo } from '@/domain/records/links';
 import { edit } from '@/domain/writing/edit';
 
@@ -9,7 +9,7 @@ import { profileOf } from '../auth/profile';
 import { refuseIfReadOnly } from '../licence';
 import type { Ledger } from '../sync/Ledger';
 import { type Locked, writeAs } from '../transactions';
-import { carryIn, isUnused, parsePart } from './records';
+import { carryIn, parsePart } from './records';
 
 function refuseIfUsed({ records }: Ledger) {
   if (!isUnused(records)) throw new ApiError('organisationNotEmpty');

@@ -1,7 +1,7 @@
 import type { MovePart } from '@/domain/api/move';
 import { isHistoryEntry } from '@/domain/backup/history';
 import { groupBy, present } from '@/domain/collections';
-import { describe, isKind, kinds } from '@/domain/records/descriptions';
+import { describe, isKind } from '@/domain/records/descriptions';
 import type { Problem, Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
 import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
@@ -33,12 +33,6 @@ export const parsePart = ({ records, history }: MovePart): MovePart => ({
   records: records.map(parseEntry),
   history: history.every(isHistoryEntry) ? history : unreadable('An entry of the history'),
 });
-
-/** The organisation's name and its people are there from the start. */
-export const isUnused = (records: Records): boolean =>
-  kinds.every(
-    (kind) => kind === 'organisation' || kind === 'users' || records.stored(kind).stored.length === 0,
-  );
 
 /** A rule that fails for the record both as new and as unchanged is about its state, not about a step. */
 function brokenRule<K extends Kind>(kind: K, after: RecordOf<K>, records: Records): Verdict {

@@ -16,6 +16,7 @@ export const lastBackupKey = 'lastBackup';
 
 /** A backup that has been checked, and lies ready in a database of its own. */
 export interface Restore extends BackupContents {
+  info: WorkspaceInfo;
   /** Makes it the device's workspace with one write, then erases the one before. */
   apply: () => Promise<void>;
   /** Does nothing once it is being applied. */
@@ -88,11 +89,12 @@ export async function prepareRestore(
     const { exportedAt, ...identity } = contents.origin;
     await storage.database.setItem(lastBackupKey, exportedAt);
 
+    const restored = { ...info, ...identity };
     const apply = async () => {
       isApplied = true;
-      await replaceWith({ ...info, ...identity }, parts);
+      await replaceWith(restored, parts);
     };
-    return { ...contents, apply, discard };
+    return { ...contents, info: restored, apply, discard };
   } catch (error) {
     await discard();
     throw explained(error);

@@ -75,7 +75,12 @@ export async function openSync(local: LocalParts, session: Session, { network, c
     licence: createServerLicence(backend, database, clock),
     enqueue,
     stateOf: replica.stateOf,
-    ...runner,
+    run: runner.run,
+    start() {
+      void session.refresh();
+      runner.start();
+    },
+    stop: runner.stop,
     ...createDecisions(replica, local.context, runner.runSoon),
   };
 }

@@ -1,9 +1,10 @@
 import { protocol, type PushedChange, type PushResult } from '@/domain/api/sync';
 import { present } from '@/domain/collections';
 import type { Problem } from '@/domain/records/problem';
+import { inBatches } from '@/domain/sync/batches';
 import { answered, type Copy, retried } from '@/domain/sync/copy';
 import { anchorAfter, type Cursor } from '@/domain/sync/cursor';
-import { dispatched, inPushes, isDue, type Parcel } from '@/domain/sync/sending';
+import { dispatched, isDue, type Parcel, parcelOf } from '@/domain/sync/sending';
 import { failedWith, ServerFailure } from '@/lib/backend/Backend';
 
 import type { SyncParts } from './parts';
@@ -73,7 +74,7 @@ async function pushRound(parts: SyncParts, round: Copy[]): Promise<Answer[]> {
     return copy && answered(copy, result);
   };
   try {
-    for (const parcels of inPushes(round)) {
+    for (const parcels of inBatches(present(round.map(parcelOf)))) {
       const delivered = await deliver(parts, parcels, anchor);
       anchor = anchorAfter(anchor, rowsIn(delivered));
       answers.push(...delivered);

@@ -1,9 +1,13 @@
+import { useStore } from 'zustand';
+
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { routes } from '@/constants/routes';
 import { useWording } from '@/context/appearance';
+import { useWorkspace } from '@/context/workspace';
+import { holdsOnTo } from '@/domain/sync/openForm';
 import { useIsms } from '@/hooks/useIsms';
-import { unsavedId } from '@/store/drafts';
+import { draftKey, unsavedId } from '@/store/drafts';
 
 import type { Register, RegisterKind } from '../register';
 import { RecordDetail } from './RecordDetail';
@@ -22,7 +26,13 @@ export function DetailPane<K extends RegisterKind>({ register, id, onSelect }: P
   } = register;
   const { t } = useWording();
   const { records } = useIsms();
-  const record = records.get(kind, id);
+  const { drafts, sync } = useWorkspace();
+  // A colleague's deletion does not take away a form that is being filled in. Saving it then asks.
+  const isHeld = useStore(
+    drafts,
+    (state) => sync !== undefined && holdsOnTo(state.drafts[draftKey(kind, id ?? '')]),
+  );
+  const record = isHeld && id ? records.stored(kind).get(id) : records.get(kind, id);
   const close = () => onSelect(undefined);
 
   if (id === undefined) {

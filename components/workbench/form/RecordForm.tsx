@@ -13,6 +13,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { draftKey, unsavedId } from '@/store/drafts';
 import { recordDraft } from '@/store/recordDraft';
 
+import { useOvertaken } from '../conflict/useOvertaken';
 import { type Editor, EditorContext } from './editor';
 import { useDraftForm } from './useDraftForm';
 
@@ -57,10 +58,12 @@ export function RecordForm<K extends Kind>({
     [workspace, kind, id, key, preset],
   );
   const { control, trigger } = useDraftForm(kind, id, draft);
+  const catchUp = useOvertaken(kind, id, draft);
 
   const editor = useMemo((): Editor => {
     async function save() {
       if (!isNew && !workspace.drafts.getState().drafts[key]) return true;
+      if (!(await catchUp())) return false;
       const saved = draft.current();
       if (
         !(await write(
@@ -100,7 +103,22 @@ export function RecordForm<K extends Kind>({
       save,
       discard,
     };
-  }, [kind, id, key, isNew, readOnly, control, trigger, draft, workspace, write, toast, t, onCreated]);
+  }, [
+    kind,
+    id,
+    key,
+    isNew,
+    readOnly,
+    control,
+    trigger,
+    draft,
+    catchUp,
+    workspace,
+    write,
+    toast,
+    t,
+    onCreated,
+  ]);
 
   return <EditorContext value={editor}>{children}</EditorContext>;
 }

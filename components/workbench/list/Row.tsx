@@ -2,12 +2,15 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { tintClass } from '@/components/ui/tones';
 import { useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import type { Kind } from '@/domain/records/types';
 import { useHasDraft } from '@/hooks/useHasDraft';
+import { useSyncState } from '@/hooks/useSyncState';
 
 import { PersonAvatar } from '../PersonAvatar';
 
@@ -31,16 +34,39 @@ export function RowButton({
   );
 }
 
-/** A dot on the row of a record that has unsaved changes. */
+const syncLooks = {
+  pending: { name: 'cloud-upload-outline', color: 'info' },
+  conflict: { name: 'git-compare-outline', color: 'warning' },
+  refused: { name: 'alert-circle-outline', color: 'danger' },
+} as const;
+
+/** On a record's row: a dot for unsaved changes, and a sign for saved ones that the server does not have. */
 export function DraftMark({ kind, id }: { kind: Kind; id: string }) {
   const { t } = useWording();
-  if (!useHasDraft(kind, id)) return null;
+  const hasDraft = useHasDraft(kind, id);
+  const syncState = useSyncState(id);
   return (
-    <View
-      role="img"
-      aria-label={t('list.draft')}
-      className="absolute left-1 top-[18px] h-2 w-2 rounded-full bg-warning"
-    />
+    <>
+      {hasDraft && (
+        <View
+          role="img"
+          aria-label={t('list.draft')}
+          className="absolute left-1 top-[18px] h-2 w-2 rounded-full bg-warning"
+        />
+      )}
+      {syncState !== 'synced' && (
+        <View
+          role="img"
+          aria-label={t(`sync.states.${syncState}`)}
+          className={clsx(
+            'absolute right-0 top-0 rounded-bl-lg px-1 py-0.5',
+            tintClass[syncLooks[syncState].color],
+          )}
+        >
+          <Icon size={14} {...syncLooks[syncState]} />
+        </View>
+      )}
+    </>
   );
 }
 

@@ -1,0 +1,19 @@
+import { pushLimits } from '@/domain/api/sync';
+
+const encoder = new TextEncoder();
+
+/** The items in their order, cut to what one call may carry. One that exceeds a call travels alone. */
+export function* inBatches<Item extends object>(items: Iterable<Item>): Generator<Item[]> {
+  let batch: Item[] = [];
+  let bytes = 0;
+  for (const item of items) {
+    const size = encoder.encode(JSON.stringify(item)).length + 1;
+    if (batch.length === pushLimits.changes || (batch.length > 0 && bytes + size > pushLimits.bytes)) {
+      yield batch;
+      [batch, bytes] = [[], 0];
+    }
+    batch.push(item);
+    bytes += size;
+  }
+  if (batch.length > 0) yield batch;
+}

@@ -1,0 +1,69 @@
+import { filesIn } from '@/domain/backup/contents';
+import type { OnProgress } from '@/lib/backend/Backend';
+import type { Services } from '@/lib/services';
+import type { Database } from '@/lib/storage/Database';
+import { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
+
+import { createLeftovers } from '../backup/leftovers';
+import type { Launch } from '../backup/prepareRestore';
+import { newStandaloneInfo } from '../launch';
+import { openWorkspace, type Workspace, type WorkspaceInfo } from '../openWorkspace';
+import { serverInfo } from '../session';
+import { moveIn, storedEntries } from './moveIn';
+import type { Sync } from './openSync';
+
+/** Takes a workspace from standalone mode to a server, or the other way. */
+export function createModeChanges(device: Database, launch: Launch, services: Services) {
+  const leftovers = createLeftovers(device, services);
+
+  async function fill(
+    { database }: WorkspaceInfo,
+    { isms, history, blobs }: Workspace,
+    onProgress?: OnProgress,
+  ) {
+    const { records } = isms.getState();
+    const storage = await WorkspaceStorage.open(services.openDatabase(database));
+    await storage.save(storedEntries(records), []);
+    for await (const entries of history.all()) await storage.save([], entries);
+
+    const [files, target] = [filesIn(records), services.openBlobStore(database)];
+    for (const [index, { hash }] of files.entries()) {
+      onProgress?.((index + 1) / (files.length + 1));
+      const bytes = await blobs.get(hash);
+      if (bytes) await target.put(bytes);
+    }
+    onProgress?.(1);
+  }
+
+  return {
+    /** The device's standalone workspace is erased once the server has it, so that no second truth stays behind. */
+    async moveToServer(info: WorkspaceInfo, sync: Sync, options: Parameters<typeof moveIn>[2]) {
+      const { signIn } = sync.session;
+      await sync.run();
+      const source = await openWorkspace(info, services);
+      const profile = await moveIn(source, sync, options).finally(source.close);
+
+      const { resume, standalone, eraseStandalone } = launch.getState();
+      await resume({ ...signIn, profile });
+      if (profile.userId !== signIn.profile.userId)
+        await leftovers.erase(serverInfo(signIn, services).database);
+      if (info.database === standalone?.database) await eraseStandalone();
+    },
+
+    /** Fills a database of its own first, so a copy that fails halfway changes nothing. */
+    async copyToStandalone(workspace: Workspace, onProgress?: OnProgress) {
+      const info = { ...newStandaloneInfo(services), userId: workspace.info.userId };
+      await leftovers.note(info.database);
+      await workspace.sync?.run();
+      await fill(info, workspace, onProgress).catch(async (error: unknown) => {
+        await leftovers.erase(info.database);
+        throw error;
+      });
+
+      const { standalone: replaced, switchTo } = launch.getState();
+      await switchTo(await openWorkspace(info, services));
+      await leftovers.keep(info.database);
+      if (replaced) await leftovers.erase(replaced.database);
+    },
+  };
+}
