@@ -69,7 +69,6 @@ export const importing = {
     'Nicht mehr aufgeführt, bleiben erhalten ({{count, number}})',
   ],
 
-  questionsTitle: ['How to read the file', 'So wird die Datei gelesen'],
   questions: {
     meaning: ['{{field}}: what does “{{value}}” mean?', '{{field}}: Was bedeutet „{{value}}“?'],
     spelling: [
@@ -81,6 +80,10 @@ export const importing = {
       '{{field}}: Welcher Tag gilt für Zeiträume wie „{{value}}“?',
     ],
     which: ['{{field}}: which “{{value}}” is meant?', '{{field}}: Welcher Eintrag „{{value}}“ ist gemeint?'],
+    sameNumber: [
+      '{{ref}} is “{{held}}” here and “{{given}}” in the file. What about rows like this?',
+      '{{ref}} ist hier „{{held}}“ und in der Datei „{{given}}“. Was gilt für solche Zeilen?',
+    ],
     assetKinds: ['Which assets are primary?', 'Welche Werte sind Informationswerte?'],
   },
   assetKinds: {
@@ -88,10 +91,14 @@ export const importing = {
     primary: ['All', 'Alle'],
     secondary: ['None', 'Keine'],
   },
+  sameNumber: {
+    add: ['Add them under new numbers', 'Unter neuen Nummern hinzufügen'],
+    update: ['Update the records with these numbers', 'Die Einträge mit diesen Nummern aktualisieren'],
+  },
   periodEnds: { last: ['The last day', 'Der letzte Tag'], first: ['The first day', 'Der erste Tag'] },
   fraction: ['{{value}} (with decimals)', '{{value}} (mit Nachkommastellen)'],
   leaveEmpty: ['Leave empty', 'Leer lassen'],
-  leaveRestEmpty: ['Leave the rest empty', 'Übrige leer lassen'],
+  leaveRestEmpty: ['Leave unanswered values empty', 'Unbeantwortete Werte leer lassen'],
   open_one: ['1 question is open', '1 Frage ist offen'],
   open_other: ['{{count, number}} questions are open', '{{count, number}} Fragen sind offen'],
 

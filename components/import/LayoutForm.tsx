@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Columns } from '@/components/ui/Columns';
 import { Select } from '@/components/ui/Select';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { headerDepth, noHeader } from '@/domain/import/layout/headerRow';
 import { type Layout, layoutOf, shownColumns, withColumn } from '@/domain/import/layout/layout';
 import type { ImportRequest } from '@/domain/import/preview';
@@ -11,8 +11,6 @@ import { filledCells } from '@/domain/import/table';
 import { targetsOf } from '@/domain/import/targets';
 import { excerpt } from '@/domain/import/words';
 import { useIsms } from '@/hooks/useIsms';
-
-import { Grid } from './Grid';
 
 export function LayoutForm({
   request,
@@ -25,6 +23,7 @@ export function LayoutForm({
   const wording = useWording();
   const { t } = wording;
   const { records } = useIsms();
+  const isPhone = useWidth() === 'phone';
   const columns = useMemo(() => shownColumns(layout, wording), [layout, wording]);
   const tables = source.tables.filter((table) => table.rows.length > 0);
   const headerRows = layout.table.rows.slice(0, headerDepth).map((row, index) => ({
@@ -52,18 +51,19 @@ export function LayoutForm({
         />
       </Columns>
       <View className="border-t border-line" />
-      <Grid>
+      <View className="-mx-2 flex-row flex-wrap gap-y-4">
         {columns.map(({ index, name, target, examples }) => (
-          <Select
-            key={index}
-            label={name}
-            note={excerpt(examples.join(' · '))}
-            options={[{ value: null, label: t('importing.ignore') }, ...targets]}
-            value={target}
-            onChange={(chosen) => onChange(withColumn(kind, layout, index, chosen))}
-          />
+          <View key={index} className={isPhone ? 'w-full px-2' : 'w-1/2 px-2'}>
+            <Select
+              label={name}
+              note={excerpt(examples.join(' · '))}
+              options={[{ value: null, label: t('importing.ignore') }, ...targets]}
+              value={target}
+              onChange={(chosen) => onChange(withColumn(kind, layout, index, chosen))}
+            />
+          </View>
         ))}
-      </Grid>
+      </View>
     </>
   );
 }

@@ -1,7 +1,10 @@
+import clsx from 'clsx';
+import { View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import type { Answers } from '@/domain/import/Inquiry';
 import type { ImportRequest, Preview } from '@/domain/import/preview';
 
@@ -19,9 +22,12 @@ interface Props {
 
 export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
   const { t } = useWording();
+  const isWide = useWidth() !== 'phone';
   const { rows, questions, switches, catalogue, ignored, toCheck, records } = preview;
   const [shown, setShown] = useShownOutcome(preview);
   const answer = (answers: Answers) => onChange({ ...request, answers: { ...request.answers, ...answers } });
+  const hasChoices =
+    catalogue !== undefined || questions.length + switches.length + toCheck.length + preview.gone.length > 0;
 
   return (
     <>
@@ -33,27 +39,35 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
           action={<Button variant="link" label={t('importing.assign')} onPress={onAssign} />}
         />
       )}
-      {catalogue !== undefined && (
-        <CatalogueField
-          value={request.catalogue ?? catalogue}
-          onChange={(name) => onChange({ ...request, catalogue: name })}
-        />
-      )}
-      {questions.length > 0 && <Questions questions={questions} onAnswer={answer} />}
-      {switches.length > 0 && <Switches switches={switches} onAnswer={answer} />}
-      {request.kind === 'controls' && <EditionReport preview={preview} />}
-      {toCheck.length > 0 && (
-        <Card title={t('importing.toCheck', { count: toCheck.length })}>
-          <RowList rows={toCheck} records={records} first={3} />
-        </Card>
-      )}
-      {shown ? (
-        <Card title={t(`importing.outcomes.${shown}`)}>
-          <RowList key={shown} rows={rows[shown]} records={records} />
-        </Card>
-      ) : (
-        <Notice tone="warning" text={t('importing.noRows')} />
-      )}
+      <View className={clsx('gap-4', isWide && 'flex-row items-start')}>
+        {hasChoices && (
+          <View className={clsx('gap-4', isWide && 'w-2/5')}>
+            {catalogue !== undefined && (
+              <CatalogueField
+                value={request.catalogue ?? catalogue}
+                onChange={(name) => onChange({ ...request, catalogue: name })}
+              />
+            )}
+            <Questions questions={questions} onAnswer={answer} />
+            <Switches switches={switches} onAnswer={answer} />
+            {request.kind === 'controls' && <EditionReport preview={preview} />}
+            {toCheck.length > 0 && (
+              <Card title={t('importing.toCheck', { count: toCheck.length })}>
+                <RowList rows={toCheck} records={records} first={3} />
+              </Card>
+            )}
+          </View>
+        )}
+        <View className={clsx(isWide && 'flex-1')}>
+          {shown ? (
+            <Card title={t(`importing.outcomes.${shown}`)}>
+              <RowList key={shown} rows={rows[shown]} records={records} />
+            </Card>
+          ) : (
+            <Notice tone="warning" text={t('importing.noRows')} />
+          )}
+        </View>
+      </View>
     </>
   );
 }

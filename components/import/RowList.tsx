@@ -57,7 +57,7 @@ function Row({
       </Text>
       <View className="shrink grow basis-72 gap-0.5">
         <Text variant="label" numberOfLines={2}>
-          {label}
+          {change ? wording.label(change.kind, change.after, records) : label}
         </Text>
         {remarks.length > 0 && (
           <Text variant="caption" color={remarkColors[outcome]}>

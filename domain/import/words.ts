@@ -28,9 +28,11 @@ export const excerpt = (text: string): string =>
 
 /** Whether two titles could be wordings of the same thing. */
 export function areRelated(one: string, other: string): boolean {
-  const stemsOf = (text: string) => wordsOf(text).map((word) => word.slice(0, 4));
+  const stemsOf = (text: string) =>
+    wordsOf(text).flatMap((word) => (word.length > 3 ? word.slice(0, 5) : []));
   const stems = new Set(stemsOf(one));
-  return one === other || stemsOf(other).some((stem) => stems.has(stem));
+  const [first, second] = [nameKey(one), nameKey(other)];
+  return first.includes(second) || second.includes(first) || stemsOf(other).some((stem) => stems.has(stem));
 }
 
 export const withoutMarkdownLinks = (text: string): string =>
@@ -41,7 +43,7 @@ const headlineLength = 200;
 /** A title for an entry that has only a text: its first sentence, or as much of it as fits. */
 export function headline(text: string): string {
   const [paragraph = ''] = withoutMarkdownLinks(text.slice(0, 2_000)).split('\n');
-  const sentence = /^.{20,}?\p{L}{4}[.!?](?= [\p{Lu}(]|$)/u.exec(paragraph)?.[0] ?? paragraph;
+  const sentence = /^.{15,}?\p{L}{4}[.!?](?= [\p{Lu}(]|$)/u.exec(paragraph)?.[0] ?? paragraph;
   if (sentence.length <= headlineLength) return sentence;
   return `${sentence.slice(0, headlineLength).replace(/\s+\S*$/, '')} …`;
 }

@@ -1,7 +1,7 @@
 import { idsIn } from '@/domain/records/values';
 
 import { type Item, type Job, textIn } from '../job';
-import { isPlaceholder } from '../links/placeholders';
+import { isBare } from '../links/placeholders';
 import { primaryTypes } from '../vocabulary/values';
 
 /** Most inventories do not say which assets are primary. Links settle it, and for the rest the user does. */
@@ -27,6 +27,6 @@ export function settleAssetKinds(items: readonly Item[], { records, inquiry, wor
 
   for (const item of items) {
     const known = records.get('assets', item.id);
-    if (!known || isPlaceholder('assets', known)) item.values.kind ??= kindOf(item);
+    if (!known || isBare('assets', known)) item.values.kind ??= kindOf(item);
   }
 }

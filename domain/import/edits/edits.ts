@@ -5,14 +5,14 @@ import { problemInWords } from '@/domain/wording/errors';
 import { type Edit, edit, type RecordProblem, Refusal } from '@/domain/writing/edit';
 
 import { type Item, type Job, leaveOut, remaining } from '../job';
-import { isPlaceholder } from '../links/placeholders';
+import { isBare } from '../links/placeholders';
 import { targetsOf } from '../targets';
 
 const linkedIds = ({ values }: Item, { kind }: Job) =>
   targetsOf(kind).flatMap(({ name, field }) => ('targets' in field ? idsIn(values[name]) : []));
 
 const arrives = ({ existing }: Item, { kind }: Job) =>
-  existing && (existing.deleted || isPlaceholder(kind, existing));
+  existing && (existing.deleted || isBare(kind, existing));
 
 /** Adds the rows to the lists of other records that they name. `linking` are the rows that gain a link. */
 function backlinkEdits(items: readonly Item[], { kind, records }: Job, linking: Set<Item>): Edit[] {

@@ -2,7 +2,7 @@ import { present } from '@/domain/collections';
 import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 
-import { isRefLike, splitLabel } from '../identifiers';
+import { beforeItBecameADate, isRefLike, splitLabel } from '../identifiers';
 import { Directory } from '../links/Directory';
 import { type Table, textAt } from '../table';
 import { hasField, type Target, targetsOf, titleFieldOf } from '../targets';
@@ -51,18 +51,20 @@ function scoreByHeader(kind: Kind, target: Target, column: Column, records: Reco
     head: fit >= 0.5 && column.sample.length > 0,
     part: fit >= 0.5 && column.sample.length > 0 && isTyped,
   };
-  return holds[match.extent] ? match.score + (column.sample.length > 0 ? fit - 0.5 : 0) / 5 : 0;
+  // A record's own fields come first: in a German SoA, "Maßnahme" is the control's title.
+  const score = target.backlink ? match.score * 0.9 : match.score;
+  return holds[match.extent] ? score + (column.sample.length > 0 ? fit - 0.5 : 0) / 5 : 0;
 }
 
 function suitsByValues(kind: Kind, target: Target, column: Column, index: number, records: Records): boolean {
   const { name, field } = target;
   const { sample, text: header } = column;
-  if (name === 'ref')
-    return (
-      shareOf(sample, isRefLike) > 0.6 &&
-      distinctness(column) > 0.6 &&
-      (index === 0 || !/^[\d.-]+$/.test(sample.join('')) || kind === 'controls')
-    );
+  if (name === 'ref') {
+    // Further right, a column such as "CVE" or "Ticket" holds the numbers of other things.
+    const mayLead = index === 0 || kind === 'controls';
+    const isIdentifier = (text: string) => isRefLike(text) && !beforeItBecameADate(text, '');
+    return mayLead && shareOf(sample, isIdentifier) > 0.6 && distinctness(column) > 0.6;
+  }
   if (name === 'refAndTitle') return holdsLabels(column);
   if (name === titleFieldOf(kind))
     return distinctness(column) > 0.6 && shareOf(sample, (text) => /\p{L}/u.test(text)) > 0.8;
@@ -117,17 +119,14 @@ export function proposeColumns(
     );
     if (index >= 0) chosen[index] = name;
   };
-  // Under a header such as "CVE" or "Ticket", only a leading column is taken for the record's own number.
+  const naming = chosen.indexOf(lacks('ref') ? title : 'ref');
+  if (hasField(kind, 'ref') && columns[naming] && holdsLabels(columns[naming]))
+    chosen[naming] = 'refAndTitle';
   if (lacks('ref', 'refAndTitle')) takeByValues('ref');
   if (lacks('ref', 'refAndTitle', title)) takeByValues('refAndTitle');
   if (lacks(title, 'refAndTitle', 'description', 'threatId')) takeByValues(title);
   for (const { name } of targetsOf(kind))
     if (lacks(name) && !['ref', 'refAndTitle', title].includes(name)) takeByValues(name);
 
-  const isAlone = (name: string | null) =>
-    (name === 'ref' && lacks(title)) || (name === title && lacks('ref'));
-  return columns.map((column, index) => {
-    const name = chosen[index] ?? null;
-    return hasField(kind, 'ref') && isAlone(name) && holdsLabels(column) ? 'refAndTitle' : name;
-  });
+  return chosen;
 }

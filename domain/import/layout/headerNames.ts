@@ -51,7 +51,7 @@ function namesOf(kind: Kind, target: Target): string[] {
 
 const inAnyOrder = (words: readonly string[]) => [...words].sort().join(' ');
 
-function indexOf(kind: Kind, target: Target) {
+function buildIndex(kind: Kind, target: Target) {
   const names = unique(namesOf(kind, target)).map(wordsOf);
   const ranks = new Map<string, number>();
   names.forEach((words, rank) => {
@@ -59,10 +59,11 @@ function indexOf(kind: Kind, target: Target) {
     for (const key of [words.join(''), words.join('s'), words.join('n'), inAnyOrder(words)])
       if (key && !ranks.has(key)) ranks.set(key, rank);
   });
-  return { names, ranks };
+  return { names, rankOf: (words: string[]) => ranks.get(words.join('')) ?? ranks.get(inAnyOrder(words)) };
 }
 
-const indexes = new WeakMap<Target, ReturnType<typeof indexOf>>();
+const indexes = new WeakMap<Target, ReturnType<typeof buildIndex>>();
+const indexOf = (kind: Kind, target: Target) => cached(indexes, target, () => buildIndex(kind, target));
 
 const prepositions = new Set(phrases('of, for, in, des, der, fuer, zur, zum, bei, laut, gemaess'));
 const longestHeader = { letters: 120, words: 6 };
@@ -77,24 +78,34 @@ export interface HeaderMatch {
   extent: 'whole' | 'head' | 'part';
 }
 
-export function matchHeader(kind: Kind, target: Target, header: string): HeaderMatch | undefined {
-  if (!header || header.length > longestHeader.letters) return undefined;
-  const { names, ranks } = cached(indexes, target, () => indexOf(kind, target));
-  const rankOf = (words: string[]) => ranks.get(words.join('')) ?? ranks.get(inAnyOrder(words));
-  const spaced = header.replace(/([a-z])([A-Z])/g, '$1 $2');
-  const words = wordsOf(spaced.replace(/[([][^]*/, '')).filter((word) => !/^\d$/.test(word));
+/** All of a header's words, and those that are left without numbers and a note in brackets. */
+function readingsOf(header: string): [all: string[], bare: string[]] {
+  const spaced = header.length > longestHeader.letters ? '' : header.replace(/([a-z])([A-Z])/g, '$1 $2');
+  return [wordsOf(spaced), wordsOf(spaced.replace(/[([][^]*/, '')).filter((word) => !/^\d+$/.test(word))];
+}
 
-  const [rank, bareRank] = [rankOf(wordsOf(spaced)), rankOf(words)];
+export const isKnownHeader = (kind: Kind, header: string): boolean =>
+  readingsOf(header).some((words) =>
+    targetsOf(kind).some((target) => indexOf(kind, target).rankOf(words) !== undefined),
+  );
+
+export function matchHeader(kind: Kind, target: Target, header: string): HeaderMatch | undefined {
+  const { names, rankOf } = indexOf(kind, target);
+  const [all, words] = readingsOf(header);
+  const [rank, bareRank] = [rankOf(all), rankOf(words)];
   const ranked = (best: number, place: number) => best - (0.05 * place) / (place + 20);
   if (rank !== undefined) return { score: ranked(1, rank), extent: 'whole' };
   if (bareRank !== undefined) return { score: ranked(0.94, bareRank), extent: 'whole' };
   if (words.length > longestHeader.words) return undefined;
 
   const head = words[words.findIndex((word) => prepositions.has(word)) - 1] ?? words.at(-1) ?? '';
+  const abbreviations = wordsOf(header.match(/\p{L}{4,}\./gu)?.join() ?? '');
+  const says = (word: string, name: string) =>
+    endsIn(word, name) || (abbreviations.includes(word) && name.startsWith(word));
   const matches = names
-    .filter((name) => name.length > 0 && name.every((part) => words.some((word) => endsIn(word, part))))
+    .filter((name) => name.length > 0 && name.every((part) => words.some((word) => says(word, part))))
     .map((name): HeaderMatch => {
-      const isHead = name.some((part) => endsIn(head, part));
+      const isHead = name.some((part) => says(head, part));
       const coverage = Math.min(1, name.join('').length / words.join('').length);
       return { score: (isHead ? 0.45 : 0.4) + 0.3 * coverage, extent: isHead ? 'head' : 'part' };
     });

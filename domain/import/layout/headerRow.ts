@@ -5,7 +5,7 @@ import { isRefLike, splitLabel } from '../identifiers';
 import { filledCells, type Row, type Table, textAt } from '../table';
 import { type Target, targetsOf } from '../targets';
 import { shareOf } from '../words';
-import { type HeaderMatch, matchHeader } from './headerNames';
+import { type HeaderMatch, isKnownHeader, matchHeader } from './headerNames';
 
 export const noHeader = -1;
 
@@ -51,12 +51,12 @@ const looksLikeData = (text: string) =>
 
 function headerScore(kind: Kind, top: Table, index: number): number {
   const headers = headersAt(top, index);
-  const matches = headers.map(({ text }) =>
-    present(targetsOf(kind).map((target) => matchHeader(kind, target, text))),
-  );
-  const known = matches.filter((each) => each.some(({ extent }) => extent === 'whole')).length;
-  const likely = matches.filter((each) => each.length > 0).length;
-  return known && known + likely / 4 - headers.filter(({ text }) => looksLikeData(text)).length * 1.25;
+  const known = headers.filter(({ text }) => isKnownHeader(kind, text)).length;
+  if (known === 0) return 0;
+  const likely = headers.filter(({ text }) =>
+    targetsOf(kind).some((target) => matchHeader(kind, target, text)),
+  ).length;
+  return known + likely / 4 - headers.filter(({ text }) => looksLikeData(text)).length * 1.25;
 }
 
 /** Words above a column of numbers, dates or identifiers. */

@@ -3,11 +3,13 @@ import { present } from '@/domain/collections';
 import { isRefLike, splitLabel } from '../identifiers';
 import { saysNothing } from '../vocabulary/values';
 
-const separators = /[;|,/]|^["•*–-]/;
+const separators = /[;|,]| \/ /;
 
 /** Quotes a name that would otherwise be read as a list, or as no name at all. */
 export const asListEntry = (name: string): string =>
-  separators.test(name) || saysNothing(name) ? `"${name}"` : name;
+  separators.test(name) || namesIn(name, { isKnown: () => false, standsAlone: () => true })[0] !== name
+    ? `"${name}"`
+    : name;
 
 const partsOf = (text: string, separator: RegExp | string) =>
   present(text.split(separator).map((part) => part.trim()));
@@ -25,8 +27,8 @@ export function namesIn(text: string, { isKnown, standsAlone }: Knowledge): stri
 
   function split(entry: string): string[] {
     const refs = partsOf(entry, /[\s,/&+]+|\b(?:and|und)\b/);
-    if (refs.length > 1 && refs.every((ref) => isRefLike(ref) && /\D/.test(ref)) && new Set(refs).size > 1)
-      return refs;
+    const series = new Set(refs.map((ref) => ref.replace(/\d[^]*/, '')));
+    if (refs.length > 1 && refs.every(isRefLike) && series.size === 1) return refs;
     const parts = partsOf(entry, /,| \/ /);
     if (parts.length > 1 && parts.every(isName)) return parts;
     if (isName(entry)) return [entry];

@@ -32,16 +32,18 @@ export function placeholderFor(kind: Kind, name: string, records: Records): AnyV
   return { ref, [titleField]: title };
 }
 
-/** Holds nothing but a name, and no number that a file gave along with it. */
+/** Holds nothing but a number, a name and the links that other files gave it. */
+export const isBare = (kind: Kind, record: RecordOf): boolean =>
+  fieldsOf(kind).every(
+    ({ name, type, internal }) =>
+      internal || type === 'links' || isNaming(kind, name) || sameAt(record, blankValues(kind), name),
+  );
+
+/** Bare, and one of its number and its name was made up by the app. */
 export function isPlaceholder(kind: Kind, record: RecordOf): boolean {
   const ref = textIn(record, 'ref');
   const hasOwnNumber = /-\d{3,}$/.test(ref) && ref.startsWith(`${describe(kind).numbering?.prefix}-`);
-  return (
-    (hasOwnNumber || ref === textIn(record, titleFieldOf(kind))) &&
-    fieldsOf(kind).every(
-      ({ name, internal }) => internal || isNaming(kind, name) || sameAt(record, blankValues(kind), name),
-    )
-  );
+  return (hasOwnNumber || ref === textIn(record, titleFieldOf(kind))) && isBare(kind, record);
 }
 
 /** A number is never used twice, so the deleted record that holds it comes back, emptied. */

@@ -1,5 +1,5 @@
 import { groupBy } from '@/domain/collections';
-import { mayBeAnnexA } from '@/domain/controls/annexA';
+import { annexARefs, mayBeAnnexA } from '@/domain/controls/annexA';
 import type { Control } from '@/domain/controls/control';
 import { type Edit, edit } from '@/domain/writing/edit';
 
@@ -16,8 +16,15 @@ export function proposeCatalogue(
   { records, layout }: Job,
 ): string {
   if (layout.columns.includes('catalogue')) return '';
-  if (shareOf(items, ({ values }) => annexSpelling(textIn(values, 'ref'))) > 0.8)
-    return annexCatalogueIn(records);
+  // A few bare numbers whose titles contradict those of Annex A belong to some other catalogue.
+  function isOfAnnexA({ values }: Item): boolean {
+    const ref = annexSpelling(textIn(values, 'ref'));
+    if (!ref || ref === values.ref || items.length >= annexARefs.length) return ref !== undefined;
+    return records
+      .where('controls', 'ref', ref)
+      .every(({ title }) => areRelated(title, textIn(values, 'title')));
+  }
+  if (shareOf(items, isOfAnnexA) > 0.8) return annexCatalogueIn(records);
 
   const namesakes = items.flatMap(({ values }) => {
     const [externalId, title] = [textIn(values, 'externalId'), textIn(values, 'title')];

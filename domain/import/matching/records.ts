@@ -9,7 +9,7 @@ import { titleKey } from '../links/Directory';
 import { isPlaceholder } from '../links/placeholders';
 import { distinguishingFields } from '../rows/repeats';
 import { titleFieldOf } from '../targets';
-import { areRelated, headline } from '../words';
+import { areRelated, excerpt, headline } from '../words';
 import { Pairing } from './Pairing';
 
 /** The title that a row gives, or that is made of its description where the file has no titles. */
@@ -19,48 +19,79 @@ export function titleFor(values: object, { kind, layout }: Job): string {
   return textIn(values, title) || (needsNone ? '' : headline(textIn(values, 'description')));
 }
 
+const refIn = (values: object) => textIn(values, 'ref');
+
+function areStrangers({ values }: Item, record: RecordOf, job: Job): boolean {
+  const [held, given] = [titleFor(record, job), titleFor(values, job)];
+  return held !== given && held !== refIn(record) && !areRelated(held, given);
+}
+
+/** Two registers may both count from R-01. The user says whether the file's numbers are the ones here. */
+function settleSharedNumbers(items: readonly Item[], job: Job): void {
+  const { kind, records, inquiry, wording } = job;
+  const holders = new Map(records.all(kind).map((record) => [refKey(refIn(record)), record]));
+  const retitled = items.flatMap((item) => {
+    const record = refIn(item.values) ? holders.get(refKey(refIn(item.values))) : undefined;
+    const [held, given] = [record && titleFor(record, job), titleFor(item.values, job)];
+    return record && held && given && held !== given && !isPlaceholder(kind, record)
+      ? { item, record, held, given }
+      : [];
+  });
+  const clash = retitled.find(({ item, record }) => areStrangers(item, record, job));
+  if (!clash) return;
+  const answer = inquiry.ask('sameNumber', () => ({
+    text: wording.t('importing.questions.sameNumber', {
+      ref: refIn(clash.record),
+      held: excerpt(clash.held),
+      given: excerpt(clash.given),
+    }),
+    options: (['add', 'update'] as const).map((value) => ({
+      value,
+      label: wording.t(`importing.sameNumber.${value}`),
+    })),
+  }));
+  if (answer !== 'update') for (const { item } of retitled) delete item.values.ref;
+}
+
 /** Finds the record that each row updates. Answers with the edits that free the numbers which rows need. */
 export function matchRecords(items: readonly Item[], job: Job): Edit[] {
   const { kind, records, layout } = job;
-  const ref = (values: object) => refKey(textIn(values, 'ref'));
+  const ref = (values: object) => refKey(refIn(values));
   const title = (values: object) => titleKey(kind, titleFor(values, job));
+  const label = (values: object) => titleKey(kind, labelOf(kind, values));
   const live = records.all(kind);
   const placeholders = live.filter((record) => isPlaceholder(kind, record));
   const deleted = records.stored(kind).stored.filter((record) => record.deleted);
   const pairing = new Pairing(items);
 
-  // The app numbered a placeholder itself, so its name says more than a number that the file happens to share.
-  const isNamesake = ({ values }: Item, record: RecordOf) =>
-    !title(values) ||
-    !title(record) ||
-    textIn(record, 'ref') === titleFor(record, job) ||
-    areRelated(title(values), title(record)) ||
-    linksTo(entryOf(kind, record), records).length === 0;
+  settleSharedNumbers(items, job);
   pairing.pair(live, {
     key: ref,
     fits: ({ values }, record) => !isPlaceholder(kind, record) || title(values) === title(record),
   });
-  for (const name of [
-    (values: object) => titleFor(values, job),
-    (values: object) => labelOf(kind, values),
-    (values: object) => textIn(values, 'ref'),
-  ])
-    pairing.pair(placeholders, { key: (values) => titleKey(kind, name(values)), recordKey: title });
-  pairing.pair(placeholders, { key: ref, fits: isNamesake });
+  // The app numbered a placeholder itself, so its name says more than a number that the file happens to share.
+  for (const key of [title, label, (values: object) => titleKey(kind, refIn(values))])
+    pairing.pair(placeholders, { key, recordKey: title });
+  pairing.pair(placeholders, {
+    key: ref,
+    fits: (item, record) =>
+      !areStrangers(item, record, job) || linksTo(entryOf(kind, record), records).length === 0,
+  });
   pairing.pair(deleted, { key: ref });
 
   const marks = distinguishingFields(kind).filter((name) => layout.columns.includes(name));
-  const agrees = ({ values }: Item, record: RecordOf) =>
+  const fits = ({ values }: Item, record: RecordOf) =>
     !ref(values) &&
     marks.every((name) => !textIn(values, name) || [textIn(values, name), ''].includes(textIn(record, name)));
   pairing.pair(live, {
     key: (values) => [title(values), ...marks.map((name) => textIn(values, name))].join('\n').trim(),
-    fits: agrees,
+    fits,
   });
-  pairing.pair(live, { key: title, fits: agrees });
+  pairing.pair(live, { key: title, fits });
+  pairing.pair(live, { key: title, recordKey: label, fits });
 
-  const wanted = new Set(describe(kind).numbering ? items.map(({ values }) => textIn(values, 'ref')) : []);
+  const wanted = new Set(describe(kind).numbering ? items.map(({ values }) => refIn(values)) : []);
   return [...placeholders, ...deleted]
-    .filter((record) => pairing.isFree(record) && wanted.has(textIn(record, 'ref')))
+    .filter((record) => pairing.isFree(record) && wanted.has(refIn(record)))
     .map((record) => edit(kind, record.id, { ref: '' }));
 }

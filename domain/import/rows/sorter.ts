@@ -33,8 +33,9 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
     const start = row.cells.findIndex((cell) => cell !== '');
     const { length } = filledCells(row);
     const ref = textIn(cells, 'ref');
-    if (!isNamed(cells)) return start < firstNaming && length <= 2;
     if (length > 2) return false;
+    if (!isNamed(cells))
+      return start < firstNaming && (length === 1 || (columns[start] ?? 'section') === 'section');
     const isChapter = ref && next && textIn(gather(next), 'ref').startsWith(ref.replace(/\.?$/, '.'));
     return (
       isChapter ||

@@ -4,15 +4,21 @@ import { builtInStep, stepMeaning } from '@/domain/wording/values';
 import { wordingFor } from '@/domain/wording/wording';
 import { languages } from '@/locales';
 
-import { affirmations, denials, optionWords, stepWords } from '../vocabulary/values';
-import { phrases, wordKey } from '../words';
+import { affirmations, denials, isFiller, optionWords, stepWords } from '../vocabulary/values';
+import { phrases, wordKey, wordsOf } from '../words';
 
 /** Looks a text up among the words for each value. The first value to claim a word keeps it. */
 function lookUp<Value>(entries: readonly (readonly [Value, readonly string[]])[]) {
   const meanings = new Map(
     entries.flatMap(([value, words]) => words.map((word) => [wordKey(word), value] as const)).reverse(),
   );
-  return (text: string): Value | undefined => meanings.get(wordKey(text));
+  return (text: string): Value | undefined =>
+    meanings.get(wordKey(text)) ??
+    meanings.get(
+      wordsOf(text)
+        .filter((word) => !isFiller(word))
+        .join(''),
+    );
 }
 
 const wordings = () => languages.map(wordingFor);

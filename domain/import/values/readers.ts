@@ -135,11 +135,13 @@ export function createReader(
     case 'rating': {
       const { own, foreign, numberIn } = ratingLookUp(field, records);
       const steps = stepsOf(field.steps);
-      // On a scale up to ten, a 4 is not our 4 either.
-      const isOtherScale = texts.filter((text) => (numberIn(text) ?? 0) > field.steps).length > 1;
+      // On a scale up to ten, a 4 is not our 4 either. Nor need "rare" be ours among words that we lack.
+      const isOtherScale =
+        texts.filter((text) => (numberIn(text) ?? 0) > field.steps).length > 1 ||
+        texts.some((text) => foreign(text) && !own(text));
       return (text) => {
-        const step = steps.find((each) => each === numberIn(text));
-        return (isOtherScale ? undefined : step) ?? own(text) ?? askAbout(text, steps, step ?? foreign(text));
+        const step = steps.find((each) => each === numberIn(text)) ?? own(text);
+        return step && !isOtherScale ? step : askAbout(text, steps, step ?? foreign(text));
       };
     }
     case 'choice':

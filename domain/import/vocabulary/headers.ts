@@ -37,6 +37,8 @@ const person = `owner, responsible, verantwortlich, verantwortlicher, verantwort
   verantwortlichkeit, eigentümer, eigner, zuständig, zuständigkeit, assignee, assigned to, accountable, inhaber,
   besitzer, bearbeiter, verantwortliche person, wer, who`;
 
+const completion = 'completion, completion date, date, finish, termin, abschluss, umsetzung, fertigstellung';
+
 /** Headers for fields of these names in every kind. Earlier ones are preferred. */
 export const commonHeaders: Synonyms = {
   ref: `${numberWords}, identifier, kürzel, key, lfd nr, pos, #`,
@@ -48,9 +50,10 @@ export const commonHeaders: Synonyms = {
   ownerId: person,
   responsibleId: person,
   due: `due, fällig, fälligkeit, fälligkeitsdatum, termin, frist, deadline, target date, zieltermin, zieldatum,
-    umsetzung bis, umzusetzen bis, zu erledigen bis, bis, bis wann, wann, by when, when, end date, enddatum`,
+    umsetzung bis, umzusetzen bis, zu erledigen bis, bis, bis wann, wann, by when, when, end date, enddatum,
+    ${combined('target, planned, expected, geplant, geplante, geplanter, soll', completion)}`,
   completedOn: `completed, completed on, completion date, date closed, closed on, umgesetzt am, abgeschlossen am,
-    abschlussdatum`,
+    abschlussdatum, ${combined('actual, ist, tatsächlicher', completion)}`,
   status:
     'state, stand, umsetzungsstatus, umsetzungsstand, bearbeitungsstand, progress, erledigt, umgesetzt, done',
   kind: 'type, typ, category, kategorie, klasse, class',
@@ -89,7 +92,8 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
       response, option, umgang`,
     existingControls: `current controls, controls in place, existing measures, bestehende maßnahmen,
       vorhandene maßnahmen, umgesetzte maßnahmen, bestehende kontrollen, bestehende controls`,
-    assessedOn: 'assessed, assessment date, bewertungsdatum, last reviewed, last review, letzte bewertung',
+    assessedOn: `assessed, assessment date, bewertungsdatum, last reviewed, last review, letzte bewertung,
+      letzte prüfung, zuletzt geprüft`,
   },
   measures: { recurrence: 'recurrence, frequency, turnus, intervall, rhythmus, häufigkeit' },
   controls: {
@@ -109,7 +113,7 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
   objectives: {
     metric: 'kpi, messgröße, indikator, indicator, measure, measurement, messung, messkriterium',
     target: 'target, soll, sollwert, zielgröße, vorgabe',
-    baseline: 'startwert, basiswert, starting value',
+    baseline: 'startwert, basiswert, starting value, istwert, ist, current value',
     plan: 'maßnahmen, actions',
   },
   actions: {
@@ -118,6 +122,12 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     correction: 'correction, korrektur, containment, immediate action',
     raisedOn: 'raised, opened, erfasst am, festgestellt am, datum, date',
     effective: 'wirksamkeit, effectiveness',
+    note: descriptionWords,
+  },
+  incidents: {
+    occurredAt: 'date, datum, zeitpunkt, datum uhrzeit, date time, occurred, aufgetreten, incident date',
+    awareAt: 'detected, discovered, entdeckt, erkannt, festgestellt',
+    effect: 'impact, auswirkungen, schaden',
   },
   documents: { reviewDate: 'next review, wiedervorlage', address: 'link, url, ablageort, location' },
 };

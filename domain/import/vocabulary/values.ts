@@ -94,7 +94,10 @@ export const stepWords: Record<Scale, readonly string[]> = {
 
 export const saysNothing =
   isOneOf(`-, –, —, --, /, ?, n/a, n.v., k.A., tbd, tbc, none, keine, keiner, ohne, offen,
-  undecided, unknown, unbekannt, entfällt`);
+  undecided, unknown, unbekannt, entfällt, not applicable, nicht anwendbar, entbehrlich`);
+
+/** These add nothing to a status: "noch offen", "Risiko reduzieren". */
+export const isFiller = isOneOf('noch, bereits, wird, ist, risiko, risk, the, yet, still, already');
 
 export const isNotApplicable = isOneOf('n/a, entfällt');
 

@@ -1,0 +1,106 @@
+import { expect, test } from 'vitest';
+
+import { Scenario } from '@/dev/Scenario';
+import type { Kind } from '@/domain/records/types';
+import { criteriaOf } from '@/domain/risks/criteria';
+import { wordingFor } from '@/domain/wording/wording';
+import { importInto } from '@/test/support/importing';
+
+function column(kind: Kind, field: string, cells: string[], options: Parameters<typeof importInto>[2] = {}) {
+  const rows = cells.map((cell, index) => `Row ${index}\t${cell}`);
+  const result = importInto(
+    kind,
+    [`Title\t${wordingFor('en').field(kind, field)}`, ...rows].join('\n'),
+    options,
+  );
+  return {
+    ...result,
+    values: result.records.map((record) => record[field]),
+    asked: result.open.map(({ text }) => text),
+  };
+}
+
+test.each([
+  '2026-12-31',
+  '31.12.2026',
+  '31.12.26',
+  '31/12/2026',
+  '12/31/2026',
+  '2026/12/31',
+  '20261231',
+  '31 Dec 2026',
+  '31-Dec-26',
+  '31. Dezember 2026',
+  'Thursday, December 31st, 2026',
+  '46387',
+  '31.12.2026 23:30',
+])('%s is the last day of 2026', (text) =>
+  expect(column('measures', 'due', [text]).values).toEqual(['2026-12-31']),
+);
+
+test('the order of day and month comes from the column, or else from one question', () => {
+  expect(column('measures', 'due', ['01/02/2027', '01/13/2027']).values).toEqual([
+    '2027-01-02',
+    '2027-01-13',
+  ]);
+  const cells = ['01/02/2027', '03/04/2027'];
+  expect(column('measures', 'due', cells)).toMatchObject({
+    values: [],
+    asked: ['Due date: how are values like “01/02/2027” meant?'],
+  });
+  expect(column('measures', 'due', cells, { answers: { 'due/spelling': 'dayFirst' } }).values).toEqual([
+    '2027-02-01',
+    '2027-04-03',
+  ]);
+});
+
+test('periods and impossible dates are asked about', () => {
+  const cells = ['Q2/2027', 'Februar 2028', '2027'];
+  expect(column('measures', 'due', [...cells, '31.02.2027']).asked).toHaveLength(2);
+  expect(column('measures', 'due', cells, { answers: { 'due/period': 'last' } }).values).toEqual([
+    '2027-06-30',
+    '2028-02-29',
+    '2027-12-31',
+  ]);
+});
+
+test.each(['1234.5', '1234,5', '1,234.5', '1.234,5', '1 234,5', "1'234.5", '1.2345e3'])(
+  '%s is 1234.5',
+  (text) => expect(column('objectives', 'target', [text]).values).toEqual([1234.5]),
+);
+
+test('1.234 is read as its column is written, or else asked about', () => {
+  expect(column('objectives', 'target', ['1.234', '2,5']).values).toEqual([1234, 2.5]);
+  expect(column('objectives', 'target', ['1.234', '2.5']).values).toEqual([1.234, 2.5]);
+  expect(column('objectives', 'target', ['1.234', '2']).asked).toHaveLength(1);
+});
+
+test('an unknown word is asked about once', () => {
+  const cells = ['parked', 'Parked', 'ERLEDIGT'];
+  expect(column('measures', 'status', cells).asked).toEqual(['Status: what does “parked” mean?']);
+  expect(column('measures', 'status', cells, { answers: { 'status=parked': 'inProgress' } }).values).toEqual([
+    'inProgress',
+    'inProgress',
+    'done',
+  ]);
+});
+
+test.each(['6', '0', '2.5', '2-3', '4 times a year', '#N/A'])('the rating %s is asked about', (text) => {
+  expect(column('risks', 'likelihood', ['3', text])).toMatchObject({
+    values: [3],
+    asked: [`Likelihood: what does “${text}” mean?`],
+  });
+});
+
+test('on a longer scale the low steps can be mapped too', () => {
+  const answers = { 'impact=4': 2, 'impact=8': 4, 'impact=10': 5 };
+  expect(column('risks', 'impact', ['4', '8', '10'], { answers }).values).toEqual([2, 4, 5]);
+});
+
+test("the organisation's own words for its steps need no question", () => {
+  const scenario = new Scenario();
+  scenario.set('criteria', 'criteria', {
+    impact: { ...criteriaOf(scenario.records).impact, step5: { label: 'High', definition: '' } },
+  });
+  expect(column('risks', 'impact', ['high'], { scenario })).toMatchObject({ values: [5], questions: [] });
+});
