@@ -1,98 +1,89 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { JSONParser } from '@streamparser/json';
 
 import { backupFormat, backupVersion, partBytes } from '@/domain/backup/format';
 import { Failure } from '@/domain/failure';
-import type { Bytes } from '@/lib/blobs/BlobStore';
 
-/** The name of one of the file's lists or objects, and a position or a name in it. */
-interface Place {
-  section: string;
-  key: string | number;
-}
-
-export interface Item extends Place {
-  value: unknown;
-}
+import { damagedAt, type Item, type Place } from './item';
 
 /** Far above any record's. They keep a file that is no backup from filling the memory. */
-const itemLimits = { bytes: 64 * partBytes, tokens: 200_000 };
+const limits = { lineBytes: 4 * partBytes, itemBytes: 64 * partBytes, itemTokens: 200_000 };
 
-const [newline, comma] = [0x0a, 0x2c];
+const [newline, openingBrace, closingBrace] = [0x0a, 0x7b, 0x7d];
+const emptyObject = Uint8Array.of(openingBrace, closingBrace);
 const decoder = new TextDecoder('utf-8', { fatal: true });
 
-const endsWithComma = (line: Bytes) => line[line.length - 1] === newline && line[line.length - 2] === comma;
-
-export const damagedAt = ({ section, key }: Place) =>
-  new Failure('backup.errors.damaged', { place: `${section}, ${typeof key === 'number' ? key + 1 : key}` });
+/** The object that fills a line, and what follows it there. */
+function objectIn(line: Uint8Array): { value: unknown; ending: Uint8Array } | undefined {
+  if (line[0] !== openingBrace) return undefined;
+  try {
+    const end = line.lastIndexOf(closingBrace) + 1;
+    return { value: JSON.parse(decoder.decode(line.subarray(0, end))), ending: line.subarray(end) };
+  } catch {
+    return undefined;
+  }
+}
 
 /** Cuts the bytes of a backup into items, once its format and version have been found good. */
 export class ItemParser {
   private readonly parser = new JSONParser({ paths: ['$.format', '$.version', '$.*.*'], keepStack: false });
   private readonly head: { format?: unknown; version?: unknown } = {};
   private readonly sinceLast = { bytes: 0, tokens: 0 };
-  private items: Item[] = [];
+  private readonly items: Item[] = [];
   private last: Place = { section: 'workspace', key: 'id' };
-  private isBetweenItems = false;
+  private openLine = new Uint8Array();
+  private isInsideLine = false;
 
   constructor() {
     this.parser.onToken = () => {
-      if ((this.sinceLast.tokens += 1) > itemLimits.tokens) throw this.refusal();
+      if ((this.sinceLast.tokens += 1) > limits.itemTokens) throw this.refusal();
     };
     this.parser.onValue = ({ key = '', value, stack }) => {
-      if (stack.length === 1) Object.assign(this.head, { [key]: value });
-      else if (this.isSupported) this.add({ section: String(stack[1]?.key), key }, value);
-      else throw this.refusal();
+      if (stack.length === 1) return void Object.assign(this.head, { [key]: value });
+      if (!this.isSupported) throw this.refusal();
+      const item = { section: String(stack[1]?.key), key, value };
+      this.items.push((this.last = item));
+      this.sinceLast.bytes = this.sinceLast.tokens = 0;
     };
   }
 
-  /** Answers with the items that these bytes complete. */
-  write(bytes: Bytes): Item[] {
-    this.items = [];
+  /** Answers with the items that have become complete. */
+  write(bytes: Uint8Array, isLast = false): Item[] {
+    let rest = concatBytes(this.openLine, bytes);
     this.sinceLast.bytes += bytes.length;
     try {
-      for (let start = 0, end = 0; start < bytes.length; start = end) {
-        end = bytes.indexOf(newline, start) + 1 || bytes.length;
-        this.writeLine(bytes.subarray(start, end));
-      }
+      for (let end; (end = rest.indexOf(newline) + 1) > 0; rest = rest.subarray(end))
+        this.writeLine(rest.subarray(0, end));
+      const mayWait = !isLast && this.isSupported && rest.length < limits.lineBytes;
+      if (!mayWait) this.parser.write(rest);
+      this.isInsideLine ||= !mayWait;
+      this.openLine = mayWait ? rest : new Uint8Array();
     } catch {
       throw this.refusal();
     }
-    if (this.sinceLast.bytes >= (this.isSupported ? itemLimits.bytes : partBytes)) throw this.refusal();
-    return this.items;
+    if (this.sinceLast.bytes >= (this.isSupported ? limits.itemBytes : partBytes)) throw this.refusal();
+    return this.items.splice(0);
   }
 
-  end(): void {
+  end(): Item[] {
+    const items = this.write(new Uint8Array(), true);
     if (this.head.format === backupFormat && !this.parser.isEnded)
       throw new Failure('backup.errors.truncated');
     if (!this.isSupported) throw this.refusal();
+    return items;
   }
 
-  private writeLine(line: Bytes): void {
-    if (this.isBetweenItems && endsWithComma(line) && this.addWhole(line.subarray(0, -2))) return;
-    this.parser.write(line);
-    this.isBetweenItems =
-      typeof this.last.key === 'number' && this.sinceLast.tokens === 1 && endsWithComma(line);
-  }
-
-  /** Most items fill one line, and the engine's own parser reads those several times quicker. */
-  private addWhole(json: Bytes): boolean {
-    try {
-      this.add(this.last, JSON.parse(decoder.decode(json)));
-      return true;
-    } catch {
-      return false;
-    }
-  }
-
-  private add({ section, key }: Place, value: unknown): void {
-    const previous = section === this.last.section && this.last.key;
-    const item = {
-      section,
-      key: typeof key === 'number' && typeof previous === 'number' ? previous + 1 : key,
-      value,
-    };
-    this.items.push((this.last = item));
-    this.sinceLast.bytes = this.sinceLast.tokens = 0;
+  /** An item usually fills a line. `JSON.parse` is several times quicker, so the stream only finds its place. */
+  private writeLine(line: Uint8Array): void {
+    const whole = this.isSupported && !this.isInsideLine && objectIn(line);
+    this.isInsideLine = false;
+    if (!whole) return this.parser.write(line);
+    const position = this.items.length;
+    this.parser.write(emptyObject);
+    const item = this.items[position];
+    if (!item) throw this.refusal();
+    item.value = whole.value;
+    this.parser.write(whole.ending);
   }
 
   private get isSupported(): boolean {

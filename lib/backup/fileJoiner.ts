@@ -3,7 +3,7 @@ import { maxFileBytes } from '@/domain/records/files';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import { readBase64 } from '@/lib/crypto/encoding';
 
-import { damagedAt, type Item } from './ItemParser';
+import { damagedAt, type Item } from './item';
 
 const isFileSize = (size: unknown): size is number =>
   typeof size === 'number' && Number.isInteger(size) && size > 0 && size <= maxFileBytes;

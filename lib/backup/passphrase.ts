@@ -1,13 +1,14 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { scryptAsync } from '@noble/hashes/scrypt.js';
 
+import { isObject } from '@/domain/backup/history';
 import { Failure } from '@/domain/failure';
 import { isId } from '@/domain/records/fields';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { CreateCipher } from '@/lib/crypto/Cipher';
 import { readBase64 } from '@/lib/crypto/encoding';
 
-import { damagedAt, type Item } from './ItemParser';
+import { damagedAt, type Item } from './item';
 import { writeJson } from './writeJson';
 
 export interface Lock {
@@ -33,7 +34,7 @@ export async function* sealBackup(
   const cipher = await cipherFor(lock, salt);
   async function* sealed() {
     let position = 0;
-    for await (const part of parts) yield [toBase64(await cipher.seal(part, String(position++)))];
+    for await (const part of parts) yield [{ data: toBase64(await cipher.seal(part, String(position++))) }];
   }
   yield* writeJson({ encryption: { salt } }, { sealed: sealed() });
 }
@@ -46,7 +47,7 @@ export async function unsealer(salt: Item, lock: Lock) {
   let position = 0;
 
   return async (item: Item): Promise<Bytes> => {
-    const sealed = item.section === 'sealed' && readBase64(item.value);
+    const sealed = item.section === 'sealed' && isObject(item.value) && readBase64(item.value.data);
     if (!sealed) throw damagedAt(item);
     const plain = await cipher.open(sealed, String(position));
     if (!plain) throw position === 0 ? new Failure('backup.errors.wrongPassphrase') : damagedAt(item);

@@ -12,7 +12,7 @@ import type { PickedFile } from '@/lib/files/Files';
 import type { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
 
 import { fileJoiner } from './fileJoiner';
-import { damagedAt, type Item } from './ItemParser';
+import { damagedAt, type Item } from './item';
 import type { Lock } from './passphrase';
 import { readItems } from './readItems';
 import type { OnProgress } from './writeBackup';

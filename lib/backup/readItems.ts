@@ -1,7 +1,8 @@
 import { partBytes } from '@/domain/backup/format';
 import type { PickedFile } from '@/lib/files/Files';
 
-import { type Item, ItemParser } from './ItemParser';
+import type { Item } from './item';
+import { ItemParser } from './ItemParser';
 import { type Lock, unsealer } from './passphrase';
 import type { OnProgress } from './writeBackup';
 
@@ -13,7 +14,7 @@ async function* itemsAsWritten(file: PickedFile, onProgress?: OnProgress): Async
     if (items.length > 0) yield items;
     onProgress?.((start + length) / file.size);
   }
-  parser.end();
+  yield parser.end();
 }
 
 /** The items of a backup, a part of the file at a time, and decrypted if the file begins with a salt. */
@@ -36,5 +37,5 @@ export async function* readItems(
   }
   yield* opened(first.slice(1));
   for await (const items of batches) yield* opened(items);
-  parser.end();
+  yield parser.end();
 }

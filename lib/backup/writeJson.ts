@@ -16,14 +16,11 @@ export async function* writeJson(head: object, lists: Record<string, Batches>): 
         text += separator + JSON.stringify(item);
         separator = ',\n';
         if (text.length < partBytes) continue;
-        yield encode(text);
+        yield utf8(text);
         text = '';
       }
     }
     text += ']';
   }
-  yield encode(`${text}}\n`);
+  yield utf8(`${text}}\n`);
 }
-
-/** A byte order mark inside a text is escaped, or the reader's decoder would drop it. */
-const encode = (json: string) => utf8(json.replaceAll('\ufeff', '\\ufeff'));

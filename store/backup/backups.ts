@@ -34,6 +34,8 @@ export function createBackupsStore(device: Database, launch: Launch, services: S
     },
     prepareRestore: (file, options = {}) => prepareRestore(file, options, { launch, leftovers, services }),
     async reset({ info }) {
+      // Where storage is too full even for the note, erasing matters all the more.
+      await leftovers.note(info.database).catch(() => undefined);
       await launch.getState().switchTo(undefined);
       await leftovers.erase(info.database);
     },

@@ -4,16 +4,14 @@ import { eraseWorkspace } from '@/store/openWorkspace';
 
 const prefix = 'leftover/';
 
-/** Notes the databases that a restore or a reset has yet to erase, in case the app is closed before it can. */
+/** Notes the databases that a restore or a reset may have to erase, in case the app is closed before it can. */
 export function createLeftovers(device: Database, services: Services) {
   const note = (database: string) => device.setItem(prefix + database, 'true');
   const keep = (database: string) => device.removeItem(prefix + database);
 
   async function erase(database: string) {
-    // Where storage is too full even for the note, erasing matters all the more.
-    await note(database).catch(() => undefined);
     await eraseWorkspace({ database }, services);
-    await keep(database);
+    await device.removeItem(prefix + database);
   }
 
   async function eraseAllBut(inUse: string | undefined) {

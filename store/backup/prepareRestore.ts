@@ -43,6 +43,7 @@ async function replaceWith(info: WorkspaceInfo, { launch, leftovers, services }:
   const restored = await openWorkspace(info, services);
   try {
     const replaced = workspaceToReplace(launch);
+    if (replaced) await leftovers.note(replaced.info.database);
     await launch.getState().switchTo(restored);
     await Promise.allSettled([
       leftovers.keep(info.database),
