@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { RestoreButton } from '@/components/backup/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
@@ -20,14 +19,7 @@ const modes = ['standalone', 'server'] as const;
 function Standalone() {
   const { t } = useWording();
   const { standalone, leaveServer } = useStore(useStores().launch);
-  if (!standalone) {
-    return (
-      <>
-        <StandaloneSetup />
-        <RestoreButton variant="link" />
-      </>
-    );
-  }
+  if (!standalone) return <StandaloneSetup />;
   return (
     <>
       <Text color="muted">{t('mode.kept')}</Text>
