@@ -3,7 +3,7 @@ import type { Kind } from '@/domain/records/types';
 import { wordingFor } from '@/domain/wording/wording';
 import { languages } from '@/locales';
 
-import { type Target, titleFieldOf } from '../targets';
+import { type Target, targetsOf, titleFieldOf } from '../targets';
 import {
   combined,
   commonHeaders,
