@@ -3,6 +3,7 @@ import type { Texts } from './pair';
 export const reviews = {
   one: ['Management review', 'Managementbewertung'],
   many: ['Management reviews', 'Managementbewertungen'],
+  heading: ['Management reviews', 'Management\u00ADbewertungen'],
   count_one: ['1 review', '1 Bewertung'],
   count_other: ['{{count, number}} reviews', '{{count, number}} Bewertungen'],
   new: ['New review', 'Neue Bewertung'],

@@ -11,7 +11,7 @@ export function FindingFields() {
     <>
       <Field name="text" />
       <Field name="type" />
-      <Columns minWidth={265}>
+      <Columns minWidth={300}>
         {type === 'nonconformity' && <Field name="grade" />}
         <ClausesField />
       </Columns>

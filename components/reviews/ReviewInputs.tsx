@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ActionsCard } from '@/components/actions/ActionLines';
@@ -22,7 +22,8 @@ const { useValues } = formFor('reviews');
 /** The period's description and a table for each input. They are kept, so that typing redraws none of them. */
 function useFacts() {
   const { t, field, date: dateInWords } = useWording();
-  const isms = useIsms();
+  // Counting passes over every record, and a save should not wait for that.
+  const isms = useDeferredValue(useIsms());
   const { id } = useEditor();
   const { date: typed, finalisedAt, facts: frozen } = useValues('date', 'finalisedAt', 'facts');
   const date = typed !== null && isDay(typed) ? typed : isms.today;

@@ -66,6 +66,7 @@ function ReviewForm({ record }: Partial<RecordProps<'reviews'>>) {
 
 export const reviewRegister: Register<'reviews'> = {
   list: reviewList,
+  title: 'reviews.heading',
   Row: ReviewRow,
   rowHeight: 97,
   Form: ReviewForm,

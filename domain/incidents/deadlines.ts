@@ -30,10 +30,14 @@ function deadlineFor(regime: Regime, duty: Duty, { awareAt, reports }: Reporting
 }
 
 /** What the chosen regimes demand. A report that was sent stays listed when its regime is deselected. */
-export const deadlinesOf = (incident: Reporting): Deadline[] =>
-  regimeNames
-    .flatMap((regime) => regimes[regime].map((duty) => deadlineFor(regime, duty, incident)))
-    .filter(({ regime, sent }) => sent !== undefined || incident.regimes.includes(regime));
+export const deadlinesOf = derived((incident: Reporting): readonly Deadline[] =>
+  regimeNames.flatMap((regime) => {
+    const applies = ({ stage }: Duty) =>
+      incident.regimes.includes(regime) ||
+      incident.reports.some((report) => fills(report, { regime, stage }));
+    return regimes[regime].filter(applies).map((duty) => deadlineFor(regime, duty, incident));
+  }),
+);
 
 export const wasSentLate = ({ sent, dueAt }: Deadline): boolean =>
   sent?.sentAt != null && dueAt !== null && Date.parse(sent.sentAt) > Date.parse(dueAt);
@@ -54,11 +58,10 @@ function urgency({ dueAt, limit }: Deadline): number {
 const mostUrgentFirst = (one: Deadline, other: Deadline) => urgency(one) - urgency(other);
 
 /** The reports still to be sent, the most urgent first. Closing an incident ends none of them. */
-export const outstandingOf = derived((incident: Incident) =>
+export const outstandingOf = (incident: Incident): Deadline[] =>
   deadlinesOf(incident)
     .filter(({ sent }) => !sent)
-    .sort(mostUrgentFirst),
-);
+    .sort(mostUrgentFirst);
 
 /** Every incident that still owes a report, with its next deadline, the most urgent first. */
 export const nextDeadlines = (records: Records): { incident: Incident; deadline: Deadline }[] =>
