@@ -38,7 +38,7 @@ export function PageHeader({ title, subtitle, actions }: HeaderProps) {
           </View>
         )}
         <View className="flex-1">
-          <Text role="heading" variant={/\S{13}/.test(title) ? 'heading' : 'title'}>
+          <Text role="heading" variant={/\S{12}/.test(title) ? 'heading' : 'title'}>
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
