@@ -54,10 +54,7 @@ export const connections = {
     'Hier erscheint, worauf dieser Eintrag verweist und was auf ihn verweist.',
   ],
   more: ['{{count, number}} more', '{{count, number}} weitere'],
-  indirect: [
-    'A dashed line leads through a gap, or to evidence that hangs on a risk or a measure.',
-    'Eine gestrichelte Linie führt über eine Lücke oder zu einem Nachweis, der an einem Risiko oder einer Maßnahme hängt.',
-  ],
+  evidenceFor: ['for {{refs}}', 'für {{refs}}'],
   stages: {
     causes: ['Assets, threats and vulnerabilities', 'Werte, Bedrohungen und Schwachstellen'],
     risks: ['Risks', 'Risiken'],

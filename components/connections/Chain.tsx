@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { useColors, useWording } from '@/context/appearance';
 import { chainOf } from '@/domain/connections/chain';
-import { boxesOf, edgesBetween } from '@/domain/connections/layout';
+import { layOutChain } from '@/domain/connections/layout';
 import type { Entry } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
 
@@ -29,16 +28,8 @@ export function Chain({ start }: { start: Entry<'risks' | 'controls'> }) {
   const [width, setWidth] = useState(0);
   const most = Math.max(3, Math.floor(width / boxWidths.least));
 
-  const rows = useMemo(
-    () =>
-      chainOf(start, records)
-        .map((stage) => ({ stage, boxes: boxesOf(stage.entries, most) }))
-        .map((row, index, all) => {
-          const above = all[index - 1]?.boxes ?? [];
-          return { ...row, above, edges: edgesBetween(above, row.boxes) };
-        }),
-    [start, records, most],
-  );
+  const rows = useMemo(() => layOutChain(chainOf(start, records), most), [start, records, most]);
+  const drawn = rows.flatMap(({ boxes }) => boxes.filter((box) => box.length === 1).flat());
   const boxWidth = (count: number) => Math.min(boxWidths.most, width / count);
   const centre = (index: number, count: number) => width / 2 + (index + 0.5 - count / 2) * boxWidth(count);
 
@@ -76,16 +67,18 @@ export function Chain({ start }: { start: Entry<'risks' | 'controls'> }) {
               >
                 {boxes.map((box, index) => (
                   <View key={index} className="px-1" style={{ width: boxWidth(boxes.length) }}>
-                    <ChainBox stage={stage} box={box} isStart={box[0]?.record === start.record} />
+                    <ChainBox
+                      stage={stage}
+                      box={box}
+                      drawn={drawn}
+                      isStart={box[0]?.record === start.record}
+                    />
                   </View>
                 ))}
               </View>
             </Fragment>
           ))}
       </View>
-      {rows.some(({ edges }) => edges.some(({ isDirect }) => !isDirect)) && (
-        <Text variant="caption">{t('connections.indirect')}</Text>
-      )}
     </Card>
   );
 }

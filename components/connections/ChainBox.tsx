@@ -11,6 +11,7 @@ import { useWording } from '@/context/appearance';
 import type { Stage } from '@/domain/connections/chain';
 import type { Box } from '@/domain/connections/layout';
 import { refOf } from '@/domain/records/titles';
+import type { Entry } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -18,7 +19,15 @@ import { RecordLines } from './RecordLines';
 
 const shape = 'min-h-14 grow items-center justify-center gap-0.5 rounded-2xl border px-1.5 py-2';
 
-export function ChainBox({ stage, box, isStart }: { stage: Stage; box: Box; isStart: boolean }) {
+interface Props {
+  stage: Stage;
+  box: Box;
+  /** The records that have a box of their own. Evidence names those that it is linked to. */
+  drawn: readonly Entry[];
+  isStart: boolean;
+}
+
+export function ChainBox({ stage, box, drawn, isStart }: Props) {
   const { t, title, label } = useWording();
   const { records } = useIsms();
   const open = useOpen();
@@ -51,6 +60,7 @@ export function ChainBox({ stage, box, isStart }: { stage: Stage; box: Box; isSt
   }
 
   const { kind, record } = entry;
+  const proven = drawn.filter((other) => kind === 'documents' && record.linkedIds.includes(other.record.id));
   return (
     <Tap
       role="link"
@@ -75,6 +85,11 @@ export function ChainBox({ stage, box, isStart }: { stage: Stage; box: Box; isSt
       >
         {title(kind, record, records)}
       </Text>
+      {proven.length > 0 && (
+        <Text variant="caption" className="text-center !text-[11px]">
+          {t('connections.evidenceFor', { refs: proven.map((other) => refOf(other.record)).join(', ') })}
+        </Text>
+      )}
     </Tap>
   );
 }

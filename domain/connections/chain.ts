@@ -13,8 +13,7 @@ export interface Stage {
 export function chainOf(start: Entry<'risks' | 'controls'>, records: Records): Stage[] {
   const linking = <K extends Kind>(kind: K, field: FieldName<K>, targets: readonly RecordOf[]) =>
     sortedBy(unique(targets.flatMap(({ id }) => records.where(kind, field, id))), refOf);
-  const linked = <K extends Kind>(kind: K, ids: readonly string[]) =>
-    sortedBy(records.getMany(kind, unique(ids)), refOf);
+  const linked = <K extends Kind>(kind: K, ids: readonly string[]) => records.getMany(kind, unique(ids));
   const entriesOf = <K extends Kind>(kind: K, found: RecordOf<K>[]) =>
     found.map((each) => entryOf(kind, each));
 
