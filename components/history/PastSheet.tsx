@@ -1,16 +1,16 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
 
 import { ScoreTag } from '@/components/risks/RiskTags';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DateField } from '@/components/ui/DateField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Signer } from '@/components/workbench/Signer';
 import { useWording } from '@/context/appearance';
-import { dayOf, type Instant, isDay } from '@/domain/calendar';
+import { dayOf, type Instant } from '@/domain/calendar';
 import type { HistoryEntry } from '@/domain/history/entry';
 import { acceptanceAt, endOf, recordAt } from '@/domain/history/past';
 import { type Entry, entryOf } from '@/domain/records/types';
@@ -19,6 +19,8 @@ import type { Risk } from '@/domain/risks/risk';
 import { useIsms } from '@/hooks/useIsms';
 
 import { RecordValues } from './RecordValues';
+
+const CalendarSheet = lazy(() => import('@/components/ui/CalendarSheet'));
 
 interface Past {
   moment: Instant;
@@ -52,7 +54,7 @@ function RiskStanding({ risk, moment, history }: Past & { risk: Risk }) {
   );
 }
 
-/** A record as it stood at an earlier moment, or at the end of any day that is typed in. */
+/** A record as it stood at an earlier moment, or at the end of any day that is picked. */
 export function PastSheet({
   entry,
   history,
@@ -62,19 +64,21 @@ export function PastSheet({
   const { t, label, instant } = useWording();
   const { records } = useIsms();
   const [moment, setMoment] = useState(opened.moment);
-  const [day, setDay] = useState<string | null>(dayOf(moment));
+  const [picking, setPicking] = useState(false);
   const record = recordAt(moment, entry.record, history);
   const past = record && entryOf(entry.kind, record);
-
-  function showDay(typed: string | null) {
-    setDay(typed);
-    if (typed && isDay(typed)) setMoment(endOf(typed));
-  }
 
   return (
     <Sheet
       title={label(entry.kind, record ?? entry.record, records)}
       subtitle={t('history.asOf', { when: instant(moment) })}
+      footer={
+        <Button
+          icon="calendar-clear-outline"
+          label={t('history.otherDay')}
+          onPress={() => setPicking(true)}
+        />
+      }
       light
       onClose={onClose}
     >
@@ -82,7 +86,16 @@ export function PastSheet({
       {past?.record.deleted && <Notice tone="neutral" text={t('history.wasDeleted')} />}
       {past?.kind === 'risks' && <RiskStanding risk={past.record} moment={moment} history={history} />}
       {past && <RecordValues kind={past.kind} values={past.record} />}
-      <DateField label={t('history.otherDay')} value={day} onChange={showDay} />
+      {picking && (
+        <Suspense>
+          <CalendarSheet
+            title={t('history.otherDay')}
+            day={dayOf(moment)}
+            onPick={(day) => setMoment(endOf(day))}
+            onClose={() => setPicking(false)}
+          />
+        </Suspense>
+      )}
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ import { Signer } from '@/components/workbench/Signer';
 import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import { daysLater, type Instant, monthsLater } from '@/domain/calendar';
-import { comparisonOf, endOf, pastMonths } from '@/domain/history/past';
+import { endOf, pastMonths } from '@/domain/history/past';
 import { type TimelineItem, timelineOf } from '@/domain/history/timeline';
 import type { Entry } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
@@ -32,7 +32,7 @@ const eventTones = {
   signed: 'success',
 } as const;
 
-/** An audit looks back over the year since the last one. Any other day can be typed in. */
+/** An audit looks back over the year since the last one. Any other day can be picked. */
 const monthsOffered = 13;
 
 function Item({ item, onShow }: { item: TimelineItem; onShow: (moment: Instant) => void }) {
@@ -54,7 +54,7 @@ function Item({ item, onShow }: { item: TimelineItem; onShow: (moment: Instant) 
         />
       </View>
       {item.note ? <Text selectable>{item.note}</Text> : null}
-      {item.entry && <Differences comparison={comparisonOf(item.entry)} />}
+      {item.comparison && <Differences comparison={item.comparison} />}
     </View>
   );
 }
@@ -71,7 +71,7 @@ export function RecordHistory({ entry }: { entry: Entry }) {
   );
   if (!history) return <Loading {...loading} />;
 
-  const items = timelineOf(record.id, history, records, wording);
+  const items = timelineOf(entry, history, records, wording);
   const months = pastMonths(history, today, monthsOffered);
   const show = (moment: Instant) =>
     showDialog((close) => <PastSheet entry={entry} history={history} moment={moment} onClose={close} />);

@@ -1,10 +1,14 @@
 import type { Instant } from '@/domain/calendar';
 import type { Signature } from '@/domain/organisation/signature';
 import { nameOf } from '@/domain/organisation/user';
+import { blankValues, describe } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
+import type { Entry } from '@/domain/records/types';
 import type { Wording } from '@/domain/wording/wording';
 
+import type { Comparison } from './differences';
 import type { HistoryEntry, HistoryEvent } from './entry';
+import { comparisonOf, recordAt } from './past';
 
 /** Something that someone did to a record: an edit, or a signature on it. */
 export interface TimelineItem {
@@ -14,16 +18,26 @@ export interface TimelineItem {
   event: HistoryEvent | 'signed';
   label: string;
   note?: string;
-  entry?: HistoryEntry;
+  comparison?: Comparison;
 }
 
 /** Newest first. */
 export function timelineOf(
-  id: string,
+  { kind, record }: Entry,
   history: readonly HistoryEntry[],
   records: Records,
   { t }: Wording,
 ): TimelineItem[] {
+  const { id } = record;
+  // Before its first save, a record that exists once was in force with its built-in values.
+  const changesOf = (entry: HistoryEntry): Comparison =>
+    entry.event === 'created' && describe(kind).lifetime === 'single'
+      ? {
+          ...comparisonOf(entry),
+          before: blankValues(kind),
+          after: recordAt(entry.at, record, history) ?? record,
+        }
+      : comparisonOf(entry);
   const signed = (who: Signature & { id: string }, at: Instant | null, label: string, note: string) =>
     ({ key: who.id, at: at ?? '', who, event: 'signed', label, note }) as const;
 
@@ -38,7 +52,7 @@ export function timelineOf(
       },
       event: entry.event,
       label: t(`history.events.${entry.event}`),
-      entry,
+      comparison: changesOf(entry),
     })),
     ...records
       .where('acceptances', 'riskId', id)
