@@ -6,7 +6,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
 import type { Subject } from '@/domain/approvals/approval';
-import { latestApproval } from '@/domain/approvals/standing';
+import { approvalStanding, latestApproval } from '@/domain/approvals/standing';
 import { dayOf } from '@/domain/calendar';
 import { useIsms } from '@/hooks/useIsms';
 
@@ -17,12 +17,13 @@ import { ApproveSheet } from './ApproveSheet';
 /** Says above a list where its approval stands, and opens the versions. */
 export function ApprovalLine({ subject }: { subject: Subject }) {
   const { t, date } = useWording();
-  const latest = latestApproval(subject, useIsms().records);
+  const { records } = useIsms();
+  const latest = latestApproval(subject, records);
   const [sheet, setSheet] = useState<'versions' | 'signing'>();
   return (
     <>
       <Tap
-        aria-label={t('approvals.many')}
+        aria-label={`${t('approvals.many')}: ${t(`approvals.standings.${approvalStanding(subject, records)}`)}`}
         onPress={() => setSheet('versions')}
         className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2 self-start rounded-lg"
       >

@@ -8,8 +8,8 @@ import { useStores } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import type { Subject } from '@/domain/approvals/approval';
+import { nextVersion } from '@/domain/approvals/approve';
 import { approverVerdict } from '@/domain/approvals/permission';
-import { latestApproval } from '@/domain/approvals/standing';
 import { tallyControls } from '@/domain/controls/progress';
 import { signatureOf } from '@/domain/organisation/signature';
 import { useActor } from '@/hooks/useActor';
@@ -28,7 +28,7 @@ export function ApproveSheet({ subject, onClose }: { subject: Subject; onClose: 
   const toast = useToast();
 
   const entry = records.find(subject.id);
-  const version = (latestApproval(subject, records)?.version ?? 0) + 1;
+  const version = nextVersion(subject, records);
   const obstacle = approverVerdict(actor, subject, records);
   const undecided = subject.kind === 'controls' ? tallyControls(records.all('controls')).undecided : 0;
   const showError = (error: unknown) => toast.showError(t('errors.notSaved'), error);

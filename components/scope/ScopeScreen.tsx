@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuHeading } from '@/components/ui/Menu';
 import { PageHeader } from '@/components/ui/Page';
+import { Tag } from '@/components/ui/Tag';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { RecordDetail } from '@/components/workbench/detail/RecordDetail';
 import { idOf } from '@/components/workbench/list/RecordList';
@@ -13,6 +14,7 @@ import { DraftMark, RowButton, RowText } from '@/components/workbench/list/Row';
 import { routes } from '@/constants/routes';
 import { useWidth, useWording } from '@/context/appearance';
 import { scopeSubject } from '@/domain/approvals/approval';
+import { approvalsOf } from '@/domain/approvals/standing';
 import { mayAdd } from '@/domain/permissions/grants';
 import { type ScopeVersion, scopeVersionsOf } from '@/domain/scope/scope';
 import { useActor } from '@/hooks/useActor';
@@ -38,6 +40,7 @@ export function ScopeScreen() {
 
   const scope = records.get('scope', 'scope');
   const versions = scopeVersionsOf(records);
+  const approvals = approvalsOf(scopeSubject, records);
   const version = records.get('scopeVersions', params.version);
   const isBegun = useHasDraft('scope', 'scope') || scope !== undefined || params.version !== undefined;
   const showsDetail = isPhone ? params.version !== undefined : isBegun;
@@ -46,7 +49,11 @@ export function ScopeScreen() {
     const { title, saved, by } = inWords(each);
     return (
       <RowButton selected={each === version} onPress={() => select(each.id)}>
-        <RowText title={title} caption={[saved, by]} />
+        <RowText title={title} caption={[saved, by]}>
+          {approvals.some((approval) => approval.version === each.version) && (
+            <Tag tone="success" label={t('approvals.standings.approved')} />
+          )}
+        </RowText>
       </RowButton>
     );
   };

@@ -14,6 +14,7 @@ import {
 } from '@/domain/records/fields';
 import { files } from '@/domain/records/files';
 import type { RecordOf } from '@/domain/records/types';
+import { latestScopeVersion, saveVersion, scopeOf } from '@/domain/scope/scope';
 
 export const subjectKinds = ['scope', 'criteria', 'controls', 'documents', 'audits', 'reviews'] as const;
 
@@ -52,6 +53,11 @@ export const approvals: Description<'approvals'> = {
   numbering: { field: 'version', within: 'subjectId' },
   parentField: 'subjectId',
   lifetime: 'frozen',
+  // Confirming an unchanged scope saves it once more, which keeps the two numbers in step.
+  followUps: ({ after }, context) =>
+    after.subjectKind === 'scope' && (after.version ?? 0) > latestScopeVersion(context.records)
+      ? [saveVersion(scopeOf(context.records), context)]
+      : [],
 };
 
 export const subjectOf = ({ subjectKind, subjectId }: Approval): Subject => ({

@@ -4,10 +4,12 @@ import type { StoredFile } from '@/domain/records/files';
 import { filesOf } from '@/domain/records/links';
 import type { Records } from '@/domain/records/Records';
 import { isFinalised } from '@/domain/reviews/review';
+import { latestScopeVersion } from '@/domain/scope/scope';
 import { type Edit, edit, type WriteContext } from '@/domain/writing/edit';
 
 import type { Subject } from './approval';
 import { digestOf } from './digest';
+import { latestApproval } from './standing';
 
 /** Whether there is something finished to sign. */
 export function isReadyForApproval({ kind, id }: Subject, records: Records): boolean {
@@ -16,6 +18,13 @@ export function isReadyForApproval({ kind, id }: Subject, records: Records): boo
   // The built-in criteria hold without a record.
   return kind === 'criteria' || records.all(kind).length > 0;
 }
+
+/** An approved scope bears the number of its saved version, so that "version 3" means one thing. */
+export const nextVersion = (subject: Subject, records: Records): number =>
+  Math.max(
+    (latestApproval(subject, records)?.version ?? 0) + 1,
+    subject.kind === 'scope' ? latestScopeVersion(records) : 0,
+  );
 
 /** `snapshot` names the stored bytes of `writeSnapshot`, made from the same records as the context holds. */
 export function approve(
@@ -27,6 +36,7 @@ export function approve(
   return edit('approvals', newId(), {
     subjectKind: subject.kind,
     subjectId: subject.id,
+    version: nextVersion(subject, records),
     approvedBy: actor.id,
     approvedAt: now,
     note,

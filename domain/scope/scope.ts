@@ -14,7 +14,7 @@ import {
 } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/Records';
 import type { RecordOf, Values } from '@/domain/records/types';
-import { edit } from '@/domain/writing/edit';
+import { type Edit, edit, type WriteContext } from '@/domain/writing/edit';
 
 export const frameworkIds = ['iso27001', 'iso27005', 'iso31000', 'iso27019', 'grundschutz', 'tkg'] as const;
 
@@ -39,12 +39,13 @@ export const scopeVersionFields = {
 export type Scope = Values<'scope'>;
 export type ScopeVersion = RecordOf<'scopeVersions'>;
 
+export const saveVersion = (values: Scope, { newId, now }: WriteContext): Edit =>
+  edit('scopeVersions', newId(), { ...pick(values, keysOf(scopeFields)), savedAt: now });
+
 export const scope: Description<'scope'> = {
   fields: scopeFields,
   lifetime: 'single',
-  followUps: ({ after }, { newId, now }) => [
-    edit('scopeVersions', newId(), { ...pick(after, keysOf(scopeFields)), savedAt: now }),
-  ],
+  followUps: ({ after }, context) => [saveVersion(after, context)],
 };
 
 export const scopeVersions: Description<'scopeVersions'> = {
@@ -56,6 +57,8 @@ export const scopeVersions: Description<'scopeVersions'> = {
 const blankScope = blanksOf(scopeFields);
 
 export const scopeOf = (records: Records): Scope => records.get('scope', 'scope') ?? blankScope;
+
+export const latestScopeVersion = (records: Records): number => scopeVersionsOf(records)[0]?.version ?? 0;
 
 /** Newest first. */
 export const scopeVersionsOf = (records: Records): ScopeVersion[] =>
