@@ -60,6 +60,8 @@ export const controls = {
     noReason: ['No reason given', 'Ohne Begründung'],
   },
   table: { status: ['Implementation', 'Umsetzung'], none: ['None', 'Keine'] },
+  next: ['Next', 'Weiter'],
+  saveAndNext: ['Save and go to the next control', 'Speichern und weiter zum nächsten Control'],
   untitled: ['No title yet', 'Noch ohne Titel'],
   byCatalogue: ['by catalogue', 'nach Katalog'],
   whyIncluded: [

@@ -39,7 +39,7 @@ export function ControlForm({ record }: Partial<RecordProps<'controls'>>) {
       <Field name="justification" />
       {applicable === true && <Field name="inclusionReasons" />}
       {lacksInclusionReason(decision) && <Notice text={t('controls.whyIncluded')} />}
-      {applicable !== false && <Field name="implStatus" />}
+      {applicable === true && <Field name="implStatus" />}
       <Backlinks
         kind="measures"
         field="controlIds"

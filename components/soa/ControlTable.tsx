@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Tag } from '@/components/ui/Tag';
@@ -14,8 +14,6 @@ import { answerOf } from '@/domain/wording/values';
 import { useIsms } from '@/hooks/useIsms';
 
 import { ControlStatus } from './ControlTags';
-
-const narrowestTable = 620;
 
 export function ControlRow({ record }: RecordProps<'controls'>) {
   const { t, label } = useWording();
@@ -38,19 +36,22 @@ export function ControlRow({ record }: RecordProps<'controls'>) {
   );
 }
 
-function Cells(cells: Record<'identifier' | 'title' | 'applicable' | 'status' | 'measures', ReactNode>) {
+type Column = 'identifier' | 'title' | 'applicable' | 'justification' | 'status' | 'measures';
+
+function Cells(cells: Record<Column, ReactNode>) {
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
       <View className="w-[11%] min-w-[72px]">{cells.identifier}</View>
       <View className="flex-1">{cells.title}</View>
       <View className="w-[78px]">{cells.applicable}</View>
+      {cells.justification && <View className="flex-1 pr-2">{cells.justification}</View>}
       <View className="w-[130px] items-start">{cells.status}</View>
       <View className="w-20 items-start">{cells.measures}</View>
     </View>
   );
 }
 
-function TableRow({ record }: RecordProps<'controls'>) {
+function TableRow({ record, isWide }: RecordProps<'controls'> & { isWide?: boolean }) {
   const { t, number } = useWording();
   const { records } = useIsms();
   const count = records.where('measures', 'controlIds', record.id).length;
@@ -79,6 +80,14 @@ function TableRow({ record }: RecordProps<'controls'>) {
             {t(`answers.${answerOf(record.applicable)}`)}
           </Text>
         }
+        justification={
+          isWide && (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {record.justification ||
+                record.inclusionReasons.map((reason) => t(`controls.inclusionReasons.${reason}`)).join(', ')}
+            </Text>
+          )
+        }
         status={record.applicable ? <ControlStatus record={record} /> : <Text>–</Text>}
         measures={
           lacksMeasure(record, records) ? (
@@ -92,7 +101,9 @@ function TableRow({ record }: RecordProps<'controls'>) {
   );
 }
 
-function TableHead() {
+const WideTableRow = ({ record }: RecordProps<'controls'>) => <TableRow record={record} isWide />;
+
+function TableHead({ isWide }: { isWide: boolean }) {
   const { t } = useWording();
   const head = (label: string) => <Text variant="caption">{label}</Text>;
   return (
@@ -101,6 +112,7 @@ function TableHead() {
         identifier={head(t('controls.fields.ref'))}
         title={head(t('fields.title'))}
         applicable={head(t('controls.fields.applicable'))}
+        justification={isWide && head(t('fields.justification'))}
         status={head(t('controls.table.status'))}
         measures={head(t('measures.many'))}
       />
@@ -108,17 +120,27 @@ function TableHead() {
   );
 }
 
-/** A table where its pane has room for the columns, and the usual rows where not. */
+const layouts = {
+  rows: {},
+  table: { Row: TableRow, rowHeight: 57 },
+  wide: { Row: WideTableRow, rowHeight: 57 },
+};
+
+function layoutFor(width: number): keyof typeof layouts {
+  if (width < 620) return 'rows';
+  return width < 960 ? 'table' : 'wide';
+}
+
+/** What fits until the pane has been measured, which mostly spares drawing the list twice. */
+const likelyLayouts = { phone: 'rows', tablet: 'table', desk: 'wide' } as const;
+
+/** A table with as many columns as its pane has room for, and the usual rows where that is too few. */
 export function ControlTable({ register, ...list }: ListProps<'controls'>) {
-  const [isTable, setIsTable] = useState(useWidth() !== 'phone');
-  const asTable = useMemo(() => ({ ...register, Row: TableRow, rowHeight: 57 }), [register]);
+  const [layout, setLayout] = useState<keyof typeof layouts>(likelyLayouts[useWidth()]);
   return (
-    <View
-      className="flex-1"
-      onLayout={({ nativeEvent: { layout } }) => setIsTable(layout.width >= narrowestTable)}
-    >
-      {isTable && <TableHead />}
-      <RecordList key={String(isTable)} register={isTable ? asTable : register} {...list} />
+    <View className="flex-1" onLayout={({ nativeEvent }) => setLayout(layoutFor(nativeEvent.layout.width))}>
+      {layout !== 'rows' && <TableHead isWide={layout === 'wide'} />}
+      <RecordList key={String(layout === 'rows')} register={{ ...register, ...layouts[layout] }} {...list} />
     </View>
   );
 }

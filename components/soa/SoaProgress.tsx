@@ -15,6 +15,8 @@ import { useIsms } from '@/hooks/useIsms';
 
 import { standingTones } from './ControlTags';
 
+const noBreak = '\u00a0';
+
 /** How far the chosen catalogues are implemented. Excluded controls need no work, so the bar leaves them out. */
 export function SoaProgress({ selection: { list, filters } }: { selection: Selection<'controls'> }) {
   const { t } = useWording();
@@ -48,7 +50,9 @@ export function SoaProgress({ selection: { list, filters } }: { selection: Selec
         <Text variant="caption" className="shrink grow basis-52 py-1.5">
           {keysOf(tally)
             .filter((standing) => tally[standing] > 0)
-            .map((standing) => t(`controls.tally.${standing}`, { count: tally[standing] }))
+            .map((standing) =>
+              t(`controls.tally.${standing}`, { count: tally[standing] }).replaceAll(' ', noBreak),
+            )
             .join(' · ')}
         </Text>
         <ApprovalLine subject={soaSubject} />

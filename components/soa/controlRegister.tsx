@@ -8,6 +8,7 @@ import { AnnexAButton, AnnexAMenuItem } from './AnnexAActions';
 import { ControlForm } from './ControlForm';
 import { ControlRow, ControlTable } from './ControlTable';
 import { ControlStatus } from './ControlTags';
+import { NextControlButton } from './NextControlButton';
 import { SoaProgress } from './SoaProgress';
 
 export const controlRegister: Register<'controls'> = {
@@ -19,6 +20,7 @@ export const controlRegister: Register<'controls'> = {
   List: ControlTable,
   Summary: SoaProgress,
   Form: ControlForm,
+  FormActions: NextControlButton,
   Status: ControlStatus,
   fromTitle: controlFromWords,
   ListActions: ({ selection }) => <ExportPdfButton report={soaReport} filters={selection.filters} />,

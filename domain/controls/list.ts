@@ -24,7 +24,7 @@ export const controlList: ListSpec<'controls'> = {
     status: {
       label: 'fields.status',
       values: optionsOf(controlFields.implStatus),
-      of: (control) => (control.applicable === false ? null : control.implStatus),
+      of: (control) => (control.applicable ? control.implStatus : null),
     },
     flag: {
       label: 'list.flag',
