@@ -2,8 +2,10 @@ import readXlsx from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 
 import { soaSubject } from '@/domain/approvals/approval';
+import { reportApproving } from '@/domain/reports/catalogue';
 import { soaReport } from '@/domain/reports/definitions/soa';
 import type { ReportFormat } from '@/domain/reports/report';
+import { finalise } from '@/domain/reviews/finalising';
 import { wordingFor } from '@/domain/wording/wording';
 import { reportMeans } from '@/test/support/reportMeans';
 import { reportScenario } from '@/test/support/reportScenario';
@@ -34,6 +36,29 @@ test('a released SoA prints as it was approved until its table changes, and then
   scenario.set('controls', control.id, { implStatus: 'implemented' });
   expect(String((await exportSoa('pdf')).file)).toMatch(/Draft · 1 Mar 2027.*Renamed later/);
 });
+
+test.each(['scope', 'criteria', 'controls', 'audits', 'reviews'] as const)(
+  'a snapshot of %s holds all that its report reads',
+  async (kind) => {
+    const { scenario, audit, review, means, saved, approveAsManagement } = setUp();
+    const id = {
+      scope: 'scope',
+      criteria: 'criteria',
+      controls: soaSubject.id,
+      audits: audit.id,
+      reviews: review.id,
+    }[kind];
+    async function print() {
+      const source = { isms: scenario.isms, wording: wordingFor('en'), subjectId: id };
+      return JSON.parse(String(saved.get(await saveReport(reportApproving(kind)!, 'pdf', source, means()))));
+    }
+    scenario.write((context) => [finalise(review, context)]);
+
+    const { blocks, subject } = await print();
+    await approveAsManagement({ kind, id });
+    expect(await print()).toMatchObject({ blocks, subject, edition: 'Version 1 · 8 Jan 2027' });
+  },
+);
 
 test('without its snapshot, a release lends its number to nothing', async () => {
   const { stored, approveAsManagement, exportSoa } = setUp();

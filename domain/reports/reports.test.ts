@@ -72,7 +72,7 @@ describe('the SoA', () => {
       'A.8.1 Undecided',
     ]);
     expect(figuresOf(report)).toMatchObject([
-      { Controls: '4', Applicable: '0', Excluded: '1', Undecided: '3' },
+      { Controls: '4', Applicable: '0', 'Not applicable': '1', Undecided: '3' },
       { Controls: '1', Applicable: '1', Implemented: '1' },
     ]);
   });
