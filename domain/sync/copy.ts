@@ -4,7 +4,7 @@ import type { Problem } from '@/domain/records/problem';
 import { type Kind, type RecordOf, valueAt } from '@/domain/records/types';
 import { sameAt } from '@/domain/records/values';
 import { changesOnly } from '@/domain/writing/changedFields';
-import type { Change } from '@/domain/writing/edit';
+import type { Change, WriteContext } from '@/domain/writing/edit';
 
 import { differencesOf } from './merge';
 
@@ -87,8 +87,15 @@ export function answered(copy: Copy, result: PushResult): Copy {
   }
 }
 
-export const retried = (copy: Copy): Copy =>
-  copy.queued?.refusal ? { ...copy, queued: { base: copy.queued.base } } : copy;
+/** Where the server holds internal values to be used up, as it may after a restore, they are worked out anew. */
+export function retried(copy: Copy, context: WriteContext): Copy {
+  const { kind, record, queued: { base, refusal } = {} } = copy;
+  if (!refusal) return copy;
+  const renewed =
+    refusal.code === 'staleAssessment' &&
+    describe(kind).settle?.({ kind, before: base, after: record }, context);
+  return { ...copy, record: renewed ? ({ ...record, ...renewed } as RecordOf) : record, queued: { base } };
+}
 
 /** The server's version again. Nothing, if the server never had the record. */
 export const withdrawn = ({ kind, rev, queued }: Copy): Copy | undefined =>

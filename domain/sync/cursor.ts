@@ -7,6 +7,8 @@ export interface Cursor {
   since?: Instant;
   /** The newest version in any reply. A server that lacks it was restored from a backup. */
   anchor?: { rev: string; at: Instant };
+  /** The last revs that newer ones replaced. After a restore they show how much of the log is shared. */
+  formerRevs?: readonly string[];
   /** The first sync has come to its end. */
   complete?: boolean;
 }

@@ -9,7 +9,7 @@ const lastById = (rows: readonly Row[]) => new Map(rows.map((row) => [row.id, ro
  * After the server was restored from a backup, turns the versions that it lost into drafts or conflicts.
  * Up to the last rev that the device knows, `log` is the past that both share. No clock takes part.
  */
-export function rewind(copies: readonly Copy[], formerRevs: readonly string[], log: readonly Row[]) {
+export function rewind(copies: readonly Copy[], { formerRevs = [] }: Cursor, log: readonly Row[]) {
   const known = new Set([...formerRevs, ...copies.map(({ rev }) => rev)]);
   const shared = log.slice(0, log.findLastIndex(({ rev }) => known.has(rev)) + 1);
   const sharedRevs = new Set(shared.map(({ rev }) => rev));
@@ -24,7 +24,12 @@ export function rewind(copies: readonly Copy[], formerRevs: readonly string[], l
     return row ? pulled(draft, row) : draft;
   }
 
-  const cursor: Cursor = { since: undefined, anchor: anchorAfter(undefined, shared.slice(-1)) };
+  // Lost revs are forgotten, since a later restore could bring them back as a past that is no longer this one.
+  const cursor: Cursor = {
+    since: undefined,
+    anchor: anchorAfter(undefined, log.slice(-1)),
+    formerRevs: formerRevs.filter((rev) => sharedRevs.has(rev)),
+  };
   return {
     cursor,
     copies: copies

@@ -21,8 +21,6 @@ interface QueueItem {
 
 interface Position {
   cursor: Cursor;
-  /** The last revs that newer ones replaced. After a restore they show how much of the log is shared. */
-  formerRevs: string[];
   /** The record kinds and the damaged shards. When they change, everything is pulled again. */
   readWith: string;
 }
@@ -68,7 +66,7 @@ export class SyncLedger {
       Shards.open<QueueItem>(database, keys, 'sync/queue', revive),
       database.getItem(positionKey),
     ]);
-    const stored = text ? (JSON.parse(text) as Position) : { cursor: {}, formerRevs: [], readWith: '' };
+    const stored = text ? (JSON.parse(text) as Position) : { cursor: {}, readWith: '' };
     const readWith = [...kinds, ...damaged.map(({ key }) => key), ...revs.damaged, ...queue.damaged].join();
     const cursor = stored.readWith === readWith ? stored.cursor : { ...stored.cursor, since: undefined };
     return new SyncLedger(revs, queue, { ...stored, cursor, readWith });
@@ -83,7 +81,7 @@ export class SyncLedger {
     const revs: Rev[] = [];
     const items: QueueItem[] = [];
     const settled = [...removed];
-    const formerRevs = [...this.position.formerRevs];
+    const formerRevs = [...(this.position.cursor.formerRevs ?? [])];
 
     for (const { kind, record, rev, queued } of copies) {
       const { id } = record;
@@ -97,8 +95,7 @@ export class SyncLedger {
 
     const position = {
       ...this.position,
-      cursor: { ...this.position.cursor, ...cursor },
-      formerRevs: formerRevs.slice(-mostFormerRevs),
+      cursor: { ...this.position.cursor, formerRevs: formerRevs.slice(-mostFormerRevs), ...cursor },
     };
     const own: Staged = {
       entries: { [positionKey]: JSON.stringify(position) },

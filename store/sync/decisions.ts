@@ -2,13 +2,14 @@ import { present } from '@/domain/collections';
 import { Failure } from '@/domain/failure';
 import type { AnyValues } from '@/domain/records/types';
 import { type Conflict, conflictOf, planChoice } from '@/domain/sync/choice';
-import { edited, retried, synced, withdrawn } from '@/domain/sync/copy';
-import type { WriteContext } from '@/domain/writing/edit';
+import { edited, synced, withdrawn } from '@/domain/sync/copy';
 
-import type { Replica } from './replica';
+import type { SyncParts } from './parts';
+import { retry } from './push';
 
 /** What the user does about changes that the server did not take. */
-export function createDecisions(replica: Replica, context: () => WriteContext, onQueued: () => void) {
+export function createDecisions(parts: SyncParts, onQueued: () => void) {
+  const { replica, context } = parts;
   const refusedOf = (ids: readonly string[]) =>
     replica.queuedCopies(ids).filter(({ queued }) => queued?.refusal);
 
@@ -38,8 +39,7 @@ export function createDecisions(replica: Replica, context: () => WriteContext, o
     resolve: (conflict: Conflict, values: AnyValues) =>
       replica.update(() => ({ copies: chosenCopies(conflict, values) })).then(onQueued),
 
-    retry: (ids: readonly string[]) =>
-      replica.update(() => ({ copies: refusedOf(ids).map(retried) })).then(onQueued),
+    retry: (ids: readonly string[]) => retry(parts, ids).then(onQueued),
 
     discard: (ids: readonly string[]) =>
       replica.update(() => {

@@ -32,14 +32,14 @@ interface LocalParts {
 }
 
 /** Ties a workspace to its server. */
-export async function openSync(local: LocalParts, session: Session, { network, clock, newId }: Services) {
+export async function openSync(local: LocalParts, session: Session, { network, clock }: Services) {
   const { database } = local.storage;
   const { backend } = session;
-  const { userId, role } = session.profile.getState();
+  const { role } = session.profile.getState();
   const status = createStatusStore();
   const replica = createReplica({ ...local, status, ledger: await SyncLedger.open(local.storage) });
   const blobs = createServerBlobs(local.blobs, backend, (transfer) => status.setState({ transfer }));
-  const parts = { replica, status, backend, blobs, userId, newId };
+  const parts = { replica, status, backend, blobs, context: local.context };
   const { history, forget: forgetHistory } = createServerHistory(parts, database, role);
 
   const exchange = () => push(parts).then(() => pull(parts));
@@ -81,7 +81,7 @@ export async function openSync(local: LocalParts, session: Session, { network, c
       runner.start();
     },
     stop: runner.stop,
-    ...createDecisions(replica, local.context, runner.runSoon),
+    ...createDecisions(parts, runner.runSoon),
   };
 }
 

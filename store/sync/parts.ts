@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { WriteContext } from '@/domain/writing/edit';
 import type { Backend } from '@/lib/backend/Backend';
 import type { ServerBlobs } from '@/lib/backend/serverBlobs';
 
@@ -12,6 +13,5 @@ export interface SyncParts {
   status: StoreApi<SyncStatus>;
   backend: Backend;
   blobs: ServerBlobs;
-  userId: string;
-  newId: () => string;
+  context: () => WriteContext;
 }

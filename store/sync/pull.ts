@@ -42,5 +42,5 @@ export async function pull({ replica, backend, status }: SyncParts): Promise<voi
 export async function reconcile({ replica, backend }: SyncParts): Promise<void> {
   const pages: Row[][] = [];
   for await (const { rows } of pagesFrom(backend, {}, 'true')) pages.push(rows);
-  await replica.update(() => rewind(replica.allCopies(), replica.ledger.position.formerRevs, pages.flat()));
+  await replica.update(() => rewind(replica.allCopies(), replica.ledger.position.cursor, pages.flat()));
 }

@@ -55,11 +55,12 @@ async function deliver(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anch
   return [...refusals, ...(await send(parts, ready, anchor))];
 }
 
-function nextRound({ replica, userId, newId }: SyncParts): Copy[] {
+function nextRound({ replica, context }: SyncParts): Copy[] {
+  const { actor, newId } = context();
   const round: Copy[] = [];
   for (const id of replica.ledger.queue.keys()) {
     const copy = replica.queuedCopy(id);
-    if (copy && isDue(copy, replica.stateOf)) round.push(dispatched(copy, userId, newId));
+    if (copy && isDue(copy, replica.stateOf)) round.push(dispatched(copy, actor.id, newId));
     if (round.length === changesPerRound) break;
   }
   return round;
@@ -86,8 +87,11 @@ async function pushRound(parts: SyncParts, round: Copy[]): Promise<Answer[]> {
   return answers;
 }
 
+export const retry = ({ replica, context }: SyncParts, ids: readonly string[]) =>
+  replica.update(() => ({ copies: replica.queuedCopies(ids).map((copy) => retried(copy, context())) }));
+
 /** Sends the queue, oldest first. Each change is stored as sent before it leaves. */
-export async function push(parts: SyncParts): Promise<void> {
+export async function push(parts: SyncParts, isSecondTry = false): Promise<void> {
   const { replica } = parts;
   const refusedIds: string[] = [];
   let anyApplied = false;
@@ -99,9 +103,9 @@ export async function push(parts: SyncParts): Promise<void> {
       if (outcome === 'refused') refusedIds.push(id);
     }
   }
-  if (!anyApplied || refusedIds.length === 0) return;
+  if (refusedIds.length === 0 || (isSecondTry && !anyApplied)) return;
 
   // A record keeps its place when it is edited again, so it may have relied on one behind it.
-  await replica.update(() => ({ copies: replica.queuedCopies(refusedIds).map(retried) }));
-  await push(parts);
+  await retry(parts, refusedIds);
+  await push(parts, true);
 }

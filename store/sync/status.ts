@@ -12,7 +12,7 @@ export interface SyncStatus {
   /** Rows that the first sync has brought so far. */
   received: number;
   /** Why the last sync failed, if it did. */
-  error?: unknown;
+  error: unknown;
   /** Sync fails, or edits have waited long enough to notice. Stays set for a moment once that is over. */
   delayed: boolean;
   transfer?: Transfer;
@@ -30,6 +30,7 @@ export function createStatusStore() {
     refused: [],
     complete: false,
     received: 0,
+    error: undefined,
     delayed: false,
   }));
 
