@@ -46,7 +46,7 @@ export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, 
               className={clsx(
                 'w-full shrink overflow-hidden border border-line bg-surface',
                 isPhone ? 'rounded-t-[32px]' : ['rounded-[32px]', widths[size]],
-                fill && 'h-[680px]',
+                fill && (size === 'large' ? 'h-[860px]' : 'h-[680px]'),
               )}
               style={{ paddingBottom: isPhone ? insets.bottom : 0 }}
             >
