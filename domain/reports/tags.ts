@@ -7,7 +7,7 @@ import type { Tag, Tone } from './model';
 const statusesByTone = {
   success: ['low', 'accepted', 'valid', 'implemented', 'done', 'verified', 'met', 'approved'],
   info: ['inTreatment', 'inProgress'],
-  warning: ['medium', 'renew', 'partial', 'open', 'notMet', 'changed'],
+  warning: ['medium', 'renew', 'partial', 'open', 'notMet', 'changed', 'ineffective'],
   danger: ['high', 'overdue', 'needsAction', 'nonconformity'],
 } as const;
 

@@ -61,7 +61,12 @@ export const actionLog: ReportDefinition = {
         [
           label('status'),
           0,
-          (action) => statusTag('actions.statuses', actionStatus(action, isms.today), wording),
+          (action) =>
+            statusTag(
+              'actions.statuses',
+              isIneffective(action) ? 'ineffective' : actionStatus(action, isms.today),
+              wording,
+            ),
         ],
         column('completedOn', 'beneath'),
         column('effective', 3),

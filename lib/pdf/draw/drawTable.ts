@@ -21,9 +21,7 @@ function measureColumns(flow: Flow, { columns, cellsOf }: ReturnType<typeof prin
 
   const claims = columns.map(({ label, share }, index) => {
     const runs = sample.flatMap((cells) => cells[index] ?? []);
-    const needs = runs.map((run) =>
-      share === 0 && run.style !== 'note' ? unwrapped(run) : flow.widestWord(run.text, run.style),
-    );
+    const needs = runs.map((run) => (share === 0 ? unwrapped(run) : flow.widestWord(run.text, run.style)));
     const least = Math.max(flow.widestWord(label, 'header'), Math.min(widestClaim, Math.max(...needs)));
     const isBlank = runs.every((run) => run.text.length < 2);
     return { label, least: Math.ceil(least) + 1 + 2 * cellPadding.x, share: isBlank ? share / 10 : share };

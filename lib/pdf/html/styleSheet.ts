@@ -49,7 +49,7 @@ tr { break-inside: avoid }
 .grid th, .grid td, .facts td { padding: ${cellPadding.y}pt ${cellPadding.x}pt; text-align: left; vertical-align: top }
 .grid th { background: ${colors['accent-tint']} }
 .grid td, .facts td { border-bottom: 0.6pt solid ${colors.line} }
-.fitted p:first-child { width: max-content; max-width: 96pt }
+.fitted p { width: max-content; max-width: 96pt }
 .facts td { padding-left: 0 }
 .facts td:first-child { width: ${factLabelWidth}pt }
 .tag { width: fit-content; padding: 0 3.5pt; border-radius: 3pt }
