@@ -1,6 +1,3 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
-
 import type { HashList } from '@/domain/api/attachments';
 import { fileTypeOf } from '@/domain/documents/fileType';
 
@@ -11,18 +8,18 @@ import { runAs } from './transactions';
 
 type Named = Record<'hash', string>;
 
-const mostSnapshotBytes = 128 * 1024 * 1024;
-
-/** What was approved is kept as compressed JSON. Unpacking it here spares devices one that never ends. */
-const isSnapshot = (bytes: Uint8Array): Promise<boolean> =>
-  promisify(gunzip)(bytes, { maxOutputLength: mostSnapshotBytes }).then(
-    (json) => json.toString('latin1', 0, 2) === '{"',
-    () => false,
-  );
+/** What was approved is kept as a JSON object. */
+function isSnapshot(bytes: Uint8Array): boolean {
+  try {
+    return bytes[0] === '{'.charCodeAt(0) && 'version' in JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return false;
+  }
+}
 
 export async function storeAttachment(caller: Caller, bytes: Uint8Array<ArrayBuffer>, { hash }: Named) {
   if (sha256(bytes) !== hash) throw new ApiError('hashMismatch');
-  if (!fileTypeOf(bytes) && !(await isSnapshot(bytes))) throw new ApiError('unsupportedFile');
+  if (!fileTypeOf(bytes) && !isSnapshot(bytes)) throw new ApiError('unsupportedFile');
   await runAs(caller, ({ attachments }) => attachments.add(hash, bytes));
 }
 

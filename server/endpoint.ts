@@ -24,7 +24,7 @@ export interface Endpoint<Params = Record<string, string>, Reply = unknown> {
   mostBytes: number;
 }
 
-interface Options<Input, Reply> {
+interface Options<Input> {
   input?: Pick<Schema<Input>, 'validateSync'>;
   mostBytes?: number;
 }
@@ -38,7 +38,7 @@ const nestsDeeper = (value: unknown, levels: number): boolean =>
   !ArrayBuffer.isView(value) &&
   (levels === 0 || Object.values(value).some((inner) => nestsDeeper(inner, levels - 1)));
 
-function read<Input>(schema: Options<Input, unknown>['input'], input: unknown): Input {
+function read<Input>(schema: Options<Input>['input'], input: unknown): Input {
   if (nestsDeeper(input, mostLevels)) throw new ApiError('badRequest', { detail: 'It nests too deeply.' });
   try {
     return schema?.validateSync(input ?? {}, { strict: true }) as Input;
@@ -52,7 +52,7 @@ function read<Input>(schema: Options<Input, unknown>['input'], input: unknown): 
 export const endpoint = <Who, Input, Params extends object, Reply>(
   admit: (visit: Visit) => Who,
   work: (who: Who, input: Input, params: Params) => Promise<Reply>,
-  { input: schema, mostBytes = 20_000 }: Options<Input, Reply> = {},
+  { input: schema, mostBytes = 20_000 }: Options<Input> = {},
 ): Endpoint<Params, Reply> => ({
   admit,
   mostBytes,

@@ -19,6 +19,8 @@ async function main() {
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
+      // A connection stays open after its last call, and would hold the server up.
+      setInterval(() => server.server.closeIdleConnections(), 100).unref();
       setTimeout(() => server.server.closeAllConnections(), shutdownMs).unref();
       server.close().then(() => server.log.info('stopped'), fail);
     });

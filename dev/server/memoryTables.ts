@@ -1,23 +1,7 @@
-import type {
-  Account,
-  Guesses,
-  LoggedEvent,
-  Organisation,
-  Rejection,
-  Revocation,
-  Session,
-  Version,
-} from '@/server/storage/model';
-import type { OrganisationTables, Range, Tables } from '@/server/storage/Store';
+import type { Account, Guesses, Revocation, Session } from '@/server/storage/model';
+import type { Tables } from '@/server/storage/Store';
 
-interface Holdings {
-  organisation?: Organisation;
-  versions: readonly Version[];
-  rejections: readonly Rejection[];
-  attachments: ReadonlyMap<string, Uint8Array<ArrayBuffer>>;
-  moveParts: ReadonlyMap<number, string>;
-  events: readonly LoggedEvent[];
-}
+import { type Holdings, nothing, organisationTables } from './memoryOrganisation';
 
 /** Its members are replaced and never changed, so a shallow copy is a snapshot. */
 export interface State {
@@ -26,90 +10,6 @@ export interface State {
   sessions: readonly Session[];
   guesses: readonly Guesses[];
   revocations: readonly Revocation[];
-}
-
-const nothing: Holdings = {
-  versions: [],
-  rejections: [],
-  attachments: new Map(),
-  moveParts: new Map(),
-  events: [],
-};
-
-function page(versions: readonly Version[], column: 'row' | 'history', { since, rows, bytes }: Range) {
-  const taken: Version[] = [];
-  let size = 0;
-  for (const version of versions.filter(({ stamp }) => stamp > since).slice(0, rows)) {
-    if (size >= bytes) break;
-    taken.push(version);
-    size += Buffer.byteLength(version[column]);
-  }
-  return taken;
-}
-
-function currentOf(versions: readonly Version[]) {
-  const latest = new Map(versions.map((version) => [version.recordId, version]));
-  return versions.filter((version) => latest.get(version.recordId) === version);
-}
-
-function organisationTables(state: State, id: string): OrganisationTables {
-  const held = () => state.holdings.get(id) ?? nothing;
-  const hold = async (values: Partial<Holdings>) =>
-    void (state.holdings = new Map(state.holdings).set(id, { ...held(), ...values }));
-  const versionsOf = (recordId?: string) =>
-    held().versions.filter((version) => !recordId || version.recordId === recordId);
-
-  return {
-    read: async () => held().organisation,
-    lock: async () => held().organisation,
-    update(values) {
-      const { organisation } = held();
-      return hold({ organisation: organisation && { ...organisation, ...values } });
-    },
-    accounts: async () =>
-      state.accounts
-        .filter((account) => account.organisationId === id)
-        .sort((one, other) => (one.username < other.username ? -1 : 1)),
-    log: {
-      append: (versions) => hold({ versions: held().versions.concat(versions) }),
-      rows: async (range, which) =>
-        page(which === 'all' ? versionsOf() : currentOf(versionsOf()), 'row', range),
-      history: async (range, recordId) => page(versionsOf(recordId), 'history', range),
-      current: async (recordId) => versionsOf(recordId).at(-1),
-      has: async (rev) => held().versions.some((version) => version.rev === rev),
-      async madeBy(changeIds) {
-        const wanted = new Set(changeIds);
-        return held().versions.flatMap(({ changeId, row }) =>
-          changeId && wanted.has(changeId) ? { changeId, row } : [],
-        );
-      },
-    },
-    rejections: {
-      add: (rejections) => hold({ rejections: held().rejections.concat(rejections) }),
-      of: async (changeIds) => held().rejections.filter(({ changeId }) => changeIds.includes(changeId)),
-    },
-    attachments: {
-      add: (hash, bytes) => hold({ attachments: new Map(held().attachments).set(hash, bytes) }),
-      get: async (hash) => held().attachments.get(hash),
-      among: async (hashes) => hashes.filter((hash) => held().attachments.has(hash)),
-    },
-    moveParts: {
-      set: (index, json) => hold({ moveParts: new Map(held().moveParts).set(index, json) }),
-      get: async (index) => held().moveParts.get(index),
-      total: async () => ({
-        parts: held().moveParts.size,
-        bytes: [...held().moveParts.values()].reduce((bytes, json) => bytes + Buffer.byteLength(json), 0),
-      }),
-      clear: () => hold({ moveParts: new Map() }),
-    },
-    events: {
-      add: (entry) => hold({ events: [{ ...entry, number: held().events.length + 1 }, ...held().events] }),
-      before: async (number, limit) =>
-        held()
-          .events.filter((event) => event.number < number)
-          .slice(0, limit),
-    },
-  };
 }
 
 export function memoryTables(state: State): Tables {

@@ -7,6 +7,10 @@ import type { Context } from '../context';
 /** On zxcvbn's scale from 0 to 4: more than 10⁸ guesses. */
 const leastScore = 3;
 
+/** First thoughts that zxcvbn's list, which is mostly English, takes for rare. */
+const closeAtHand = `bergfried passwort kennwort willkommen geheim sicherheit isms iso27001 start hallo
+  frühling sommer herbst`.split(/\s+/);
+
 let estimator: Promise<ZxcvbnFactory> | undefined;
 
 /** Its word lists take a moment to unpack, and most processes never need them. */
@@ -15,7 +19,11 @@ async function loadEstimator() {
     import('@zxcvbn-ts/core'),
     import('@zxcvbn-ts/language-common'),
   ]);
-  return new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs, maxLength: 64 });
+  return new ZxcvbnFactory({
+    dictionary: { ...dictionary, closeAtHand },
+    graphs: adjacencyGraphs,
+    maxLength: 64,
+  });
 }
 
 /** Keyboards differ in how they compose an umlaut. */
@@ -26,7 +34,7 @@ export const hashPassword = ({ hashing }: Context, password: string) => hash(nor
 
 /** Refuses common passwords, keyboard patterns, repeats and the account's own name. */
 export async function hashNewPassword(context: Context, password: string, username: string): Promise<string> {
-  const { score } = (await (estimator ??= loadEstimator())).check(password, [username, 'bergfried']);
+  const { score } = (await (estimator ??= loadEstimator())).check(password, [username]);
   if (score < leastScore) throw new ApiError('passwordTooCommon');
   return hashPassword(context, password);
 }

@@ -7,8 +7,8 @@ import type { OrganisationTables } from '../storage/Store';
 import { runAs } from '../transactions';
 
 async function currentRecord<K extends Kind>({ log }: OrganisationTables, id: string) {
-  const stored = await log.current(id);
-  return stored && (JSON.parse(stored.row) as { data: RecordOf<K> }).data;
+  const row = await log.current(id);
+  return row ? (JSON.parse(row) as { data: RecordOf<K> }).data : undefined;
 }
 
 export async function profileOf(own: OrganisationTables, account: SignedInAccount): Promise<Profile> {

@@ -3,6 +3,7 @@ import type { Instant } from '@/domain/calendar';
 
 import type {
   Account,
+  Excerpt,
   Guesses,
   LoggedEvent,
   Organisation,
@@ -10,8 +11,6 @@ import type {
   Revocation,
   Session,
   SignedInAccount,
-  StoredHistory,
-  StoredRow,
   Version,
 } from './model';
 
@@ -31,9 +30,9 @@ export interface OrganisationTables {
   accounts(): Promise<Account[]>;
   log: {
     append(versions: readonly Version[]): Promise<unknown>;
-    rows(range: Range, which: 'all' | 'current'): Promise<StoredRow[]>;
-    history(range: Range, recordId?: string): Promise<StoredHistory[]>;
-    current(recordId: string): Promise<StoredRow | undefined>;
+    rows(range: Range, which: 'all' | 'current'): Promise<Excerpt[]>;
+    history(range: Range, recordId?: string): Promise<Excerpt[]>;
+    current(recordId: string): Promise<string | undefined>;
     has(rev: string): Promise<boolean>;
     madeBy(changeIds: readonly string[]): Promise<{ changeId: string; row: string }[]>;
   };

@@ -68,8 +68,13 @@ export interface Version {
   history: string;
 }
 
-export type StoredRow = Pick<Version, 'stamp' | 'row'>;
-export type StoredHistory = Pick<Version, 'stamp' | 'history'>;
+/** A version's row or history, with its size in bytes. */
+export interface Excerpt {
+  stamp: number;
+  size: number;
+  /** Null for a superseded row, where current ones were asked for. */
+  text: string | null;
+}
 
 /** The answer, as JSON, to a change that was not applied. */
 export interface Rejection {

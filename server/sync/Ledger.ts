@@ -6,7 +6,8 @@ import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/
 import type { Edit } from '@/domain/writing/edit';
 import { planOrRefuse } from '@/domain/writing/plan';
 
-import type { StoredRow, Version } from '../storage/model';
+import type { Version } from '../storage/model';
+import type { Stamped } from './pages';
 import { WorkingTable } from './WorkingTable';
 
 export interface Sources {
@@ -16,7 +17,7 @@ export interface Sources {
 
 /** An organisation's current records, as its log gives them up to `tip`, and the versions to be appended. */
 export class Ledger {
-  tip: StoredRow = { stamp: 0, row: '' };
+  tip: Stamped = { stamp: 0, text: '' };
   /** The length of all rows seen: an upper estimate of what it holds. */
   size = 1;
   readonly unsaved: Version[] = [];
@@ -34,9 +35,9 @@ export class Ledger {
     this.tables.set(kind, (this.tables.get(kind) ?? new WorkingTable()).put(id, record));
   }
 
-  read(stored: readonly StoredRow[]): void {
+  read(stored: readonly Stamped[]): void {
     for (const version of stored) {
-      const { collection, id, rev, data } = JSON.parse(version.row) as Row;
+      const { collection, id, rev, data } = JSON.parse(version.text) as Row;
       this.put(collection, id, data);
       this.advance(version, id, rev);
     }
@@ -65,7 +66,7 @@ export class Ledger {
       history: JSON.stringify(history),
     };
     this.unsaved.push(version);
-    this.advance(version, row.id, row.rev);
+    this.advance({ stamp: version.stamp, text: version.row }, row.id, row.rev);
     return version;
   }
 
@@ -89,9 +90,9 @@ export class Ledger {
       this.add(entryOf(change.kind, change.after), [historyEntry(change, 'officer')]);
   }
 
-  private advance(version: StoredRow, id: string, rev: string) {
+  private advance(version: Stamped, id: string, rev: string) {
     this.revs.set(id, rev);
     this.tip = version;
-    this.size += version.row.length;
+    this.size += version.text.length;
   }
 }

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Organisation } from '../storage/model';
 import type { OrganisationTables } from '../storage/Store';
 import { Ledger, type Sources } from './Ledger';
-import { isFull, pageAfter } from './pages';
+import { pageAfter } from './pages';
 
 type Log = OrganisationTables['log'];
 
@@ -41,14 +41,14 @@ export class Ledgers {
 
 /** Revs are random, so a log that holds the ledger's last row also holds all before it. */
 async function caughtUp(ledger: Ledger, log: Log): Promise<Ledger | undefined> {
-  const page = await log.rows(pageAfter(ledger.tip.stamp - 1), 'all');
-  if (page[0]?.row !== ledger.tip.row) return undefined;
-  ledger.read(page.slice(1));
-  return isFull(page.map(({ row }) => row)) ? readRest(ledger, log) : ledger;
+  const { items, more } = await pageAfter(ledger.tip.stamp - 1, (range) => log.rows(range, 'all'));
+  if (items[0]?.text !== ledger.tip.text) return undefined;
+  ledger.read(items.slice(1));
+  return more ? readRest(ledger, log) : ledger;
 }
 
 async function readRest(ledger: Ledger, log: Log): Promise<Ledger> {
-  const page = await log.rows(pageAfter(ledger.tip.stamp), 'current');
-  ledger.read(page);
-  return isFull(page.map(({ row }) => row)) ? readRest(ledger, log) : ledger;
+  const { items, more } = await pageAfter(ledger.tip.stamp, (range) => log.rows(range, 'current'));
+  ledger.read(items);
+  return more ? readRest(ledger, log) : ledger;
 }

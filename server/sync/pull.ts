@@ -1,42 +1,38 @@
-import type { HistoryQuery, HistoryReply, Page, PullQuery, PullReply } from '@/domain/api/sync';
+import type { HistoryQuery, HistoryReply, PullQuery, PullReply } from '@/domain/api/sync';
 
 import type { Caller } from '../access';
 import { ApiError } from '../ApiError';
 import { Serialised } from '../endpoint';
 import type { OrganisationTables } from '../storage/Store';
 import { runAs } from '../transactions';
-import { isFull, pageAfter } from './pages';
+import { type LogPage, pageAfter } from './pages';
 
 /** A device that has seen a rev which the log lacks is ahead of a server that was restored. */
 export async function checkAnchor({ log }: OrganisationTables, anchor: string | undefined) {
   if (anchor && !(await log.has(anchor))) throw new ApiError('unknownAnchor');
 }
 
-const rangeOf = (since?: string) => pageAfter(since ? Date.parse(since) : 0);
+const stampOf = (since?: string) => (since ? Date.parse(since) : 0);
 
-function pageOf(texts: readonly string[], lastStamp: number | undefined, since?: string): Page {
-  const next = lastStamp === undefined ? since : new Date(lastStamp).toISOString();
-  return { next: next ?? null, more: isFull(texts) };
+function positionAfter({ items, more }: LogPage, since?: string): string {
+  const last = items.at(-1);
+  return `"next":${JSON.stringify(last ? new Date(last.stamp) : (since ?? null))},"more":${more}`;
 }
-
-const withList = (page: Page, name: string, items: readonly string[]) =>
-  `{"${name}":[${items.join()}],${JSON.stringify(page).slice(1)}`;
 
 export const pull = (caller: Caller, { since, anchor, history }: PullQuery) =>
   runAs(caller, async (own) => {
     await checkAnchor(own, anchor);
-    const versions = await own.log.rows(rangeOf(since), history === 'true' ? 'all' : 'current');
-    const rows = versions.map(({ row }) => row);
-    return new Serialised<PullReply>(withList(pageOf(rows, versions.at(-1)?.stamp, since), 'rows', rows));
+    const page = await pageAfter(stampOf(since), (range) =>
+      own.log.rows(range, history === 'true' ? 'all' : 'current'),
+    );
+    const rows = page.items.map(({ text }) => text);
+    return new Serialised<PullReply>(`{"rows":[${rows.join()}],${positionAfter(page, since)}}`);
   });
 
 export const readHistory = (caller: Caller, { id, since, anchor }: HistoryQuery) =>
   runAs(caller, async (own) => {
     await checkAnchor(own, anchor);
-    const versions = await own.log.history(rangeOf(since), id);
-    const lists = versions.map(({ history }) => history);
-    const entries = lists.map((list) => list.slice(1, -1)).filter(Boolean);
-    return new Serialised<HistoryReply>(
-      withList(pageOf(lists, versions.at(-1)?.stamp, since), 'entries', entries),
-    );
+    const page = await pageAfter(stampOf(since), (range) => own.log.history(range, id));
+    const entries = page.items.map(({ text: list }) => list.slice(1, -1)).filter(Boolean);
+    return new Serialised<HistoryReply>(`{"entries":[${entries.join()}],${positionAfter(page, since)}}`);
   });

@@ -55,11 +55,11 @@ const first = sql`
     change_id text collate "C",
     "row" text not null,
     history text not null,
-    primary key (organisation_id, stamp),
-    unique (rev, organisation_id),
-    unique (change_id, organisation_id)
+    primary key (organisation_id, stamp)
   );
-  create index on versions (record_id, organisation_id, stamp);
+  create unique index versions_by_rev on versions ((rev || '/' || organisation_id));
+  create unique index versions_by_change on versions ((change_id || '/' || organisation_id));
+  create index versions_by_record on versions ((record_id || '/' || organisation_id), stamp);
 
   create table rejections (
     organisation_id text collate "C" references organisations on delete cascade,
