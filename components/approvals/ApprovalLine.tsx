@@ -25,7 +25,7 @@ export function ApprovalLine({ subject }: { subject: Subject }) {
       <Tap
         aria-label={`${t('approvals.many')}: ${t(`approvals.standings.${approvalStanding(subject, records)}`)}`}
         onPress={() => setSheet('versions')}
-        className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2 self-start rounded-lg"
+        className="min-h-11 max-w-full shrink flex-row flex-wrap content-center items-center gap-x-2 self-start rounded-lg"
       >
         <ApprovalTag subject={subject} />
         <Text variant="tag" color="accent">

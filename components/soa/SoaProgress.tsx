@@ -1,12 +1,10 @@
 import { clsx } from 'clsx';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { ApprovalLine } from '@/components/approvals/ApprovalLine';
 import { Text } from '@/components/ui/Text';
 import { solidClass } from '@/components/ui/tones';
 import { useWording } from '@/context/appearance';
-import { soaSubject } from '@/domain/approvals/approval';
 import { keysOf } from '@/domain/collections';
 import { tallyControls } from '@/domain/controls/progress';
 import type { Selection } from '@/domain/lists/list';
@@ -17,8 +15,14 @@ import { standingTones } from './ControlTags';
 
 const noBreak = '\u00a0';
 
+interface Props {
+  selection: Selection<'controls'>;
+  /** Beside the figures. */
+  children: ReactNode;
+}
+
 /** How far the chosen catalogues are implemented. Excluded controls need no work, so the bar leaves them out. */
-export function SoaProgress({ selection: { list, filters } }: { selection: Selection<'controls'> }) {
+export function SoaProgress({ selection: { list, filters }, children }: Props) {
   const { t } = useWording();
   const isms = useIsms();
   const { catalogue } = filters;
@@ -29,7 +33,7 @@ export function SoaProgress({ selection: { list, filters } }: { selection: Selec
   const toDo = tally.implemented + tally.partial + tally.notStarted + tally.undecided;
 
   return (
-    <View className="-mb-1">
+    <View className="gap-1">
       <View
         role="progressbar"
         aria-label={t('controls.statuses.implemented')}
@@ -47,7 +51,7 @@ export function SoaProgress({ selection: { list, filters } }: { selection: Selec
         ))}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-4">
-        <Text variant="caption" className="shrink grow basis-52 py-1.5">
+        <Text variant="caption" className="shrink grow-[999] basis-52 py-1.5">
           {keysOf(tally)
             .filter((standing) => tally[standing] > 0)
             .map((standing) =>
@@ -55,7 +59,7 @@ export function SoaProgress({ selection: { list, filters } }: { selection: Selec
             )
             .join(' · ')}
         </Text>
-        <ApprovalLine subject={soaSubject} />
+        <View className="shrink grow flex-row items-center justify-between gap-3">{children}</View>
       </View>
     </View>
   );

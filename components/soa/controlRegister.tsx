@@ -1,15 +1,13 @@
-import { ExportPdfButton } from '@/components/reports/ExportPdfButton';
 import type { Register } from '@/components/workbench/register';
 import { controlFromWords } from '@/domain/controls/control';
 import { controlList } from '@/domain/controls/list';
-import { soaReport } from '@/domain/reports/definitions/soa';
 
 import { AnnexAButton, AnnexAMenuItem } from './AnnexAActions';
 import { ControlForm } from './ControlForm';
 import { ControlRow, ControlTable } from './ControlTable';
 import { ControlStatus } from './ControlTags';
 import { NextControlButton } from './NextControlButton';
-import { SoaProgress } from './SoaProgress';
+import { SoaActions, SoaSummary } from './SoaHeader';
 
 export const controlRegister: Register<'controls'> = {
   list: controlList,
@@ -18,12 +16,12 @@ export const controlRegister: Register<'controls'> = {
   Row: ControlRow,
   rowHeight: 97,
   List: ControlTable,
-  Summary: SoaProgress,
+  Summary: SoaSummary,
   Form: ControlForm,
   FormActions: NextControlButton,
   Status: ControlStatus,
   fromTitle: controlFromWords,
-  ListActions: ({ selection }) => <ExportPdfButton report={soaReport} filters={selection.filters} />,
+  ListActions: SoaActions,
   ListMenu: AnnexAMenuItem,
   EmptyActions: AnnexAButton,
 };
