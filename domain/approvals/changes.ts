@@ -13,7 +13,7 @@ export function changesSince(subject: Subject, frozen: Records, records: Records
   const byId = (source: Records) => new Map(approvedParts(subject, source).map((part) => [part.id, part]));
   const [approved, current] = [byId(frozen), byId(records)];
 
-  return [...new Map([...current, ...approved]).values()].flatMap(({ kind, id, fields }): ChangedPart[] => {
+  return [...new Map([...approved, ...current]).values()].flatMap(({ kind, id, fields }): ChangedPart[] => {
     const [before, after] = [approved.get(id)?.values, current.get(id)?.values];
     if (!before || !after) return [{ kind, id, event: after ? 'added' : 'removed' }];
     return fields.every(({ name }) => sameAt(before, after, name))

@@ -9,24 +9,18 @@ import type { Records } from '@/domain/records/Records';
 import type { Subject } from './approval';
 import { approvedParts, type Part } from './parts';
 
-const hashOf = (text: string) => bytesToHex(sha256(utf8ToBytes(text)));
+/** Blank values are left out, so that a field added by a later version of the app ends no approval. */
+const hashOf = derived(({ id, fields, values }: Part) => {
+  const text = stringify([id, filledValues(fields, values)]);
+  return BigInt(`0x${bytesToHex(sha256(utf8ToBytes(text)))}`);
+});
 
-const hashesOfRecord = derived((_record: object) => new Map<string, string>());
 const digestsIn = derived((_records: Records) => new Map<string, string>());
 
-/** Blank values are left out, so that a field added by a later version of the app ends no approval. */
-function partDigest({ kind, id, fields, values }: Part, records: Records): string {
-  const text = stringify([id, filledValues(fields, values)]);
-  return cached(hashesOfRecord(records.get(kind, id) ?? values), text, hashOf);
-}
-
-/** The same for the same approved values, on every device and in whatever order they were stored. */
+/** The sum of the parts' hashes: their order does not matter, and a save hashes only the part that it changed. */
 export const digestOf = (subject: Subject, records: Records): string =>
   cached(digestsIn(records), subject.id, () =>
-    hashOf(
-      approvedParts(subject, records)
-        .map((part) => partDigest(part, records))
-        .sort()
-        .join(''),
-    ),
+    approvedParts(subject, records)
+      .reduce((sum, part) => sum + hashOf(part), 0n)
+      .toString(16),
   );

@@ -1,7 +1,7 @@
-import { pick } from '@/domain/collections';
-import { controlFields } from '@/domain/controls/control';
-import { documentFields } from '@/domain/documents/document';
-import { inNumberOrder } from '@/domain/lists/sorting';
+import { derived, pick } from '@/domain/collections';
+import { type Control, controlFields } from '@/domain/controls/control';
+import { type Document, documentFields } from '@/domain/documents/document';
+import type { Measure } from '@/domain/measures/measure';
 import { fieldsOf, named, type NamedField } from '@/domain/records/descriptions';
 import { links } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/Records';
@@ -27,46 +27,52 @@ const whole = (kind: Kind, id: string, values: object): Part => ({
   values,
 });
 
-function soaTable(records: Records): Part[] {
-  const fields = named({
-    ...pick(controlFields, [
-      'ref',
-      'title',
-      'catalogue',
-      'applicable',
-      'justification',
-      'inclusionReasons',
-      'implStatus',
-    ]),
-    measureIds: links('measures'),
-  });
-  return inNumberOrder('controls', records).map((control) => {
-    // The next round of a recurring measure is no new decision, so it asks for no new release.
-    const measureIds = records
-      .where('measures', 'controlIds', control.id)
-      .filter(
-        ({ previousRoundId }) => !records.get('measures', previousRoundId)?.controlIds.includes(control.id),
-      )
-      .map(({ id }) => id)
-      .sort();
-    return { kind: 'controls', id: control.id, fields, values: { ...control, measureIds } };
-  });
+const soaColumns = named({
+  ...pick(controlFields, [
+    'ref',
+    'title',
+    'catalogue',
+    'applicable',
+    'justification',
+    'inclusionReasons',
+    'implStatus',
+  ]),
+  measureIds: links('measures'),
+});
+
+const soaRows = new WeakMap<Control, { measures: readonly Measure[]; part: Part }>();
+
+/** The same object until the control or one of its measures changes, so that its hash is kept. */
+function soaRow(control: Control, records: Records): Part {
+  const measures = records.where('measures', 'controlIds', control.id);
+  const known = soaRows.get(control);
+  if (known?.measures.length === measures.length && measures.every((each, at) => each === known.measures[at]))
+    return known.part;
+
+  // The next round of a recurring measure is no new decision, so it asks for no new release.
+  const linked = new Set<string | null>(measures.map(({ id }) => id));
+  const measureIds = measures.filter((each) => !linked.has(each.previousRoundId)).map(({ id }) => id);
+  const values = { ...control, measureIds: measureIds.sort() };
+  const part: Part = { kind: 'controls', id: control.id, fields: soaColumns, values };
+  soaRows.set(control, { measures, part });
+  return part;
 }
+
+/** Filing a document, citing it as evidence or setting its next review leaves its content as approved. */
+const documentContent = derived((values: Document): Part => ({
+  kind: 'documents',
+  id: values.id,
+  fields: named(
+    pick(documentFields, ['title', 'kind', 'version', 'classification', 'address', 'attachments']),
+  ),
+  values,
+}));
 
 const partsByKind: Record<SubjectKind, (id: string, records: Records) => Part[]> = {
   scope: (id, records) => [whole('scope', id, scopeOf(records))],
   criteria: (id, records) => [whole('criteria', id, criteriaOf(records))],
-  controls: (_id, records) => soaTable(records),
-  // Filing a document, citing it as evidence or setting its next review leaves its content as approved.
-  documents: (id, records) =>
-    records.getMany('documents', [id]).map((values) => ({
-      kind: 'documents',
-      id,
-      fields: named(
-        pick(documentFields, ['title', 'kind', 'version', 'classification', 'address', 'attachments']),
-      ),
-      values,
-    })),
+  controls: (_id, records) => records.all('controls').map((control) => soaRow(control, records)),
+  documents: (id, records) => records.getMany('documents', [id]).map(documentContent),
   audits: (id, records) => [
     ...records.getMany('audits', [id]).map((audit) => whole('audits', id, audit)),
     ...records.where('findings', 'auditId', id).map((finding) => whole('findings', finding.id, finding)),

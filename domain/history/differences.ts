@@ -24,12 +24,14 @@ export interface Comparison {
 }
 
 /** The values that differ from their field's blank one. */
-export const filledValues = (fields: readonly NamedField[], values: object): AnyValues =>
-  Object.fromEntries(
-    fields
-      .filter(({ name, blank }) => !dequal(valueAt(values, name), blank))
-      .map(({ name }) => [name, valueAt(values, name)]),
-  );
+export function filledValues(fields: readonly NamedField[], values: object): AnyValues {
+  const filled: Record<string, unknown> = {};
+  for (const { name, blank } of fields) {
+    const value = valueAt(values, name);
+    if (!dequal(value, blank)) filled[name] = value;
+  }
+  return filled;
+}
 
 /** Unlike the present, the past still names the records that have been deleted since. */
 export function pastValueInWords(
