@@ -1,14 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-/** Asks once when the component appears, and again on `reload`. The last answer stays until the next. */
-export function useFetched<Value>(fetch: (last: Value | undefined) => Promise<Value>) {
+/** Asks when the component appears, when `key` changes, and on `reload`. The last answer stays until the next. */
+export function useFetched<Value>(fetch: (last: Value | undefined) => Promise<Value>, key?: unknown) {
   const [state, setState] = useState<{ value?: Value; error?: unknown }>({});
-  const reload = () =>
-    fetch(state.value).then(
-      (value) => setState({ value }),
-      (error: unknown) => setState(({ value }) => ({ value, error })),
+  const newest = useRef<Promise<Value>>(undefined);
+
+  async function reload() {
+    const asking = fetch(state.value);
+    newest.current = asking;
+    await asking.then(
+      (value) => newest.current === asking && setState({ value }),
+      (error: unknown) => newest.current === asking && setState(({ value }) => ({ value, error })),
     );
+  }
   const load = useEffectEvent(reload);
-  useEffect(() => void load(), []);
+  useEffect(() => void load(), [key]);
   return { ...state, reload };
 }

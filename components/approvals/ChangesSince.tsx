@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Differences } from '@/components/history/Differences';
@@ -11,17 +11,15 @@ import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import { type Approval, subjectOf } from '@/domain/approvals/approval';
 import { type ChangedPart, changesSince } from '@/domain/approvals/changes';
+import { useFetched } from '@/hooks/useFetched';
 import { useIsms } from '@/hooks/useIsms';
-import { useLoaded } from '@/hooks/useLoaded';
 import { approvedRecords } from '@/store/approvals';
 
 export function ChangesSince({ approval }: { approval: Approval }) {
   const { t, label } = useWording();
   const { records } = useIsms();
   const { blobs } = useWorkspace();
-  const { value: frozen, ...loading } = useLoaded(
-    useCallback(() => approvedRecords(approval, blobs), [approval, blobs]),
-  );
+  const { value: frozen, ...loading } = useFetched(() => approvedRecords(approval, blobs));
   const changes = useMemo(
     () => frozen && changesSince(subjectOf(approval), frozen, records),
     [approval, frozen, records],

@@ -1,15 +1,12 @@
 import { View } from 'react-native';
 
-import { settingsSiblings } from '@/components/settings/SettingsScreen';
+import { SettingsHeader } from '@/components/settings/SettingsScreen';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
-import { PageHeader } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { RecordDetail } from '@/components/workbench/detail/RecordDetail';
 import { formFor } from '@/components/workbench/form/Field';
-import { SiblingTabs } from '@/components/workbench/list/SiblingTabs';
 import { useWording } from '@/context/appearance';
-import { organisationName } from '@/domain/organisation/organisation';
 import { useIsms } from '@/hooks/useIsms';
 
 import { ScaleCard } from './ScaleCard';
@@ -44,10 +41,7 @@ export function CriteriaScreen() {
   const { records } = useIsms();
   return (
     <View className="flex-1 bg-canvas">
-      <View className="gap-2 px-4 pt-4">
-        <PageHeader title={t('routes.settings')} subtitle={organisationName(records)} />
-        <SiblingTabs siblings={settingsSiblings} current="criteria" />
-      </View>
+      <SettingsHeader current="criteria" />
       <RecordDetail
         kind="criteria"
         record={records.get('criteria', 'criteria')}

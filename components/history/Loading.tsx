@@ -5,8 +5,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useColors, useWording } from '@/context/appearance';
 import { errorInWords } from '@/domain/wording/errors';
 
-/** Stands in for what `useLoaded` has not brought yet, or could not bring. */
-export function Loading({ error, retry }: { error?: unknown; retry: () => void }) {
+/** Stands in for what `useFetched` has not brought yet, or could not bring. */
+export function Loading({ error, reload }: { error?: unknown; reload: () => unknown }) {
   const wording = useWording();
   const { accent } = useColors();
   if (!error) return <ActivityIndicator aria-label={wording.t('history.loading')} color={accent} />;
@@ -14,7 +14,7 @@ export function Loading({ error, retry }: { error?: unknown; retry: () => void }
     <Notice
       tone="warning"
       text={errorInWords(error, wording)}
-      action={<Button variant="link" label={wording.t('common.retry')} onPress={retry} />}
+      action={<Button variant="link" label={wording.t('common.retry')} onPress={reload} />}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -17,8 +16,8 @@ import { daysLater, type Instant, monthsLater } from '@/domain/calendar';
 import { endOf, pastMonths } from '@/domain/history/past';
 import { type TimelineItem, timelineOf } from '@/domain/history/timeline';
 import type { Entry } from '@/domain/records/types';
+import { useFetched } from '@/hooks/useFetched';
 import { useIsms } from '@/hooks/useIsms';
-import { useLoaded } from '@/hooks/useLoaded';
 
 import { Differences } from './Differences';
 import { Loading } from './Loading';
@@ -66,9 +65,7 @@ export function RecordHistory({ entry }: { entry: Entry }) {
   const { records, today } = useIsms();
   const workspace = useWorkspace();
   const showDialog = useShowDialog();
-  const { value: history, ...loading } = useLoaded(
-    useCallback(() => workspace.history.of(record.id), [workspace, record]),
-  );
+  const { value: history, ...loading } = useFetched(() => workspace.history.of(record.id), record);
   if (!history) return <Loading {...loading} />;
 
   const items = timelineOf(entry, history, records, wording);

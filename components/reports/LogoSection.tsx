@@ -1,5 +1,4 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { useCallback } from 'react';
 import { Image, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -13,8 +12,8 @@ import type { StoredFile } from '@/domain/records/files';
 import { entryOf } from '@/domain/records/types';
 import { edit } from '@/domain/writing/edit';
 import { useActor } from '@/hooks/useActor';
+import { useFetched } from '@/hooks/useFetched';
 import { useIsms } from '@/hooks/useIsms';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useToast } from '@/hooks/useToast';
 import { useWrite } from '@/hooks/useWrite';
 import { pickLogo } from '@/store/logo';
@@ -22,12 +21,10 @@ import { pickLogo } from '@/store/logo';
 /** On white in both themes, as on paper. */
 function Preview({ file: { name, mime, hash } }: { file: StoredFile }) {
   const { blobs } = useWorkspace();
-  const { value: uri } = useLoaded(
-    useCallback(async () => {
-      const bytes = await blobs.get(hash);
-      return bytes && `data:${mime};base64,${toBase64(bytes)}`;
-    }, [blobs, hash, mime]),
-  );
+  const { value: uri } = useFetched(async () => {
+    const bytes = await blobs.get(hash);
+    return bytes && `data:${mime};base64,${toBase64(bytes)}`;
+  }, hash);
 
   if (!uri) return <Text>{name}</Text>;
   return (

@@ -9,15 +9,21 @@ import { useIsms } from '@/hooks/useIsms';
 
 export const settingsSiblings = ['settings', 'users', 'criteria'] as const;
 
-export function SettingsScreen({ sections }: { sections: readonly ComponentType[] }) {
+export function SettingsHeader({ current }: { current: (typeof settingsSiblings)[number] }) {
   const { t } = useWording();
   const { records } = useIsms();
   return (
+    <View className="gap-2 px-4 pt-4">
+      <PageHeader title={t('routes.settings')} subtitle={organisationName(records)} />
+      <SiblingTabs siblings={settingsSiblings} current={current} />
+    </View>
+  );
+}
+
+export function SettingsScreen({ sections }: { sections: readonly ComponentType[] }) {
+  return (
     <View className="flex-1 bg-canvas">
-      <View className="gap-2 px-4 pt-4">
-        <PageHeader title={t('routes.settings')} subtitle={organisationName(records)} />
-        <SiblingTabs siblings={settingsSiblings} current="settings" />
-      </View>
+      <SettingsHeader current="settings" />
       <Scroll className="w-full max-w-[820px] !px-4">
         {sections.map((Section, index) => (
           <Section key={index} />
