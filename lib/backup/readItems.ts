@@ -8,8 +8,9 @@ import type { OnProgress } from './writeBackup';
 
 async function* itemsAsWritten(file: PickedFile, onProgress?: OnProgress): AsyncGenerator<Item[], undefined> {
   const parser = new ItemParser();
-  for (let start = 0; start < file.size; start += partBytes) {
-    const length = Math.min(partBytes, file.size - start);
+  for (let start = 0, length = 0; start < file.size; start += length) {
+    // One part tells whether this is a backup. After that, fewer reads mean less waiting.
+    length = Math.min((start === 0 ? 1 : 4) * partBytes, file.size - start);
     const items = parser.write(await file.read({ start, length }));
     if (items.length > 0) yield items;
     onProgress?.((start + length) / file.size);
