@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useWording } from '@/context/appearance';
+import { groupBy } from '@/domain/collections';
+import { type CheckResult, metCount, readinessOf } from '@/domain/readiness/results';
+import { type RuleState, ruleStates } from '@/domain/readiness/rule';
+import { useIsms } from '@/hooks/useIsms';
+import { useParams } from '@/hooks/useParams';
+
+import { CheckSheet } from './CheckSheet';
+import { ClauseCard } from './ClauseCard';
+
+function Summary({ results }: { results: readonly CheckResult[] }) {
+  const { t } = useWording();
+  const met = metCount(results);
+  const outside = results.filter(({ answer }) => answer).length;
+  return (
+    <Card
+      large
+      title={t('readiness.summary', { met, total: results.length })}
+      aside={outside > 0 && <Tag tone="info" label={t('readiness.ofThemOutside', { count: outside })} />}
+    >
+      <ProgressBar label={t('readiness.tabs.checks')} share={met / Math.max(results.length, 1)} />
+      <Text variant="caption">{t('readiness.limits')}</Text>
+    </Card>
+  );
+}
+
+/** The open check is part of the address, so Back from a record leads to the others that fail it. */
+export function ChecksPanel() {
+  const { t } = useWording();
+  const [params, setParams] = useParams();
+  const results = readinessOf(useIsms());
+  const inState = (state?: RuleState) => results.filter((result) => !state || result.state === state);
+  const chosenState = ruleStates.find((state) => state === params.state);
+  const clauses = [...groupBy(inState(chosenState), ({ check }) => check.clause)];
+  const opened = results.find(({ check }) => check.id === params.check);
+
+  return (
+    <>
+      <Summary results={results} />
+      <View role="radiogroup" aria-label={t('fields.status')} className="-my-1 flex-row flex-wrap gap-x-1.5">
+        {[undefined, ...ruleStates].map((state) => (
+          <Chip
+            key={state ?? 'all'}
+            role="radio"
+            label={`${t(state ? `readiness.states.${state}` : 'readiness.all')} ${inState(state).length}`}
+            selected={state === chosenState}
+            onPress={() => setParams({ state })}
+          />
+        ))}
+      </View>
+      <View className="gap-2">
+        {clauses.map(([clause, ofClause]) => (
+          <ClauseCard key={clause} title={t(clause)} results={ofClause} onOpen={(check) => setParams({ check })} />
+        ))}
+        {clauses.length === 0 && <Text color="faint">{t('readiness.noneInState')}</Text>}
+      </View>
+      {opened && <CheckSheet result={opened} onClose={() => setParams({ check: undefined })} />}
+    </>
+  );
+}
