@@ -17,7 +17,10 @@ export const readiness = {
   explanations: {
     met: ['Your records show this.', 'Ihre Einträge zeigen das.'],
     open: ['Your records do not show this yet.', 'Ihre Einträge zeigen das noch nicht.'],
-    noData: ['There are no records yet that could show this.', 'Es gibt noch keine Einträge, die das zeigen könnten.'],
+    noData: [
+      'There are no records yet that could show this.',
+      'Es gibt noch keine Einträge, die das zeigen könnten.',
+    ],
   },
   goTo: ['Go to {{name}}', 'Zu „{{name}}“'],
   clauses: {

@@ -64,7 +64,11 @@ export function CheckSheet({ result, onClose }: { result: CheckResult; onClose: 
     <RuleSheet rule={check.rule} title={t(check.clause)} subtitle={t(check.text)} onClose={onClose}>
       {(answer || (mayAnswer && state !== 'met')) && (
         <Card title={t('outsideAnswers.one')}>
-          {mayAnswer ? <ReferenceForm key={answer?.reference} result={result} /> : <Text>{answer?.reference}</Text>}
+          {mayAnswer ? (
+            <ReferenceForm key={answer?.reference} result={result} />
+          ) : (
+            <Text>{answer?.reference}</Text>
+          )}
           {answer && (
             <Text variant="caption">{`${nameOf(answer.updatedBy, records)} · ${instant(answer.updatedAt)}`}</Text>
           )}

@@ -57,7 +57,12 @@ export function ChecksPanel() {
       </View>
       <View className="gap-2">
         {clauses.map(([clause, ofClause]) => (
-          <ClauseCard key={clause} title={t(clause)} results={ofClause} onOpen={(check) => setParams({ check })} />
+          <ClauseCard
+            key={clause}
+            title={t(clause)}
+            results={ofClause}
+            onOpen={(check) => setParams({ check })}
+          />
         ))}
         {clauses.length === 0 && <Text color="faint">{t('readiness.noneInState')}</Text>}
       </View>

@@ -38,7 +38,10 @@ export function ClauseCard({ title, results, onOpen }: Props) {
             <Tap
               key={check.id}
               onPress={() => onOpen(check.id)}
-              className={clsx('min-h-12 flex-row items-center gap-3 py-2.5', index > 0 && 'border-t border-line')}
+              className={clsx(
+                'min-h-12 flex-row items-center gap-3 py-2.5',
+                index > 0 && 'border-t border-line',
+              )}
             >
               <View className="flex-1">
                 <Text>{t(check.text)}</Text>

@@ -40,6 +40,7 @@ const grants: Record<Kind, Grants> = {
   documents: everyone,
   approvals: { officer: 'add', auditor: 'add', management: 'add' },
   incidents: everyone,
+  outsideAnswers: officer,
 };
 
 export function grantOf(actor: Actor, kind: Kind): Grant | undefined {

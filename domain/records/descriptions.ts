@@ -13,6 +13,7 @@ import { measurements } from '@/domain/objectives/measurement';
 import { objectives } from '@/domain/objectives/objective';
 import { organisation } from '@/domain/organisation/organisation';
 import { users } from '@/domain/organisation/user';
+import { outsideAnswers } from '@/domain/readiness/outsideAnswer';
 import { reviews } from '@/domain/reviews/review';
 import { acceptances } from '@/domain/risks/acceptance';
 import { criteria } from '@/domain/risks/criteria';
@@ -48,6 +49,7 @@ const descriptions: { [K in Kind]: Description<K> } = {
   actions,
   documents,
   approvals,
+  outsideAnswers,
 };
 
 export const kinds = keysOf(descriptions);

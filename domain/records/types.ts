@@ -13,6 +13,7 @@ import type { measurementFields } from '@/domain/objectives/measurement';
 import type { objectiveFields } from '@/domain/objectives/objective';
 import type { organisationFields } from '@/domain/organisation/organisation';
 import type { userFields } from '@/domain/organisation/user';
+import type { outsideAnswerFields } from '@/domain/readiness/outsideAnswer';
 import type { reviewFields } from '@/domain/reviews/review';
 import type { acceptanceFields } from '@/domain/risks/acceptance';
 import type { criteriaFields } from '@/domain/risks/criteria';
@@ -45,6 +46,7 @@ export interface FieldsByKind {
   actions: typeof actionFields;
   documents: typeof documentFields;
   approvals: typeof approvalFields;
+  outsideAnswers: typeof outsideAnswerFields;
 }
 
 export type Kind = keyof FieldsByKind;

@@ -83,7 +83,7 @@ test('after the trial, the audit pack is still made, in either language, and nam
   await app.goto('/risks');
   await expect(app.button('New risk')).toBeDisabled();
 
-  await app.goto('/readiness');
+  await app.goto('/readiness?tab=reports');
   await app.choose('Language of the reports', 'Deutsch');
   const files = unzipSync(await exported(app, 'Create audit pack'));
 

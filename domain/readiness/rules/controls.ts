@@ -19,7 +19,10 @@ export const lacksExclusionReason = ({ applicable, justification }: Control): bo
 export const isDecided = ({ applicable }: Control): boolean => applicable !== null;
 
 const included = among('controls', ({ applicable }) => applicable === true);
-const implemented = among('controls', (each) => each.applicable === true && each.implStatus === 'implemented');
+const implemented = among(
+  'controls',
+  (each) => each.applicable === true && each.implStatus === 'implemented',
+);
 const heldOfAnnexADecided = among('controls', (each) => annexARefOf(each) !== undefined).every(isDecided);
 
 export const controlRules = {

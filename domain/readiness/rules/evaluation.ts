@@ -7,7 +7,13 @@ import { among, rule, stateFor } from '@/domain/readiness/rule';
 import type { Isms } from '@/domain/records/Records';
 import { isFilled } from '@/domain/records/values';
 import { isHeld } from '@/domain/reviews/finalising';
-import { hasDecision, isFinalised, managementAttended, missingInputs, type Review } from '@/domain/reviews/review';
+import {
+  hasDecision,
+  isFinalised,
+  managementAttended,
+  missingInputs,
+  type Review,
+} from '@/domain/reviews/review';
 import { isCurrent } from '@/domain/risks/criteria';
 
 const certificationCycleMonths = 36;
@@ -45,9 +51,10 @@ export const evaluationRules = {
     const missing = clauseNumbers.filter((clause) => !clause.startsWith('A') && !covered.has(clause));
     return { state: stateFor(audits.length > 0, missing.length === 0), failing: [], missing };
   }),
-  auditorImpartial: among('audits', ({ kind, date }, isms) => kind === 'internal' && isCurrent(date, isms)).every(
-    isImpartial,
-  ),
+  auditorImpartial: among(
+    'audits',
+    ({ kind, date }, isms) => kind === 'internal' && isCurrent(date, isms),
+  ).every(isImpartial),
   reviewFinalised: among('reviews').some(
     (review, isms) =>
       isFinalised(review) && isCompleteAndCurrent(review, isms) && managementAttended(review, isms.records),
