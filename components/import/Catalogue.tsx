@@ -1,5 +1,4 @@
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
 import { Text } from '@/components/ui/Text';
@@ -54,17 +53,16 @@ export function EditionReport({ preview: { rows, gone } }: { preview: Preview })
   return (
     <>
       <Notice text={t('importing.edition', figures)} />
-      <Columns>
-        {renumbered.length > 0 && (
-          <Lines title={t('importing.renumbered', { count: renumbered.length })} lines={renumbered} />
-        )}
-        {gone.length > 0 && (
-          <Lines
-            title={t('importing.gone', { count: gone.length })}
-            lines={gone.map(({ ref, title }) => `${ref} ${title}`)}
-          />
-        )}
-      </Columns>
+
+      {renumbered.length > 0 && (
+        <Lines title={t('importing.renumbered', { count: renumbered.length })} lines={renumbered} />
+      )}
+      {gone.length > 0 && (
+        <Lines
+          title={t('importing.gone', { count: gone.length })}
+          lines={gone.map(({ ref, title }) => `${ref} ${title}`)}
+        />
+      )}
     </>
   );
 }

@@ -66,7 +66,7 @@ const linesOf = (part: Node): string[] =>
   ]);
 
 function sectionOf(group: Node): string {
-  const [identifier, title = ''] = [identifierOf(group), group.title];
+  const [identifier, title = ''] = [identifierOf(group), group.title?.trim()];
   const isReadable = !/[\da-f]{8}-[\da-f]{4}/.test(identifier) && !title.startsWith(`${identifier} `);
   return present([isReadable && identifier, title]).join(' ');
 }

@@ -3,7 +3,8 @@ const spelledOut: Readonly<Record<string, string>> = { ä: 'ae', ö: 'oe', ü: '
 const fold = (text: string) =>
   text.toLowerCase().replace(/[äöüß]/g, (letter) => spelledOut[letter] ?? letter);
 
-export const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{N}#]+/gu) ?? [];
+export const wordsOf = (text: string): string[] =>
+  fold(text.normalize('NFKC')).match(/[\p{L}\p{N}#]+/gu) ?? [];
 
 /** Equal for "Eigentümer", "EIGENTUEMER" and "eigentuemer:". A bare symbol stands for itself. */
 export const wordKey = (text: string): string => wordsOf(text).join('') || text;

@@ -106,7 +106,7 @@ describe('a workbook', () => {
   });
 
   test('that would unpack to more than the limit is refused', async () => {
-    const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }));
+    const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }, { level: 0 }));
     const unpackedSizeOfFirstPart = bytes.indexOf('PK\x01\x02') + 24;
     bytes.writeUInt32LE(2 ** 30, unpackedSizeOfFirstPart);
     await expect(sourceOf(bytes)).rejects.toThrow('tooLargeUnpacked');

@@ -48,7 +48,7 @@ function scoreByHeader(kind: Kind, target: Target, column: Column, records: Reco
   const isProse = shareOf(column.sample, (text) => text.length > 30) > 0.5;
   const holds = {
     whole: fit > 0 || (isTyped ? !isProse : match.score === 1 || isNumberWord(column.text)),
-    head: fit >= 0.5 && column.sample.length > 0,
+    head: (isTyped ? fit > 0 : fit >= 0.5) && column.sample.length > 0,
     part: fit >= 0.5 && column.sample.length > 0 && isTyped,
   };
   // A record's own fields come first: in a German SoA, "Maßnahme" is the control's title.

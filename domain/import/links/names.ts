@@ -2,6 +2,7 @@ import { present } from '@/domain/collections';
 
 import { isRefLike, splitLabel } from '../identifiers';
 import { saysNothing } from '../vocabulary/values';
+import { oneLine } from '../words';
 
 const separators = /[;|,]| \/ /;
 
@@ -12,7 +13,7 @@ export const asListEntry = (name: string): string =>
     : name;
 
 const partsOf = (text: string, separator: RegExp | string) =>
-  present(text.split(separator).map((part) => part.trim()));
+  present(text.split(separator).map((part) => oneLine(part.trim())));
 
 interface Knowledge {
   /** Whether a record has exactly this name or number. */

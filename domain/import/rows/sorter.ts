@@ -1,3 +1,5 @@
+import { present } from '@/domain/collections';
+
 import { isRefLike } from '../identifiers';
 import { type Item, type Job, labelOf, leaveOut, textIn } from '../job';
 import { usualFill } from '../layout/headerRow';
@@ -18,11 +20,14 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
   const title = titleFieldOf(kind);
   const header = table.rows[headerRow];
   const top = table.rows.slice(0, headerRow + 1);
-  const isWide = usualFill(table.rows.slice(headerRow + 1)) >= 3;
+  const body = table.rows.slice(headerRow + 1);
+  const isWide = usualFill(body) >= 3;
   const naming = ['ref', 'refAndTitle', title, 'description', 'threatId', 'vulnerabilityId'];
   const firstNaming = columns.findIndex((name) => name !== null && naming.includes(name));
   const firstUsed = columns.findIndex(Boolean);
-  const isOutline = columns.indexOf('section') < firstNaming;
+  // Merged cells that were saved as CSV name each section once. A table of several catalogues has no such outline.
+  const sections = present(body.map((row) => textAt(row, columns.indexOf('section'))));
+  const isOutline = new Set(sections).size === sections.length && !columns.includes('catalogue');
   let section = '';
 
   const isNamed = (cells: Item['cells']) => naming.some((name) => name in cells);

@@ -6,6 +6,7 @@ import { languages } from '@/locales';
 
 import { affirmations, denials, isFiller, optionWords, stepWords } from '../vocabulary/values';
 import { phrases, wordKey, wordsOf } from '../words';
+import { numberWith } from './numbers';
 
 /** Looks a text up among the words for each value. The first value to claim a word keeps it. */
 function lookUp<Value>(entries: readonly (readonly [Value, readonly string[]])[]) {
@@ -51,9 +52,8 @@ export function ratingLookUp({ scale, steps }: { scale: Scale; steps: number }, 
   function numberIn(text: string): number | undefined {
     const [, leading, word] = /^(\d+) (\D+)$/.exec(text) ?? [];
     if (word && (own(word) ?? foreign(word))) return Number(leading);
-    const [, digits] =
-      /^(\d+)(?:[.,]0+| ?[-–:=(]\D+)?$/.exec(text.normalize('NFKC')) ?? /^\D+\((\d+)\)$/.exec(text) ?? [];
-    return digits ? Number(digits) : undefined;
+    const [, digits] = /^(\d+) ?[-–:=(]\D+$/.exec(text) ?? /^\D+\((\d+)\)$/.exec(text) ?? [];
+    return numberWith('.', digits ?? text.replace(',', '.'));
   }
   return { own, foreign, numberIn };
 }

@@ -1,0 +1,68 @@
+import { Scenario } from '@/dev/Scenario';
+
+import type { Bergfried } from './support/Bergfried';
+import { expect, test } from './support/fixtures';
+
+async function chooseFile(app: Bergfried, path: string) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.press('Choose file');
+  await (await chooser).setFiles(path);
+}
+
+const option = (app: Bergfried, name: string) => app.dialog.getByRole('radio', { name, exact: true });
+
+test('an empty register takes a file as it is, in one write that can be undone', async ({ app }) => {
+  await app.start(new Scenario(), '/risks');
+  await app.press('Import from a spreadsheet');
+  await chooseFile(app, 'package.json');
+  await expect(app.message('This JSON file is not an OSCAL catalogue')).toBeVisible();
+
+  await chooseFile(app, 'test/fixtures/import/risk-log.csv');
+  await expect(option(app, 'New: 3')).toBeVisible();
+  await expect(app.message('Ignored columns: Risk Category')).toBeVisible();
+  await expect(app.dialog.getByRole('checkbox', { name: 'Also create 2 people' })).toBeChecked();
+  await app.press('Import 3 rows');
+  await expect(app.row('Phishing')).toContainText('12 Medium');
+
+  await app.press('Undo');
+  await expect(app.main.getByText('No risks yet')).toBeVisible();
+});
+
+test('pasted rows wait for an answer, and a column can be assigned', async ({ app }) => {
+  await app.start(new Scenario(), '/measures');
+  await app.fromMenu('List actions', 'Import');
+  await app.fill(
+    'Or paste rows from a spreadsheet',
+    'Task\tDeadline\tChampion\nTest the backup\t03/04/2027\tTom Lee',
+  );
+  await app.press('Continue');
+  await expect(app.message('1 question is open')).toBeVisible();
+  await expect(app.button('Import')).toBeDisabled();
+
+  await app.press('Due date: how are values like “03/04/2027” meant?');
+  await option(app, 'Saturday, 3 April 2027').click();
+  await app.press('Assign columns');
+  await app.press('Champion: Do not import');
+  await option(app, 'Responsible person').click();
+  await app.press('Import 1 row');
+
+  await expect(app.row('Test the backup')).toContainText('3 Apr 2027');
+  await app.row('Test the backup').click();
+  await expect(app.button('Responsible person: Tom Lee')).toBeVisible();
+});
+
+test('a list is exported as filtered, and the workbook is read back as unchanged', async ({ app }) => {
+  const scenario = new Scenario();
+  scenario.add('risks', { title: '=1+1', likelihood: 4, impact: 5 });
+  scenario.add('risks', { title: 'Dust', likelihood: 1, impact: 1 });
+  await app.start(scenario, '/risks?level=high');
+  const downloading = app.page.waitForEvent('download');
+  await app.fromMenu('List actions', 'Export to Excel (XLSX)');
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe('Risks 2027-01-08.xlsx');
+
+  await app.fromMenu('List actions', 'Import');
+  await chooseFile(app, await download.path());
+  await expect(option(app, 'Unchanged: 1')).toBeChecked();
+  await expect(app.button('Import')).toBeDisabled();
+});
