@@ -29,7 +29,12 @@ function page(
   for (const version of versions.filter(({ stamp }) => stamp > since).slice(0, rows)) {
     if (total >= bytes) break;
     const size = Buffer.byteLength(version[column]);
-    taken.push({ stamp: version.stamp, size, text: isShown(version) ? version[column] : null });
+    taken.push({
+      stamp: version.stamp,
+      rev: version.rev,
+      size,
+      text: isShown(version) ? version[column] : null,
+    });
     total += size;
   }
   return taken;
@@ -70,16 +75,19 @@ export function organisationTables(
       history: async (range, recordId) => page(versionsOf(recordId), 'history', range),
       current: async (recordId) => versionsOf(recordId).at(-1)?.row,
       has: async (rev) => held().versions.some((version) => version.rev === rev),
-      async madeBy(changeIds) {
+      reject: (rejections) => hold({ rejections: held().rejections.concat(rejections) }),
+      async known(changeIds) {
         const wanted = new Set(changeIds);
-        return held().versions.flatMap(({ changeId, row }) =>
-          changeId && wanted.has(changeId) ? { changeId, row } : [],
+        return [...held().versions, ...held().rejections].flatMap((each) =>
+          each.changeId && wanted.has(each.changeId)
+            ? {
+                changeId: each.changeId,
+                isApplied: 'row' in each,
+                json: 'row' in each ? each.row : each.result,
+              }
+            : [],
         );
       },
-    },
-    rejections: {
-      add: (rejections) => hold({ rejections: held().rejections.concat(rejections) }),
-      of: async (changeIds) => held().rejections.filter(({ changeId }) => changeIds.includes(changeId)),
     },
     attachments: {
       add: (hash, bytes) => hold({ attachments: new Map(held().attachments).set(hash, bytes) }),

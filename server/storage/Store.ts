@@ -5,6 +5,7 @@ import type {
   Account,
   Excerpt,
   Guesses,
+  KnownChange,
   LoggedEvent,
   Organisation,
   Rejection,
@@ -21,6 +22,17 @@ export interface Range {
   bytes: number;
 }
 
+/** The change feed, the history, and the memory of what each change was answered. */
+export interface Log {
+  append(versions: readonly Version[]): Promise<unknown>;
+  rows(range: Range, which: 'all' | 'current'): Promise<Excerpt[]>;
+  history(range: Range, recordId?: string): Promise<Excerpt[]>;
+  current(recordId: string): Promise<string | undefined>;
+  has(rev: string): Promise<boolean>;
+  reject(rejections: readonly Rejection[]): Promise<unknown>;
+  known(changeIds: readonly string[]): Promise<KnownChange[]>;
+}
+
 /** What one organisation holds. Nothing here can reach another's. */
 export interface OrganisationTables {
   read(): Promise<Organisation | undefined>;
@@ -28,18 +40,7 @@ export interface OrganisationTables {
   lock(): Promise<Organisation | undefined>;
   update(values: Partial<Organisation>): Promise<unknown>;
   accounts(): Promise<Account[]>;
-  log: {
-    append(versions: readonly Version[]): Promise<unknown>;
-    rows(range: Range, which: 'all' | 'current'): Promise<Excerpt[]>;
-    history(range: Range, recordId?: string): Promise<Excerpt[]>;
-    current(recordId: string): Promise<string | undefined>;
-    has(rev: string): Promise<boolean>;
-    madeBy(changeIds: readonly string[]): Promise<{ changeId: string; row: string }[]>;
-  };
-  rejections: {
-    add(rejections: readonly Rejection[]): Promise<unknown>;
-    of(changeIds: readonly string[]): Promise<Rejection[]>;
-  };
+  log: Log;
   attachments: {
     add(hash: string, bytes: Uint8Array<ArrayBuffer>): Promise<unknown>;
     get(hash: string): Promise<Uint8Array<ArrayBuffer> | undefined>;

@@ -71,6 +71,7 @@ export interface Version {
 /** A version's row or history, with its size in bytes. */
 export interface Excerpt {
   stamp: number;
+  rev: string;
   size: number;
   /** Null for a superseded row, where current ones were asked for. */
   text: string | null;
@@ -80,6 +81,13 @@ export interface Excerpt {
 export interface Rejection {
   changeId: string;
   result: string;
+}
+
+/** The row that a change made, or else the result that it got. */
+export interface KnownChange {
+  changeId: string;
+  isApplied: boolean;
+  json: string;
 }
 
 export interface Revocation {

@@ -17,12 +17,13 @@ export interface Sources {
 
 /** An organisation's current records, as its log gives them up to `tip`, and the versions to be appended. */
 export class Ledger {
-  tip: Stamped = { stamp: 0, text: '' };
+  tip = { stamp: 0, rev: '' };
   /** The length of all rows seen: an upper estimate of what it holds. */
   size = 1;
   readonly unsaved: Version[] = [];
   private readonly tables = new Map<Kind, WorkingTable>();
   private readonly revs = new Map<string, string>();
+  private readonly seen = new Set<string>();
 
   constructor(private readonly sources: Sources) {}
 
@@ -37,10 +38,15 @@ export class Ledger {
 
   read(stored: readonly Stamped[]): void {
     for (const version of stored) {
-      const { collection, id, rev, data } = JSON.parse(version.text) as Row;
+      const { collection, id, data } = JSON.parse(version.text) as Row;
       this.put(collection, id, data);
-      this.advance(version, id, rev);
+      this.advance(id, version);
     }
+  }
+
+  /** The log may hold more: versions that were superseded before the ledger first read it. */
+  hasSeen(rev = ''): boolean {
+    return this.seen.has(rev);
   }
 
   rowOf(id: string): Row | undefined {
@@ -66,7 +72,7 @@ export class Ledger {
       history: JSON.stringify(history),
     };
     this.unsaved.push(version);
-    this.advance({ stamp: version.stamp, text: version.row }, row.id, row.rev);
+    this.advance(row.id, { stamp: version.stamp, rev: row.rev, text: version.row });
     return version;
   }
 
@@ -90,9 +96,10 @@ export class Ledger {
       this.add(entryOf(change.kind, change.after), [historyEntry(change, 'officer')]);
   }
 
-  private advance(version: Stamped, id: string, rev: string) {
+  private advance(id: string, { stamp, rev, text }: Stamped) {
     this.revs.set(id, rev);
-    this.tip = version;
-    this.size += version.text.length;
+    this.seen.add(rev);
+    this.tip = { stamp, rev };
+    this.size += text.length;
   }
 }

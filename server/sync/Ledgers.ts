@@ -1,11 +1,9 @@
 import { LRUCache } from 'lru-cache';
 
 import type { Organisation } from '../storage/model';
-import type { OrganisationTables } from '../storage/Store';
+import type { Log, OrganisationTables } from '../storage/Store';
 import { Ledger, type Sources } from './Ledger';
 import { pageAfter } from './pages';
-
-type Log = OrganisationTables['log'];
 
 const cacheSize = 200_000_000;
 const batchLength = 5_000;
@@ -25,14 +23,14 @@ export class Ledgers {
   /** Needs the organisation's lock. Appends to the log what `work` added to the ledger. */
   async open<Result>(
     { organisation, own: { log } }: { organisation: Organisation; own: OrganisationTables },
-    work: (ledger: Ledger) => Result,
+    work: (ledger: Ledger) => Result | Promise<Result>,
   ): Promise<Result> {
     const kept = this.cache.get(organisation.id);
     // It stays out of the cache while in use, so that a failure leaves no half-changed one behind.
     this.cache.delete(organisation.id);
     const ledger = (kept && (await caughtUp(kept, log))) ?? (await readRest(new Ledger(this.sources), log));
 
-    const result = work(ledger);
+    const result = await work(ledger);
     while (ledger.unsaved.length > 0) await log.append(ledger.unsaved.splice(0, batchLength));
     this.cache.set(organisation.id, ledger);
     return result;
@@ -42,7 +40,7 @@ export class Ledgers {
 /** Revs are random, so a log that holds the ledger's last row also holds all before it. */
 async function caughtUp(ledger: Ledger, log: Log): Promise<Ledger | undefined> {
   const { items, more } = await pageAfter(ledger.tip.stamp - 1, (range) => log.rows(range, 'all'));
-  if (items[0]?.text !== ledger.tip.text) return undefined;
+  if (items[0]?.rev !== ledger.tip.rev) return undefined;
   ledger.read(items.slice(1));
   return more ? readRest(ledger, log) : ledger;
 }

@@ -1,6 +1,6 @@
 import type { PushResult } from '@/domain/api/sync';
 
-import type { OrganisationTables } from '../storage/Store';
+import type { Log } from '../storage/Store';
 
 /** A `PushResult` as JSON. */
 export type Answer = Pick<PushResult, 'changeId' | 'outcome'> & { result: string };
@@ -17,13 +17,13 @@ export const rejected = (result: PushResult): Answer => ({
   result: JSON.stringify(result),
 });
 
-export const firstAnswers = async ({ log, rejections }: OrganisationTables, changeIds: string[]) => [
-  ...(await log.madeBy(changeIds)).map(({ changeId, row }) => applied(changeId, row)),
-  ...(await rejections.of(changeIds)).map(({ result }) => rejected(JSON.parse(result) as PushResult)),
-];
+export const firstAnswers = async (log: Log, changeIds: string[]) =>
+  (await log.known(changeIds)).map(({ changeId, isApplied, json }) =>
+    isApplied ? applied(changeId, json) : rejected(JSON.parse(json) as PushResult),
+  );
 
-/** The log itself remembers the changes that were applied. */
-export async function remember({ rejections }: OrganisationTables, answers: readonly Answer[]) {
+/** A change that was applied is remembered by its version. */
+export async function remember(log: Log, answers: readonly Answer[]) {
   const others = answers.filter(({ outcome }) => outcome !== 'applied');
-  if (others.length > 0) await rejections.add(others.map(({ changeId, result }) => ({ changeId, result })));
+  if (others.length > 0) await log.reject(others.map(({ changeId, result }) => ({ changeId, result })));
 }

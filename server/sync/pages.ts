@@ -5,10 +5,11 @@ const limits = { rows: 5_000, bytes: 5_000_000 };
 
 export interface Stamped {
   stamp: number;
+  rev: string;
   text: string;
 }
 
-export interface LogPage {
+interface LogPage {
   items: Stamped[];
   more: boolean;
 }

@@ -3,36 +3,39 @@ import type { HistoryQuery, HistoryReply, PullQuery, PullReply } from '@/domain/
 import type { Caller } from '../access';
 import { ApiError } from '../ApiError';
 import { Serialised } from '../endpoint';
-import type { OrganisationTables } from '../storage/Store';
+import type { Excerpt } from '../storage/model';
+import type { Log, Range } from '../storage/Store';
 import { runAs } from '../transactions';
-import { type LogPage, pageAfter } from './pages';
+import { pageAfter } from './pages';
 
 /** A device that has seen a rev which the log lacks is ahead of a server that was restored. */
-export async function checkAnchor({ log }: OrganisationTables, anchor: string | undefined) {
+export async function checkAnchor(log: Log, anchor: string | undefined) {
   if (anchor && !(await log.has(anchor))) throw new ApiError('unknownAnchor');
 }
 
-const stampOf = (since?: string) => (since ? Date.parse(since) : 0);
+/** The page's texts, and the rest of its reply as JSON. */
+const readPage = (
+  caller: Caller,
+  { since, anchor }: PullQuery,
+  read: (log: Log, range: Range) => Promise<Excerpt[]>,
+) =>
+  runAs(caller, async ({ log }) => {
+    const { items, more } = await pageAfter(since ? Date.parse(since) : 0, (range) => read(log, range));
+    // After a push the anchor is on the page itself.
+    if (!items.some(({ rev }) => rev === anchor)) await checkAnchor(log, anchor);
+    const last = items.at(-1);
+    const next = JSON.stringify(last ? new Date(last.stamp) : (since ?? null));
+    return { texts: items.map(({ text }) => text), position: `"next":${next},"more":${more}` };
+  });
 
-function positionAfter({ items, more }: LogPage, since?: string): string {
-  const last = items.at(-1);
-  return `"next":${JSON.stringify(last ? new Date(last.stamp) : (since ?? null))},"more":${more}`;
+export async function pull(caller: Caller, query: PullQuery) {
+  const which = query.history === 'true' ? 'all' : 'current';
+  const { texts, position } = await readPage(caller, query, (log, range) => log.rows(range, which));
+  return new Serialised<PullReply>(`{"rows":[${texts.join()}],${position}}`);
 }
 
-export const pull = (caller: Caller, { since, anchor, history }: PullQuery) =>
-  runAs(caller, async (own) => {
-    await checkAnchor(own, anchor);
-    const page = await pageAfter(stampOf(since), (range) =>
-      own.log.rows(range, history === 'true' ? 'all' : 'current'),
-    );
-    const rows = page.items.map(({ text }) => text);
-    return new Serialised<PullReply>(`{"rows":[${rows.join()}],${positionAfter(page, since)}}`);
-  });
-
-export const readHistory = (caller: Caller, { id, since, anchor }: HistoryQuery) =>
-  runAs(caller, async (own) => {
-    await checkAnchor(own, anchor);
-    const page = await pageAfter(stampOf(since), (range) => own.log.history(range, id));
-    const entries = page.items.map(({ text: list }) => list.slice(1, -1)).filter(Boolean);
-    return new Serialised<HistoryReply>(`{"entries":[${entries.join()}],${positionAfter(page, since)}}`);
-  });
+export async function readHistory(caller: Caller, query: HistoryQuery) {
+  const { texts, position } = await readPage(caller, query, (log, range) => log.history(range, query.id));
+  const entries = texts.map((list) => list.slice(1, -1)).filter(Boolean);
+  return new Serialised<HistoryReply>(`{"entries":[${entries.join()}],${position}}`);
+}

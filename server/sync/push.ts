@@ -8,35 +8,37 @@ import type { Account } from '../storage/model';
 import { type Locked, writeAs } from '../transactions';
 import { firstAnswers, remember } from './answers';
 import { createJudge } from './judge';
+import type { Ledger } from './Ledger';
 import { checkAnchor } from './pull';
 
-async function judgeAll(locked: Locked, { userId, role }: Account, changes: PushedChange[]) {
+async function judgeAll(locked: Locked, ledger: Ledger, { userId, role }: Account, changes: PushedChange[]) {
   const isLate = await lateEditTest(locked);
   const accounts = changes.some(({ data }) => data?.deleted) ? await locked.own.accounts() : [];
+  const judge = createJudge(ledger, new Set(accounts.map((account) => account.userId)));
+  const answerTo = (change: PushedChange) =>
+    judge(change, { id: userId, role, mode: 'server', readOnly: isLate(change.data?.updatedAt) });
 
-  return locked.ledgers.open(locked, (ledger) => {
-    const judge = createJudge(ledger, new Set(accounts.map((account) => account.userId)));
-    const answerTo = (change: PushedChange) =>
-      judge(change, { id: userId, role, mode: 'server', readOnly: isLate(change.data?.updatedAt) });
-    const firstRound = changes.map((change) => ({ change, first: answerTo(change) }));
-    // A queue holds one change for each record, so an early one can rest on a later one: it gets a second try.
-    const lastApplied = firstRound.findLastIndex(({ first }) => first.outcome === 'applied');
-    return firstRound.map(({ change, first }, index) => {
-      const second = first.outcome === 'refused' && index < lastApplied ? answerTo(change) : first;
-      return second.outcome === 'applied' ? second : first;
-    });
+  const firstRound = changes.map((change) => ({ change, first: answerTo(change) }));
+  // A queue holds one change for each record, so an early one can rest on a later one: it gets a second try.
+  const lastApplied = firstRound.findLastIndex(({ first }) => first.outcome === 'applied');
+  return firstRound.map(({ change, first }, index) => {
+    const second = first.outcome === 'refused' && index < lastApplied ? answerTo(change) : first;
+    return second.outcome === 'applied' ? second : first;
   });
 }
 
 export const push = (caller: Caller, { anchor, changes }: PushRequest) =>
   writeAs(caller, async (locked, account) => {
-    await checkAnchor(locked.own, anchor);
+    const { log } = locked.own;
     const waiting = groupBy(changes, ({ changeId }) => changeId);
-    const known = await firstAnswers(locked.own, [...waiting.keys()]);
+    const known = await firstAnswers(log, [...waiting.keys()]);
     for (const { changeId } of known) waiting.delete(changeId);
 
-    const judged = await judgeAll(locked, account, present([...waiting.values()].map(([first]) => first)));
-    await remember(locked.own, judged);
+    const judged = await locked.ledgers.open(locked, async (ledger) => {
+      if (!ledger.hasSeen(anchor)) await checkAnchor(log, anchor);
+      return judgeAll(locked, ledger, account, present([...waiting.values()].map(([first]) => first)));
+    });
+    await remember(log, judged);
 
     const answers = [...known, ...judged];
     const results = new Map(answers.map(({ changeId, result }) => [changeId, result]));

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Excerpt, Version } from '../model';
-import type { OrganisationTables, Range } from '../Store';
+import type { Log, Range } from '../Store';
 import type { Database } from './Schema';
 
 /**
@@ -10,7 +10,7 @@ import type { Database } from './Schema';
  */
 const keyOf = (column: string) => sql`(${sql.raw(column)} || '/' || organisation_id)`;
 
-export function logTable(db: Database, organisationId: string): OrganisationTables['log'] {
+export function logTable(db: Database, organisationId: string): Log {
   const keyFor = (value: string) => `${value}/${organisationId}`;
   const select = async <Row>(query: RawBuilder<Row>) => (await query.execute(db)).rows;
   const isOurs = sql`organisation_id = ${organisationId}`;
@@ -27,9 +27,10 @@ export function logTable(db: Database, organisationId: string): OrganisationTabl
     isLeftOut = sql`false`,
   ) =>
     select(sql<Excerpt>`
-      select stamp, size, case when not ${isLeftOut} then text end as text
+      select stamp, rev, size, case when not ${isLeftOut} then text end as text
       from (
-        select stamp, record_id, text, size, sum(size) over (order by stamp rows unbounded preceding) as total
+        select stamp, rev, record_id, text, size,
+          sum(size) over (order by stamp rows unbounded preceding) as total
         from versions, lateral (select ${sql.ref(column)} as text, octet_length(${sql.ref(column)}) as size) excerpt
         where ${chosen} and stamp > ${since} and stamp <= (
           select max(stamp)
@@ -66,9 +67,17 @@ export function logTable(db: Database, organisationId: string): OrganisationTabl
     has: async (rev) =>
       (await select(sql`select from versions where ${keyOf('rev')} = ${keyFor(rev)}`)).length > 0,
 
-    madeBy: (changeIds) =>
-      select(
-        sql`select change_id, "row" from versions where ${keyOf('change_id')} = any(${changeIds.map(keyFor)})`,
-      ),
+    reject: (rejections) =>
+      db
+        .insertInto('rejections')
+        .values(rejections.map((each) => ({ ...each, organisationId })))
+        .execute(),
+
+    known: (changeIds) =>
+      select(sql`
+        select change_id, true as is_applied, "row" as json
+        from versions where ${keyOf('change_id')} = any(${changeIds.map(keyFor)})
+        union all
+        select change_id, false, result from rejections where ${isOurs} and change_id = any(${changeIds})`),
   };
 }

@@ -20,21 +20,6 @@ export function organisationTables(db: Database, organisationId: string): Organi
     accounts: () => db.selectFrom('accounts').selectAll().where(isOurs).orderBy('username').execute(),
     log: logTable(db, organisationId),
 
-    rejections: {
-      add: (rejections) =>
-        db
-          .insertInto('rejections')
-          .values(rejections.map((rejection) => ({ ...rejection, organisationId })))
-          .execute(),
-      of: (changeIds) =>
-        db
-          .selectFrom('rejections')
-          .select(['changeId', 'result'])
-          .where(isOurs)
-          .where('changeId', '=', anyOf(changeIds))
-          .execute(),
-    },
-
     attachments: {
       add: (hash, bytes) =>
         db
