@@ -22,7 +22,9 @@ export type AssetRow =
   | (Parent & {
       type: 'primary';
       asset: Asset;
-      /** Or else it only holds secondaries that do. */ matches: boolean;
+
+      /** It passes the filters itself, rather than only holding secondaries that do. */
+      matches: boolean;
     })
   | (Placed & { type: 'secondary'; asset: Asset; last: boolean });
 
@@ -47,27 +49,27 @@ export function treeRows(
     else for (const { id } of primaries) addToGroup(members, id, asset);
   }
 
-  const parent = (group: string): Parent => ({
-    key: group,
-    group,
-    children: members.get(group)?.length ?? 0,
-    folded: folded.has(group),
-  });
-  const withChildren = (row: TreeRow & Parent): TreeRow[] => [
-    row,
-    ...(row.folded ? [] : (members.get(row.group) ?? [])).map((asset, index): TreeRow => ({
-      type: 'secondary',
-      key: `${row.group}/${asset.id}`,
-      group: row.group,
-      asset,
-      last: index === row.children - 1,
-    })),
-  ];
+  const rows: TreeRow[] = [];
+  function addGroup(group: string, primary?: Asset) {
+    const secondaries = members.get(group) ?? [];
+    const parent = { key: group, group, children: secondaries.length, folded: folded.has(group) };
+    rows.push(
+      primary
+        ? { type: 'primary', asset: primary, matches: matching.has(group), ...parent }
+        : { type: 'unlinked', ...parent },
+    );
+    if (parent.folded) return;
+    for (const asset of secondaries)
+      rows.push({
+        type: 'secondary',
+        key: `${group}/${asset.id}`,
+        group,
+        asset,
+        last: asset === secondaries.at(-1),
+      });
+  }
 
-  return sorted
-    .filter(({ id }) => matching.has(id) || members.has(id))
-    .flatMap((asset) =>
-      withChildren({ ...parent(asset.id), type: 'primary', asset, matches: matching.has(asset.id) }),
-    )
-    .concat(members.has(unlinkedGroup) ? withChildren({ ...parent(unlinkedGroup), type: 'unlinked' }) : []);
+  for (const asset of sorted) if (matching.has(asset.id) || members.has(asset.id)) addGroup(asset.id, asset);
+  if (members.has(unlinkedGroup)) addGroup(unlinkedGroup);
+  return rows;
 }

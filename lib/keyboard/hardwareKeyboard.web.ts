@@ -12,7 +12,8 @@ const isTyping = ({ target }: KeyboardEvent) =>
   target instanceof Element && target.matches('input, textarea');
 
 function shortcutFor(event: KeyboardEvent): Shortcut | undefined {
-  if (event.altKey) return undefined;
+  // A digit that is held a moment too long would answer the next question too.
+  if (event.altKey || (event.repeat && /^\d$/.test(event.key))) return undefined;
   // Shift is let through here, because some layouts need it for digits.
   if (!event.metaKey && !event.ctrlKey)
     return isPlainKey(event.key) && !isTyping(event) ? event.key : undefined;

@@ -80,7 +80,7 @@ test('digits belong to a text field while it has the focus, and a reload carries
   await page.keyboard.type('Buy 12 extinguishers');
   await page.keyboard.press('Enter');
   await expect(app.dialog).toBeHidden();
-  await expect(tick(app, '3 Buy 12 extinguishers')).toBeChecked();
+  await expect(tick(app, '4 Buy 12 extinguishers')).toBeChecked();
   await expect(app.main).toContainText('Not rated');
   for (const key of ['5', 'ArrowUp', '2', '5']) await page.keyboard.press(key);
   await expect(app.main).toContainText('10 Medium');
