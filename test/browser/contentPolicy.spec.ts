@@ -1,0 +1,27 @@
+import { routes } from '@/constants/routes';
+import { reportScenario } from '@/test/support/reportScenario';
+
+import { expect, test } from './support/fixtures';
+
+test('every screen and the PDF export run under the content policy, and a foreign script does not', async ({
+  app,
+}) => {
+  test.slow();
+  const { page } = app;
+  const violations: string[] = [];
+  await page.exposeFunction('report', (violation: string) => violations.push(violation));
+  await page.addInitScript(
+    `addEventListener('securitypolicyviolation', (event) => report(event.effectiveDirective + ' ' + event.blockedURI))`,
+  );
+
+  await app.start(reportScenario().scenario, '/soa');
+  await Promise.all([page.waitForEvent('download', { timeout: 60_000 }), app.press('Export PDF')]);
+  for (const { path } of Object.values(routes)) await app.goto(`/${path.split('/:')[0]}`);
+  expect(violations).toEqual([]);
+
+  await page.evaluate(
+    `document.body.append(Object.assign(document.createElement('script'), { text: 'window.ran = true' }))`,
+  );
+  await expect.poll(() => violations).toEqual(['script-src-elem inline']);
+  expect(await page.evaluate('window.ran')).toBeUndefined();
+});
