@@ -9,9 +9,11 @@ import type { Values } from '@/domain/records/types';
 const step = () => group({ label: line(), definition: text() });
 const scale = () => group({ step1: step(), step2: step(), step3: step(), step4: step(), step5: step() });
 
+export const maxReviewMonths = 60;
+
 export const criteriaFields = {
   acceptThreshold: preset(number({ min: 1, max: 25, whole: true }), 6),
-  reviewMonths: preset(number({ min: 1, max: 60, whole: true }), 12),
+  reviewMonths: preset(number({ min: 1, max: maxReviewMonths, whole: true }), 12),
   likelihood: scale(),
   impact: scale(),
 };

@@ -1,4 +1,4 @@
-import { monthsLater } from '@/domain/calendar';
+import { dayOf, daysLater, monthsLater } from '@/domain/calendar';
 import { pick } from '@/domain/collections';
 import { isSignatureOf, signatureOf } from '@/domain/organisation/signature';
 import type { Actor } from '@/domain/permissions/actor';
@@ -9,7 +9,7 @@ import { type Edit, edit, type WriteContext } from '@/domain/writing/edit';
 
 import type { Acceptance } from './acceptance';
 import { assessmentNames } from './assessment';
-import { criteriaOf } from './criteria';
+import { criteriaOf, maxReviewMonths } from './criteria';
 import { residualScoreOf } from './rating';
 import type { Risk } from './risk';
 
@@ -43,12 +43,22 @@ export function signingVerdict(
   );
 }
 
+/** Criteria that were saved after the signing may have replaced a longer interval. */
+function outlastsInterval({ acceptedAt, validUntil }: Acceptance, records: Records): boolean {
+  if (!acceptedAt || !validUntil) return false;
+  const changedSince = (records.get('criteria', 'criteria')?.updatedAt ?? '') > acceptedAt;
+  const months = changedSince ? maxReviewMonths : criteriaOf(records).reviewMonths;
+  // The signer's date can be ahead of the server's.
+  return validUntil > monthsLater(daysLater(dayOf(acceptedAt), 2), months);
+}
+
 /** The score counts as it was signed; the owner counts as stored, since the signer could have put any there. */
 export function acceptanceVerdict(acceptance: Acceptance, records: Records, actor: Actor): Verdict {
   const risk = records.stored('risks').get(acceptance.riskId ?? '');
   if (!risk) return { field: 'riskId', code: 'unknownRecord' };
   if (acceptance.acceptedBy !== actor.id || !isSignatureOf(actor, acceptance, records))
     return { code: 'notYourSignature' };
+  if (outlastsInterval(acceptance, records)) return { field: 'validUntil', code: 'invalid' };
   return signingVerdict(actor, risk, residualScoreOf(acceptance.assessment), records);
 }
 

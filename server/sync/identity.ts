@@ -9,6 +9,9 @@ import type { Change } from '@/domain/writing/edit';
 export const isReservedId = (kind: Kind, id: string): boolean =>
   (isKind(id) && id !== kind) || id in Object.prototype;
 
+/** A version near the largest number would leave none for those that follow. */
+const isBeyondCounting = (number: unknown) => typeof number === 'number' && number > 1_000_000;
+
 /** Devices number on their own. Where two chose the same, the later record gets the next free one and keeps it. */
 export function createRenumberer(atStart: Records) {
   const withNextNumber = createNumberer(atStart);
@@ -19,7 +22,7 @@ export function createRenumberer(atStart: Records) {
       !isEmpty(valueAt(record, field)) && !isNumberTaken(kind, record, records);
 
     if (before && !isFree(after)) return { ...after, [field]: valueAt(before, field) };
-    let record = after;
+    let record = isBeyondCounting(valueAt(after, field)) ? withNextNumber(kind, after) : after;
     while (!isFree(record)) record = withNextNumber(kind, after);
     return record;
   };

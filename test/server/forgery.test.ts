@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { accept } from '@/domain/risks/signing';
 import { stateOf } from '@/domain/risks/state';
 
-import { onBothStores } from './support/contract';
+import { onBothStores, start } from './support/contract';
 import { adding, changing, syncing } from './support/syncing';
 
 const rated = { likelihood: 4, impact: 4, resLikelihood: 3, resImpact: 4, assessmentId: 'first' };
@@ -70,6 +70,25 @@ onBothStores((test) => {
 
     expect(stateOf(rerated.data, (await owner.writeContext()).records)).toBe('assessed');
     expect(await officer.verdicts(changing(rerated, rated))).toEqual(['staleAssessment']);
+  });
+
+  test('an acceptance cannot outlast the review interval', async ({ officer, owner, clock }) => {
+    const risk = await officer.save(adding('risks', rated));
+    const [honest, tooLong] = [
+      await acceptance(owner, risk),
+      await acceptance(owner, risk, { validUntil: '2028-02-01' }),
+    ];
+    expect(await owner.verdicts(tooLong)).toEqual(['invalid']);
+
+    clock.pass({ minutes: 1 });
+    await officer.save(adding('criteria', { reviewMonths: 6 }, 'criteria'));
+    const forEver = await acceptance(owner, risk, { validUntil: '2099-12-31' });
+    expect(await owner.verdicts(honest, forEver)).toEqual(['applied', 'invalid']);
+  });
+
+  test('no version uses up the numbers', async ({ officer }) => {
+    const { data } = await officer.save(adding('scopeVersions', { version: 1e15, savedAt: start }));
+    expect(data.version).toBe(1);
   });
 
   test('a fourth link and a raised threshold are refused', async ({ officer }) => {
