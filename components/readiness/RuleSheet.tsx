@@ -15,7 +15,7 @@ import { useOpen } from '@/hooks/useOpen';
 interface Props {
   rule: Rule;
   title: string;
-  subtitle: string;
+  subtitle?: string;
   onClose: () => void;
   children?: ReactNode;
 }

@@ -1,0 +1,93 @@
+import { View } from 'react-native';
+
+import { Columns } from '@/components/ui/Columns';
+import { type IconName, IconTile } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/components/ui/tones';
+import { useWording } from '@/context/appearance';
+import { countsOf, figures, overdueFigures, totalOf } from '@/domain/dashboard/figures';
+import { metCount, readinessOf } from '@/domain/readiness/results';
+import { useHasPainted } from '@/hooks/useHasPainted';
+import { useIsms } from '@/hooks/useIsms';
+import { useOpen } from '@/hooks/useOpen';
+
+import { useOpenSum } from './Breakdown';
+
+interface TileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+function Tile({ icon, tone, label, value, onPress }: TileProps) {
+  return (
+    <Tap
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      className="grow flex-row flex-wrap items-center gap-x-3.5 gap-y-2 rounded-2xl border border-line bg-surface px-4 py-3.5 web:hover:border-accent"
+    >
+      <IconTile name={icon} tone={tone} />
+      <View className="shrink grow basis-36">
+        <Text variant="title">{value}</Text>
+        <Text variant="caption">{label}</Text>
+      </View>
+    </Tap>
+  );
+}
+
+function ReadinessTile() {
+  const { t } = useWording();
+  const isms = useIsms();
+  const open = useOpen();
+  const results = useHasPainted() ? readinessOf(isms) : undefined;
+  return (
+    <Tile
+      icon="ribbon-outline"
+      tone="accent"
+      label={t('dashboard.checksMet')}
+      value={results ? `${metCount(results)} / ${results.length}` : '…'}
+      onPress={() => open.screen('readiness')}
+    />
+  );
+}
+
+export function Tiles() {
+  const { t, number } = useWording();
+  const isms = useIsms();
+  const open = useOpen();
+  const openSum = useOpenSum();
+  const counts = countsOf(isms);
+  return (
+    <Columns minWidth={480}>
+      <Columns minWidth={130}>
+        <Tile
+          icon="warning-outline"
+          tone="danger"
+          label={t('dashboard.figures.highRisks')}
+          value={number(counts.highRisks)}
+          onPress={() => open.list(figures.highRisks)}
+        />
+        <Tile
+          icon="alarm-outline"
+          tone="warning"
+          label={t('dashboard.overdue')}
+          value={number(totalOf(overdueFigures, isms))}
+          onPress={() => openSum(t('dashboard.overdue'), overdueFigures)}
+        />
+      </Columns>
+      <Columns minWidth={130}>
+        <Tile
+          icon="shield-checkmark-outline"
+          tone="success"
+          label={t('dashboard.figures.implementedControls')}
+          value={`${number(counts.implementedControls)} / ${number(counts.applicableControls)}`}
+          onPress={() => open.list(figures.implementedControls)}
+        />
+        <ReadinessTile />
+      </Columns>
+    </Columns>
+  );
+}
