@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CriteriaScreen } from '@/components/criteria/CriteriaScreen';
 import { DashboardScreen } from '@/components/dashboard/DashboardScreen';
+import { MyWorkScreen } from '@/components/myWork/MyWorkScreen';
 import { ReadinessScreen } from '@/components/readiness/ReadinessScreen';
 import { ScopeScreen } from '@/components/scope/ScopeScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
@@ -10,21 +11,22 @@ import { Workbench } from '@/components/workbench/Workbench';
 import { WorkflowScreen } from '@/components/workflow/WorkflowScreen';
 import { Workshop } from '@/components/workshop/Workshop';
 import type { RouteName } from '@/constants/routes';
+import { mapValues } from '@/domain/collections';
 
 import { frame } from './frame';
 import { dashboardNotices } from './notices';
 import { settingsSections } from './settings';
 
-const registerScreens = Object.entries(frame.registers).map(
-  ([kind, register]) =>
-    [kind, <Workbench key={kind} register={register as Register<RegisterKind>} />] as const,
-);
+const registerScreens = mapValues(frame.registers, (register, kind) => (
+  <Workbench key={kind} register={register as Register<RegisterKind>} />
+));
 
 /** What each route shows. */
-export const screens: Partial<Record<RouteName, ReactElement>> = {
-  ...Object.fromEntries(registerScreens),
+export const screens: Record<RouteName, ReactElement> = {
+  ...registerScreens,
   dashboard: <DashboardScreen notices={dashboardNotices} />,
   workflow: <WorkflowScreen />,
+  myWork: <MyWorkScreen />,
   workshop: <Workshop />,
   readiness: <ReadinessScreen />,
   scope: <ScopeScreen />,

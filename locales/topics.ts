@@ -19,6 +19,7 @@ export * from './incidents';
 export * from './licence';
 export * from './history';
 export * from './measures';
+export * from './myWork';
 export * from './objectives';
 export * from './organisation';
 export * from './problems';

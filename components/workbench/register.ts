@@ -66,7 +66,7 @@ export interface DetailTab {
 
 /** The registers, and what features add to every one of them. Listed once, in `app/`. */
 export interface Frame {
-  registers: { [K in RegisterKind]?: Register<K> };
+  registers: { [K in RegisterKind]: Register<K> };
   tabs: readonly DetailTab[];
   listMenus: readonly ComponentType<{ selection: Selection }>[];
   recordMenus: readonly ComponentType<{ entry: Entry }>[];

@@ -1,5 +1,6 @@
+import { present } from '@/domain/collections';
 import { isSignatureOf } from '@/domain/organisation/signature';
-import type { Actor } from '@/domain/permissions/actor';
+import type { Actor, Role } from '@/domain/permissions/actor';
 import type { Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
 
@@ -17,6 +18,9 @@ function furtherApprover({ kind, id }: Subject, records: Records): 'auditor' | '
   if (kind === 'audits') return 'auditor';
   return kind === 'documents' && records.stored(kind).get(id)?.kind !== 'policy' ? 'officer' : undefined;
 }
+
+export const approverRoles = (subject: Subject, records: Records): Role[] =>
+  present(['management', furtherApprover(subject, records)]);
 
 const refusals = { auditor: 'auditorApproves', officer: 'officerApproves' } as const;
 
