@@ -38,14 +38,18 @@ export const SyncBanner = inServerMode(function SyncBanner({ sync }) {
       <Notice
         {...look}
         text={present([text, cause]).join('\n')}
-        action={dialogs.map(({ label, Dialog }) => (
-          <Button
-            key={label}
-            variant="link"
-            label={label}
-            onPress={() => showDialog((close) => <Dialog sync={sync} onClose={close} />)}
-          />
-        ))}
+        action={
+          <View className="flex-row">
+            {dialogs.map(({ label, Dialog }) => (
+              <Button
+                key={label}
+                variant="link"
+                label={label}
+                onPress={() => showDialog((close) => <Dialog sync={sync} onClose={close} />)}
+              />
+            ))}
+          </View>
+        }
       />
     </View>
   );
