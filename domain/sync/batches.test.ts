@@ -10,6 +10,6 @@ test('a batch holds at most 1,000 items', () => {
 });
 
 test('a batch holds at most 1 MB in UTF-8, and a larger item travels alone', () => {
-  const large = 'ü'.repeat(200_000);
+  const large = '€'.repeat(150_000);
   expect(lengthsOf([large, large, large, large.repeat(3), ''])).toEqual([2, 1, 1, 1]);
 });

@@ -19,13 +19,13 @@ export function isDue({ kind, record, queued }: Copy, stateOf: (id: string) => S
 }
 
 /** Marks a draft as sent. One that is under way keeps its id, so the server knows it again. */
-export function dispatched(copy: Copy, userId: string, newId: () => string): Copy {
+export function dispatched(copy: Copy, userId: string, changeId: string): Copy {
   const { kind, record, queued: { base, sent } = {} } = copy;
   if (sent) return copy;
   if (base && sameContent(kind, base, record)) return withdrawn(copy) ?? copy;
   return isSigned(kind) && record.updatedBy !== userId
     ? { ...copy, queued: { base, refusal: { code: 'awaitsSigner' } } }
-    : { ...copy, queued: { base, sent: { changeId: newId() } } };
+    : { ...copy, queued: { base, sent: { changeId } } };
 }
 
 /** A change as it travels, with the files that have to be on the server before it. */

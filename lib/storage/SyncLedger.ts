@@ -1,4 +1,4 @@
-import { blankValues, kinds } from '@/domain/records/descriptions';
+import { blankValues, fieldsOf, kinds } from '@/domain/records/descriptions';
 import type { Kind, RecordOf } from '@/domain/records/types';
 import type { Copy, Queued } from '@/domain/sync/copy';
 import type { Cursor } from '@/domain/sync/cursor';
@@ -29,7 +29,7 @@ const positionKey = 'sync/position';
 const mostFormerRevs = 200;
 
 /** A field that the other side's release does not know yet is blank. */
-export const withBlanks = (kind: Kind, record: RecordOf): RecordOf => ({ ...blankValues(kind), ...record });
+export const withBlanks = (kind: Kind, record: RecordOf): RecordOf => fieldsOf(kind).every(({ name }) => name in record) ? record : { ...blankValues(kind), ...record };
 
 function revive({ queued, ...item }: QueueItem): QueueItem {
   const { base, theirs } = queued;

@@ -58,9 +58,10 @@ async function deliver(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anch
 function nextRound({ replica, context }: SyncParts): Copy[] {
   const { actor, newId } = context();
   const round: Copy[] = [];
+  const roundId = newId();
   for (const id of replica.ledger.queue.keys()) {
     const copy = replica.queuedCopy(id);
-    if (copy && isDue(copy, replica.stateOf)) round.push(dispatched(copy, actor.id, newId));
+    if (copy && isDue(copy, replica.stateOf)) round.push(dispatched(copy, actor.id, `${roundId}.${round.length}`));
     if (round.length === changesPerRound) break;
   }
   return round;
