@@ -22,7 +22,7 @@ export function Stages() {
     case 'loading':
       return null;
     case 'firstLaunch':
-      return <FirstLaunch last={stage.last} expired={stage.expired} />;
+      return <FirstLaunch {...stage} />;
     case 'elsewhere':
       return (
         <EmptyState icon="browsers-outline" title={t('shell.elsewhere')} text={t('shell.elsewhereHint')}>

@@ -62,6 +62,11 @@ export const signOut = {
   here: ['Sign out', 'Abmelden'],
   everywhere: ['Sign out everywhere', 'Überall abmelden'],
   erase: ['Sign out and erase', 'Abmelden und Daten löschen'],
+  eraseCopy: ['Erase this device’s copy', 'Kopie auf diesem Gerät löschen'],
+  anyUnsentLost: [
+    'Any change that has not reached the server will be lost.',
+    'Änderungen, die den Server nicht erreicht haben, gehen verloren.',
+  ],
   hints: {
     here: [
       'This device keeps its copy of the records for your next sign-in. On a shared device, choose “Sign out and erase”.',

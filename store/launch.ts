@@ -14,6 +14,8 @@ export interface SignedOut {
   last?: SignIn;
   /** It was the server that ended the session. */
   expired?: boolean;
+  /** The device no longer holds that account's copy. */
+  erased?: boolean;
 }
 
 export type Stage =
@@ -133,12 +135,16 @@ export const createLaunchStore = (device: Database, services: Services) =>
       leaveServer: () => pointers.setSignIn(undefined).then(() => get().start()),
 
       async signOut(kind) {
-        const workspace = current();
-        const session = workspace?.sync?.session;
-        if (!session) return;
-        if (kind === 'everywhere') await session.backend.call('POST /auth/logout-everywhere');
-        if (kind === 'erase') await workspace.close().then(() => eraseWorkspace(workspace.info, services));
-        await showSignIn(session.signIn);
+        const { stage } = get();
+        const session = current()?.sync?.session;
+        const last = stage.name === 'firstLaunch' ? stage.last : session?.signIn;
+        if (!last) return;
+        if (kind === 'everywhere') await session?.backend.call('POST /auth/logout-everywhere');
+        if (kind !== 'erase') return showSignIn(last);
+        await current()?.close();
+        await eraseWorkspace(serverInfo(last, services), services);
+        await pointers.setSignIn(undefined);
+        await enter({ name: 'firstLaunch', last, erased: true });
       },
 
       async eraseStandalone() {

@@ -33,14 +33,15 @@ export function SignOutDialog({
   kind,
   onClose,
 }: {
-  sync: Sync;
+  /** Absent for someone who is signed out already. */
+  sync?: Sync;
   kind: SignOutKind;
   onClose: () => void;
 }) {
   const { t } = useWording();
   const { signOut } = useStores().launch.getState();
   const { showError } = useToast();
-  const label = t(`signOut.${kind}`);
+  const label = t(sync ? `signOut.${kind}` : 'signOut.eraseCopy');
   return (
     <ConfirmDialog
       title={label}
@@ -51,7 +52,11 @@ export function SignOutDialog({
       onConfirm={() => signOut(kind).catch((error: unknown) => showError(label, error))}
       onClose={onClose}
     >
-      <UnsentNotice sync={sync} lost={kind === 'erase'} />
+      {sync ? (
+        <UnsentNotice sync={sync} lost={kind === 'erase'} />
+      ) : (
+        <Notice tone="danger" text={t('signOut.anyUnsentLost')} />
+      )}
     </ConfirmDialog>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { SignOutDialog } from '@/components/account/SignOutDialog';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
@@ -28,7 +29,24 @@ function Standalone() {
   );
 }
 
-export function FirstLaunch({ last, expired }: SignedOut) {
+/** For someone who can no longer sign in, such as after leaving the organisation. */
+function EraseCopy() {
+  const { t } = useWording();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="link"
+        icon="trash-outline"
+        label={t('signOut.eraseCopy')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <SignOutDialog kind="erase" onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+export function FirstLaunch({ last, expired, erased }: SignedOut) {
   const { t } = useWording();
   const [mode, setMode] = useState<Mode>(last ? 'server' : 'standalone');
   return (
@@ -48,6 +66,7 @@ export function FirstLaunch({ last, expired }: SignedOut) {
           <Text variant="caption" className="text-center">
             {t('signIn.hint')}
           </Text>
+          {last && !erased && <EraseCopy />}
         </>
       )}
     </Welcome>

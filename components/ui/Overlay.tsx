@@ -18,8 +18,13 @@ interface Props {
 /** A layer above the screen. It holds the focus, closes on Escape and Back, and suspends the shortcuts below. */
 export function Overlay({ label, dimmed, onClose, onPressOutside, children }: Props) {
   const layer = useId();
-  const { layers } = useStores();
+  const { layers, toast } = useStores();
   useEffect(() => layers.getState().push(layer), [layers, layer]);
+  useEffect(() => {
+    // An earlier confirmation would follow into the sheet, and on a phone cover its fields.
+    const { message, dismiss } = toast.getState();
+    if (dimmed && message?.tone === 'success') dismiss();
+  }, [toast, dimmed]);
 
   return (
     <Modal

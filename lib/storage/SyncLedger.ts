@@ -29,7 +29,8 @@ const positionKey = 'sync/position';
 const mostFormerRevs = 200;
 
 /** A field that the other side's release does not know yet is blank. */
-export const withBlanks = (kind: Kind, record: RecordOf): RecordOf => fieldsOf(kind).every(({ name }) => name in record) ? record : { ...blankValues(kind), ...record };
+export const withBlanks = (kind: Kind, record: RecordOf): RecordOf =>
+  fieldsOf(kind).every(({ name }) => name in record) ? record : { ...blankValues(kind), ...record };
 
 function revive({ queued, ...item }: QueueItem): QueueItem {
   const { base, theirs } = queued;

@@ -61,7 +61,8 @@ function nextRound({ replica, context }: SyncParts): Copy[] {
   const roundId = newId();
   for (const id of replica.ledger.queue.keys()) {
     const copy = replica.queuedCopy(id);
-    if (copy && isDue(copy, replica.stateOf)) round.push(dispatched(copy, actor.id, `${roundId}.${round.length}`));
+    if (copy && isDue(copy, replica.stateOf))
+      round.push(dispatched(copy, actor.id, `${roundId}.${round.length}`));
     if (round.length === changesPerRound) break;
   }
   return round;

@@ -1,4 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import { TOTP } from 'otpauth';
+
+import { Scenario } from '@/dev/Scenario';
+import { pdfOf, storedPdf } from '@/test/support/files';
 
 import { expect, submitSignIn, test } from './support/team';
 
@@ -97,4 +102,39 @@ test('a standalone workspace moves to the server, and erasing the device warns a
   switches.offline = false;
   await submitSignIn(app, logins.officer);
   await expect(app.row('R-001')).toContainText('Made alone');
+});
+
+test('a backup fetches a colleague’s file, and moves with it into an empty organisation', async ({
+  startTeam,
+}) => {
+  const bytes = pdfOf(2_000_000);
+  const file = storedPdf('Policy.pdf', bytes);
+  const scenario = new Scenario();
+  scenario.add('documents', { title: 'Policy', attachments: [file] });
+  const empty = await startTeam();
+  const { logins } = await empty.addOrganisation({ scenario, files: [bytes] });
+
+  const source = await empty.device(logins.officer);
+  await source.openModule('Settings');
+  await expect(source.button('Move a backup in')).toBeHidden();
+  await source.press('Export backup');
+  const [download] = await Promise.all([source.page.waitForEvent('download'), source.press('Export')]);
+
+  const target = await empty.device(empty.logins.officer);
+  await target.openModule('Settings');
+  const [chooser] = await Promise.all([
+    target.page.waitForEvent('filechooser'),
+    target.press('Move a backup in'),
+  ]);
+  await chooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: await readFile(await download.path()),
+  });
+  await target.press('Move a backup in', target.dialog);
+  await expect(target.message('Workspace moved in')).toBeVisible();
+  const arrived = await (
+    await empty.signInAs('auditor')
+  ).call('GET /attachments/:hash', undefined, { hash: file.hash });
+  expect(storedPdf('Policy.pdf', arrived)).toEqual(file);
 });

@@ -36,6 +36,17 @@ test('signing out works offline and forgets the token, and erasing leaves no rec
   expect(everything()).not.toContain('Ransomware');
 });
 
+test('someone whose account was deactivated can still erase their copy', async () => {
+  const { server, officer, deviceOf } = await team();
+  const auditor = await deviceOf('auditor');
+  const stored = auditor.services.databases.get(auditor.workspace.info.database);
+  await officer.call('PATCH /accounts/:userId', { active: false }, { userId: server.logins.auditor.userId });
+  await auditor.sync();
+  await atSignIn(auditor);
+  await auditor.launch.signOut('erase');
+  expect(stored?.size).toBe(0);
+});
+
 test('a second factor that becomes required stops sync and keeps the queue', async () => {
   const { officer, deviceOf } = await team();
   const owner = await deviceOf('riskOwner');
