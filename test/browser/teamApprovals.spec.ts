@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+
+import { pdfOf } from '@/test/support/files';
+
+import type { Bergfried } from './support/Bergfried';
+import { expect, test } from './support/team';
+
+async function attach(app: Bergfried, name: string, buffer: Buffer) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('Add file')]);
+  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer });
+  await app.button(`Remove ${name}`).waitFor();
+  await app.save();
+}
+
+test('a colleague sees who approved a policy and what changed since, and gets its earlier file', async ({
+  startTeam,
+}) => {
+  const { device, logins } = await startTeam();
+  const approved = Buffer.from(pdfOf(500));
+
+  const manager = await device(logins.management);
+  await manager.openModule('Documents & evidence');
+  await manager.press('New document');
+  await manager.fill('Title', 'Security policy');
+  await attach(manager, 'First.pdf', approved);
+  await manager.press('Approve');
+  await manager.press('Sign and approve');
+  await manager.press('Remove First.pdf');
+  await attach(manager, 'Second.pdf', Buffer.from(pdfOf(600)));
+  await expect(manager.row('Security policy').getByRole('img', { name: 'Pending' })).toBeHidden();
+
+  const auditor = await device(logins.auditor);
+  await auditor.openModule('Documents & evidence');
+  await auditor.row('Security policy').click();
+  await expect(auditor.detail.getByRole('group', { name: 'Changed since version 1' })).toContainText(
+    /Removed.*First\.pdf.*Added.*Second\.pdf/,
+  );
+  const [download] = await Promise.all([
+    auditor.page.waitForEvent('download'),
+    auditor.press('Save a copy of First.pdf'),
+  ]);
+  expect(await readFile(await download.path())).toEqual(approved);
+
+  await auditor.openTab('History');
+  await expect(auditor.detail.getByRole('article').filter({ hasText: 'Management' })).toHaveCount(3);
+  await expect(auditor.detail).toContainText('Version 1 approved');
+});
