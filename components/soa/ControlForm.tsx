@@ -12,7 +12,7 @@ import { answerOf } from '@/domain/wording/values';
 const { Field, useValues } = formFor('controls');
 
 /** Some catalogues put a whole requirement into the title, which the header cuts short. */
-const longTitle = 80;
+const longTitle = 55;
 
 function Naming() {
   return (
@@ -34,7 +34,9 @@ export function ControlForm({ record }: Partial<RecordProps<'controls'>>) {
   return (
     <>
       {!record && <Naming />}
-      {record && record.title.length > longTitle && <Text selectable>{record.title}</Text>}
+      {record && record.title.length > longTitle && record.title !== record.description && (
+        <Text selectable>{record.title}</Text>
+      )}
       <Field name="applicable" />
       <Field name="justification" />
       {applicable === true && <Field name="inclusionReasons" />}
