@@ -5,8 +5,10 @@ import { Scenario } from '@/dev/Scenario';
 import { isBackupDue } from '@/domain/backup/rules';
 import { kinds } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
-import { policyPdf, smallIsms } from '@/test/support/backups';
+import { collect, policyPdf, restoreInMemory, smallIsms } from '@/test/support/backups';
 import { deviceWith } from '@/test/support/failingDevice';
+import { pickedFile, storedPdf } from '@/test/support/files';
+import { team } from '@/test/sync/team';
 
 const contentOf = (records: Records) => kinds.map((kind) => records.stored(kind).stored);
 
@@ -87,10 +89,23 @@ test('once read-only, a backup goes only into an empty app, which stays read-onl
   expect(app.records.all('risks')).toHaveLength(1);
 });
 
-test('a restore never replaces what is shared with colleagues', async () => {
-  const { app } = await deviceWith(smallIsms());
-  app.workspace.actor.setState({ mode: 'server' });
-  await expect(app.restore(otherIsms())).rejects.toThrow('backup.obstacles.shared');
+test('in server mode a backup fetches history and files, and a restore never replaces the shared records', async () => {
+  const { tablet, laptop, id } = await team();
+  await laptop.workspace.blobs.put(policyPdf);
+  await laptop.add('documents', { title: 'Policy', attachments: [storedPdf('Policy.pdf', policyPdf)] });
+  await laptop.set('risks', id, { title: 'Theirs' });
+  await laptop.sync();
+  await tablet.sync();
+  let bytes = Buffer.alloc(0);
+  tablet.services.files.save = async ({ parts }) => void (bytes = Buffer.concat(await collect(parts)));
+  const { exportFrom, prepareRestore } = tablet.stores.backups.getState();
+  await exportFrom(tablet.workspace);
+
+  const { storage, gaps } = await restoreInMemory(bytes);
+  expect(gaps).toEqual({ missingFiles: [], unreadable: 0 });
+  expect(await storage.history.of(id)).toHaveLength(2);
+  const restore = await prepareRestore(pickedFile('backup.json', bytes));
+  await expect(restore.apply()).rejects.toThrow('backup.obstacles.shared');
 });
 
 test('the date of the last backup survives a restart, and a full device can still make one', async () => {
