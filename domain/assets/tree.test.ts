@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { Scenario } from '@/dev/Scenario';
+import { timelineOf } from '@/domain/history/timeline';
 import { type Filters, selection } from '@/domain/lists/list';
 import { count, select } from '@/domain/lists/select';
 import { riskList } from '@/domain/risks/list';
+import { wordingFor } from '@/domain/wording/wording';
 
 import { dropEdits, dropFor, markOn } from './drop';
 import { assetList } from './list';
@@ -127,6 +129,15 @@ describe('the order', () => {
       }),
       { seed: 7, numRuns: 40 },
     );
+  });
+
+  test('leaves no empty line in the asset’s history', () => {
+    const scenario = estate();
+    const record = inOrder(scenario)[0]!;
+    move(scenario, 0, 1, 'after');
+    const history = scenario.history.filter(({ id }) => id === record.id);
+    const timeline = timelineOf({ kind: 'assets', record }, history, scenario.records, wordingFor('en'));
+    expect(timeline).toMatchObject([{ event: 'created' }]);
   });
 
   test('survives a hundred moves into the same gap', () => {

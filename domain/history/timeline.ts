@@ -21,6 +21,10 @@ export interface TimelineItem {
   comparison?: Comparison;
 }
 
+/** Moving an asset in the tree changes no field that a reader sees. */
+const tellsSomething = ({ event, fields }: HistoryEntry) =>
+  event !== 'changed' || Object.keys(fields).length > 0;
+
 /** Newest first. */
 export function timelineOf(
   { kind, record }: Entry,
@@ -42,7 +46,7 @@ export function timelineOf(
     ({ key: who.id, at: at ?? '', who, event: 'signed', label, note }) as const;
 
   const items: TimelineItem[] = [
-    ...history.map((entry, index) => ({
+    ...history.filter(tellsSomething).map((entry, index) => ({
       key: String(index),
       at: entry.at,
       who: {
