@@ -1,4 +1,5 @@
 import { Submit } from '@/components/account/Submit';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useStores } from '@/context/app';
@@ -20,6 +21,7 @@ export function StandaloneSetup() {
       <Text variant="caption" className="text-center">
         {t('launch.staysHere')}
       </Text>
+      <RestoreButton variant="link" />
     </>
   );
 }
