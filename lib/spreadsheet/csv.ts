@@ -34,7 +34,8 @@ function delimiterOf(text: string): string {
       0,
       ...[...groupBy(parted, (row) => row.length).values()].map((rows) => rows.length),
     );
-    return alike - (errors.length > 0 ? 0.5 : 0);
+    // A share, because a wrong delimiter breaks cells with several lines into more rows.
+    return (alike - (errors.length > 0 ? 0.5 : 0)) / data.length;
   });
   return delimiters[scores.indexOf(Math.max(...scores))] ?? '\t';
 }
