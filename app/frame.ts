@@ -7,6 +7,8 @@ import { connectionsTab } from '@/components/connections/connectionsTab';
 import { documentRegister } from '@/components/documents/documentRegister';
 import { evidenceTab } from '@/components/evidence/evidenceTab';
 import { ExportMenuItems } from '@/components/export/ExportMenuItems';
+import { FrameworkSections } from '@/components/frameworks/FrameworkSections';
+import { OpenCheckItem } from '@/components/frameworks/grundschutz/CheckActions';
 import { DeletedRecordsItem } from '@/components/history/DeletedRecords';
 import { historyTab } from '@/components/history/historyTab';
 import { ImportButton, ImportMenuItem } from '@/components/import/ImportActions';
@@ -51,7 +53,7 @@ export const frame: Frame = {
     ExportMenuItems,
     DeletedRecordsItem,
   ],
-  recordMenus: [WorkshopRecordItem, RecordReportItem],
+  recordMenus: [OpenCheckItem, WorkshopRecordItem, RecordReportItem],
   emptyActions: [WorkshopButton, StarterButton, ImportButton],
-  formSections: [ApprovalSection],
+  formSections: [FrameworkSections, ApprovalSection],
 };

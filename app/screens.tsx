@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CriteriaScreen } from '@/components/criteria/CriteriaScreen';
 import { DashboardScreen } from '@/components/dashboard/DashboardScreen';
+import { CheckScreen } from '@/components/frameworks/grundschutz/CheckScreen';
 import { MyWorkScreen } from '@/components/myWork/MyWorkScreen';
 import { ReadinessScreen } from '@/components/readiness/ReadinessScreen';
 import { ScopeScreen } from '@/components/scope/ScopeScreen';
@@ -28,6 +29,7 @@ export const screens: Record<RouteName, ReactElement> = {
   workflow: <WorkflowScreen />,
   myWork: <MyWorkScreen />,
   workshop: <Workshop />,
+  requirementChecks: <CheckScreen />,
   readiness: <ReadinessScreen />,
   scope: <ScopeScreen />,
   criteria: <CriteriaScreen />,

@@ -14,6 +14,7 @@ export const routes = {
   risks: { path: 'risks/:id?', icon: 'warning-outline' },
   workshop: { path: 'workshop', icon: 'color-wand-outline', under: 'risks' },
   controls: { path: 'soa/:id?', icon: 'shield-checkmark-outline' },
+  requirementChecks: { path: 'grundschutz/:id?', icon: 'checkbox-outline' },
   objectives: { path: 'objectives/:id?', icon: 'flag-outline' },
   measures: { path: 'measures/:id?', icon: 'construct-outline' },
   documents: { path: 'documents/:id?', icon: 'folder-open-outline' },

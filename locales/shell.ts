@@ -41,6 +41,7 @@ export const routes = {
   risks: ['Risks', 'Risiken'],
   workshop: ['Risk workshop', 'Risiko-Workshop'],
   controls: ['SoA', 'SoA'],
+  requirementChecks: ['Grundschutz check', 'Grundschutz-Check'],
   objectives: ['Objectives', 'Ziele'],
   measures: ['Measures', 'Maßnahmen'],
   documents: ['Documents & evidence', 'Dokumente & Nachweise'],

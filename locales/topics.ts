@@ -14,6 +14,7 @@ export * from './criteria';
 export * from './dashboard';
 export * from './documents';
 export * from './files';
+export * from './frameworks';
 export * from './importing';
 export * from './incidents';
 export * from './licence';

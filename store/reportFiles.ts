@@ -13,6 +13,7 @@ import {
   type ReportSource,
 } from '@/domain/reports/report';
 import { sheetsOf } from '@/domain/reports/sheets';
+import { currentSince } from '@/domain/risks/criteria';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Services } from '@/lib/services';
 import { writeXlsx, xlsxMime } from '@/lib/spreadsheet/writeXlsx';
@@ -65,7 +66,10 @@ export async function saveReport(
     ? undefined
     : approvalCovering(definition, given.isms.records, given.subjectId);
   const frozen = standing && (await readFrozen(standing, means.workspace));
-  const source = { ...given, ...(standing && frozen && asApproved(standing, frozen)) };
+  const changes = definition.looksBack
+    ? await readChanges(currentSince(given.isms), means.workspace).catch(() => undefined)
+    : given.changes;
+  const source = { ...given, changes, ...(standing && frozen && asApproved(standing, frozen)) };
   const name = fileNameOf(definition, format, source);
   const bytes = await renderReport(composeReport(definition, source), format, means);
   await means.services.files.save({ name, mime: mimes[format], parts: [bytes] });

@@ -11,6 +11,7 @@ import { useField } from '@/components/workbench/form/Field';
 import { useWording } from '@/context/appearance';
 import { type Clause, clauseNumbers, clausesByChapter, clausesInShort } from '@/domain/audits/clauses';
 import { idsIn } from '@/domain/records/values';
+import { useOffer } from '@/hooks/useOffer';
 
 interface PickerProps {
   title: string;
@@ -78,6 +79,7 @@ export function ClausesField() {
   const { option } = useWording();
   const { label, value, onChange, error, readOnly } = useField('clauses');
   const [picking, setPicking] = useState(false);
+  if (!useOffer('clausePicker')) return null;
   const chosen = idsIn(value);
   const numbers = clausesInShort(chosen);
   return (

@@ -5,8 +5,9 @@ import { RecordLine } from '@/components/workbench/RecordLine';
 import type { DetailTab } from '@/components/workbench/register';
 import { useWording } from '@/context/appearance';
 import { groupBy } from '@/domain/collections';
+import { isShown } from '@/domain/frameworks/chosen';
 import { sortedBy } from '@/domain/lists/sorting';
-import { describe } from '@/domain/records/descriptions';
+import { describe, fieldOf } from '@/domain/records/descriptions';
 import { type Connection, linksFrom, linksTo } from '@/domain/records/links';
 import { refOf } from '@/domain/records/titles';
 import type { Entry, Kind } from '@/domain/records/types';
@@ -38,9 +39,13 @@ function Group({ title, holder, connections }: GroupProps) {
 function Connections({ entry }: { entry: Entry }) {
   const { t } = useWording();
   const { records } = useIsms();
-  const outgoing = linksFrom(entry, records);
+  const outgoing = linksFrom(entry, records).filter(({ field }) =>
+    isShown(fieldOf(entry.kind, field), records),
+  );
   // Signatures and measurements have no screen of their own: they stand on their parent's.
-  const incoming = linksTo(entry, records).filter(({ kind }) => !describe(kind).parentField);
+  const incoming = linksTo(entry, records).filter(
+    ({ kind, field }) => !describe(kind).parentField && isShown(fieldOf(kind, field), records),
+  );
   const hasChain = entry.kind === 'risks' || entry.kind === 'controls';
   if (!hasChain && outgoing.length + incoming.length === 0)
     return (

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { FileList } from '@/components/workbench/files/FileList';
 import { useWording } from '@/context/appearance';
+import { shownFieldsOf } from '@/domain/frameworks/chosen';
 import { pastValueInWords } from '@/domain/history/differences';
-import { fieldsOf } from '@/domain/records/descriptions';
 import type { StoredFile } from '@/domain/records/files';
 import { type Kind, valueAt } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
@@ -18,7 +18,7 @@ export function RecordValues({ kind, values }: { kind: Kind; values: object }) {
   const { records } = useIsms();
   return (
     <View className="flex-row flex-wrap gap-4">
-      {fieldsOf(kind).map((field) => {
+      {shownFieldsOf(kind, records).map((field) => {
         const value = valueAt(values, field.name);
         const words = field.internal ? '' : pastValueInWords(field, value, wording, records);
         if (!words) return null;

@@ -8,7 +8,7 @@ import { headerDepth, noHeader } from '@/domain/import/layout/headerRow';
 import { type Layout, layoutOf, shownColumns, withColumn } from '@/domain/import/layout/layout';
 import type { ImportRequest } from '@/domain/import/preview';
 import { filledCells } from '@/domain/import/table';
-import { targetsOf } from '@/domain/import/targets';
+import { shownTargetsOf } from '@/domain/import/targets';
 import { excerpt } from '@/domain/import/words';
 import { useIsms } from '@/hooks/useIsms';
 
@@ -30,7 +30,10 @@ export function LayoutForm({
     value: index,
     label: `${t('importing.line', { line: row.line })}: ${excerpt(filledCells(row).join(', '))}`,
   }));
-  const targets = targetsOf(kind).map((target) => ({ value: target.name, label: target.label(wording) }));
+  const targets = shownTargetsOf(kind, records).map((target) => ({
+    value: target.name,
+    label: target.label(wording),
+  }));
 
   return (
     <>

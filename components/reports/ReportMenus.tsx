@@ -16,7 +16,7 @@ export function ListReportsItem({ selection }: { selection: Selection }) {
   const wording = useWording();
   const { records } = useIsms();
   const showDialog = useShowDialog();
-  const reports = reportCatalogue.filter(({ list }) => list?.kind === selection.list.kind);
+  const reports = reportCatalogue(records).filter(({ list }) => list?.kind === selection.list.kind);
   if (reports.length === 0) return null;
 
   const title = wording.t('reports.many');

@@ -86,7 +86,7 @@ export function ReportsPanel() {
   const [language = ownLanguage, setLanguage] = useState<Language>();
   const wording = wordingFor(language);
   const cards = (perRecord: boolean) =>
-    reportCatalogue
+    reportCatalogue(records)
       .filter((report) => Boolean(subjectsOf(report, records)) === perRecord)
       .map((report) => <CatalogueCard key={report.title} report={report} wording={wording} />);
 

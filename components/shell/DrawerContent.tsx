@@ -8,13 +8,17 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { type RouteName, routes } from '@/constants/routes';
 import { useWording } from '@/context/appearance';
+import { useRouteFilter } from '@/hooks/useOffer';
 import { useOpen } from '@/hooks/useOpen';
 
 import { ProfileFooter } from './ProfileFooter';
 
 const groups = [
   { phase: undefined, names: ['dashboard', 'workflow', 'myWork'] },
-  { phase: 'plan', names: ['scope', 'assets', 'threats', 'risks', 'controls', 'objectives'] },
+  {
+    phase: 'plan',
+    names: ['scope', 'assets', 'threats', 'risks', 'controls', 'requirementChecks', 'objectives'],
+  },
   { phase: 'do', names: ['measures', 'documents', 'incidents'] },
   { phase: 'check', names: ['audits', 'reviews', 'readiness'] },
   { phase: 'act', names: ['actions'] },
@@ -44,6 +48,7 @@ const DrawerEntry = memo(function DrawerEntry({ name, active }: { name: RouteNam
 
 export const DrawerContent = memo(function DrawerContent({ current }: { current: RouteName }) {
   const { t } = useWording();
+  const isAvailable = useRouteFilter();
   const route = routes[current];
   const active = 'under' in route ? route.under : current;
   return (
@@ -64,7 +69,7 @@ export const DrawerContent = memo(function DrawerContent({ current }: { current:
                 {t(`phases.${phase}`)}
               </Text>
             )}
-            {names.map((name) => (
+            {names.filter(isAvailable).map((name) => (
               <DrawerEntry key={name} name={name} active={name === active} />
             ))}
           </View>

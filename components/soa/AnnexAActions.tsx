@@ -5,6 +5,7 @@ import { annexARefs, completeAnnexA, missingAnnexARefs } from '@/domain/controls
 import { mayAdd } from '@/domain/permissions/grants';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
+import { useOffer } from '@/hooks/useOffer';
 import { useWrite } from '@/hooks/useWrite';
 
 function useCompleteAnnexA() {
@@ -12,7 +13,7 @@ function useCompleteAnnexA() {
   const write = useWrite();
   const disabled = !mayAdd(useActor(), 'controls');
   const count = missingAnnexARefs(useIsms().records).length;
-  if (count === 0) return undefined;
+  if (!useOffer('annexA') || count === 0) return undefined;
   return {
     icon: 'list-outline',
     label:

@@ -1,3 +1,4 @@
+import { frameworkFields } from '@/domain/frameworks/fields';
 import type { Description } from '@/domain/records/description';
 import {
   choice,
@@ -46,6 +47,7 @@ export const assetFields = {
   fields: rows({ name: line(), value: line() }),
   /** Fractional, so that reordering writes one record. Empty until the asset is first moved. */
   sortIndex: internal(number()),
+  ...frameworkFields('assets'),
 };
 
 export type Asset = RecordOf<'assets'>;

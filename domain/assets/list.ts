@@ -1,3 +1,4 @@
+import { frameworkFacets } from '@/domain/frameworks/facets';
 import { type ListSpec, optionsOf } from '@/domain/lists/list';
 import { commonSorts } from '@/domain/lists/sorting';
 
@@ -29,6 +30,7 @@ export const assetList: ListSpec<'assets'> = {
       of: (asset, { records }) => (isOrphaned(asset, records) ? 'orphaned' : null),
       rare: true,
     },
+    ...frameworkFacets('assets'),
   },
   sorts: {
     own: { label: 'assets.sorts.own', key: (asset, { records }) => placeOf(asset, records) },

@@ -53,14 +53,20 @@ const reportFile = (definition: ReportDefinition, format: ReportFormat, source: 
 });
 
 function currentReports({ isms, wording, frozen, changes }: PackSource): Named[] {
-  const reports = reportCatalogue.flatMap((definition) => {
+  const reports = reportCatalogue(isms.records).flatMap((definition) => {
     const held = subjectsOf(definition, isms.records)?.filter(
       ({ record }) => (record.date ?? '') <= isms.today,
     );
     return (held?.map(({ record }) => record.id) ?? [undefined]).flatMap((subjectId) => {
       const approval = approvalCovering(definition, isms.records, subjectId);
       const records = approval && frozen.get(approval.id);
-      const source = { isms, wording, subjectId, ...(approval && records && asApproved(approval, records)) };
+      const source = {
+        isms,
+        wording,
+        subjectId,
+        ...(definition.looksBack && { changes }),
+        ...(approval && records && asApproved(approval, records)),
+      };
       return formatsOf(definition).map((format) => reportFile(definition, format, source));
     });
   });

@@ -1,5 +1,6 @@
 import { present, unique } from '@/domain/collections';
 import { annexACatalogue, annexARefOf } from '@/domain/controls/annexA';
+import { isShown } from '@/domain/frameworks/chosen';
 import { textIn } from '@/domain/import/job';
 import { withCatalogue } from '@/domain/import/links/Directory';
 import { asListEntry } from '@/domain/import/links/names';
@@ -71,10 +72,12 @@ export function registerSheet<K extends Kind>(selection: Selection<K>, isms: Ism
   const { kind } = selection.list;
   const { records } = isms;
   const columns: Column<K>[] = [
-    ...columnsOf(kind).map((target) => ({
-      label: target.label(wording),
-      cell: (record: RecordOf) => cellOf(target.field, valueOf(target, record, records), records, wording),
-    })),
+    ...columnsOf(kind)
+      .filter(({ field }) => isShown(field, records))
+      .map((target) => ({
+        label: target.label(wording),
+        cell: (record: RecordOf) => cellOf(target.field, valueOf(target, record, records), records, wording),
+      })),
     ...computedColumns(kind, isms, wording),
   ];
   return {

@@ -1,7 +1,9 @@
 import { cached, present } from '@/domain/collections';
+import { isShown } from '@/domain/frameworks/chosen';
 import { describe, fieldsOf, kinds, named, type NamedField } from '@/domain/records/descriptions';
 import { type Field, type Fields, line, links } from '@/domain/records/fields';
 import { linkFieldsOf } from '@/domain/records/links';
+import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 import type { Wording } from '@/domain/wording/wording';
 
@@ -45,7 +47,7 @@ function backlinkTarget(kind: Kind, other: Kind): Target | undefined {
   const [field, ...further] = [...joining(other, kind), ...joining(kind, other)];
   if (field?.type !== 'links' || field.managed || further.length > 0 || joining(kind, other).length > 0)
     return undefined;
-  if (kind === 'users' || describe(other).lifetime) return undefined;
+  if (kind === 'users' || describe(other).lifetime || describe(other).idOf) return undefined;
   return {
     name: `${other}:${field.name}`,
     field: links(other),
@@ -85,6 +87,10 @@ export const targetsOf = (kind: Kind): readonly Target[] =>
       kind === 'users' && { name: 'firstName', field: line(), label: ({ t }) => t('importing.firstName') },
     ]),
   );
+
+/** What an import proposes and offers: nothing of a framework that is not chosen. */
+export const shownTargetsOf = (kind: Kind, records: Records): Target[] =>
+  targetsOf(kind).filter(({ field }) => isShown(field, records));
 
 /** A single link whose cell may list more, and the field that takes the rest. */
 export const overflowOf = (kind: Kind, name: string): string | undefined =>

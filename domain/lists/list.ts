@@ -1,3 +1,4 @@
+import type { FrameworkId } from '@/domain/frameworks/fields';
 import type { Field } from '@/domain/records/fields';
 import type { Isms } from '@/domain/records/Records';
 import type { Kind, RecordOf } from '@/domain/records/types';
@@ -11,6 +12,8 @@ export interface Facet<K extends Kind> {
   of(record: RecordOf<K>, isms: Isms): string | readonly string[] | null;
   /** Waits under "More" until it is set. */
   rare?: boolean;
+  /** Offered only while this framework is chosen. */
+  framework?: FrameworkId;
 }
 
 export interface Sort<K extends Kind> {

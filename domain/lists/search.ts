@@ -1,5 +1,5 @@
 import { cached } from '@/domain/collections';
-import { fieldsOf } from '@/domain/records/descriptions';
+import { shownFieldsOf } from '@/domain/frameworks/chosen';
 import type { Records } from '@/domain/records/Records';
 import { titleOf } from '@/domain/records/titles';
 import { type Kind, type RecordOf, valueAt } from '@/domain/records/types';
@@ -37,8 +37,8 @@ export function searchPatterns(query: string): RegExp[] {
   });
 }
 
-const namesOfType = (kind: Kind, ...types: string[]) =>
-  fieldsOf(kind)
+const namesOfType = (kind: Kind, records: Records, ...types: string[]) =>
+  shownFieldsOf(kind, records)
     .filter((field) => types.includes(field.type) && !field.internal)
     .map((field) => field.name);
 
@@ -49,8 +49,8 @@ export function search<K extends Kind>(
   query: string,
   records: Records,
 ) {
-  const texts = namesOfType(kind, 'line', 'text');
-  const links = namesOfType(kind, 'link');
+  const texts = namesOfType(kind, records, 'line', 'text');
+  const links = namesOfType(kind, records, 'link');
 
   return searchPatterns(query).reduce((remaining, pattern) => {
     const titleMatches = new Map<string, boolean>();

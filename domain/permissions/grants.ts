@@ -31,6 +31,7 @@ const grants: Record<Kind, Grants> = {
   measures: { officer: 'all', riskOwner: 'add', auditor: 'own', management: 'own' },
   risks: riskWork,
   acceptances: { officer: 'add', riskOwner: 'add', management: 'add' },
+  requirementChecks: { officer: 'all', riskOwner: 'own' },
   objectives: leadership,
   measurements: { ...leadership, riskOwner: 'own' },
   audits: auditing,

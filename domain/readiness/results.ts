@@ -1,8 +1,8 @@
 import { derived } from '@/domain/collections';
+import { chosenFrameworks } from '@/domain/frameworks/frameworks';
 import type { Isms } from '@/domain/records/Records';
 
 import type { Check } from './check';
-import { iso27001Checks } from './iso27001';
 import { type OutsideAnswer, outsideAnswerTo } from './outsideAnswer';
 import type { Outcome } from './rule';
 
@@ -17,7 +17,11 @@ export function resultOf(check: Check, isms: Isms): CheckResult {
   return { ...check.rule.judge(isms), ...(answer && { state: 'met' }), check, answer };
 }
 
-export const readinessOf = derived((isms: Isms) => iso27001Checks.map((check) => resultOf(check, isms)));
+export const readinessOf = derived((isms: Isms) =>
+  chosenFrameworks(isms.records)
+    .flatMap(({ checks }) => checks)
+    .map((check) => resultOf(check, isms)),
+);
 
 export const metCount = (results: readonly CheckResult[]): number =>
   results.filter(({ state }) => state === 'met').length;

@@ -15,6 +15,8 @@ export interface Numbering<Name = string> {
 /** Everything that forms, import, backup, search, history and the server know of a record kind. */
 export interface Description<K extends Kind> {
   fields: FieldsByKind[K];
+  /** The id follows from the values, so two devices that add the same record conflict rather than duplicate it. */
+  idOf?(record: RecordOf<K>): string;
   numbering?: Numbering<FieldName<K>>;
   titleField?: FieldName<K>;
   /** The title while `titleField` is empty. */

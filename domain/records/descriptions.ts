@@ -7,6 +7,7 @@ import { findings } from '@/domain/audits/finding';
 import { keysOf, mapValues } from '@/domain/collections';
 import { controls } from '@/domain/controls/control';
 import { documents } from '@/domain/documents/document';
+import { requirementChecks } from '@/domain/frameworks/grundschutz/requirementCheck';
 import { incidents } from '@/domain/incidents/incident';
 import { measures } from '@/domain/measures/measure';
 import { measurements } from '@/domain/objectives/measurement';
@@ -40,6 +41,7 @@ const descriptions: { [K in Kind]: Description<K> } = {
   measures,
   risks,
   acceptances,
+  requirementChecks,
   objectives,
   measurements,
   audits,

@@ -2,6 +2,7 @@ import * as yup from 'yup';
 
 import { type Day, type Instant, isDay, isInstant } from '@/domain/calendar';
 import { mapValues } from '@/domain/collections';
+import type { FrameworkId } from '@/domain/frameworks/fields';
 import type { TextGroup } from '@/locales';
 
 import { passesQuickly, withQuickCheck } from './quickCheck';
@@ -27,6 +28,8 @@ export type Field<Value = unknown> = FieldShape & {
   managed?: boolean;
   /** Follows from other fields, so no history or conflict shows it either. */
   internal?: boolean;
+  /** Shown only while this framework is chosen, and stored either way. */
+  framework?: FrameworkId;
 };
 
 export type Fields = Readonly<Record<string, Field>>;

@@ -7,6 +7,7 @@ import type { findingFields } from '@/domain/audits/finding';
 import type { Instant } from '@/domain/calendar';
 import type { controlFields } from '@/domain/controls/control';
 import type { documentFields } from '@/domain/documents/document';
+import type { requirementCheckFields } from '@/domain/frameworks/grundschutz/requirementCheck';
 import type { incidentFields } from '@/domain/incidents/incident';
 import type { measureFields } from '@/domain/measures/measure';
 import type { measurementFields } from '@/domain/objectives/measurement';
@@ -37,6 +38,7 @@ export interface FieldsByKind {
   measures: typeof measureFields;
   risks: typeof riskFields;
   acceptances: typeof acceptanceFields;
+  requirementChecks: typeof requirementCheckFields;
   objectives: typeof objectiveFields;
   measurements: typeof measurementFields;
   audits: typeof auditFields;

@@ -1,3 +1,6 @@
+import { unique } from '@/domain/collections';
+import { chosenFrameworks } from '@/domain/frameworks/frameworks';
+import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 
 import { acceptanceLog } from './definitions/acceptanceLog';
@@ -16,8 +19,8 @@ import { soaReport } from './definitions/soa';
 import { measurePlan, treatmentPlan } from './definitions/treatmentPlan';
 import type { ReportDefinition } from './report';
 
-/** The reports that need nothing but the records. The menus, the reports screen and the audit pack all read this. */
-export const reportCatalogue: readonly ReportDefinition[] = [
+/** What every ISMS has, whichever frameworks it follows. */
+const commonReports: readonly ReportDefinition[] = [
   scopeReport,
   riskMethodReport,
   assetInventory,
@@ -35,6 +38,10 @@ export const reportCatalogue: readonly ReportDefinition[] = [
   actionLog,
 ];
 
+/** The menus, the reports screen and the audit pack all read this. */
+export const reportCatalogue = (records: Records): ReportDefinition[] =>
+  unique([...commonReports, ...chosenFrameworks(records).flatMap(({ reports }) => reports)]);
+
 /** A document has none: what is approved of it are its files. */
 export const reportApproving = (kind: Kind): ReportDefinition | undefined =>
-  reportCatalogue.find((report) => report.approves === kind);
+  commonReports.find((report) => report.approves === kind);

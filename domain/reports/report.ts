@@ -45,6 +45,8 @@ export interface ReportDefinition {
   list?: ListSpec<Kind>;
   /** What is approved when this report is. An audit or a review has a report of its own. */
   approves?: SubjectKind;
+  /** Is given the review interval's `changes`, if they can be read. */
+  looksBack?: boolean;
   /** Where the audit pack's index lists it. */
   clauses: readonly Clause[];
   body(source: ReportSource): readonly (Block | false)[];
@@ -87,7 +89,9 @@ export function composeReport(definition: ReportDefinition, source: ReportSource
   const { subject, version, day } = identityOf(source);
   const filter = present([
     ...(list ? filtersInWords({ list, filters }, wording, isms.records) : []),
-    source.changes && t('reports.since', { date: wording.date(source.changes.since) }),
+    !definition.looksBack &&
+      source.changes &&
+      t('reports.since', { date: wording.date(source.changes.since) }),
   ]).join('\n');
 
   return {

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { Scenario } from '@/dev/Scenario';
 import { wordingFor } from '@/domain/wording/wording';
 import { languages } from '@/locales';
+import { withAllFrameworks } from '@/test/support/frameworks';
 import { reportScenario } from '@/test/support/reportScenario';
 
 import { subjectsOf } from './approved';
@@ -33,7 +34,7 @@ function rowsOf(report: Report, sheet = 0) {
 const figuresOf = ({ blocks }: Report) =>
   blocks.filter((block) => block.type === 'figures').map((block) => Object.fromEntries(block.figures));
 
-describe.each([...reportCatalogue, changesReport])('$title', (definition) => {
+describe.each([...reportCatalogue(withAllFrameworks().records), changesReport])('$title', (definition) => {
   test.each(languages)('has labels and names, and no id or raw value, in %s', (language) => {
     const { scenario } = reportScenario();
     const report = compose(definition, scenario, {

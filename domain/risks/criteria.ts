@@ -1,5 +1,6 @@
 import { type Day, monthsLater } from '@/domain/calendar';
 import { derived } from '@/domain/collections';
+import { frameworkFields } from '@/domain/frameworks/fields';
 import type { Description } from '@/domain/records/description';
 import { blanksOf, group, line, number, preset, text } from '@/domain/records/fields';
 import type { Isms, Records } from '@/domain/records/Records';
@@ -16,6 +17,7 @@ export const criteriaFields = {
   reviewMonths: preset(number({ min: 1, max: maxReviewMonths, whole: true }), 12),
   likelihood: scale(),
   impact: scale(),
+  ...frameworkFields('criteria'),
 };
 
 export type Criteria = Values<'criteria'>;

@@ -1,4 +1,5 @@
 import { present } from '@/domain/collections';
+import { frameworkFacets } from '@/domain/frameworks/facets';
 import { type ListSpec, optionsOf } from '@/domain/lists/list';
 import { commonSorts } from '@/domain/lists/sorting';
 import type { Isms } from '@/domain/records/Records';
@@ -67,6 +68,7 @@ export const riskList: ListSpec<'risks'> = {
       of: (risk) => cellName(risk.resLikelihood, risk.resImpact),
       rare: true,
     },
+    ...frameworkFacets('risks'),
   },
   sorts: {
     score: { label: 'risks.sorts.score', key: scoreOf, descending: true },

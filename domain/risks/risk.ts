@@ -1,4 +1,5 @@
 import { present } from '@/domain/collections';
+import { frameworkFields } from '@/domain/frameworks/fields';
 import type { Description } from '@/domain/records/description';
 import { choice, date, internal, line, link, links, managed, preset, text } from '@/domain/records/fields';
 import type { RecordOf } from '@/domain/records/types';
@@ -26,6 +27,7 @@ export const riskFields = {
   state: internal(preset(choice('risks.states', riskStates), 'identified')),
   /** Renewed whenever the assessment changes, so that changing it back revives no acceptance. */
   assessmentId: internal(line()),
+  ...frameworkFields('risks'),
 };
 
 export type Risk = RecordOf<'risks'>;

@@ -1,4 +1,5 @@
 import { keysOf, pick } from '@/domain/collections';
+import { frameworkFields, frameworkIds } from '@/domain/frameworks/fields';
 import type { Description } from '@/domain/records/description';
 import {
   answer,
@@ -16,8 +17,6 @@ import type { Records } from '@/domain/records/Records';
 import type { RecordOf, Values } from '@/domain/records/types';
 import { type Edit, edit, type WriteContext } from '@/domain/writing/edit';
 
-export const frameworkIds = ['iso27001', 'iso27005', 'iso31000', 'iso27019', 'grundschutz', 'tkg'] as const;
-
 export const scopeFields = {
   parties: rows({ name: line(), requirement: text() }),
   issuesInt: text(),
@@ -28,6 +27,7 @@ export const scopeFields = {
   exclusions: text(),
   exclusionReason: text(),
   frameworks: choices('scope.frameworks', frameworkIds),
+  ...frameworkFields('scope'),
 };
 
 export const scopeVersionFields = {

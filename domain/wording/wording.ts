@@ -1,4 +1,6 @@
 import { cached, present } from '@/domain/collections';
+import { describe } from '@/domain/records/descriptions';
+import type { Fields } from '@/domain/records/fields';
 import type { Problem } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
 import { refOf, titleOf } from '@/domain/records/titles';
@@ -7,6 +9,13 @@ import type { Language, TextGroup } from '@/locales';
 
 import { createFormats } from './formats';
 import { createTranslator } from './translate';
+
+/** A framework's fields are labelled among its own texts. */
+function topicOf(kind: Kind, path: string): string {
+  const fields: Fields = describe(kind).fields;
+  const framework = fields[path.split('.')[0] ?? '']?.framework;
+  return framework ? `frameworks.${framework}` : kind;
+}
 
 function createWording(language: Language) {
   const { t, find } = createTranslator(language);
@@ -25,8 +34,8 @@ function createWording(language: Language) {
     },
     /** A kind's own label for a field, or else the common one. Parts of rows and groups go by `field.part`. */
     field: (kind: Kind, path: string) =>
-      find(`${kind}.fields.${path}`) || find(`fields.${path.split('.').pop()}`),
-    hint: (kind: Kind, path: string) => find(`${kind}.hints.${path}`),
+      find(`${topicOf(kind, path)}.fields.${path}`) || find(`fields.${path.split('.').pop()}`),
+    hint: (kind: Kind, path: string) => find(`${topicOf(kind, path)}.hints.${path}`),
     option: (labels: TextGroup, option: string) => find(`${labels}.${option}`),
     problem: ({ code, values }: Problem) => t(`problems.${code}`, values),
   };

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
-import { Scenario } from '@/dev/Scenario';
+import type { Scenario } from '@/dev/Scenario';
 import { targetsOf } from '@/domain/import/targets';
 import { type Selection, selection } from '@/domain/lists/list';
 import { describe, fieldsOf, named } from '@/domain/records/descriptions';
@@ -13,6 +13,7 @@ import { wordingFor } from '@/domain/wording/wording';
 import { edit } from '@/domain/writing/edit';
 import { planWrite } from '@/domain/writing/plan';
 import { type Language, languages } from '@/locales';
+import { withAllFrameworks } from '@/test/support/frameworks';
 import { importInto, readable, sourceOf } from '@/test/support/importing';
 
 import { registerFile, type SpreadsheetFormat } from './registerFile';
@@ -27,7 +28,7 @@ const exported = async (
 ) => (await registerFile(list, format, scenario.isms, wordingFor(language))).parts[0];
 
 test('a title =1+1 stays text and comes back unchanged', async () => {
-  const scenario = new Scenario();
+  const scenario = withAllFrameworks();
   scenario.add('measures', { title: '=1+1', due: '2027-03-15' });
   const [csv, xlsx] = [
     await exported(scenario, whole('measures'), 'csv'),
@@ -42,7 +43,7 @@ test('a title =1+1 stays text and comes back unchanged', async () => {
 });
 
 test("an export is filtered, sorted and in the user's language", async () => {
-  const scenario = new Scenario();
+  const scenario = withAllFrameworks();
   for (const [title, impact] of [
     ['Sturm', 4],
     ['Staub', 1],
@@ -60,7 +61,7 @@ test("an export is filtered, sorted and in the user's language", async () => {
 });
 
 test('a text that Excel would cut off is refused by name', async () => {
-  const scenario = new Scenario();
+  const scenario = withAllFrameworks();
   scenario.add('threats', { title: 'Long', description: 'x'.repeat(40_000) });
   await expect(exported(scenario, whole('threats'), 'xlsx')).rejects.toMatchObject({
     values: { column: 'Description', row: 2 },
@@ -144,7 +145,7 @@ function valuesFor(field: Field, scenario: Scenario): fc.Arbitrary<unknown> {
 
 /** Tries random records of every register, and keeps those that the rules allow. */
 function workspace(draw: fc.GeneratorValue): Scenario {
-  const scenario = new Scenario();
+  const scenario = withAllFrameworks();
   for (const kind of [...anyOrder, ...afterwards]) {
     const fields = fieldsOf(kind).filter(({ name }) =>
       targetsOf(kind).some((target) => target.name.split('.')[0] === name),
@@ -183,7 +184,7 @@ test(
       fc.constantFrom('csv', 'xlsx'),
       fc.constantFrom(...languages),
       async (draw, order, format, language) => {
-        const [original, scenario] = [workspace(draw), new Scenario()];
+        const [original, scenario] = [workspace(draw), withAllFrameworks()];
         const registers = [...order, ...afterwards];
         for (const kind of registers) {
           const { open, remarks } = importInto(

@@ -24,10 +24,11 @@ async function attempt(client, kind, id, valuesFor) {
   return result.row;
 }
 
-const addSample = (client, kind) =>
-  attempt(client, kind, describe(kind).lifetime === 'single' ? kind : randomUUID(), (context) =>
-    sampleValues(kind, context),
-  );
+async function addSample(client, kind) {
+  const { lifetime, idOf = () => (lifetime === 'single' ? kind : randomUUID()) } = describe(kind);
+  const values = sampleValues(kind, await client.writeContext());
+  return attempt(client, kind, idOf(values), () => values);
+}
 
 /** Each role tries to add a record, after those that it has to link to. Gives the rows that were applied. */
 async function addSamples(clients, kind) {

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { useWording } from '@/context/appearance';
 import { toggled } from '@/domain/collections';
+import { isShown } from '@/domain/frameworks/chosen';
 import { facetChoices, filterInWords } from '@/domain/lists/inWords';
 import { type Filters, joinValues, type Selection, splitValues } from '@/domain/lists/list';
 import { useIsms } from '@/hooks/useIsms';
@@ -52,7 +53,7 @@ export function FilterBar({ selection, onChange }: Props) {
     <View className="shrink flex-row flex-wrap gap-x-1.5">
       {facets.map(([name, facet]) => {
         const filter = filterInWords(facet, selection.filters[name], wording, records);
-        if (facet.rare && !showsAll && !filter) return null;
+        if (!filter && ((facet.rare && !showsAll) || !isShown(facet, records))) return null;
         const label = wording.t(facet.label);
         return (
           <Menu

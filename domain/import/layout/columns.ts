@@ -5,7 +5,7 @@ import type { Kind } from '@/domain/records/types';
 import { beforeItBecameADate, isRefLike, splitLabel } from '../identifiers';
 import { Directory } from '../links/Directory';
 import { type Table, textAt } from '../table';
-import { hasField, type Target, targetsOf, titleFieldOf } from '../targets';
+import { hasField, shownTargetsOf, type Target, titleFieldOf } from '../targets';
 import { recogniserOf } from '../values/readers';
 import { numberWords } from '../vocabulary/headers';
 import { isYesOrNo, saysNothing } from '../vocabulary/values';
@@ -101,18 +101,19 @@ export function proposeColumns(
   records: Records,
 ): (string | null)[] {
   const columns = columnsOf(table, headerRow);
+  const targets = shownTargetsOf(kind, records);
   const chosen: (string | null)[] = columns.map(() => null);
   const title = titleFieldOf(kind);
   const lacks = (...names: string[]) => !names.some((name) => chosen.includes(name));
 
   const pairs = (headerRow === noHeader ? [] : columns).flatMap((column, index) =>
-    targetsOf(kind).map((target) => ({ index, target, score: scoreByHeader(kind, target, column, records) })),
+    targets.map((target) => ({ index, target, score: scoreByHeader(kind, target, column, records) })),
   );
   for (const { index, target, score } of pairs.sort((one, other) => other.score - one.score))
     if (score > 0 && !chosen[index] && lacks(target.name)) chosen[index] = target.name;
 
   const takeByValues = (name: string) => {
-    const target = targetsOf(kind).find((each) => each.name === name);
+    const target = targets.find((each) => each.name === name);
     const index = columns.findIndex(
       (column, at) =>
         target && !chosen[at] && column.sample.length > 0 && suitsByValues(kind, target, column, at, records),
@@ -125,7 +126,7 @@ export function proposeColumns(
   if (lacks('ref', 'refAndTitle')) takeByValues('ref');
   if (lacks('ref', 'refAndTitle', title)) takeByValues('refAndTitle');
   if (lacks(title, 'refAndTitle', 'description', 'threatId')) takeByValues(title);
-  for (const { name } of targetsOf(kind))
+  for (const { name } of targets)
     if (lacks(name) && !['ref', 'refAndTitle', title].includes(name)) takeByValues(name);
 
   return chosen;

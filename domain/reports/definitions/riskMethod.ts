@@ -1,3 +1,4 @@
+import { frameworkFacts } from '@/domain/frameworks/printed';
 import { criteriaOf } from '@/domain/risks/criteria';
 import { levelOf, levels, ratingSteps } from '@/domain/risks/rating';
 import { stepMeaning } from '@/domain/wording/values';
@@ -14,7 +15,9 @@ export const riskMethodReport: ReportDefinition = {
   form: 'text',
   approves: 'criteria',
   clauses: ['6.1'],
-  body({ isms: { records }, wording }) {
+  body(source) {
+    const { wording } = source;
+    const { records } = source.isms;
     const { t } = wording;
     const { acceptThreshold: threshold, reviewMonths } = criteriaOf(records);
     const ranges = [...levels].reverse().map((level) => {
@@ -32,6 +35,7 @@ export const riskMethodReport: ReportDefinition = {
           [t('reports.method.meaning'), 5, (step) => stepMeaning(scale, step, wording, records).definition],
         ]),
       ]),
+      ...frameworkFacts('criteria', criteriaOf(records), source),
       heading(t('reports.method.levels')),
       paragraph(t('reports.method.scoring')),
       { type: 'matrices', matrices: [riskMatrix(caption, (one, other) => String(one * other), wording)] },

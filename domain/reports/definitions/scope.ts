@@ -1,3 +1,4 @@
+import { frameworkFacts } from '@/domain/frameworks/printed';
 import { isFilled } from '@/domain/records/values';
 import { scopeOf } from '@/domain/scope/scope';
 
@@ -28,6 +29,7 @@ export const scopeReport: ReportDefinition = {
         [source.wording.field('scope', 'parties.requirement'), 4, (party) => party.requirement],
       ]),
       ...section(scope, 'frameworks'),
+      ...frameworkFacts('scope', scope, source),
     ];
   },
 };

@@ -24,11 +24,16 @@ const measureCounts = (measures: readonly Measure[], source: ReportSource) =>
     ]),
   ]);
 
-function progressColumns(source: ReportSource): ColumnOf<Measure>[] {
+const controlsColumn = ({ isms, wording }: ReportSource): ColumnOf<Measure> => [
+  wording.field('measures', 'controlIds'),
+  1,
+  (measure) => refsOf(isms.records.getMany('controls', measure.controlIds)),
+];
+
+export function progressColumns(source: ReportSource): ColumnOf<Measure>[] {
   const { isms, wording } = source;
   const { label, column } = fieldsFor('measures', source);
   return [
-    [label('controlIds'), 1, (measure) => refsOf(isms.records.getMany('controls', measure.controlIds))],
     column('responsibleId', 0),
     column('due', 0),
     [
@@ -75,6 +80,7 @@ export const treatmentPlan: ReportDefinition = {
           (step: Step) => step.measure,
           [
             [t('measures.one'), 4, (measure) => wording.label('measures', measure, records)],
+            controlsColumn(source),
             ...progressColumns(source),
           ],
         ),
@@ -102,6 +108,7 @@ export const measurePlan: ReportDefinition = {
         column('title', 4),
         column('recurrence', 'labelled'),
         [t('risks.many'), 4, (measure) => labelsOf('risks', risksOf(measure), source)],
+        controlsColumn(source),
         ...progressColumns(source),
       ]),
     ];
