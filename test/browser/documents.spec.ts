@@ -1,0 +1,86 @@
+import { Scenario } from '@/dev/Scenario';
+import { smallIsms } from '@/test/support/backups';
+import { onePixelPng, pdfOf } from '@/test/support/files';
+
+import { downloadFrom, pickFiles } from './support/files';
+import { expect, test } from './support/fixtures';
+
+test('a document is filed in a folder, and its attachments open after a restart', async ({ app }) => {
+  await app.start(new Scenario(), '/documents');
+  await app.press('New document');
+  await app.fill('Title', 'Password policy');
+  await app.fill('Folder', 'Policies / IT');
+  await pickFiles(app, 'Add file', { 'Policy.pdf': pdfOf(500), 'Poster.png': onePixelPng });
+  await expect(app.button('Open Poster.png')).toBeVisible();
+  await app.save();
+  await app.page.reload();
+
+  await app.press('Open Poster.png');
+  await expect(app.dialog.getByRole('img', { name: 'Poster.png' })).toHaveJSProperty('naturalWidth', 1);
+  await app.press('Close');
+  expect((await downloadFrom(app, 'Save a copy of Policy.pdf')).bytes).toEqual(Buffer.from(pdfOf(500)));
+
+  await app.press('Actions for folder Policies');
+  await app.press('Rename or move');
+  await app.fill('Folder', 'Rules');
+  await app.press('Save', app.dialog);
+  await expect(app.field('Folder')).toHaveValue('Rules/IT');
+  await app.press('Rules, 1 document');
+  await expect(app.row('Password policy')).toBeHidden();
+  await app.page.getByRole('searchbox').fill('password');
+  await expect(app.row('Password policy')).toBeVisible();
+
+  const hasViewer = await app.page.evaluate(() => navigator.pdfViewerEnabled);
+  const opening = hasViewer ? app.page.waitForEvent('popup') : app.page.waitForEvent('download');
+  await app.press('Open Policy.pdf');
+  expect((await opening).url()).toMatch(/^blob:/);
+});
+
+test('another type, a larger file, denied access and a missing file each show an error and keep the record', async ({
+  app,
+}) => {
+  await app.start(smallIsms(), '/documents');
+  await app.row('Policy').click();
+
+  await pickFiles(app, 'Add file', {
+    'Page.pdf': '<!doctype html>',
+    'Scan.pdf': pdfOf(25 * 1024 * 1024 + 1),
+  });
+  await expect(
+    app.message('“Page.pdf” is neither a PDF nor an image. “Scan.pdf” is larger than 25 MB.'),
+  ).toBeVisible();
+
+  await app.page.evaluate(() => {
+    File.prototype.arrayBuffer = () => Promise.reject(new DOMException('Denied', 'NotReadableError'));
+  });
+  await pickFiles(app, 'Add file', { 'Locked.pdf': pdfOf(100) });
+  await expect(app.message('“Locked.pdf” could not be read')).toBeVisible();
+
+  await app.press('Open Policy.pdf');
+  await expect(app.message('“Policy.pdf” is missing')).toBeVisible();
+  await expect(app.row('Policy')).toContainText('1 file');
+  await expect(app.button('Save')).toBeDisabled();
+});
+
+test('a file or a photo becomes evidence in one step, and a document can be linked and unlinked', async ({
+  app,
+}) => {
+  await app.start(smallIsms(), '/measures');
+  await app.row('Second factor').click();
+  await app.openTab('Evidence');
+  await expect(app.detail).toContainText('No evidence yet');
+
+  await pickFiles(app, 'Add file', { 'Rollout report.pdf': pdfOf(100) });
+  await expect(app.button('Open Rollout report.pdf')).toBeVisible();
+  await pickFiles(app, 'Take photo', { 'image.png': onePixelPng });
+  await expect(app.button(/^Open Photo 8 Jan 2027/)).toBeVisible();
+  await app.link('Link document', 'Policy');
+  await expect(app.page.getByRole('tab', { name: 'Evidence · 3' })).toBeVisible();
+  await app.press('Unlink Policy');
+  await expect(app.page.getByRole('tab', { name: 'Evidence · 2' })).toBeVisible();
+
+  await app.detail.getByRole('link', { name: 'Rollout report' }).click();
+  await expect(app.field('Folder')).toHaveValue('Evidence/Measures');
+  await expect(app.detail.getByRole('group', { name: 'Evidence for' })).toContainText('Second factor');
+  await expect(app.row('Policy')).toBeVisible();
+});
