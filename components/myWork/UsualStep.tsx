@@ -10,13 +10,16 @@ import type { Task } from '@/domain/myWork/task';
 import { mayAdd, mayEdit } from '@/domain/permissions/grants';
 import { isEmpty } from '@/domain/records/values';
 import { criteriaOf } from '@/domain/risks/criteria';
-import { edit } from '@/domain/writing/edit';
+import { type Edit, edit } from '@/domain/writing/edit';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
 import { useWrite } from '@/hooks/useWrite';
 import type { TextKey } from '@/locales';
 
 import { RootCauseSheet, VerifySheet } from './ActionSheets';
+
+/** The row keeps its place for this long, or a double tap would also finish the task that moves up. */
+const doubleTapTime = () => new Promise((resume) => setTimeout(resume, 300));
 
 /** The button that usually ends a task. Those that take work in their own form have none. */
 export function UsualStep({ task, title }: { task: Task; title: string }) {
@@ -39,10 +42,10 @@ export function UsualStep({ task, title }: { task: Task; title: string }) {
   );
   const sheetButton = (label: TextKey, sheet: Parameters<typeof showDialog>[0], isAllowed?: boolean) =>
     button(label, () => showDialog(sheet), isAllowed);
+  const writeButton = (label: TextKey, change: Edit, done: string) =>
+    button(label, () => doubleTapTime().then(() => write([change], done, title)));
   const doneButton = (kind: 'measures' | 'actions', id: string) =>
-    button('myWork.steps.done', () =>
-      write([edit(kind, id, { status: 'done' })], t('myWork.finished'), title),
-    );
+    writeButton('myWork.steps.done', edit(kind, id, { status: 'done' }), t('myWork.finished'));
 
   switch (task.type) {
     case 'measure':
@@ -57,12 +60,15 @@ export function UsualStep({ task, title }: { task: Task; title: string }) {
       return sheetButton('myWork.steps.verify', (close) => (
         <VerifySheet action={task.entry.record} onClose={close} />
       ));
-    case 'document':
-      return button('myWork.steps.reviewed', () => {
-        const reviewDate = monthsLater(today, criteriaOf(records).reviewMonths);
-        const done = t('myWork.nextReview', { date: date(reviewDate) });
-        return write([edit('documents', task.entry.record.id, { reviewDate })], done, title);
-      });
+    case 'document': {
+      const reviewDate = monthsLater(today, criteriaOf(records).reviewMonths);
+      const done = t('myWork.nextReview', { date: date(reviewDate) });
+      return writeButton(
+        'myWork.steps.reviewed',
+        edit('documents', task.entry.record.id, { reviewDate }),
+        done,
+      );
+    }
     case 'accept':
     case 'renew':
       return sheetButton(

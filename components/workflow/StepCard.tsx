@@ -7,7 +7,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { tintClass, toneColor } from '@/components/ui/tones';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { type Gap, type StepProgress, steps } from '@/domain/workflow/steps';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -49,6 +49,8 @@ export function StepCard({ step: { name, state, gaps }, number, isNext, onShow }
   const open = useOpen();
   const title = t(`workflow.steps.${name}`);
   const tone = stateTones[state];
+  // On a phone, finished steps would push the next one out of view.
+  const isFolded = useWidth() === 'phone' && state === 'done';
   return (
     <View
       role="group"
@@ -79,7 +81,7 @@ export function StepCard({ step: { name, state, gaps }, number, isNext, onShow }
           onPress={() => open.screen(steps[name].module)}
         />
       </View>
-      <View className="flex-row flex-wrap items-start gap-x-8 gap-y-3">
+      <View className={clsx('flex-row flex-wrap items-start gap-x-8 gap-y-3', isFolded && 'hidden')}>
         <Text color="muted" className="shrink grow basis-80">
           {t(`workflow.purposes.${name}`)}
         </Text>

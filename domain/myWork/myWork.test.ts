@@ -19,7 +19,7 @@ const typesFor = (person, { isms }) =>
 
 const hoursAgo = ({ now }, hours) => new Date(now.getTime() - hours * 3_600_000).toISOString();
 
-test('each task waits for the person or the role that can end it', () => {
+test('each task waits for its person, and for the roles that can end it', () => {
   const { scenario, change, owner, manager, auditor } = completeYear();
   const officer = scenario.actor;
   const rated = { likelihood: 4, impact: 4, resLikelihood: 3, resImpact: 4 };
@@ -39,7 +39,7 @@ test('each task waits for the person or the role that can end it', () => {
   expect(typesFor(owner, scenario)).toEqual(['accept', 'document', 'measure', 'verify']);
   expect(typesFor(manager, scenario)).toEqual(['accept', 'approve', 'approve', 'review']);
   expect(typesFor(auditor, scenario)).toEqual(['approve', 'audit']);
-  expect(typesFor(officer, scenario)).toEqual(['followUp', 'report', 'review', 'treat', 'verify']);
+  expect(typesFor(officer, scenario)).toEqual(['accept', 'followUp', 'report', 'review', 'treat', 'verify']);
   expect(allTasks(new Scenario().isms)).toEqual([]);
 });
 
