@@ -1,3 +1,6 @@
+import type { Subject } from '@/domain/approvals/approval';
+import { approve } from '@/domain/approvals/approve';
+import { writeSnapshot } from '@/domain/approvals/snapshot';
 import { type Day, dayOf } from '@/domain/calendar';
 import { type HistoryEntry, historyEntry } from '@/domain/history/entry';
 import type { Actor } from '@/domain/permissions/actor';
@@ -6,12 +9,17 @@ import { type Isms, Records } from '@/domain/records/Records';
 import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import { type Change, edit, type EditValues, type WriteContext } from '@/domain/writing/edit';
 import { planOrRefuse } from '@/domain/writing/plan';
+import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Edits } from '@/store/writer';
+
+import { hashOf } from './memoryStorage';
 
 /** Builds a workspace's records through the real rules, with a clock and an actor that can be set. */
 export class Scenario {
   records = new Records();
   readonly history: HistoryEntry[] = [];
+  /** Attachments and snapshots, by their hash. */
+  readonly files = new Map<string, Bytes>();
   actor: Actor;
   now: Date;
   private idCount = 0;
@@ -70,6 +78,18 @@ export class Scenario {
   set<K extends Kind>(kind: K, id: string, values: EditValues<K>): RecordOf<K> {
     this.write([edit(kind, id, values)]);
     return this.get(kind, id);
+  }
+
+  /** Stores the bytes, and answers with what a record says of them. */
+  keep(bytes: Bytes) {
+    const hash = hashOf(bytes);
+    this.files.set(hash, bytes);
+    return { hash, size: bytes.length };
+  }
+
+  approve(subject: Subject, note = ''): void {
+    const snapshot = this.keep(writeSnapshot(subject, this.records));
+    this.write((context) => [approve(subject, note, snapshot, context)]);
   }
 
   get<K extends Kind>(kind: K, id: string): RecordOf<K> {
