@@ -7,7 +7,7 @@ import { createContext } from '@/server/context';
 import { settings } from '@/server/settings';
 import { openPostgres } from '@/server/storage/postgres/openPostgres';
 
-import { Scenario } from './Scenario';
+import { demoScenario } from './demo/demoScenario';
 import { memoryStore } from './server/memoryStore';
 import { scratchSchema } from './server/scratchSchema';
 import { seedOrganisation, testLogins, testPassword } from './server/seed';
@@ -42,7 +42,7 @@ async function startStandIn() {
     : memoryStore();
   const parts = { store, judgeKey: judgeTestKey };
   const isSeeded = await store.run(({ accounts }) => accounts.get(testLogins.officer.username));
-  if (!isSeeded) await seedOrganisation(createContext(parts), { scenario: new Scenario() });
+  if (!isSeeded) await seedOrganisation(createContext(parts), { scenario: await demoScenario() });
 
   const { server } = buildStandIn({ ...parts, origins: [...appOrigins, ...settings.origins] });
   server.addHook('onClose', store.close);

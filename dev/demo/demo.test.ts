@@ -42,7 +42,9 @@ describe('the demo', { timeout: 60_000 }, () => {
   });
 
   test('comes back from a backup with every record and file', async () => {
-    const { records, blobs } = await restoreInMemory(await backupOf(demo, { files: [...demo.files.values()] }));
+    const { records, blobs } = await restoreInMemory(
+      await backupOf(demo, { files: [...demo.files.values()] }),
+    );
     for (const kind of kinds) expect(records.all(kind)).toEqual(demo.records.all(kind));
     for (const { hash } of filesIn(records)) expect(await blobs.has(hash)).toBe(true);
   });
@@ -64,7 +66,8 @@ describe('a generated workspace', { timeout: 60_000 }, () => {
   });
 
   test('depends on its seed alone', async () => {
-    const entriesOf = async (seed: number) => (await generatedScenario({ size: 'floor', seed, today })).entries;
+    const entriesOf = async (seed: number) =>
+      (await generatedScenario({ size: 'floor', seed, today })).entries;
     expect(await entriesOf(1)).toHaveLength(10);
     expect(await entriesOf(1)).toEqual(await entriesOf(1));
     expect(await entriesOf(2)).not.toEqual(await entriesOf(1));

@@ -21,7 +21,7 @@ export const testLogins: Record<Role, { username: string; displayName: string }>
 
 export interface Seed {
   scenario?: Scenario;
-  /** The bytes that the scenario's records name. */
+  /** The bytes that the scenario's records name, if it does not hold them itself. */
   files?: Iterable<Bytes>;
   /** Ends each user name, since those are unique across organisations. */
   suffix?: string;
@@ -32,7 +32,7 @@ export type Logins = Record<Role, { username: string; password: string; userId: 
 /** Creates an organisation with a scenario's records and history, and a login for each role. */
 export async function seedOrganisation(
   context: Context,
-  { scenario = new Scenario(), files = [], suffix = '' }: Seed = {},
+  { scenario = new Scenario(), files = scenario.files.values(), suffix = '' }: Seed = {},
 ): Promise<{ id: string; logins: Logins }> {
   const passwordHash = await hashPassword(context, testPassword);
   return foundOrganisation(context, async (locked) => {

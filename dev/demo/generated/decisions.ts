@@ -21,11 +21,23 @@ export function quarterlyReview(dice: Dice) {
 /** Answers the requirements of the first assets' modules. */
 export function requirementChecks(dice: Dice) {
   const { records } = dice.scenario;
-  const pairs = records.all('assets').flatMap(({ id: assetId, modules }) =>
-    modules.flatMap(({ section }) => records.where('controls', 'section', section)).map(({ id: controlId }) => ({ assetId, controlId })),
-  );
+  const pairs = records
+    .all('assets')
+    .flatMap(({ id: assetId, modules }) =>
+      modules
+        .flatMap(({ section }) => records.where('controls', 'section', section))
+        .map(({ id: controlId }) => ({ assetId, controlId })),
+    );
   dice.scenario.write(
-    pairs.slice(0, dice.counts.requirementChecks ?? 0).map((pair) => edit('requirementChecks', checkIdOf(pair), { ...pair, status: dice.oneOf(checkStatuses), note: dice.prose() })),
+    pairs
+      .slice(0, dice.counts.requirementChecks ?? 0)
+      .map((pair) =>
+        edit('requirementChecks', checkIdOf(pair), {
+          ...pair,
+          status: dice.oneOf(checkStatuses),
+          note: dice.prose(),
+        }),
+      ),
   );
 }
 

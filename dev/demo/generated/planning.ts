@@ -25,7 +25,9 @@ function assets(dice: Dice) {
     ),
     ownerId: dice.link('users'),
     description: dice.prose(),
-    modules: dice.scenario.records.getMany('controls', dice.links('controls', 1, 1)).map((each) => pick(each, ['section', 'catalogue'])),
+    modules: dice.scenario.records
+      .getMany('controls', dice.links('controls', 1, 1))
+      .map((each) => pick(each, ['section', 'catalogue'])),
   });
   const { assets: count = 0 } = dice.counts;
 

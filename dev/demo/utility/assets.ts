@@ -51,7 +51,12 @@ export function assets(year: Year) {
     year.set(-345, 'officer', 'assets', key, { ...named(name, type, owner), c, i, a, rationale });
   for (const [key, [name, type, owner, ...serves]] of Object.entries(secondaries)) {
     const primaryIds = serves.map((primary) => year.id('assets', primary));
-    year.set(-342, owner, 'assets', key, { ...named(name, type, owner), kind: 'secondary', technology: 'it', primaryIds });
+    year.set(-342, owner, 'assets', key, {
+      ...named(name, type, owner),
+      kind: 'secondary',
+      technology: 'it',
+      primaryIds,
+    });
   }
   year.set(-168, 'officer', 'assets', 'serverRoom', { aOverride: 4, aOverrideReason: 'cumulation' });
 

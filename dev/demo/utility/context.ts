@@ -49,7 +49,10 @@ const withFibre: EditValues<'scope'> = {
 const step = (label: string, definition: string) => ({ label, definition });
 
 const criteria: EditValues<'criteria'> = {
- lossUpTo1: 5_000, lossUpTo2: 25_000, lossUpTo3: 150_000, lossUpTo4: 1_000_000,
+  lossUpTo1: 5_000,
+  lossUpTo2: 25_000,
+  lossUpTo3: 150_000,
+  lossUpTo4: 1_000_000,
   likelihood: {
     step1: step('Rare', 'Less than once in 20 years'),
     step2: step('Unlikely', 'Once in 5 to 20 years'),
@@ -74,7 +77,9 @@ export function context(year: Year) {
   year.at(-355, 'officer', (scenario) => scenario.set('criteria', 'criteria', criteria));
   for (const subject of [scopeSubject, criteriaSubject])
     year.at(-350, 'director', (scenario) => scenario.approve(subject));
-  year.at(-170, 'officer', (scenario) => scenario.set('scope', 'scope', { ...withFibre, securityOfficerId: year.person('officer') }));
+  year.at(-170, 'officer', (scenario) =>
+    scenario.set('scope', 'scope', { ...withFibre, securityOfficerId: year.person('officer') }),
+  );
   year.at(-160, 'director', (scenario) => scenario.approve(scopeSubject, 'Now with the fibre network.'));
 
   year.at(-100, 'officer', (scenario) =>

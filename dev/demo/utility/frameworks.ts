@@ -34,12 +34,20 @@ const checkOf = (assetId: string, section: string, { records }: WriteContext) =>
 /** What the frameworks besides ISO/IEC 27001 ask for. */
 export function frameworks(year: Year) {
   for (const [key, division, zone, remoteMaintenance] of plant)
-    year.set(-341, 'grid', 'assets', key, { technology: 'ot', neededForOperation: true, division, zone, remoteMaintenance });
+    year.set(-341, 'grid', 'assets', key, {
+      technology: 'ot',
+      neededForOperation: true,
+      division,
+      zone,
+      remoteMaintenance,
+    });
 
   year.set(-165, 'grid', 'assets', 'routers', { criticalComponent: true });
   year.set(-165, 'grid', 'risks', 'flood routers', { tkgConcerns: ['disruption'] });
   year.set(-165, 'grid', 'risks', 'eavesdropping routers', { tkgConcerns: ['secrecy', 'personalData'] });
-  year.set(-298, 'it', 'risks', 'phishing mail', { objectiveId: year.id('objectives', 'Fewer clicks on phishing mails') });
+  year.set(-298, 'it', 'risks', 'phishing mail', {
+    objectiveId: year.id('objectives', 'Fewer clicks on phishing mails'),
+  });
   year.set(-298, 'it', 'risks', 'ransomware files', {
     approach: 'eventBased',
     riskSource: 'Criminal groups',
@@ -48,8 +56,12 @@ export function frameworks(year: Year) {
   });
 
   for (const [key, ...sections] of modelling) {
-    year.set(-50, 'officer', 'assets', key, { modules: sections.map((section) => ({ section, catalogue: annexACatalogue })) });
+    year.set(-50, 'officer', 'assets', key, {
+      modules: sections.map((section) => ({ section, catalogue: annexACatalogue })),
+    });
     for (const section of sections)
-      year.at(-7, 'officer', (scenario) => scenario.write((context) => checkOf(year.id('assets', key), section, context)));
+      year.at(-7, 'officer', (scenario) =>
+        scenario.write((context) => checkOf(year.id('assets', key), section, context)),
+      );
   }
 }
