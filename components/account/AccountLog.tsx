@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Loading } from '@/components/history/Loading';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,6 @@ import { present } from '@/domain/collections';
 import { useFetched } from '@/hooks/useFetched';
 import type { Backend } from '@/lib/backend/Backend';
 
-import { FetchFailure } from './FetchFailure';
 import { useDeed } from './useDeed';
 
 const doneByOthers: readonly AccountEvent[] = [
@@ -49,7 +49,7 @@ export function AccountLog({ backend, onClose }: { backend: Backend; onClose: ()
           <LogLine key={index} entry={entry} />
         ))}
       </View>
-      <FetchFailure error={error} reload={reload} />
+      {(!value || error !== undefined) && <Loading error={error} reload={reload} />}
       {value?.next && <Button variant="link" label={t('accounts.older')} onPress={reload} />}
     </Sheet>
   );

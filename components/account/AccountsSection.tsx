@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Loading } from '@/components/history/Loading';
 import { inServerMode } from '@/components/sync/inServerMode';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +16,6 @@ import { useToast } from '@/hooks/useToast';
 import { AccountLog } from './AccountLog';
 import { AccountRow } from './AccountRow';
 import { NewAccountSheet } from './AccountSheets';
-import { FetchFailure } from './FetchFailure';
 
 /** Everyone sees who has an account, and who created or reset it. Only the officer changes them. */
 export const AccountsSection = inServerMode(function AccountsSection({ sync }) {
@@ -45,7 +45,7 @@ export const AccountsSection = inServerMode(function AccountsSection({ sync }) {
 
   return (
     <Card large title={t('accounts.title')}>
-      <FetchFailure error={error} reload={reload} />
+      {(!value || error !== undefined) && <Loading error={error} reload={reload} />}
       {value && (
         <>
           <ShortList

@@ -3,7 +3,7 @@ import type { Kind, RecordOf } from '@/domain/records/types';
 import type { Copy, Queued } from '@/domain/sync/copy';
 import type { Cursor } from '@/domain/sync/cursor';
 
-import type { Staged } from './Database';
+import type { Database, Staged } from './Database';
 import { Shards } from './Shards';
 import type { WorkspaceStorage } from './WorkspaceStorage';
 
@@ -44,6 +44,13 @@ function revive({ queued, ...item }: QueueItem): QueueItem {
   };
 }
 
+/** One that is absent or damaged costs no more than pulling everything. */
+const readPosition = (database: Database): Promise<Position> =>
+  database
+    .getItem(positionKey)
+    .then((text) => JSON.parse(text ?? '') as Position)
+    .catch(() => ({ cursor: {}, readWith: '' }));
+
 /** What sync keeps beside the records: each one's rev, the queue and the cursor. */
 export class SyncLedger {
   /** Oldest first. */
@@ -62,12 +69,11 @@ export class SyncLedger {
 
   static async open({ database, damaged }: WorkspaceStorage): Promise<SyncLedger> {
     const keys = await database.getAllKeys();
-    const [revs, queue, text] = await Promise.all([
+    const [revs, queue, stored] = await Promise.all([
       Shards.open<Rev>(database, keys, 'sync/revs'),
       Shards.open<QueueItem>(database, keys, 'sync/queue', revive),
-      database.getItem(positionKey),
+      readPosition(database),
     ]);
-    const stored = text ? (JSON.parse(text) as Position) : { cursor: {}, readWith: '' };
     const readWith = [...kinds, ...damaged.map(({ key }) => key), ...revs.damaged, ...queue.damaged].join();
     const cursor = stored.readWith === readWith ? stored.cursor : { ...stored.cursor, since: undefined };
     return new SyncLedger(revs, queue, { ...stored, cursor, readWith });

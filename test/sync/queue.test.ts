@@ -1,6 +1,8 @@
 import { expect, test, vi } from 'vitest';
 
+import { soaSubject } from '@/domain/approvals/approval';
 import { edit } from '@/domain/writing/edit';
+import { approvedRecords, prepareApproval } from '@/store/approvals';
 
 import { lost } from '../support/Device';
 import { pdfOf, storedPdf } from '../support/files';
@@ -123,6 +125,20 @@ test('a file goes before its record, and a colleague fetches it once', async () 
   expect(await laptop.workspace.blobs.get(hash)).toEqual(bytes);
 });
 
+test('an approval takes its snapshot along', async () => {
+  const { tablet, deviceOf } = await team();
+  await tablet.add('controls', { ref: 'A.1', title: 'Approved' });
+  await tablet.sync();
+  const manager = await deviceOf('management');
+  const { writer, blobs } = manager.workspace;
+  await writer.write(await prepareApproval(soaSubject, '', manager.records, blobs));
+  await manager.sync();
+  await tablet.sync();
+
+  const approved = await approvedRecords(tablet.records.all('approvals')[0]!, tablet.workspace.blobs);
+  expect(approved.all('controls')).toMatchObject([{ title: 'Approved' }]);
+});
+
 test('a file that the server does not take parks its record alone', async () => {
   const { tablet, id } = await team();
   const bytes = new TextEncoder().encode('<html>');
@@ -161,7 +177,8 @@ test('damaged shards cost nothing that the server or another shard still has', a
   await tablet.sync();
   await tablet.set('risks', id, { title: 'Unsent' });
   const stored = tablet.services.databases.get(tablet.workspace.info.database)!;
-  for (const key of ['records/threats/0', 'sync/queue/0']) stored.set(key, stored.get(key)!.slice(0, 20));
+  for (const key of ['records/threats/0', 'sync/queue/0', 'sync/position'])
+    stored.set(key, stored.get(key)!.slice(0, 20));
 
   await tablet.restart();
   await tablet.sync();
