@@ -6,3 +6,9 @@
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
+
+@media (prefers-reduced-motion: reduce) {
+  body * {
+    transition-duration: 0s !important;
+  }
+}

@@ -41,6 +41,9 @@ export function Appearance({ children }: { children: ReactNode }) {
   const scheme = theme === 'system' ? systemScheme : theme;
   // In a browser NativeWind sets its class only for a named scheme; on a device, naming one hides the system's.
   useLayoutEffect(() => colorScheme.set(Platform.OS === 'web' ? scheme : theme), [scheme, theme]);
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
 
   return (
     <WordingContext value={wordingFor(language)}>

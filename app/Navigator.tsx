@@ -1,4 +1,4 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createDrawerNavigator, getDrawerStatusFromState } from '@react-navigation/drawer';
 import {
   DefaultTheme,
   type LinkingOptions,
@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { AppShortcuts } from '@/components/palette/AppShortcuts';
 import { DrawerContent } from '@/components/shell/DrawerContent';
 import { ScreenFrame } from '@/components/shell/ScreenFrame';
 import { ConflictWatch } from '@/components/sync/ConflictSheet';
@@ -62,11 +63,15 @@ export function Navigator() {
       <NavigatorContext value={navigator}>
         <FrameContext value={frame}>
           <DialogHost>
+            <AppShortcuts />
             <Drawer.Navigator
               backBehavior="fullHistory"
               UNSTABLE_router={withDetailHistory}
               drawerContent={({ state }) => (
-                <DrawerContent current={routeNamed(state.routes[state.index]?.name)} />
+                <DrawerContent
+                  current={routeNamed(state.routes[state.index]?.name)}
+                  isShown={isDesk || getDrawerStatusFromState(state) === 'open'}
+                />
               )}
               screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
               screenOptions={{

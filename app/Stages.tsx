@@ -5,6 +5,7 @@ import { FirstLaunch } from '@/components/launch/FirstLaunch';
 import { ServerGate } from '@/components/launch/ServerGate';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useStores } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { WorkspaceContext } from '@/context/workspace';
@@ -20,7 +21,7 @@ export function Stages() {
 
   switch (stage.name) {
     case 'loading':
-      return null;
+      return <Skeleton label={t('shell.loading')} />;
     case 'firstLaunch':
       return <FirstLaunch {...stage} />;
     case 'elsewhere':

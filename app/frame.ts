@@ -3,6 +3,8 @@ import { ApprovalSection } from '@/components/approvals/ApprovalSection';
 import { assetRegister, assetTemplateRegister } from '@/components/assets/assetRegisters';
 import { auditRegister } from '@/components/audits/auditRegister';
 import { findingRegister } from '@/components/audits/findingRegister';
+import { BulkBar } from '@/components/bulk/BulkBar';
+import { DuplicateItem } from '@/components/bulk/DuplicateItem';
 import { connectionsTab } from '@/components/connections/connectionsTab';
 import { documentRegister } from '@/components/documents/documentRegister';
 import { evidenceTab } from '@/components/evidence/evidenceTab';
@@ -53,7 +55,8 @@ export const frame: Frame = {
     ExportMenuItems,
     DeletedRecordsItem,
   ],
-  recordMenus: [OpenCheckItem, WorkshopRecordItem, RecordReportItem],
+  recordMenus: [OpenCheckItem, WorkshopRecordItem, RecordReportItem, DuplicateItem],
+  BulkBar,
   emptyActions: [WorkshopButton, StarterButton, ImportButton],
   formSections: [FrameworkSections, ApprovalSection],
 };

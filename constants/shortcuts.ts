@@ -1,5 +1,5 @@
-/** The letter that goes with ⌘, or with Ctrl on other systems. */
-export const commandKeys = { new: 'n', save: 's', search: 'f' } as const;
+/** The letter that goes with ⌘, or with Ctrl on other systems. On a device, text fields need ⌘Z for themselves. */
+export const commandKeys = { new: 'n', save: 's', search: 'f', palette: 'k', undo: 'u' } as const;
 
 /** Keys that act alone, with their signs. A text field that has the focus keeps them for itself. */
 export const plainKeys = {
@@ -7,6 +7,8 @@ export const plainKeys = {
   ArrowDown: '↓',
   ArrowLeft: '←',
   ArrowRight: '→',
+  Escape: 'Esc',
+  '?': '?',
   '1': '1',
   '2': '2',
   '3': '3',

@@ -14,6 +14,7 @@ export const common = {
   done: ['Done', 'Fertig'],
   language: ['Language', 'Sprache'],
   languages: { en: ['English', 'English'], de: ['Deutsch', 'Deutsch'] },
+  loading: ['Loading', 'Wird geladen'],
   more: ['More', 'Mehr'],
   new: ['New', 'Neu'],
   none: ['None', 'Ohne'],

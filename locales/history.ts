@@ -2,7 +2,6 @@ import type { Texts } from './pair';
 
 export const history = {
   tab: ['History', 'Verlauf'],
-  loading: ['Loading', 'Wird geladen'],
   none: ['No changes are on record.', 'Es sind keine Änderungen verzeichnet.'],
   unknownPerson: ['Unknown person', 'Unbekannte Person'],
   events: {

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { SearchEverything } from '@/components/palette/SearchEverything';
 import { Columns } from '@/components/ui/Columns';
 import { Page } from '@/components/ui/Page';
 import { useWording } from '@/context/appearance';
@@ -21,6 +22,7 @@ export function DashboardScreen({ notices }: { notices: readonly ComponentType[]
     <Page
       title={t('routes.dashboard')}
       subtitle={present([organisationName(records), longDate(today)]).join(' · ')}
+      actions={<SearchEverything />}
     >
       {notices.map((Notice, index) => (
         <Notice key={index} />

@@ -1,15 +1,13 @@
-import { ActivityIndicator } from 'react-native';
-
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useColors, useWording } from '@/context/appearance';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useWording } from '@/context/appearance';
 import { errorInWords } from '@/domain/wording/errors';
 
 /** Stands in for what `useFetched` has not brought yet, or could not bring. */
 export function Loading({ error, reload }: { error?: unknown; reload: () => unknown }) {
   const wording = useWording();
-  const { accent } = useColors();
-  if (!error) return <ActivityIndicator aria-label={wording.t('history.loading')} color={accent} />;
+  if (!error) return <Skeleton />;
   return (
     <Notice
       tone="warning"

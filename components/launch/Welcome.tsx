@@ -20,7 +20,7 @@ export function Welcome({ children }: { children: ReactNode }) {
     >
       <View className="max-w-[440px] items-center gap-2">
         <Mark size={64} />
-        <Text role="heading" variant="title" className="mt-2">
+        <Text role="heading" aria-level={1} variant="title" className="mt-2">
           {t('common.appName')}
         </Text>
         <Text color="muted" className="text-center">

@@ -20,7 +20,9 @@ import { type ScopeVersion, scopeVersionsOf } from '@/domain/scope/scope';
 import { useActor } from '@/hooks/useActor';
 import { useHasDraft } from '@/hooks/useHasDraft';
 import { useIsms } from '@/hooks/useIsms';
+import { useListKeys } from '@/hooks/useListKeys';
 import { useParams } from '@/hooks/useParams';
+import { useShortcut } from '@/hooks/useShortcut';
 
 import { ScopeForm } from './ScopeForm';
 import { ScopeVersionPane } from './ScopeVersionPane';
@@ -44,6 +46,9 @@ export function ScopeScreen() {
   const version = records.get('scopeVersions', params.version);
   const isBegun = useHasDraft('scope', 'scope') || scope !== undefined || params.version !== undefined;
   const showsDetail = isPhone ? params.version !== undefined : isBegun;
+
+  useShortcut(mayAdd(actor, 'scope') ? 'new' : undefined, () => select(current));
+  useListKeys([{ id: current }, ...versions], idOf, params.version ?? current, select);
 
   const renderVersion = (each: ScopeVersion) => {
     const { title, saved, by } = inWords(each);

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { SearchEverything } from '@/components/palette/SearchEverything';
 import { Icon } from '@/components/ui/Icon';
 import { Mark } from '@/components/ui/Mark';
 import { Tap } from '@/components/ui/Tap';
@@ -46,16 +47,28 @@ const DrawerEntry = memo(function DrawerEntry({ name, active }: { name: RouteNam
   );
 });
 
-export const DrawerContent = memo(function DrawerContent({ current }: { current: RouteName }) {
+interface Props {
+  current: RouteName;
+  /** A closed drawer lies beside the page, where Tab would still reach it. */
+  isShown: boolean;
+}
+
+export const DrawerContent = memo(function DrawerContent({ current, isShown }: Props) {
   const { t } = useWording();
   const isAvailable = useRouteFilter();
   const route = routes[current];
   const active = 'under' in route ? route.under : current;
   return (
-    <View className="flex-1 bg-drawer">
-      <View className="flex-row items-center gap-2.5 px-6 pb-3 pt-5">
+    <View
+      aria-hidden={!isShown}
+      className={clsx('flex-1 bg-drawer', !isShown && 'web:invisible web:[transition:visibility_300ms]')}
+    >
+      <View className="flex-row items-center gap-2.5 pb-[7px] pl-6 pr-3 pt-[15px]">
         <Mark size={34} />
-        <Text variant="title">{t('common.appName')}</Text>
+        <Text variant="title" className="flex-1">
+          {t('common.appName')}
+        </Text>
+        <SearchEverything compact />
       </View>
       <ScrollView
         role="navigation"

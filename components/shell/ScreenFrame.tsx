@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BannerContext } from '@/components/ui/Page';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useWording } from '@/context/appearance';
 import { causeOf } from '@/domain/failure';
 
@@ -35,7 +36,7 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
       <ErrorBoundary FallbackComponent={Crash}>
         <DialogHost>
           <BannerContext value={banner}>
-            <Suspense>{children}</Suspense>
+            <Suspense fallback={<Skeleton />}>{children}</Suspense>
           </BannerContext>
         </DialogHost>
       </ErrorBoundary>

@@ -1,10 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { clsx } from 'clsx';
+import { type ReactNode, useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { RecordList } from '@/components/workbench/list/RecordList';
 import { RowText } from '@/components/workbench/list/Row';
+import { TicksContext } from '@/components/workbench/list/ticks';
 import type { ListProps, RecordProps } from '@/components/workbench/register';
 import { useWidth, useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
@@ -106,8 +108,9 @@ const WideTableRow = ({ record }: RecordProps<'controls'>) => <TableRow record={
 function TableHead({ isWide }: { isWide: boolean }) {
   const { t } = useWording();
   const head = (label: string) => <Text variant="caption">{label}</Text>;
+  const hasTicks = useContext(TicksContext)?.ids !== undefined;
   return (
-    <View className="border-b border-line bg-drawer">
+    <View className={clsx('border-b border-line bg-drawer', hasTicks && 'pl-[38px]')}>
       <Cells
         identifier={head(t('controls.fields.ref'))}
         title={head(t('fields.title'))}

@@ -1,3 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -15,7 +17,10 @@ export function FloatingButton({
     <Tap
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => {
+        void impactAsync(ImpactFeedbackStyle.Light);
+        onPress();
+      }}
       className="absolute bottom-6 right-5 h-14 w-14 items-center justify-center overflow-hidden rounded-full bg-brand shadow-lg web:!outline-offset-2"
     >
       <Gradient />

@@ -30,7 +30,9 @@ function Popover({ anchor, children }: { anchor: LayoutRectangle; children: Reac
       className="absolute overflow-hidden rounded-2xl border border-line bg-surface shadow-lg"
       style={{ left, width, ...place }}
     >
-      <ScrollView contentContainerClassName="p-1.5">{children}</ScrollView>
+      <ScrollView role="toolbar" aria-orientation="vertical" contentContainerClassName="p-1.5">
+        {children}
+      </ScrollView>
     </View>
   );
 }

@@ -1,9 +1,11 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { Modal, View } from 'react-native';
 
 import { useStores } from '@/context/app';
 import { LayerContext } from '@/context/layer';
+import { rememberFocus } from '@/lib/keyboard/focus';
 
+import { OnShortcut } from './OnShortcut';
 import { Toast } from './Toast';
 
 interface Props {
@@ -20,6 +22,9 @@ export function Overlay({ label, dimmed, onClose, onPressOutside, children }: Pr
   const layer = useId();
   const { layers, toast } = useStores();
   useEffect(() => layers.getState().push(layer), [layers, layer]);
+  // While rendering, since a field in the layer takes the focus before any effect runs.
+  const [giveFocusBack] = useState(rememberFocus);
+  useEffect(() => giveFocusBack, [giveFocusBack]);
   useEffect(() => {
     // An earlier confirmation would follow into the sheet, and on a phone cover its fields.
     const { message, dismiss } = toast.getState();
@@ -43,6 +48,7 @@ export function Overlay({ label, dimmed, onClose, onPressOutside, children }: Pr
         />
         {children}
         <Toast />
+        <OnShortcut shortcut="Escape" run={onClose} />
       </LayerContext>
     </Modal>
   );

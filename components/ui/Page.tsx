@@ -1,11 +1,13 @@
 import { DrawerActions } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { createContext, type ReactNode, useContext } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useWidth, useWording } from '@/context/appearance';
 import { useNavigator } from '@/context/navigator';
+import { startFocusAt } from '@/lib/keyboard/focus';
 
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -37,8 +39,8 @@ export function PageHeader({ title, subtitle, actions }: HeaderProps) {
             />
           </View>
         )}
-        <View className="flex-1">
-          <Text role="heading" variant={/\S{12}/.test(title) ? 'heading' : 'title'}>
+        <View ref={startFocusAt} accessible className="flex-1">
+          <Text role="heading" aria-level={1} variant={/\S{12}/.test(title) ? 'heading' : 'title'}>
             {title}
           </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
@@ -55,13 +57,12 @@ export const useGutter = () => (useWidth() === 'phone' ? 'px-4' : 'px-6');
 /** Scrolling content with the page's margins. */
 export function Scroll({ className, children }: { className?: string; children: ReactNode }) {
   return (
-    <ScrollView
+    <FormScroll
       className="flex-1"
-      keyboardShouldPersistTaps="handled"
       contentContainerClassName={clsx('grow gap-4 py-4', useGutter(), className)}
     >
       {children}
-    </ScrollView>
+    </FormScroll>
   );
 }
 

@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWidth, useWording } from '@/context/appearance';
 
 import { DialogHost } from './DialogHost';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
@@ -59,9 +60,7 @@ export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, 
               {fill ? (
                 <View className="flex-1">{children}</View>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-6 pb-6">
-                  {children}
-                </ScrollView>
+                <FormScroll contentContainerClassName="gap-4 px-6 pb-6">{children}</FormScroll>
               )}
               {footer && (
                 <View className="flex-row flex-wrap items-center justify-end gap-2.5 border-t border-line px-6 py-4">

@@ -36,5 +36,12 @@ export function Text({
   className,
   ...props
 }: Props) {
-  return <NativeText className={clsx(variants[variant], colors[color], className)} {...props} />;
+  const level = variant === 'strong' ? 3 : 2;
+  return (
+    <NativeText
+      aria-level={props.role === 'heading' ? level : undefined}
+      className={clsx(variants[variant], colors[color], className)}
+      {...props}
+    />
+  );
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useStores } from '@/context/app';
 import { useColors, useWidth, useWording } from '@/context/appearance';
 import { LayerContext } from '@/context/layer';
+import { useShortcut } from '@/hooks/useShortcut';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -25,6 +26,12 @@ export function Toast() {
   const { t } = useWording();
   const colors = useColors();
   const width = useWidth();
+
+  function act() {
+    dismiss();
+    message?.action?.run();
+  }
+  useShortcut(message?.action?.label === t('common.undo') ? 'undo' : undefined, act);
   if (!message || !isOnTop) return null;
 
   const { tone, title, detail, action } = message;
@@ -52,13 +59,7 @@ export function Toast() {
           ) : null}
         </View>
         {action && (
-          <Tap
-            className="min-h-11 justify-center rounded-xl px-3"
-            onPress={() => {
-              dismiss();
-              action.run();
-            }}
-          >
+          <Tap className="min-h-11 justify-center rounded-xl px-3" onPress={act}>
             <Text variant="label">{action.label}</Text>
           </Tap>
         )}

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, Ref } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 
 export type VirtualListRef = LegendListRef;
 
@@ -28,19 +28,25 @@ export function VirtualList<Item>({
   ...props
 }: Props<Item>) {
   return (
-    <LegendList
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      extraData={renderItem}
-      estimatedItemSize={rowHeight}
-      initialScrollIndex={initialIndex}
-      drawDistance={rowHeight}
-      recycleItems
-      keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
-      contentContainerStyle={{ paddingBottom: endSpace }}
-      {...props}
-    />
+    <View role="list" className="flex-1">
+      <LegendList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => (
+          <View role="listitem" aria-posinset={index + 1} aria-setsize={items.length}>
+            {renderItem(item, index)}
+          </View>
+        )}
+        extraData={renderItem}
+        estimatedItemSize={rowHeight}
+        initialScrollIndex={initialIndex}
+        drawDistance={rowHeight}
+        recycleItems
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom: endSpace }}
+        {...props}
+      />
+    </View>
   );
 }

@@ -7,6 +7,8 @@ import type { Records } from '@/domain/records/Records';
 import type { Entry, Kind, RecordOf, Values } from '@/domain/records/types';
 import type { TextKey } from '@/locales';
 
+import type { Ticks } from './list/ticks';
+
 /** The kinds that have a list of their own, and the texts that go with one. */
 export type RegisterKind = { [K in Kind & RouteName]: `${K}.purpose` extends TextKey ? K : never }[Kind &
   RouteName];
@@ -64,12 +66,19 @@ export interface DetailTab {
   Content: ComponentType<{ entry: Entry }>;
 }
 
+export interface BulkBarProps {
+  kind: RegisterKind;
+  shown: readonly RecordOf[];
+  ticks: Ticks;
+}
+
 /** The registers, and what features add to every one of them. Listed once, in `app/`. */
 export interface Frame {
   registers: { [K in RegisterKind]: Register<K> };
   tabs: readonly DetailTab[];
   listMenus: readonly ComponentType<{ selection: Selection }>[];
   recordMenus: readonly ComponentType<{ entry: Entry }>[];
+  BulkBar: ComponentType<BulkBarProps>;
   emptyActions: readonly ComponentType<{ kind: RegisterKind }>[];
   /** Below each register's own fields. */
   formSections: readonly ComponentType[];

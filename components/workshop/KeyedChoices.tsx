@@ -33,6 +33,7 @@ export function KeyedChoices({ title, role, choices, hasKeys, children }: Props)
       <View
         role={role === 'radio' ? 'radiogroup' : undefined}
         aria-label={role === 'radio' ? title : undefined}
+        aria-keyshortcuts={digitKeys.join(' ')}
         className="-mx-2 gap-0.5"
       >
         {choices.map(({ label, note, checked, choose }, index) => (

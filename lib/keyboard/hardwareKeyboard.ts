@@ -13,6 +13,7 @@ const nativeNames: Partial<Record<PlainKey, string | number>> = {
   ArrowDown: constants.keyInputDownArrow,
   ArrowLeft: constants.keyInputLeftArrow,
   ArrowRight: constants.keyInputRightArrow,
+  Escape: constants.keyInputEscape,
 };
 
 export const hardwareKeyboard: Keyboard = {
@@ -28,7 +29,9 @@ export const hardwareKeyboard: Keyboard = {
       ),
       ...keysOf(plainKeys).map((key) =>
         addListener({ input: nativeNames[key] ?? key }, () => {
-          if (!TextInput.State.currentlyFocusedInput()) handler(key);
+          const field = TextInput.State.currentlyFocusedInput();
+          if (!field) handler(key);
+          else if (key === 'Escape') field.blur();
         }),
       ),
     ];

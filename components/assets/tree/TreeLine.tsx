@@ -75,7 +75,7 @@ export const TreeLine = memo(function TreeLine({
           </Text>
         </View>
       ) : (
-        <RowButton selected={selected} onPress={() => onSelect(row.asset.id)}>
+        <RowButton recordId={row.asset.id} selected={selected} onPress={() => onSelect(row.asset.id)}>
           <View
             className={clsx(
               'flex-row items-center',

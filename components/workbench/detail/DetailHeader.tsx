@@ -9,6 +9,7 @@ import { nameOf } from '@/domain/organisation/user';
 import { refOf } from '@/domain/records/titles';
 import type { Entry } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
+import { useShortcut } from '@/hooks/useShortcut';
 
 import { useRegister } from '../register';
 import { RecordActions } from './RecordActions';
@@ -56,6 +57,7 @@ export interface DetailHeaderProps {
 export function DetailHeader({ entry, newTitle, closable, onClose }: DetailHeaderProps) {
   const { t } = useWording();
   const isPhone = useWidth() === 'phone';
+  useShortcut(onClose && 'Escape', () => onClose?.());
   return (
     <View className="min-h-[52px] flex-row items-center gap-1">
       {onClose && isPhone && (

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Scroll, useGutter } from '@/components/ui/Page';
@@ -7,6 +7,7 @@ import { Tabs } from '@/components/ui/Tabs';
 import { useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import { entryOf, type Kind, type RecordOf } from '@/domain/records/types';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { useIsms } from '@/hooks/useIsms';
 import { useParams } from '@/hooks/useParams';
 
@@ -41,6 +42,7 @@ export function RecordDetail<K extends Kind>({
   const [params, setParams] = useParams();
   const gutter = useGutter();
   const entry = record && entryOf(kind, record);
+  const hasDraft = useHasDraft(kind, params.tab && record ? record.id : '');
   const tab = tabs.find(({ name }) => name === params.tab);
 
   return (
@@ -62,9 +64,16 @@ export function RecordDetail<K extends Kind>({
         )}
       </View>
       {entry && tab ? (
-        <Scroll key={entry.record.id}>
-          <tab.Content entry={entry} />
-        </Scroll>
+        <Fragment key={entry.record.id}>
+          <Scroll>
+            <tab.Content entry={entry} />
+          </Scroll>
+          {hasDraft && (
+            <RecordForm kind={kind} record={record}>
+              <SaveBar>{actions}</SaveBar>
+            </RecordForm>
+          )}
+        </Fragment>
       ) : (
         <RecordForm key={record?.id} kind={kind} record={record} onCreated={onCreated}>
           <Scroll>

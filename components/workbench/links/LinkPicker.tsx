@@ -1,15 +1,13 @@
-import { clsx } from 'clsx';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { CheckMark } from '@/components/ui/Checkbox';
+import { CursorList } from '@/components/ui/CursorList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Tap } from '@/components/ui/Tap';
-import { VirtualList, type VirtualListRef } from '@/components/ui/VirtualList';
 import { useWording } from '@/context/appearance';
 import { linkCandidates } from '@/domain/lists/candidates';
 import type { LinkField } from '@/domain/records/links';
@@ -41,7 +39,6 @@ interface Props extends PickerOptions {
 }
 
 const keyOf = ({ record }: Entry) => record.id;
-const arrowSteps: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 
 /** Finds a record to link, or creates it from the typed words without leaving the form. */
 export function LinkPicker({
@@ -59,7 +56,6 @@ export function LinkPicker({
   const { records } = useIsms();
   const [query, setQuery] = useState('');
   const [cursor, setCursor] = useState(0);
-  const list = useRef<VirtualListRef>(null);
 
   const found = useMemo(() => linkCandidates(targets, query, records), [targets, query, records]);
   const shown = useMemo(() => (offers ? found.filter(offers) : found), [found, offers]);
@@ -84,34 +80,25 @@ export function LinkPicker({
     onPick(id);
     onClose();
   });
-  function moveCursor(key: string) {
-    const index = cursor + (arrowSteps[key] ?? 0);
-    if (index === cursor || !shown[index]) return;
-    setCursor(index);
-    void list.current?.scrollIndexIntoView({ index, animated: false });
-  }
   function clear() {
     onClear?.();
     onClose();
   }
 
-  const renderItem = (entry: Entry, index: number) => {
+  const rowOf = (entry: Entry) => {
     const checked = chosen.includes(entry.record.id);
-    return (
-      <Tap
-        role={multiple ? 'checkbox' : 'radio'}
-        aria-checked={checked}
-        onPress={() => pick(entry.record.id)}
-        className={clsx(
-          'mx-3 flex-row items-center gap-3 rounded-2xl px-3 web:hover:bg-drawer',
-          index === cursor && 'bg-field',
-        )}
-      >
-        {multiple && <CheckMark checked={checked} />}
-        <RecordSummary entry={entry} note={onlyKind ? undefined : t(`${entry.kind}.one`)} />
-        {!multiple && checked && <Icon name="checkmark" color="accent" />}
-      </Tap>
-    );
+    return {
+      role: multiple ? 'checkbox' : 'radio',
+      'aria-checked': checked,
+      onPress: () => pick(entry.record.id),
+      children: (
+        <>
+          {multiple && <CheckMark checked={checked} />}
+          <RecordSummary entry={entry} note={onlyKind ? undefined : t(`${entry.kind}.one`)} />
+          {!multiple && checked && <Icon name="checkmark" color="accent" />}
+        </>
+      ),
+    } as const;
   };
 
   return (
@@ -135,13 +122,12 @@ export function LinkPicker({
           autoFocus
           value={query}
           onChange={search}
-          onKeyPress={({ nativeEvent }) => moveCursor(nativeEvent.key)}
           onSubmitEditing={() => (shown[cursor] ? pick(shown[cursor].record.id) : create())}
         />
         {quickCreate && <Button icon="add" label={t('picker.create', { title: typed })} onPress={create} />}
       </View>
       {shown.length > 0 && (
-        <VirtualList ref={list} items={shown} keyOf={keyOf} renderItem={renderItem} rowHeight={56} />
+        <CursorList {...{ keyOf, rowOf, query, cursor }} items={shown} onMove={setCursor} />
       )}
       {shown.length === 0 && !quickCreate && (
         <EmptyState

@@ -2,6 +2,7 @@ import { useMemo, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { useWidth, useWording } from '@/context/appearance';
 import { mapValues } from '@/domain/collections';
@@ -12,12 +13,13 @@ import { useIsms } from '@/hooks/useIsms';
 import { useShortcut } from '@/hooks/useShortcut';
 import { unsavedId } from '@/store/drafts';
 
-import type { ListProps, RegisterKind } from '../register';
+import { type ListProps, type RegisterKind, useFrame } from '../register';
 import { FilterBar } from './FilterBar';
 import { ListHeader } from './ListHeader';
 import { FirstRecordPrompt, NoMatch } from './Prompts';
 import { RecordList } from './RecordList';
 import { SiblingTabs } from './SiblingTabs';
+import { TicksContext, useTicks } from './ticks';
 import { UnsavedRow } from './UnsavedRow';
 import { useSelection } from './useSelection';
 
@@ -35,6 +37,8 @@ export function ListPane<K extends RegisterKind>({
   const shown = useMemo(() => select(selection, isms), [selection, isms]);
   const hasRecords = isms.records.all(kind).length > 0;
 
+  const { BulkBar } = useFrame();
+  const ticks = useTicks();
   const searchField = useRef<TextInput>(null);
   const creation = {
     label: t(`${kind}.new`),
@@ -62,14 +66,25 @@ export function ListPane<K extends RegisterKind>({
         {hasRecords && Summary && <Summary selection={selection} />}
         {hasRecords && (
           <View className="flex-row flex-wrap items-center gap-2">
-            <View className="grow basis-64">
-              <SearchField
-                ref={searchField}
-                label={t(`${kind}.search`)}
-                shortcut="search"
-                value={selection.filters.q ?? ''}
-                onChange={setQuery}
-                onSubmitEditing={() => shown[0] && onSelect(shown[0].id)}
+            <View className="grow basis-64 flex-row items-center gap-1">
+              <View className="flex-1">
+                <SearchField
+                  ref={searchField}
+                  label={t(`${kind}.search`)}
+                  shortcut="search"
+                  value={selection.filters.q ?? ''}
+                  onChange={setQuery}
+                  onSubmitEditing={() =>
+                    shown[0] && onSelect((shown.find(({ id }) => id === selectedId) ?? shown[0]).id)
+                  }
+                />
+              </View>
+              <IconButton
+                icon="checkbox-outline"
+                color={ticks.ids && 'accent'}
+                label={t('bulk.start')}
+                disabled={creation.disabled}
+                onPress={() => ticks.set(ticks.ids ? undefined : new Set())}
               />
             </View>
             <FilterBar selection={selection} onChange={setFilters} />
@@ -77,14 +92,17 @@ export function ListPane<K extends RegisterKind>({
         )}
       </View>
       <UnsavedRow kind={kind} selected={selectedId === unsavedId} onPress={creation.onPress} />
+      {ticks.ids && hasRecords && <BulkBar kind={kind} shown={shown} ticks={ticks} />}
       {shown.length > 0 && (
-        <List
-          register={register}
-          selection={selection}
-          shown={shown}
-          selectedId={selectedId}
-          onSelect={onSelect}
-        />
+        <TicksContext value={ticks}>
+          <List
+            register={register}
+            selection={selection}
+            shown={shown}
+            selectedId={selectedId}
+            onSelect={onSelect}
+          />
+        </TicksContext>
       )}
       {shown.length === 0 &&
         (hasRecords ? (
@@ -92,7 +110,7 @@ export function ListPane<K extends RegisterKind>({
         ) : (
           <FirstRecordPrompt register={register} creation={creation} />
         ))}
-      {isPhone && hasRecords && <FloatingButton {...creation} />}
+      {isPhone && hasRecords && !ticks.ids && <FloatingButton {...creation} />}
     </View>
   );
 }

@@ -12,6 +12,8 @@ type Line<K extends Kind> = RecordOf<K> | { id: string; heading: ReactElement };
 
 export const idOf = ({ id }: { id: string }) => id;
 
+const recordIdOf = (line: { id: string }) => ('heading' in line ? null : line.id);
+
 interface RowProps<K extends Kind> extends RecordProps<K> {
   kind: K;
   Row: ComponentType<RecordProps<K>>;
@@ -21,7 +23,7 @@ interface RowProps<K extends Kind> extends RecordProps<K> {
 
 function RecordRow<K extends Kind>({ kind, Row, record, selected, onSelect }: RowProps<K>) {
   return (
-    <RowButton selected={selected} onPress={() => onSelect(record.id)}>
+    <RowButton recordId={record.id} selected={selected} onPress={() => onSelect(record.id)}>
       <Row record={record} />
       <DraftMark kind={kind} id={record.id} />
     </RowButton>
@@ -39,7 +41,7 @@ export function RecordList<K extends RegisterKind>({
   onSelect,
 }: ListProps<K> & { lines?: readonly Line<K>[] }) {
   const { list, Row, rowHeight } = register;
-  const view = useListView(selection, selectedId, lines, idOf);
+  const view = useListView(selection, selectedId, lines, recordIdOf, onSelect);
 
   const renderItem = useCallback(
     (line: Line<K>) =>

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
+import { CheckMark } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
@@ -13,22 +14,37 @@ import { useHasDraft } from '@/hooks/useHasDraft';
 import { useSyncState } from '@/hooks/useSyncState';
 
 import { PersonAvatar } from '../PersonAvatar';
+import { TicksContext } from './ticks';
 
-export function RowButton({
-  selected,
-  onPress,
-  children,
-}: {
+interface ButtonProps {
+  /** The record that the row ticks while several are being selected. */
+  recordId?: string;
   selected: boolean;
   onPress: () => void;
   children: ReactNode;
-}) {
+}
+
+const rowClass = (isMarked: boolean) =>
+  clsx('border-b border-line', isMarked ? 'bg-accent-tint' : 'web:hover:bg-drawer');
+
+export function RowButton({ recordId, selected, onPress, children }: ButtonProps) {
+  const ticks = useContext(TicksContext);
+  if (recordId && ticks?.ids) {
+    const checked = ticks.ids.has(recordId);
+    return (
+      <Tap
+        role="checkbox"
+        aria-checked={checked}
+        onPress={() => ticks.toggle(recordId)}
+        className={clsx('flex-row items-center pl-4', rowClass(checked))}
+      >
+        <CheckMark checked={checked} />
+        <View className="flex-1">{children}</View>
+      </Tap>
+    );
+  }
   return (
-    <Tap
-      aria-current={selected}
-      onPress={onPress}
-      className={clsx('border-b border-line', selected ? 'bg-accent-tint' : 'web:hover:bg-drawer')}
-    >
+    <Tap aria-current={selected} onPress={onPress} className={rowClass(selected)}>
       {children}
     </Tap>
   );

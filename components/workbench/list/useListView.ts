@@ -4,6 +4,7 @@ import type { VirtualListRef } from '@/components/ui/VirtualList';
 import { useWidth } from '@/context/appearance';
 import type { Selection } from '@/domain/lists/list';
 import type { Kind } from '@/domain/records/types';
+import { useListKeys } from '@/hooks/useListKeys';
 
 /** Props for a register's `VirtualList`: each search starts at the top, and the selected record comes into view. */
 export function useListView<K extends Kind, Item>(
@@ -11,7 +12,9 @@ export function useListView<K extends Kind, Item>(
   selectedId: string | undefined,
   items: readonly Item[],
   recordIdOf: (item: Item) => string | null,
+  onSelect: (id: string) => void,
 ) {
+  useListKeys(items, recordIdOf, selectedId, onSelect);
   const ref = useRef<VirtualListRef>(null);
   const isPhone = useWidth() === 'phone';
 

@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { PressableProps } from 'react-native';
+
+import { useShortcut } from '@/hooks/useShortcut';
+
+import { Tap } from './Tap';
+import { VirtualList, type VirtualListRef } from './VirtualList';
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  rowOf: (item: Item) => PressableProps & { children: ReactNode };
+  /** Each search starts at the top. */
+  query: string;
+  cursor: number;
+  onMove: (cursor: number) => void;
+}
+
+/** The matches below a search field. The arrow keys move a mark through them while the typing goes on. */
+export function CursorList<Item>({ items, keyOf, rowOf, query, cursor, onMove }: Props<Item>) {
+  const list = useRef<VirtualListRef>(null);
+
+  function moveTo(index: number) {
+    if (index < 0 || index >= items.length) return;
+    onMove(index);
+    void list.current?.scrollIndexIntoView({ index, animated: false });
+  }
+  useShortcut('ArrowUp', () => moveTo(cursor - 1));
+  useShortcut('ArrowDown', () => moveTo(cursor + 1));
+  useEffect(() => {
+    if (list.current?.getState().scroll) void list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  const renderItem = (item: Item, index: number) => (
+    <Tap
+      {...rowOf(item)}
+      className={clsx(
+        'mx-3 min-h-12 flex-row items-center gap-3 rounded-2xl border px-3',
+        index === cursor ? 'border-accent bg-accent-tint' : 'border-transparent web:hover:bg-drawer',
+      )}
+    />
+  );
+  return (
+    <VirtualList
+      ref={list}
+      items={items}
+      keyOf={keyOf}
+      renderItem={renderItem}
+      rowHeight={56}
+      endSpace={12}
+    />
+  );
+}
