@@ -52,12 +52,11 @@ async function startStandIn() {
 
 async function launch() {
   const server = await startStandIn();
-  const command = ['run', '--silent', 'expo', '--', 'start', 'dev', '--web', '--port', appPort];
-  const env = { ...process.env, EXPO_PUBLIC_STAND_IN: server.listeningOrigin };
-  const expo = spawn(process.execPath, [process.env.npm_execpath ?? '', ...command], {
-    stdio: 'inherit',
-    env,
-  });
+  // Not through `npm run expo`, whose shell would not pass a signal on.
+  const command = [require.resolve('expo/bin/cli'), 'start', 'dev', '--web', '--port', appPort];
+  const offline = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+  const env = { ...process.env, ...offline, EXPO_PUBLIC_STAND_IN: server.listeningOrigin };
+  const expo = spawn(process.execPath, command, { stdio: 'inherit', env });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   await once(expo, 'exit');
   process.exitCode = expo.exitCode ?? 0;

@@ -41,7 +41,10 @@ export async function addAccount(locked: Locked, wanted: NewAccount): Promise<Ac
     const person = ledger.records.get('users', userId);
     if (wanted.userId && !person) throw new ApiError('notFound', { detail: 'There is no such person.' });
     const displayName = person?.displayName ?? wanted.displayName ?? wanted.username;
-    ledger.write([edit('users', userId, { displayName, role, active: true })], locked.by ?? userId);
+    const edits = [edit('users', userId, { displayName, role, active: true })];
+    // The operator is no person of the organisation, so the history names the newcomer.
+    if (locked.by) ledger.write(edits, locked.by);
+    else ledger.write(edits, userId, role);
   });
   await logEvent(locked, 'created', account);
   return account;

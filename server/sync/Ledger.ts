@@ -1,6 +1,7 @@
 import type { Row } from '@/domain/api/sync';
 import { dayOf, type Instant } from '@/domain/calendar';
 import { type HistoryEntry, historyEntry } from '@/domain/history/entry';
+import type { Role } from '@/domain/permissions/actor';
 import { Records } from '@/domain/records/Records';
 import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import type { Edit } from '@/domain/writing/edit';
@@ -83,8 +84,8 @@ export class Ledger {
     this.append(entryOf(kind, stamped), history);
   }
 
-  /** The server's own edits, with an officer's rights. */
-  write(edits: readonly Edit[], by: string): void {
+  /** The server's own edits, with an officer's rights. The history names `by` in `role`. */
+  write(edits: readonly Edit[], by: string, role: Role = 'officer'): void {
     const { changes } = planOrRefuse(edits, {
       records: this.records,
       actor: { id: by, role: 'officer', mode: 'server', readOnly: false },
@@ -92,8 +93,7 @@ export class Ledger {
       today: dayOf(this.sources.now()),
       newId: this.sources.newId,
     });
-    for (const change of changes)
-      this.add(entryOf(change.kind, change.after), [historyEntry(change, 'officer')]);
+    for (const change of changes) this.add(entryOf(change.kind, change.after), [historyEntry(change, role)]);
   }
 
   private advance(id: string, { stamp, rev, text }: Stamped) {

@@ -2,14 +2,25 @@ import type { PushedChange, PushReply, PushRequest } from '@/domain/api/sync';
 import { groupBy, present } from '@/domain/collections';
 
 import type { Caller } from '../access';
+import { ApiError } from '../ApiError';
 import { Serialised } from '../endpoint';
 import { lateEditTest } from '../licence';
 import type { Account } from '../storage/model';
 import { type Locked, writeAs } from '../transactions';
-import { firstAnswers, remember } from './answers';
+import { type Answer, firstAnswers, remember } from './answers';
 import { createJudge } from './judge';
 import type { Ledger } from './Ledger';
 import { checkAnchor } from './pull';
+
+/** A small push can ask for a large record a thousand times over. */
+function replyBudget() {
+  let left = 64_000_000;
+  return (answer: Answer) => {
+    left -= answer.result.length;
+    if (left < 0) throw new ApiError('tooLarge');
+    return answer;
+  };
+}
 
 async function judgeAll(locked: Locked, ledger: Ledger, { userId, role }: Account, changes: PushedChange[]) {
   const isLate = await lateEditTest(locked);
@@ -18,7 +29,8 @@ async function judgeAll(locked: Locked, ledger: Ledger, { userId, role }: Accoun
   const answerTo = (change: PushedChange) =>
     judge(change, { id: userId, role, mode: 'server', readOnly: isLate(change.data?.updatedAt) });
 
-  const firstRound = changes.map((change) => ({ change, first: answerTo(change) }));
+  const spend = replyBudget();
+  const firstRound = changes.map((change) => ({ change, first: spend(answerTo(change)) }));
   // A queue holds one change for each record, so an early one can rest on a later one: it gets a second try.
   const lastApplied = firstRound.findLastIndex(({ first }) => first.outcome === 'applied');
   return firstRound.map(({ change, first }, index) => {
@@ -40,10 +52,10 @@ export const push = (caller: Caller, { anchor, changes }: PushRequest) =>
     });
     await remember(log, judged);
 
-    const answers = [...known, ...judged];
-    const results = new Map(answers.map(({ changeId, result }) => [changeId, result]));
+    const byId = groupBy([...known, ...judged], ({ changeId }) => changeId);
+    const answers = changes.flatMap(({ changeId }) => byId.get(changeId) ?? []).map(replyBudget());
     return new Serialised<PushReply>(
-      `{"results":[${changes.map(({ changeId }) => results.get(changeId)).join()}]}`,
+      `{"results":[${answers.map(({ result }) => result).join()}]}`,
       answers.some(({ outcome }) => outcome === 'conflict') ? 409 : 200,
     );
   });

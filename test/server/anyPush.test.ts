@@ -36,7 +36,7 @@ onBothStores((test) => {
   test('any push is applied as valid records or clearly refused', async ({ officer, owner }) => {
     const context = await officer.writeContext();
     const rows = new Map((await officer.pull()).map((row) => [row.id, row]));
-    const outcomes = new Set();
+    const [outcomes, answered] = [new Set(), new Set()];
 
     async function check(client, plans) {
       const changes = plans.map(({ kind, id, values, envelope }) => ({
@@ -48,11 +48,12 @@ onBothStores((test) => {
       if (status === 400) return void outcomes.add(body.error);
 
       expect(body.results?.map(({ changeId }) => changeId)).toEqual(changes.map(({ changeId }) => changeId));
-      for (const { outcome, row, reason } of body.results) {
+      for (const { changeId, outcome, row, reason } of body.results) {
         outcomes.add(outcome);
         if (reason) expect(problems).toHaveProperty(reason.code);
         else expect(parseRecord(row.collection, row.data)).toEqual({ record: row.data });
-        if (outcome === 'applied') rows.set(row.id, row);
+        if (outcome === 'applied' && !answered.has(changeId)) rows.set(row.id, row);
+        answered.add(changeId);
       }
     }
     const pushes = fc.array(spoiltChange, { minLength: 1, maxLength: 8 });
@@ -63,5 +64,16 @@ onBothStores((test) => {
 
     expect(outcomes).toEqual(new Set(['applied', 'conflict', 'refused', 'badRequest']));
     expect(new Map((await officer.pull()).map((row) => [row.id, row]))).toEqual(rows);
+  });
+
+  test('a small push cannot ask for a huge answer', async ({ officer }) => {
+    const parties = Array(100).fill({ name: 'Customers', requirement: 'x'.repeat(50_000) });
+    const large = adding('scope', { parties }, 'scope');
+    await officer.save(large);
+    const conflicts = Array.from({ length: 1_000 }, () => adding('scope', {}, 'scope'));
+    await expect(officer.push(...conflicts)).rejects.toThrow('tooLarge');
+    await expect(officer.push(...Array(1_000).fill({ changeId: large.changeId }))).rejects.toThrow(
+      'tooLarge',
+    );
   });
 });
