@@ -39,7 +39,7 @@ export const otInventory: ReportDefinition = {
         column('type', 'beneath'),
         column('division', 2),
         column('zone', 2),
-        column('technology', 0),
+        column('technology', 1),
         column('neededForOperation', 1),
         column('remoteMaintenance', 0),
         column('ownerId', 0),

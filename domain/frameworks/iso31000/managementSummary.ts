@@ -2,7 +2,6 @@ import { groupBy } from '@/domain/collections';
 import type { HistoryEntry } from '@/domain/history/entry';
 import { comparisonOf } from '@/domain/history/past';
 import { heading, remark, table } from '@/domain/reports/blocks';
-import { heatMaps } from '@/domain/reports/definitions/riskRegister';
 import { type Count, counts, fieldsFor } from '@/domain/reports/fromRecords';
 import type { ReportDefinition } from '@/domain/reports/report';
 import { criteriaOf } from '@/domain/risks/criteria';
@@ -56,7 +55,6 @@ export const managementSummary: ReportDefinition = {
         ]),
         ['risks.states.accepted', (risk) => isAccepted(risk, isms.records)],
       ]),
-      heatMaps(risks, source),
       heading(t(`${texts}.highest`)),
       remark(changes ? t(`${texts}.legend`, { date: wording.date(changes.since) }) : t(`${texts}.noHistory`)),
       table(t(`${texts}.highest`), highest, [

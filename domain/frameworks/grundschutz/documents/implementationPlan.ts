@@ -51,7 +51,7 @@ export const implementationPlan: ReportDefinition = {
         [
           ...requirementColumns(source),
           [t(`${texts}.target`), 3, ({ asset }) => label('assets', asset, records)],
-          [t('measures.one'), 4, measureOf],
+          [t('measures.one'), 8, measureOf],
           ...columnsOfPart((step: Step) => step.measure, progressColumns(source)),
         ],
       ),

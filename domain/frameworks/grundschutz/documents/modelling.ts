@@ -1,7 +1,7 @@
 import type { Asset } from '@/domain/assets/asset';
 import { addToGroup } from '@/domain/collections';
 import { inNumberOrder, sortedBy } from '@/domain/lists/sorting';
-import { type ColumnOf, figures, heading, paragraph, table } from '@/domain/reports/blocks';
+import { type ColumnOf, figures, heading, table } from '@/domain/reports/blocks';
 import { fieldsFor, labelsOf } from '@/domain/reports/fromRecords';
 import type { ReportDefinition } from '@/domain/reports/report';
 
@@ -29,11 +29,15 @@ export const modelling: ReportDefinition = {
       (each) => catalogues.has(each.catalogue) && !targets.has(each),
     );
     const bare = assets.filter(({ kind, modules }) => kind === 'secondary' && modules.length === 0);
-    const size: ColumnOf<Module> = [
-      t(`${texts}.requirements`),
-      0,
-      (module) =>
-        isGone(module) ? { text: t(`${texts}.modules.gone`), tone: 'danger' } : module.requirements.length,
+    const moduleColumns: ColumnOf<Module>[] = [
+      [field('assets', 'modules.section'), 3, (module) => module.section],
+      [field('assets', 'modules.catalogue'), 2, (module) => module.catalogue],
+      [
+        t(`${texts}.requirements`),
+        0,
+        (module) =>
+          isGone(module) ? { text: t(`${texts}.modules.gone`), tone: 'danger' } : module.requirements.length,
+      ],
     ];
 
     return [
@@ -44,9 +48,7 @@ export const modelling: ReportDefinition = {
       ]),
       heading(t(`${texts}.modelling.used`)),
       table(t(`${texts}.modelling.used`), used, [
-        [field('assets', 'modules.section'), 3, (module) => module.section],
-        [field('assets', 'modules.catalogue'), 2, (module) => module.catalogue],
-        size,
+        ...moduleColumns,
         [t(`${texts}.targets`), 4, (module) => labelsOf('assets', targets.get(module) ?? [], source)],
       ]),
       heading(t(`${texts}.modelling.bare`)),
@@ -57,7 +59,7 @@ export const modelling: ReportDefinition = {
         column('ownerId', 2),
       ]),
       heading(t(`${texts}.modelling.unused`)),
-      paragraph(unused.map(({ section }) => section).join(' · ')),
+      table(t(`${texts}.modelling.unused`), unused, moduleColumns),
     ];
   },
 };
