@@ -27,15 +27,15 @@ export const tkg = {
     personalData: ['Personal data', 'Personenbezogene Daten'],
     disruption: ['Disruption', 'Störung'],
   },
-  wholeSoa: ['All controls of the SoA', 'Alle Controls der SoA'],
+  noCatalogue: ['No catalogue named', 'Kein Katalog benannt'],
   checks: {
     contacts: [
       'A security officer and a contact in the EU are named',
       'Sicherheitsbeauftragte(r) und Ansprechpartner in der EU sind benannt',
     ],
     described: [
-      'Networks or services and the catalogue’s edition are stated',
-      'Netze oder Dienste und die Fassung des Katalogs sind angegeben',
+      'Networks or services, the catalogue and its edition are stated',
+      'Netze oder Dienste, der Katalog und seine Fassung sind angegeben',
     ],
     concerns: [
       'Secrecy of telecommunications, personal data and disruption each have a risk',

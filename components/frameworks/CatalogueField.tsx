@@ -9,6 +9,6 @@ export function CatalogueField() {
   const { t } = useWording();
   const input = useField('tkgCatalogue');
   const names = unique(['', ...cataloguesOf(useIsms().records), String(input.value)]);
-  const options = names.map((value) => ({ value, label: value || t('frameworks.tkg.wholeSoa') }));
+  const options = names.map((value) => ({ value, label: value || t('frameworks.tkg.noCatalogue') }));
   return <Select<unknown> {...input} options={options} />;
 }

@@ -1,5 +1,6 @@
 import { criteriaSubject, scopeSubject } from '@/domain/approvals/approval';
 import { keysOf } from '@/domain/collections';
+import { annexACatalogue } from '@/domain/controls/annexA';
 import { frameworkIds } from '@/domain/frameworks/fields';
 import { keepOutside } from '@/domain/readiness/outsideAnswer';
 import type { EditValues } from '@/domain/writing/edit';
@@ -40,6 +41,9 @@ const withFibre: EditValues<'scope'> = {
   frameworks: frameworkIds,
   networks: 'A fibre network for 6,000 homes, with two core routers in the server room.',
   services: 'Internet access and telephony for households and small firms.',
+  // The regulator's catalogue is not bundled, so the utility's own SoA stands for it.
+  tkgCatalogue: annexACatalogue,
+  catalogueEdition: '2.0',
   euContact: 'The managing director, Musterau',
   statement:
     'Running the power, water and fibre networks of Musterau for 24,000 customers, from the control room to the bill.',
@@ -78,7 +82,11 @@ export function context(year: Year) {
   for (const subject of [scopeSubject, criteriaSubject])
     year.at(-350, 'director', (scenario) => scenario.approve(subject));
   year.at(-170, 'officer', (scenario) =>
-    scenario.set('scope', 'scope', { ...withFibre, securityOfficerId: year.person('officer') }),
+    scenario.set('scope', 'scope', {
+      ...withFibre,
+      securityOfficerId: year.person('officer'),
+      submittedOn: year.day(-170),
+    }),
   );
   year.at(-160, 'director', (scenario) => scenario.approve(scopeSubject, 'Now with the fibre network.'));
 

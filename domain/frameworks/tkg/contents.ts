@@ -18,7 +18,7 @@ export const conceptContents = derived((records: Records) => {
     (risk) => risk.tkgConcerns.length > 0 || assetsOf(risk, records).some((asset) => asset.criticalComponent),
   );
   const controls = inNumberOrder('controls', records).filter(
-    ({ catalogue }) => !tkgCatalogue || catalogue === tkgCatalogue,
+    ({ catalogue }) => tkgCatalogue !== '' && catalogue === tkgCatalogue,
   );
   const measureIds = new Set([
     ...risks.flatMap((risk) => risk.measureIds),

@@ -8,7 +8,7 @@ export const tkgFields = {
     euContact: line(),
     networks: text(),
     services: text(),
-    /** Empty while the whole SoA stands for the catalogue. */
+    /** Which of the SoA's catalogues holds the requirements. */
     tkgCatalogue: line(),
     catalogueEdition: line(),
     submittedOn: date(),

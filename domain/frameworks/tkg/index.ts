@@ -16,9 +16,8 @@ export const tkg: Framework = {
       ({ securityOfficerId, euContact }, { records }) =>
         records.get('users', securityOfficerId)?.active === true && isFilled(euContact),
     ),
-    described: scope.every(
-      ({ networks, services, catalogueEdition }) =>
-        isFilled(networks + services) && isFilled(catalogueEdition),
+    described: scope.every(({ networks, services, tkgCatalogue, catalogueEdition }) =>
+      [networks + services, tkgCatalogue, catalogueEdition].every(isFilled),
     ),
     concerns: rule('risks', ({ records }) => {
       const hasRisk = (concern: string) => !records.where('risks', 'tkgConcerns', concern).every(isClosed);

@@ -82,7 +82,7 @@ function requirements(source: ReportSource): Block[] {
   }
   return [
     heading(t(`${texts}.requirements`)),
-    remark(scopeOf(records).tkgCatalogue || t('frameworks.tkg.wholeSoa')),
+    remark(scopeOf(records).tkgCatalogue || t('frameworks.tkg.noCatalogue')),
     table(t('controls.many'), conceptContents(records).controls, [
       column('ref', 0),
       column('title', 5),

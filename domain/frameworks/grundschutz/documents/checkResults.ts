@@ -46,7 +46,7 @@ export const checkResults: ReportDefinition = {
         [t(`${texts}.target`), 4, ([asset]) => label('assets', asset, records)],
         ...standings.map((standing): ColumnOf<[Asset, Requirement[]]> => [
           t(`requirementChecks.statuses.${standing}`),
-          1,
+          0,
           ([, own]) => own.filter((each) => each.standing === standing).length,
         ]),
       ]),

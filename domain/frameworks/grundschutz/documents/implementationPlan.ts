@@ -47,7 +47,7 @@ export const implementationPlan: ReportDefinition = {
       heading(t(`${texts}.plan.gaps`)),
       table(
         t(`${texts}.requirements`),
-        sortedBy(steps, ({ measure }) => measure?.due ?? null),
+        sortedBy(steps, ({ measure }) => (measure && measure.status !== 'done' ? measure.due : null)),
         [
           ...requirementColumns(source),
           [t(`${texts}.target`), 3, ({ asset }) => label('assets', asset, records)],
