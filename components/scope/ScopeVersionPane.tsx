@@ -14,6 +14,7 @@ import { useWidth, useWording } from '@/context/appearance';
 import { fieldsOf } from '@/domain/records/descriptions';
 import { type ScopeVersion, scopeVersionsOf } from '@/domain/scope/scope';
 import { useIsms } from '@/hooks/useIsms';
+import { useShortcut } from '@/hooks/useShortcut';
 
 import { useVersionWords } from './useVersionWords';
 
@@ -52,6 +53,7 @@ export function ScopeVersionPane({ version, onClose }: { version: ScopeVersion; 
   const [tab, setTab] = useState<'read' | 'compare'>('read');
   const { title, saved, by } = useVersionWords()(version);
   const others = scopeVersionsOf(useIsms().records).filter(({ id }) => id !== version.id);
+  useShortcut('Escape', onClose);
 
   return (
     <View role="region" aria-label={title} className="flex-1">

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { SearchEverything } from '@/components/palette/SearchEverything';
@@ -8,9 +8,10 @@ import { Mark } from '@/components/ui/Mark';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { type RouteName, routes } from '@/constants/routes';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { useRouteFilter } from '@/hooks/useOffer';
 import { useOpen } from '@/hooks/useOpen';
+import { rememberFocus } from '@/lib/keyboard/focus';
 
 import { ProfileFooter } from './ProfileFooter';
 
@@ -25,12 +26,27 @@ const groups = [
   { phase: 'act', names: ['actions'] },
 ] as const;
 
-const DrawerEntry = memo(function DrawerEntry({ name, active }: { name: RouteName; active: boolean }) {
+interface EntryProps {
+  name: RouteName;
+  active: boolean;
+  takesFocus: boolean;
+}
+
+const DrawerEntry = memo(function DrawerEntry({ name, active, takesFocus }: EntryProps) {
   const { t } = useWording();
   const open = useOpen();
   const color = active ? 'accent' : 'muted';
+  const link = useRef<View>(null);
+  useEffect(() => {
+    if (!takesFocus) return;
+    const giveBack = rememberFocus();
+    link.current?.focus();
+    return giveBack;
+  }, [takesFocus]);
+
   return (
     <Tap
+      ref={link}
       role="link"
       aria-current={active ? 'page' : undefined}
       onPress={() => open.screen(name)}
@@ -58,6 +74,10 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
   const isAvailable = useRouteFilter();
   const route = routes[current];
   const active = 'under' in route ? route.under : current;
+  const liesOver = useWidth() !== 'desk' && isShown;
+  const entry = (name: RouteName) => (
+    <DrawerEntry key={name} name={name} active={name === active} takesFocus={liesOver && name === active} />
+  );
   return (
     <View
       aria-hidden={!isShown}
@@ -82,13 +102,11 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
                 {t(`phases.${phase}`)}
               </Text>
             )}
-            {names.filter(isAvailable).map((name) => (
-              <DrawerEntry key={name} name={name} active={name === active} />
-            ))}
+            {names.filter(isAvailable).map(entry)}
           </View>
         ))}
         <View className="min-h-2 grow" />
-        <DrawerEntry name="settings" active={active === 'settings'} />
+        {entry('settings')}
       </ScrollView>
       <ProfileFooter />
     </View>

@@ -14,6 +14,8 @@ interface Props<Item> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'
   initialIndex?: number;
   /** Room at the end, such as for the floating button. */
   endSpace?: number;
+  /** The keys that the list's screen binds itself. The arrow keys then move no focus here. */
+  ownKeys?: string;
   ref?: Ref<VirtualListRef>;
 }
 
@@ -25,10 +27,11 @@ export function VirtualList<Item>({
   rowHeight,
   initialIndex,
   endSpace = 0,
+  ownKeys,
   ...props
 }: Props<Item>) {
   return (
-    <View role="list" className="flex-1">
+    <View role="list" aria-keyshortcuts={ownKeys} className="flex-1">
       <LegendList
         data={items}
         keyExtractor={keyOf}

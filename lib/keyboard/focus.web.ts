@@ -17,7 +17,7 @@ export function rememberFocus(): () => void {
   openers = trail;
   return () => {
     const opener = trail.findLast((each) => each.isConnected);
-    if (opener instanceof HTMLElement && document.activeElement === document.body)
+    if (opener instanceof HTMLElement && document.activeElement?.matches('body, [aria-hidden=true] *'))
       opener.focus({ preventScroll: true });
   };
 }

@@ -1,8 +1,9 @@
 // A browser gives keys to its own radios and links, but none to elements that only carry such a role.
 // These follow the ARIA Authoring Practices, for every widget of the app at once.
 
-/** A group that names shortcuts of its own is left to them. */
-const choiceGroups = '[role=radiogroup]:not([aria-keyshortcuts]), [role=tablist]';
+/** A group or list that names shortcuts of its own is left to them. */
+const withoutOwnKeys = ':not([aria-keyshortcuts], [aria-keyshortcuts] *)';
+const choiceGroups = `[role=radiogroup]${withoutOwnKeys}, [role=tablist]`;
 const menus = '[role=toolbar], [role=navigation]';
 const chosen = '[aria-checked=true], [aria-selected=true], [aria-current=true]';
 
@@ -56,7 +57,7 @@ export function pressInWidget(control: HTMLElement, key: string): boolean {
     control.click();
     return true;
   }
-  const row = control.closest('[role=listitem]');
+  const row = control.closest(`[role=listitem]${withoutOwnKeys}`);
   const group = control.closest(choiceGroups);
   const step = verticalSteps[key];
   if (group && !(row && step)) return inChoiceGroup(group, control, key);
@@ -73,7 +74,7 @@ export function narrowTabStops(): void {
     const controls = controlsIn(group);
     const current =
       controls.find((control) => control === document.activeElement) ??
-      controls.find((control) => control.matches(chosen)) ??
+      controls.find((control) => control.closest(chosen)) ??
       controls[0];
     const stop = group.matches(choiceGroups) ? current : current?.closest('[role=listitem]');
     return controls.filter((control) => control.tabIndex === 0 && !stop?.contains(control));

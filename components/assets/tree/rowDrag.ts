@@ -1,3 +1,4 @@
+import { impactAsync } from 'expo-haptics';
 import type { RefObject } from 'react';
 import { createStore } from 'zustand/vanilla';
 
@@ -62,6 +63,7 @@ export function createRowDrag<Row>(list: RefObject<VirtualListRef | null>) {
       const from = touchedAt + scrolled();
       const row = rowAt?.(from);
       if (row === undefined) return;
+      void impactAsync();
       store.setState({ pointer, held: { row, from, to: pointer + scrolled() } });
       requestAnimationFrame((now) => scrollAtEdges(now, edgeDepth(touchedAt, listHeight)));
     },

@@ -75,6 +75,7 @@ export function RequirementList({ requirements, readOnly }: Props) {
         keyOf={({ id }) => id}
         rowHeight={104}
         initialIndex={initialIndex}
+        ownKeys="ArrowUp ArrowDown ArrowRight"
         renderItem={(requirement, index) => (
           <RequirementRow
             {...requirement}
