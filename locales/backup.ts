@@ -77,8 +77,8 @@ export const backup = {
   nothingChanged: ['Nothing on this device was changed.', 'Auf diesem Gerät wurde nichts verändert.'],
   obstacles: {
     shared: [
-      'An import would overwrite your colleagues’ work. To open a backup, sign out and import it in standalone mode. From there it can move into an organisation that has no records yet.',
-      'Ein Import würde die Arbeit der anderen überschreiben. Um eine Sicherung zu öffnen, melden Sie sich ab und importieren sie im Einzelplatzmodus. Von dort kann sie in eine Organisation ohne Einträge umziehen.',
+      'An import would overwrite your colleagues’ work. While an organisation has no records, its officer can move a backup in from the dashboard.',
+      'Ein Import würde die Arbeit der anderen überschreiben. Solange eine Organisation keine Einträge hat, können ISB auf der Übersicht eine Sicherung übertragen.',
     ],
     readOnly: [
       'Without a licence, a backup can only be imported into an empty app.',

@@ -10,7 +10,7 @@ export const backupFormat = 'bergfried-backup';
 
 export const backupVersion = 1;
 
-/** Files are cut into parts of this size, and a backup is written, sealed and read in parts of about this size. */
+/** Files are cut into parts of this size, and a backup is written and sealed in parts of about this size. */
 export const partBytes = 1024 * 1024;
 
 /** The workspace that a backup was made of, by whom, and when. */

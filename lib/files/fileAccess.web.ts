@@ -20,11 +20,28 @@ export async function readPicked(
   );
 }
 
-async function addressOf({ mime, parts }: OutgoingFile): Promise<string> {
-  // The browser may keep a Blob on disk, so a large export does not fill the page's memory.
-  const blobs: Blob[] = [];
-  for await (const part of parts) blobs.push(new Blob([part]));
-  const address = URL.createObjectURL(new Blob(blobs, { type: mime }));
+/** A Blob that is read from a stream goes to disk. One that is built from parts breaks in Chromium at 500 MB. */
+async function blobOf({ mime, parts }: OutgoingFile): Promise<Blob> {
+  const { readable, writable } = new TransformStream<Bytes>();
+  const writer = writable.getWriter();
+  async function write() {
+    for await (const part of parts) await writer.write(part);
+    await writer.close();
+  }
+  try {
+    const [blob] = await Promise.all([
+      new Response(readable, { headers: { 'content-type': mime } }).blob(),
+      write(),
+    ]);
+    return blob;
+  } catch (error) {
+    void writer.abort(error);
+    throw error;
+  }
+}
+
+async function addressOf(file: OutgoingFile): Promise<string> {
+  const address = URL.createObjectURL(await blobOf(file));
   setTimeout(() => URL.revokeObjectURL(address), handOverMs);
   return address;
 }

@@ -8,11 +8,6 @@ import { Bergfried } from './support/Bergfried';
 import { downloadFrom, exportBackup, pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 
-async function pickPath(app: Bergfried, button: string, path: string) {
-  const [picker] = await Promise.all([app.page.waitForEvent('filechooser'), app.press(button)]);
-  await picker.setFiles(path);
-}
-
 test('on a fresh install a 24 MB PDF keeps its hash, and a missing attachment is named', async ({
   app,
   browser,
@@ -21,14 +16,14 @@ test('on a fresh install a 24 MB PDF keeps its hash, and a missing attachment is
   await writeFile(test.info().outputPath('Report.pdf'), report);
   await app.start(smallIsms(), '/documents');
   await app.row('Policy').click();
-  await pickPath(app, 'Add file', test.info().outputPath('Report.pdf'));
+  await pickFiles(app, 'Add file', test.info().outputPath('Report.pdf'));
   await app.save();
   const { path } = await exportBackup(app);
   await expect(app.dialog).toContainText('Policy.pdf (D-001)');
 
   const fresh = new Bergfried(await browser.newPage(), app.origin);
   await fresh.goto('/');
-  await pickPath(fresh, 'Import backup', path);
+  await pickFiles(fresh, 'Import backup', path);
   await expect(fresh.dialog).toContainText('Policy.pdf (D-001)', { timeout: 60_000 });
   await fresh.press('Restore');
   await fresh.openModule('Documents & evidence');

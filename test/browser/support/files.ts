@@ -2,9 +2,14 @@ import { readFile } from 'node:fs/promises';
 
 import type { Bergfried } from './Bergfried';
 
-/** Presses a button that opens the file picker, and picks files with these names and bytes. */
-export async function pickFiles(app: Bergfried, button: string, files: Record<string, Uint8Array | string>) {
+/** Presses a button that opens the file picker, and picks a path, or files with these names and bytes. */
+export async function pickFiles(
+  app: Bergfried,
+  button: string,
+  files: string | Record<string, Uint8Array | string>,
+) {
   const [picker] = await Promise.all([app.page.waitForEvent('filechooser'), app.press(button)]);
+  if (typeof files === 'string') return picker.setFiles(files);
   await picker.setFiles(
     Object.entries(files).map(([name, bytes]) => ({
       name,
