@@ -177,6 +177,10 @@ export const importing = {
       'Replaces “{{title}}”, which has the same number.',
       'Ersetzt „{{title}}“ mit derselben Nummer.',
     ],
+    takesNumber: [
+      '“{{title}}” had this number and gets the next free one.',
+      '„{{title}}“ hatte diese Nummer und erhält die nächste freie.',
+    ],
     restores: [
       'Takes the place of the deleted record with this number.',
       'Tritt an die Stelle des gelöschten Eintrags mit dieser Nummer.',

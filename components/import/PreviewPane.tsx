@@ -53,7 +53,7 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
             {request.kind === 'controls' && <EditionReport preview={preview} />}
             {toCheck.length > 0 && (
               <Card title={t('importing.toCheck', { count: toCheck.length })}>
-                <RowList rows={toCheck} records={records} first={3} />
+                <RowList rows={toCheck} records={records} withLines={!request.source.fixed} first={3} />
               </Card>
             )}
           </View>
@@ -61,7 +61,7 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
         <View className={clsx(isWide && 'flex-1')}>
           {shown ? (
             <Card title={t(`importing.outcomes.${shown}`)}>
-              <RowList key={shown} rows={rows[shown]} records={records} />
+              <RowList key={shown} rows={rows[shown]} records={records} withLines={!request.source.fixed} />
             </Card>
           ) : (
             <Notice tone="warning" text={t('importing.noRows')} />

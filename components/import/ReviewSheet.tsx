@@ -57,7 +57,7 @@ export function ReviewSheet({ title, request, onChange, onBack, onClose }: Props
       footer={
         <>
           {open > 0 && (
-            <Text role="status" variant="label" color="warning" className="grow">
+            <Text role="status" variant="label" color="warning" className="grow basis-72">
               {t('importing.open', { count: open })}
             </Text>
           )}

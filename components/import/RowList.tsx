@@ -13,6 +13,16 @@ import type { Wording } from '@/domain/wording/wording';
 import { changedFields } from '@/domain/writing/changedFields';
 import type { Change } from '@/domain/writing/edit';
 
+/** "old → new", from shortly before the first difference. */
+function contrast(old: string, value: string): string {
+  let same = 0;
+  while (same < old.length && old[same] === value[same]) same += 1;
+  const start = same > 30 ? old.lastIndexOf(' ', same - 15) + 1 : 0;
+  return [old, value]
+    .map((text) => (start > 0 ? '… ' : '') + (excerpt(text.slice(start)) || '–'))
+    .join(' → ');
+}
+
 function changeInWords(change: Change, wording: Wording, records: Records): string {
   const { kind, after } = change;
   const before = change.before?.deleted ? undefined : change.before;
@@ -22,10 +32,13 @@ function changeInWords(change: Change, wording: Wording, records: Records): stri
         !internal && (before || !['ref', titleFieldOf(kind), 'catalogue', 'externalId'].includes(name)),
     )
     .map((field) => {
-      const [old, value] = [before, after].map(
-        (record) => record && excerpt(valueInWords(field, valueAt(record, field.name), wording, records)),
-      );
-      return `${wording.field(kind, field.name)}: ${old && old !== value ? `${old} → ` : ''}${value || '–'}`;
+      const inWords = (record: object) =>
+        valueInWords(field, valueAt(record, field.name), wording, records).replaceAll(
+          '\n',
+          field.type === 'text' ? ' ' : ', ',
+        );
+      const old = before && inWords(before);
+      return `${wording.field(kind, field.name)}: ${old ? contrast(old, inWords(after)) : excerpt(inWords(after))}`;
     })
     .join(' · ');
 }
@@ -38,13 +51,14 @@ const remarkColors = {
   refused: 'danger',
 } as const;
 
-function Row({
-  row: { line, label, outcome, remarks, change },
-  records,
-}: {
-  row: PreviewRow;
+interface Shared {
   records: Records;
-}) {
+  /** An OSCAL file has no lines to point at. */
+  withLines: boolean;
+}
+
+function Row({ row, records, withLines }: Shared & { row: PreviewRow }) {
+  const { line, label, outcome, remarks, change } = row;
   const wording = useWording();
   const { t } = wording;
   const details = change
@@ -52,9 +66,11 @@ function Row({
     : outcome === 'changed' && t('importing.gainsLinks');
   return (
     <View className="flex-row flex-wrap gap-x-3 py-2.5">
-      <Text variant="caption" className="min-w-16 pt-0.5">
-        {t('importing.line', { line })}
-      </Text>
+      {withLines && (
+        <Text variant="caption" className="min-w-16 pt-0.5">
+          {t('importing.line', { line })}
+        </Text>
+      )}
       <View className="shrink grow basis-72 gap-0.5">
         <Text variant="label" numberOfLines={2}>
           {change ? wording.label(change.kind, change.after, records) : label}
@@ -72,19 +88,15 @@ function Row({
 
 export function RowList({
   rows,
-  records,
   first,
-}: {
-  rows: readonly PreviewRow[];
-  records: Records;
-  first?: number;
-}) {
+  ...shared
+}: Shared & { rows: readonly PreviewRow[]; first?: number }) {
   return (
     <ShortList
       first={first}
       items={rows}
       keyOf={(row) => String(row.line)}
-      renderItem={(row) => <Row row={row} records={records} />}
+      renderItem={(row) => <Row row={row} {...shared} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
@@ -8,15 +8,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/app';
-import { useWording } from '@/context/appearance';
+import { useColors, useWording } from '@/context/appearance';
 import { type ImportRequest, proposeImport } from '@/domain/import/preview';
 import { importLimits, type Source } from '@/domain/import/table';
 import type { Kind } from '@/domain/records/types';
 import { errorInWords } from '@/domain/wording/errors';
 import { useIsms } from '@/hooks/useIsms';
+import { pause } from '@/lib/pause';
 import { readSource, readText } from '@/lib/spreadsheet/readSource';
-
-import { pause } from './pause';
 
 interface Props {
   title: string;
@@ -30,6 +29,7 @@ interface Props {
 export function SourceSheet({ title, kind, pasted, onPaste, onRead, onClose }: Props) {
   const wording = useWording();
   const { t } = wording;
+  const colors = useColors();
   const { files } = useServices();
   const { records } = useIsms();
   const [reading, setReading] = useState<string>();
@@ -85,7 +85,11 @@ export function SourceSheet({ title, kind, pasted, onPaste, onRead, onClose }: P
         </Text>
       </View>
       {reading !== undefined && (
-        <Notice icon="hourglass-outline" text={t('importing.reading', { name: reading })} />
+        <Notice
+          icon="hourglass-outline"
+          action={<ActivityIndicator aria-hidden color={colors.info} />}
+          text={t('importing.reading', { name: reading })}
+        />
       )}
       {error !== undefined && <Notice tone="danger" text={error} />}
       <TextField

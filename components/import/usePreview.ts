@@ -5,8 +5,7 @@ import { useWorkspace } from '@/context/workspace';
 import { type ImportRequest, type Preview, previewImport } from '@/domain/import/preview';
 import type { Records } from '@/domain/records/Records';
 import { useIsms } from '@/hooks/useIsms';
-
-import { pause } from './pause';
+import { pause } from '@/lib/pause';
 
 const sliceMs = 40;
 

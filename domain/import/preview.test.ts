@@ -44,7 +44,8 @@ describe('links', () => {
 
   test('by name stay with their asset when its file numbers it differently', () => {
     const { scenario } = importInto('risks', 'Risk;Asset\nOutage;ERP\nLeak;CRM');
-    importInto('assets', 'ID;Name\nAS-001;Firewall\nAS-002;ERP', { scenario });
+    const { remarks } = importInto('assets', 'ID;Name\nAS-001;Firewall\nAS-002;ERP', { scenario });
+    expect(remarks('changed')).toEqual(['3: “CRM” had this number and gets the next free one.']);
     expect(readable(scenario, 'risks')).toMatchObject([{ assetId: 'ERP' }, { assetId: 'CRM' }]);
     expect(readable(scenario, 'assets').map(({ ref, name }) => `${ref} ${name}`)).toEqual([
       'AS-002 ERP',
@@ -167,6 +168,13 @@ describe('rows', () => {
     const { records } = importInto('threats', 'Fire\nDust, dirt and rust\nFlood\nStorm');
     expect(records.map(({ title }) => title)).toEqual(['Fire', 'Dust, dirt and rust', 'Flood', 'Storm']);
   });
+});
+
+test('a number and a name make one link, and the highest of several impacts holds', () => {
+  const text = 'Risk;Asset ID;Asset name;Impact C;Impact I;Impact A;Likelihood\nOutage;A-01;ERP;1;-;4;3';
+  const { records, scenario } = importInto('risks', text);
+  expect(records).toMatchObject([{ assetId: 'ERP', furtherAssetIds: [], impact: 4, likelihood: 3 }]);
+  expect(scenario.records.all('assets')).toMatchObject([{ ref: 'A-01', name: 'ERP' }]);
 });
 
 test('columns that the app lacks can be kept as details or in the description', () => {

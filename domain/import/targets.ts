@@ -100,4 +100,4 @@ export const isList = (kind: Kind, { name, field }: Target): boolean =>
   ['links', 'choices', 'rows'].includes(field.type) || overflowOf(kind, name) !== undefined;
 
 export const takesSeveralColumns = (kind: Kind, target: Target): boolean =>
-  isList(kind, target) || target.field.type === 'text';
+  isList(kind, target) || ['text', 'rating'].includes(target.field.type);

@@ -4,6 +4,7 @@ import readWorkbook from 'read-excel-file/universal';
 import { Failure } from '@/domain/failure';
 import { importLimits, type SourceCell, type Table, tableOf } from '@/domain/import/table';
 import type { Bytes } from '@/lib/blobs/BlobStore';
+import { pause } from '@/lib/pause';
 
 import { type Place, sheetLooks } from './workbookXml';
 
@@ -44,9 +45,13 @@ function fillDown(grid: SourceCell[][], [from, to]: readonly Place[]): void {
 export async function readXlsx(bytes: Bytes): Promise<Table[]> {
   const files = unpack(bytes);
   if (!files['xl/workbook.xml']) throw new Failure('importing.errors.notATable');
+  await pause();
   const looks = sheetLooks(files);
   // Given compressed parts, the reader asks for a Worker, which Hermes lacks.
-  const sheets = await readWorkbook(zipSync(files, { level: 0 }));
+  const uncompressed = zipSync(files, { level: 0 });
+  await pause();
+  const sheets = await readWorkbook(uncompressed);
+  await pause();
 
   // A sheet that holds only a chart has no data.
   return sheets.map(({ sheet, data = [] }, index) => {

@@ -7,7 +7,7 @@ import { Directory } from '../links/Directory';
 import { type Table, textAt } from '../table';
 import { hasField, shownTargetsOf, type Target, titleFieldOf } from '../targets';
 import { recogniserOf } from '../values/readers';
-import { numberWords } from '../vocabulary/headers';
+import { goalWords, numberWords } from '../vocabulary/headers';
 import { isYesOrNo, saysNothing } from '../vocabulary/values';
 import { isOneOf, shareOf, wordsOf } from '../words';
 import { type Header, headersAt, matchColumn, noHeader } from './headerRow';
@@ -20,6 +20,7 @@ interface Column extends Header {
 const sampleRows = 300;
 const isNumber = (text: string) => /^\d+$/.test(text);
 const isNumberWord = isOneOf(numberWords);
+const isGoalWord = isOneOf(goalWords);
 const distinctness = ({ sample }: Column) => new Set(sample).size / sample.length;
 const holdsLabels = (column: Column) =>
   shareOf(column.sample, splitLabel) > 0.7 && distinctness(column) > 0.9;
@@ -79,6 +80,15 @@ function suitsByValues(kind: Kind, target: Target, column: Column, index: number
   });
 }
 
+/** Two columns for one field: "Asset ID" with "Asset name", or an impact for each of C, I and A. */
+function belongTogether({ name, field }: Target, pair: readonly (Column | undefined)[]): boolean {
+  const [one = [], other = []] = pair.map((column) => wordsOf(`${column?.group} ${column?.text}`));
+  if (field.type === 'link')
+    return !field.targets.includes('users') && one.some(isNumberWord) !== other.some(isNumberWord);
+  const withoutGoal = (words: string[]) => words.filter((word) => !isGoalWord(word)).join();
+  return /impact$/i.test(name) && one.join() !== other.join() && withoutGoal(one) === withoutGoal(other);
+}
+
 function columnsOf(table: Table, headerRow: number): Column[] {
   const rows = table.rows.slice(headerRow + 1, headerRow + 1 + sampleRows);
   return headersAt(table, headerRow).map(({ text, group }, index, headers) => ({
@@ -109,8 +119,11 @@ export function proposeColumns(
   const pairs = (headerRow === noHeader ? [] : columns).flatMap((column, index) =>
     targets.map((target) => ({ index, target, score: scoreByHeader(kind, target, column, records) })),
   );
-  for (const { index, target, score } of pairs.sort((one, other) => other.score - one.score))
-    if (score > 0 && !chosen[index] && lacks(target.name)) chosen[index] = target.name;
+  for (const { index, target, score } of pairs.sort((one, other) => other.score - one.score)) {
+    if (score <= 0 || chosen[index]) continue;
+    const holder = columns[chosen.indexOf(target.name)];
+    if (!holder || belongTogether(target, [holder, columns[index]])) chosen[index] = target.name;
+  }
 
   const takeByValues = (name: string) => {
     const target = targets.find((each) => each.name === name);

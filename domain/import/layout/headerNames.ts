@@ -44,7 +44,8 @@ function namesOf(kind: Kind, target: Target): string[] {
   const names = [...labels, ...particular, ...common];
   if (name === 'description') return [...labels, ...qualified(own, descriptionWords), ...names];
   if (!('targets' in field) || field.targets === 'any') return names;
-  const isOnlyWay = !field.targets.includes(kind) && !field.targets.includes('users');
+  const isOnlyWay =
+    !field.targets.includes(kind) && !field.targets.includes('users') && name !== 'furtherAssetIds';
   const linked = [...names, ...(isOnlyWay ? field.targets.flatMap(namesOfKind) : [])];
   return [...linked, ...qualified(linked, `${numberWords}, name`)];
 }

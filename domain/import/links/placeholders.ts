@@ -19,7 +19,7 @@ export const annexCatalogueIn = (records: Records): string =>
 /** A record of which a link gives only the name or the number. Its own file fills it in later. */
 export function placeholderFor(kind: Kind, name: string, records: Records): AnyValues {
   if (kind === 'controls') {
-    const [, qualified, catalogue] = /^(.+?) \[(.+)\]$/.exec(name) ?? [];
+    const [, qualified, catalogue] = /^(.{1,100}?) \[(.+)\]$/.exec(name) ?? [];
     if (qualified) return { ref: qualified, catalogue };
     const { ref, title } = splitLabel(name) ?? { ref: name, title: '' };
     const annexRef = annexSpelling(ref);

@@ -53,6 +53,18 @@ function settleSharedNumbers(items: readonly Item[], job: Job): void {
   if (answer !== 'update') for (const { item } of retitled) delete item.values.ref;
 }
 
+/** A record without a number gets the next free one when it is written. */
+function freeNumbers(holders: readonly RecordOf[], items: readonly Item[], job: Job): Edit[] {
+  const { kind, wording } = job;
+  const wanted = new Map(describe(kind).numbering ? items.map((item) => [refIn(item.values), item]) : []);
+  return holders.flatMap((holder) => {
+    const item = wanted.get(refIn(holder));
+    if (!holder.deleted)
+      item?.remarks.push(wording.t('importing.remarks.takesNumber', { title: titleFor(holder, job) }));
+    return item ? edit(kind, holder.id, { ref: '' }) : [];
+  });
+}
+
 /** Finds the record that each row updates. Answers with the edits that free the numbers which rows need. */
 export function matchRecords(items: readonly Item[], job: Job): Edit[] {
   const { kind, records, layout } = job;
@@ -90,8 +102,5 @@ export function matchRecords(items: readonly Item[], job: Job): Edit[] {
   pairing.pair(live, { key: title, fits });
   pairing.pair(live, { key: title, recordKey: label, fits });
 
-  const wanted = new Set(describe(kind).numbering ? items.map(({ values }) => refIn(values)) : []);
-  return [...placeholders, ...deleted]
-    .filter((record) => pairing.isFree(record) && wanted.has(refIn(record)))
-    .map((record) => edit(kind, record.id, { ref: '' }));
+  return freeNumbers([...placeholders, ...deleted].filter(pairing.isFree), items, job);
 }

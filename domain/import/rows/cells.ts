@@ -5,7 +5,7 @@ import { isRefLike, splitLabel } from '../identifiers';
 import { type Item, type Job, textIn } from '../job';
 import { matchHeader } from '../layout/headerNames';
 import { shownColumns } from '../layout/layout';
-import { type Row, textAt } from '../table';
+import type { Row } from '../table';
 import { targetsOf, titleFieldOf } from '../targets';
 import { splitQuantity } from '../values/numbers';
 import { isOpenRiskWord, saysNothing } from '../vocabulary/values';
@@ -40,6 +40,15 @@ function withLabelSplit(kind: Kind, { refAndTitle, ...cells }: Cells): Cells {
   return { ref, [titleFieldOf(kind)]: title, ...cells };
 }
 
+/** The columns of one target give a line each, except for a linked record's number and its name. */
+function joined(parts: string[], isLink: boolean): string {
+  const [refs, names] = [
+    parts.filter(isRefLike),
+    parts.filter((part) => !isRefLike(part) && !saysNothing(part)),
+  ];
+  return isLink && refs.length === 1 && names.length === 1 ? `${refs[0]}: ${names[0]}` : parts.join('\n');
+}
+
 /** Gathers a row's filled cells under the names of their targets. */
 export function createGatherer({ kind, layout, wording }: Job): (row: Row) => Cells {
   const byTarget = groupBy(shownColumns(layout, wording), (column) => column.target);
@@ -50,6 +59,7 @@ export function createGatherer({ kind, layout, wording }: Job): (row: Row) => Ce
       return {
         index,
         name: target.name,
+        type,
         isDetail,
         caption: isDetail || (type === 'text' && place > 0) ? `${name}: ` : '',
       };
@@ -58,11 +68,12 @@ export function createGatherer({ kind, layout, wording }: Job): (row: Row) => Ce
 
   return (row) => {
     let cells: Cells = {};
-    for (const { index, name, caption, isDetail } of sources) {
+    for (const { index, name, type, caption, isDetail } of sources) {
       const cell = row.cells[index] ?? '';
       if (cell === '') continue;
-      const part = caption ? caption + (isDetail ? oneLine(textAt(row, index)) : cell) : cell;
-      cells[name] = name in cells ? `${cells[name]}\n${part}` : part;
+      const content = isDetail || type === 'rating' ? oneLine(String(cell)) : cell;
+      const part = caption ? caption + content : content;
+      cells[name] = name in cells ? joined([textIn(cells, name), String(part)], type === 'link') : part;
     }
     if ('refAndTitle' in cells) cells = withLabelSplit(kind, cells);
     cells = rearrangements[kind]?.(cells) ?? cells;

@@ -136,12 +136,18 @@ export function createReader(
       const { own, foreign, numberIn } = ratingLookUp(field, records);
       const steps = stepsOf(field.steps);
       // On a scale up to ten, a 4 is not our 4 either. Nor need "rare" be ours among words that we lack.
-      const isOtherScale =
-        texts.filter((text) => (numberIn(text) ?? 0) > field.steps).length > 1 ||
-        texts.some((text) => foreign(text) && !own(text));
+      const isLonger = texts.filter((text) => (numberIn(text) ?? 0) > field.steps).length > 1;
+      const hasOtherWords = texts.some((text) => foreign(text) && !own(text));
+      const readStep = (text: string) => {
+        const numbered = steps.find((each) => each === numberIn(text));
+        const step = numbered ?? own(text);
+        const isDoubtful = numbered ? isLonger : hasOtherWords;
+        return step && !isDoubtful ? step : askAbout(text, steps, step ?? foreign(text));
+      };
+      // Of several columns, the highest holds.
       return (text) => {
-        const step = steps.find((each) => each === numberIn(text)) ?? own(text);
-        return step && !isOtherScale ? step : askAbout(text, steps, step ?? foreign(text));
+        const found = text.split('\n').map(readStep);
+        return found.includes(undefined) ? undefined : Math.max(...found.map(Number)) || null;
       };
     }
     case 'choice':

@@ -13,6 +13,9 @@ export const numberWords = 'id, nr, no, number, nummer, ref, reference, referenz
 
 export const titleWords = 'title, titel, name, bezeichnung';
 
+export const goalWords =
+  'c, i, a, v, confidentiality, integrity, availability, vertraulichkeit, integrität, verfügbarkeit';
+
 export const descriptionWords = 'description, beschreibung';
 
 /** What people call a record of each kind, besides the app's own words. */
@@ -79,6 +82,7 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     active: 'status',
   },
   assets: {
+    name: 'hostname, gerätename, device name, anwendung, application',
     kind: 'primary secondary, primär sekundär, primary supporting, primär unterstützend, ebene',
     primaryIds: 'primary asset, primärer wert, primäre werte, supports, unterstützt, parent, gehört zu',
     rationale: 'begründung, rationale, justification',
