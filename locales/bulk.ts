@@ -8,6 +8,7 @@ export const bulk = {
   set: ['Set for all', 'Für alle festlegen'],
   link: ['Link all to', 'Alle verknüpfen mit'],
   empty: ['Empty this field on all', 'Dieses Feld bei allen leeren'],
+  emptied: ['This field will be empty on all of them.', 'Dieses Feld wird bei allen geleert.'],
   oneReason: [
     'One text for all. Left empty, each keeps its own, unless a yes or no is reversed.',
     'Ein Text für alle. Ohne Eingabe bleibt der bisherige, außer ein Ja oder Nein wird umgekehrt.',

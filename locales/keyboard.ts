@@ -14,6 +14,7 @@ export const palette = {
 
 export const shortcuts = {
   title: ['Keyboard shortcuts', 'Tastenkürzel'],
+  controlKey: ['Ctrl', 'Strg'],
   basics: [
     'Tab moves on, Enter opens and Space ticks.',
     'Tab springt weiter, die Eingabetaste öffnet, die Leertaste wählt aus.',

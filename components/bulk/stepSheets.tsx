@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { FieldInput } from '@/components/workbench/inputs/FieldInput';
 import { LinksInput } from '@/components/workbench/links/LinkInputs';
 import { useWording } from '@/context/appearance';
@@ -47,6 +48,7 @@ export function SetSheet({ field, ...sheet }: Props & { field: NamedField }) {
           className="-my-2 self-start"
         />
       )}
+      {values[field.name] === null && <Notice text={t('bulk.emptied')} />}
       {reasonFields(kind, field).map((reason) => (
         <FieldInput
           key={reason.name}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { CursorList } from '@/components/ui/CursorList';
@@ -10,10 +10,10 @@ import { Text } from '@/components/ui/Text';
 import { RecordSummary } from '@/components/workbench/RecordLine';
 import { isRouteName, routes } from '@/constants/routes';
 import { useWording } from '@/context/appearance';
-import { findEverywhere } from '@/domain/lists/everywhere';
-import { searchPatterns } from '@/domain/lists/search';
+import { cardsOf, findByLabel, findEverywhere } from '@/domain/lists/everywhere';
 import { kinds } from '@/domain/records/descriptions';
 import type { Entry } from '@/domain/records/types';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useIsms } from '@/hooks/useIsms';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -50,15 +50,20 @@ export function Palette({ only, onClose }: { only?: Command['group']; onClose: (
   const open = useOpen();
   const [{ query, cursor }, setState] = useState({ query: '', cursor: 0 });
 
-  const words = searchPatterns(query);
-  const commands = useCommands().filter(
-    (command) => (!only || command.group === only) && words.every((word) => word.test(command.label)),
-  );
+  // Reads the records in the moment between opening and the first key, one kind at a time.
+  const hasPainted = useHasPainted();
+  useEffect(() => {
+    if (!hasPainted || only) return;
+    const timers = kindsWithScreen.map((kind) => setTimeout(() => cardsOf(kind, records)));
+    return () => timers.forEach(clearTimeout);
+  }, [hasPainted, only, records]);
+
+  const commands = useCommands().filter(({ group }) => !only || group === only);
   const found = useMemo(
     () => (only ? [] : findEverywhere(query, kindsWithScreen, records)),
     [only, query, records],
   );
-  const matches = [...commands, ...found];
+  const matches = [...findByLabel(query, commands), ...found];
   const marked = matches[cursor];
 
   function choose(match: Match) {

@@ -34,7 +34,7 @@ export function ShortcutSheet({ onClose }: { onClose: () => void }) {
                 key={key}
                 className="min-w-7 items-center rounded-lg border border-line bg-field px-2 py-1"
               >
-                <Text variant="label">{keyboard.label(key)}</Text>
+                <Text variant="label">{keyboard.label(key, t('shortcuts.controlKey'))}</Text>
               </View>
             ))}
           </View>

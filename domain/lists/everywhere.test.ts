@@ -32,3 +32,11 @@ test.each([
 ])('“%s” finds %j', (query, refs) => {
   expect(find(query)).toEqual(refs);
 });
+
+test('a title that comes from a linked record follows it', () => {
+  const { id } = scenario.add('threats', { title: 'Flood' });
+  const { ref } = scenario.add('risks', { threatId: id });
+  expect(find('flood')).toEqual(['T-001', ref]);
+  scenario.set('threats', id, { title: 'Storm' });
+  expect([find('flood'), find('storm')]).toEqual([[], ['T-001', ref]]);
+});

@@ -17,10 +17,10 @@ const nativeNames: Partial<Record<PlainKey, string | number>> = {
 };
 
 export const hardwareKeyboard: Keyboard = {
-  label: (shortcut) =>
+  label: (shortcut, controlKey) =>
     isPlainKey(shortcut)
       ? plainKeys[shortcut]
-      : (isApple ? '⌘' : 'Ctrl+') + commandKeys[shortcut].toUpperCase(),
+      : (isApple ? '⌘' : `${controlKey}+`) + commandKeys[shortcut].toUpperCase(),
   listen(handler) {
     const modifierFlags = isApple ? constants.keyModifierCommand : constants.keyModifierControl;
     const removers = [

@@ -37,10 +37,10 @@ function pressAlone({ key, repeat }: KeyboardEvent, focused: HTMLElement, handle
 }
 
 export const hardwareKeyboard: Keyboard = {
-  label: (shortcut) =>
+  label: (shortcut, controlKey) =>
     isPlainKey(shortcut)
       ? plainKeys[shortcut]
-      : (isApple ? '⌘' : 'Ctrl+') + browserKeys[shortcut].toUpperCase(),
+      : (isApple ? '⌘' : `${controlKey}+`) + browserKeys[shortcut].toUpperCase(),
   listen(handler) {
     const onKeyDown = (event: KeyboardEvent) => {
       if (event.altKey || event.isComposing || !(event.target instanceof HTMLElement)) return;
