@@ -6,14 +6,14 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { routes } from '@/constants/routes';
 import { useWording } from '@/context/appearance';
-import { countsOf, type Figure, figures } from '@/domain/dashboard/figures';
+import { countOf, type Figure, figures } from '@/domain/dashboard/figures';
 import { useIsms } from '@/hooks/useIsms';
 import { useOpen } from '@/hooks/useOpen';
 
 function FigureLine({ figure }: { figure: Figure }) {
   const { t, number } = useWording();
   const open = useOpen();
-  const count = countsOf(useIsms())[figure];
+  const count = countOf(figure, useIsms());
   const label = t(`dashboard.figures.${figure}`);
   return (
     <Tap
@@ -34,11 +34,11 @@ function FigureLine({ figure }: { figure: Figure }) {
 
 /** Opens what a sum counts: the list itself if all of it lies in one, and otherwise a line for each. */
 export function useOpenSum() {
-  const counts = countsOf(useIsms());
+  const isms = useIsms();
   const open = useOpen();
   const showDialog = useShowDialog();
   return (title: string, parts: readonly Figure[]) => {
-    const [first, second] = parts.filter((part) => counts[part] > 0);
+    const [first, second] = parts.filter((part) => countOf(part, isms) > 0);
     if (first && !second) return open.list(figures[first]);
     showDialog((close) => (
       <Sheet title={title} size="small" light onClose={close}>

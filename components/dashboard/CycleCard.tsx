@@ -5,7 +5,8 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useColors, useWording } from '@/context/appearance';
 import { keysOf, mapValues } from '@/domain/collections';
-import { countsOf, figures, openByPhase, type Phase, totalOf } from '@/domain/dashboard/figures';
+import { countOf, figures, openByPhase, type Phase, totalOf } from '@/domain/dashboard/figures';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useIsms } from '@/hooks/useIsms';
 
 import { useOpenSum } from './Breakdown';
@@ -17,18 +18,20 @@ export function CycleCard() {
   const colors = useColors();
   const isms = useIsms();
   const openSum = useOpenSum();
-  const counts = countsOf(isms);
+  const totals = useHasPainted() ? mapValues(openByPhase, (parts) => totalOf(parts, isms)) : undefined;
   const openPhase = (phase: Phase) => openSum(t(`phases.${phase}`), openByPhase[phase]);
   const breakdownOf = (phase: Phase) =>
     openByPhase[phase]
-      .filter((part) => counts[part] > 0)
-      .map((part) => t(`${figures[part].list.kind}.count`, { count: counts[part] }).replace(' ', '\u00A0'))
+      .filter((part) => countOf(part, isms) > 0)
+      .map((part) =>
+        t(`${figures[part].list.kind}.count`, { count: countOf(part, isms) }).replace(' ', '\u00A0'),
+      )
       .join(', ');
 
   return (
     <Card large title={t('dashboard.cycle')} aside={<NextStepLink />} className="grow">
       <View className="grow flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-3">
-        <Wheel totals={mapValues(openByPhase, (parts) => totalOf(parts, isms))} onPress={openPhase} />
+        <Wheel totals={totals} onPress={openPhase} />
         <View className="shrink grow basis-40 flex-row flex-wrap gap-x-2">
           {keysOf(openByPhase).map((phase) => (
             <Tap
@@ -42,7 +45,9 @@ export function CycleCard() {
               />
               <View className="flex-1">
                 <Text variant="strong">{t(`phases.${phase}`)}</Text>
-                <Text variant="caption">{breakdownOf(phase) || t('dashboard.nothingOpen')}</Text>
+                <Text variant="caption">
+                  {totals ? breakdownOf(phase) || t('dashboard.nothingOpen') : '…'}
+                </Text>
               </View>
             </Tap>
           ))}

@@ -13,6 +13,7 @@ import { nextDeadlines } from '@/domain/incidents/deadlines';
 import { selection } from '@/domain/lists/list';
 import { select } from '@/domain/lists/select';
 import { objectiveList } from '@/domain/objectives/list';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useIsms } from '@/hooks/useIsms';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -20,12 +21,15 @@ interface Props {
   title: string;
   /** Absent while the list is empty. */
   onViewAll?: () => void;
+  /** Other parts stand below it, and would jump if its rows came late. */
+  atTop?: boolean;
   children: ReactNode;
 }
 
 /** The start of a list, and the way to the whole of it. */
-export function ListCard({ title, onViewAll, children }: Props) {
+export function ListCard({ title, onViewAll, atTop, children }: Props) {
   const { t } = useWording();
+  const hasPainted = useHasPainted();
   const viewAll = onViewAll && (
     <Button
       variant="link"
@@ -37,7 +41,7 @@ export function ListCard({ title, onViewAll, children }: Props) {
   );
   return (
     <Card large title={title} aside={viewAll} className="grow !gap-1 !pb-2">
-      {children}
+      {(atTop || hasPainted) && children}
     </Card>
   );
 }
@@ -77,6 +81,7 @@ export function DeadlinesCard() {
   return (
     <View>
       <ListCard
+        atTop
         title={t('dashboard.deadlines')}
         onViewAll={() => open.screen('incidents', { reports: 'outstanding' })}
       >

@@ -6,7 +6,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { useWording } from '@/context/appearance';
-import { countsOf, figures, overdueFigures, totalOf } from '@/domain/dashboard/figures';
+import { countOf, type Figure, figures, overdueFigures, totalOf } from '@/domain/dashboard/figures';
 import { metCount, readinessOf } from '@/domain/readiness/results';
 import { useHasPainted } from '@/hooks/useHasPainted';
 import { useIsms } from '@/hooks/useIsms';
@@ -42,7 +42,9 @@ function ReadinessTile() {
   const { t } = useWording();
   const isms = useIsms();
   const open = useOpen();
-  const results = useHasPainted() ? readinessOf(isms) : undefined;
+  // The checks read every record, so they wait for the other late parts as well.
+  const othersShown = useHasPainted();
+  const results = useHasPainted(othersShown) ? readinessOf(isms) : undefined;
   return (
     <Tile
       icon="ribbon-outline"
@@ -59,7 +61,7 @@ export function Tiles() {
   const isms = useIsms();
   const open = useOpen();
   const openSum = useOpenSum();
-  const counts = countsOf(isms);
+  const counted = (figure: Figure) => number(countOf(figure, isms));
   return (
     <Columns minWidth={480}>
       <Columns minWidth={130}>
@@ -67,7 +69,7 @@ export function Tiles() {
           icon="warning-outline"
           tone="danger"
           label={t('dashboard.figures.highRisks')}
-          value={number(counts.highRisks)}
+          value={counted('highRisks')}
           onPress={() => open.list(figures.highRisks)}
         />
         <Tile
@@ -83,7 +85,7 @@ export function Tiles() {
           icon="shield-checkmark-outline"
           tone="success"
           label={t('dashboard.figures.implementedControls')}
-          value={`${number(counts.implementedControls)} / ${number(counts.applicableControls)}`}
+          value={`${counted('implementedControls')} / ${counted('applicableControls')}`}
           onPress={() => open.list(figures.implementedControls)}
         />
         <ReadinessTile />

@@ -30,14 +30,16 @@ export function Wheel({
   totals,
   onPress,
 }: {
-  totals: Record<Phase, number>;
+  /** Absent while they are being counted. */
+  totals: Record<Phase, number> | undefined;
   onPress: (phase: Phase) => void;
 }) {
   const { t, number } = useWording();
   const colors = useColors();
   const phases = keysOf(quadrants);
-  const total = phases.reduce((sum, phase) => sum + totals[phase], 0);
-  const inWords = phases.map((phase) => `${t(`phases.${phase}`)} ${number(totals[phase])}`).join(', ');
+  const total = phases.reduce((sum, phase) => sum + (totals?.[phase] ?? 0), 0);
+  const shown = (phase?: Phase) => (totals ? number(phase ? totals[phase] : total) : '…');
+  const inWords = phases.map((phase) => `${t(`phases.${phase}`)} ${shown(phase)}`).join(', ');
   return (
     <View role="img" accessible aria-label={t('dashboard.wheel', { phases: inWords })}>
       <Svg width={size} height={size} viewBox={`${-outer} ${-outer} ${size} ${size}`}>
@@ -47,7 +49,7 @@ export function Wheel({
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
         <Text variant="title" allowFontScaling={false} className="!text-[28px]">
-          {number(total)}
+          {shown()}
         </Text>
         <Text variant="caption" allowFontScaling={false}>
           {t('dashboard.openItems', { count: total })}
@@ -64,7 +66,7 @@ export function Wheel({
             style={{ left, top, width: outer, height: outer }}
           >
             <Text variant="heading" color="white" allowFontScaling={false}>
-              {number(totals[phase])}
+              {shown(phase)}
             </Text>
             <Text
               variant="tag"

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PageHeader, useGutter } from '@/components/ui/Page';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWidth, useWording } from '@/context/appearance';
+import { useHasPainted } from '@/hooks/useHasPainted';
 
 import { Agenda } from './Agenda';
 import { CalendarExport } from './CalendarExport';
@@ -19,6 +20,7 @@ export function MyWorkScreen() {
   const isPhone = useWidth() === 'phone';
   const [showsCalendar, setShowsCalendar] = useState(false);
   const view = useTasks();
+  const hasPainted = useHasPainted();
 
   const calendar = (
     <>
@@ -56,7 +58,7 @@ export function MyWorkScreen() {
         </View>
         {!isPhone && (
           <ScrollView className="w-[326px] grow-0" contentContainerClassName="pb-4">
-            <Card>{calendar}</Card>
+            {hasPainted && <Card>{calendar}</Card>}
           </ScrollView>
         )}
       </View>

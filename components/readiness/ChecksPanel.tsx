@@ -9,11 +9,14 @@ import { useWording } from '@/context/appearance';
 import { groupBy } from '@/domain/collections';
 import { type CheckResult, metCount, readinessOf } from '@/domain/readiness/results';
 import { type RuleState, ruleStates } from '@/domain/readiness/rule';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useIsms } from '@/hooks/useIsms';
 import { useParams } from '@/hooks/useParams';
 
 import { CheckSheet } from './CheckSheet';
 import { ClauseCard } from './ClauseCard';
+
+const clausesInView = 6;
 
 function Summary({ results }: { results: readonly CheckResult[] }) {
   const { t } = useWording();
@@ -39,6 +42,7 @@ export function ChecksPanel() {
   const inState = (state?: RuleState) => results.filter((result) => !state || result.state === state);
   const chosenState = ruleStates.find((state) => state === params.state);
   const clauses = [...groupBy(inState(chosenState), ({ check }) => check.clause)];
+  const shown = useHasPainted() ? clauses : clauses.slice(0, clausesInView);
   const opened = results.find(({ check }) => check.id === params.check);
 
   return (
@@ -56,7 +60,7 @@ export function ChecksPanel() {
         ))}
       </View>
       <View className="gap-2">
-        {clauses.map(([clause, ofClause]) => (
+        {shown.map(([clause, ofClause]) => (
           <ClauseCard
             key={clause}
             title={t(clause)}

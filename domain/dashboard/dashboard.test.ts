@@ -5,10 +5,11 @@ import { mapValues } from '@/domain/collections';
 import { select } from '@/domain/lists/select';
 import { completeYear } from '@/test/support/completeYear';
 
-import { countsOf, figures, openByPhase, overdueFigures, totalOf } from './figures';
+import { countOf, figures, openByPhase, overdueFigures, totalOf } from './figures';
 import { heatMaps } from './heatMap';
 import { overdueWork } from './overdue';
 
+const countsOf = (isms) => mapValues(figures, (_selection, figure) => countOf(figure, isms));
 const totals = (isms) => mapValues(openByPhase, (parts) => totalOf(parts, isms));
 
 function oneOfEachOpen() {

@@ -1,7 +1,7 @@
 import { actionList } from '@/domain/actions/list';
 import { assetList } from '@/domain/assets/list';
 import { auditList, findingList } from '@/domain/audits/list';
-import { derived, mapValues } from '@/domain/collections';
+import { cached, derived } from '@/domain/collections';
 import { controlList } from '@/domain/controls/list';
 import { documentsPastReview } from '@/domain/documents/list';
 import { incidentList } from '@/domain/incidents/list';
@@ -48,7 +48,10 @@ export const openByPhase = {
 
 export type Phase = keyof typeof openByPhase;
 
-export const countsOf = derived((isms: Isms) => mapValues(figures, (each: Selection) => count(each, isms)));
+const counted = derived((_isms: Isms) => new Map<Selection, number>());
+
+export const countOf = (figure: Figure, isms: Isms): number =>
+  cached(counted(isms), figures[figure], (each) => count(each, isms));
 
 export const totalOf = (parts: readonly Figure[], isms: Isms): number =>
-  parts.reduce((sum, part) => sum + countsOf(isms)[part], 0);
+  parts.reduce((sum, part) => sum + countOf(part, isms), 0);
