@@ -27,13 +27,20 @@ export function RequirementList({ requirements, readOnly }: Props) {
   const [{ id: openedId }, setParams] = useParams();
   const showsKeys = useWidth() !== 'phone' && !readOnly;
   const list = useRef<VirtualListRef>(null);
-  const [cursorId, setCursorId] = useState(openedId ?? requirements.find((each) => !isAnswered(each))?.id);
-  const cursor = Math.max(
-    0,
-    requirements.findIndex(({ id }) => id === (openedId ?? cursorId)),
-  );
+  const [cursorId, showCursor] = useState(openedId ?? requirements.find((each) => !isAnswered(each))?.id);
+  // Keys can come faster than the screen is drawn, and must not answer the same requirement twice.
+  const keyedId = useRef(cursorId);
+  const point = useCallback((id: string) => {
+    keyedId.current = id;
+    showCursor(id);
+  }, []);
+  const indexOf = (wanted?: string) =>
+    Math.max(
+      0,
+      requirements.findIndex(({ id }) => id === wanted),
+    );
+  const cursor = indexOf(cursorId);
   const [initialIndex] = useState(cursor);
-  const current = requirements[cursor];
 
   const onAnswer = useCallback<RowProps['onAnswer']>(
     (pair, status) => void write([answer(pair, status)]),
@@ -41,31 +48,37 @@ export function RequirementList({ requirements, readOnly }: Props) {
   );
   const onDetails = useCallback<RowProps['onDetails']>(
     async (pair) => {
-      setCursorId(pair.id);
+      point(pair.id);
       // A note or evidence may come before the answer, and needs a record to belong to.
       await write((context) =>
         context.records.get('requirementChecks', pair.id) ? [] : [answer(pair, null)],
       );
       setParams({ id: pair.id });
     },
-    [write, setParams],
+    [point, write, setParams],
   );
 
   function move(by: number) {
-    const next = requirements[cursor + by];
+    const index = indexOf(keyedId.current) + by;
+    const next = requirements[index];
     if (!next) return;
     if (openedId) setParams({ asset: next.asset.id, id: next.check?.id });
-    setCursorId(next.id);
-    void list.current?.scrollToIndex({ index: cursor + by, viewPosition: 0.4, animated: false });
+    point(next.id);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
   }
   function answerAndMove(status: CheckStatus | undefined) {
+    const current = requirements[indexOf(keyedId.current)];
     if (!current || !status) return;
     onAnswer(current, status);
     move(1);
   }
+  function openCurrent() {
+    const current = requirements[indexOf(keyedId.current)];
+    if (current && (current.check || !readOnly)) onDetails(current);
+  }
   useShortcut('ArrowDown', () => move(1));
   useShortcut('ArrowUp', () => move(-1));
-  useShortcut('ArrowRight', () => current && (current.check ?? !readOnly) && onDetails(current));
+  useShortcut('ArrowRight', openCurrent);
 
   return (
     <>
@@ -83,7 +96,7 @@ export function RequirementList({ requirements, readOnly }: Props) {
             lack={lackOf(requirement, records)}
             startsModule={requirement.control.section !== requirements[index - 1]?.control.section}
             isCurrent={showsKeys && index === cursor}
-            onPoint={setCursorId}
+            onPoint={point}
           />
         )}
       />

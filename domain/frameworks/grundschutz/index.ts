@@ -11,14 +11,14 @@ import { protectionNeeds } from './documents/protectionNeeds';
 import { riskAnalysis } from './documents/riskAnalysis';
 import { structureAnalysis } from './documents/structureAnalysis';
 import { isGone, modulesNamed } from './modules';
-import { analysisOf, lacksRationale } from './needs';
-import { allRequirements, isAnswered, lackOf, requirementsOf } from './requirements';
+import { isAnalysed, lacksRationale } from './needs';
+import { answeredRequirements, isFullyAnswered, lackOf } from './requirements';
 
 const modelled = among('assets', ({ modules }) => modules.length > 0);
 
 const noAnswerLacks = (lack: ReturnType<typeof lackOf>) =>
   rule('requirementChecks', ({ records }) => {
-    const answered = allRequirements(records).filter(isAnswered);
+    const answered = answeredRequirements(records);
     const failing = answered.flatMap((each) =>
       each.check && lackOf(each, records) === lack ? entryOf('requirementChecks', each.check) : [],
     );
@@ -33,12 +33,12 @@ export const grundschutz: Framework = {
     modelled: among('assets', ({ kind }) => kind === 'secondary').every(({ modules }) => modules.length > 0),
     modulesExist: modelled.none(({ modules }, { records }) => modulesNamed(modules, records).some(isGone)),
     answered: {
-      ...modelled.every((asset, { records }) => requirementsOf(asset, records).every(isAnswered)),
+      ...modelled.every((asset, { records }) => isFullyAnswered(asset, records)),
       kind: 'requirementChecks',
     },
     dispensable: noAnswerLacks('reason'),
     planned: noAnswerLacks('measure'),
-    analysed: keyAssets.every((asset, { records }) => analysisOf(asset, records).length > 0),
+    analysed: keyAssets.every((asset, { records }) => isAnalysed(asset, records)),
   }),
   reports: [structureAnalysis, protectionNeeds, modelling, checkResults, riskAnalysis, implementationPlan],
   offers: ['catalogueImport', 'requirementChecks'],

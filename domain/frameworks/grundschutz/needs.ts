@@ -1,6 +1,6 @@
 import type { Asset, Goal } from '@/domain/assets/asset';
 import { needOf, secondariesOf } from '@/domain/assets/protection';
-import { unique } from '@/domain/collections';
+import { derived, unique } from '@/domain/collections';
 import type { Records } from '@/domain/records/Records';
 import { isEmpty } from '@/domain/records/values';
 import { scoreOf } from '@/domain/risks/rating';
@@ -20,7 +20,17 @@ export const lacksRationale = (asset: Asset, goal: Goal, records: Records): bool
   needOf(asset, goal, records).origin !== 'inherited' && isEmpty(rationaleOf(asset, goal));
 
 /** Information is analysed through what carries it too. A system is not analysed by a risk to its information. */
+const analysedThrough = (asset: Asset, records: Records) => [asset, ...secondariesOf(asset, records)];
+
+const isRated = (risk: Risk) => scoreOf(risk) !== null;
+
 export const analysisOf = (asset: Asset, records: Records): Risk[] =>
-  unique([asset, ...secondariesOf(asset, records)].flatMap((each) => openRisksOf(each, records))).filter(
-    (risk) => scoreOf(risk) !== null,
-  );
+  unique(analysedThrough(asset, records).flatMap((each) => openRisksOf(each, records))).filter(isRated);
+
+const ratedAssetIds = derived((risks: readonly Risk[]) => {
+  const rated = risks.filter((risk) => isRated(risk) && !isClosed(risk));
+  return new Set([...rated.map((risk) => risk.assetId), ...rated.flatMap((risk) => risk.furtherAssetIds)]);
+});
+
+export const isAnalysed = (asset: Asset, records: Records): boolean =>
+  analysedThrough(asset, records).some(({ id }) => ratedAssetIds(records.all('risks')).has(id));

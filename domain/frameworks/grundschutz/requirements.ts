@@ -1,5 +1,5 @@
 import type { Asset } from '@/domain/assets/asset';
-import { derived } from '@/domain/collections';
+import { derived, unique } from '@/domain/collections';
 import type { Control } from '@/domain/controls/control';
 import { search } from '@/domain/lists/search';
 import { inNumberOrder } from '@/domain/lists/sorting';
@@ -49,6 +49,19 @@ export const allRequirements = derived((records: Records) =>
 );
 
 export const isAnswered = ({ standing }: Requirement): boolean => standing !== 'unanswered';
+
+export const isFullyAnswered = ({ id: assetId, modules }: Asset, records: Records): boolean =>
+  modulesNamed(modules, records).every(({ requirements }) =>
+    requirements.every(
+      ({ id }) => records.get('requirementChecks', checkIdOf({ assetId, controlId: id }))?.status,
+    ),
+  );
+
+export const answeredRequirements = derived((records: Records) =>
+  records
+    .getMany('assets', unique(records.all('requirementChecks').map(({ assetId }) => assetId)))
+    .flatMap((asset) => requirementsOf(asset, records).filter(isAnswered)),
+);
 
 export const isGap = ({ standing }: Requirement): boolean => standing === 'partly' || standing === 'no';
 
