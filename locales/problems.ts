@@ -61,6 +61,10 @@ export const problems = {
     'Dieser Eintrag ist größer, als der Server annimmt. Kürzen Sie seine Texte.',
   ],
 
+  unfinished: [
+    'This is not ready for approval. An audit has to be done first, and a review finalised.',
+    'Das kann noch nicht freigegeben werden. Ein Audit muss erst durchgeführt, eine Bewertung erst abgeschlossen sein.',
+  ],
   managementApproves: ['Only management approves this.', 'Das kann nur die Geschäftsführung freigeben.'],
   officerApproves: [
     'Only the ISMS officer or management approves a document.',

@@ -3,7 +3,7 @@ import { ShortList } from '@/components/ui/ShortList';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
 import type { Subject } from '@/domain/approvals/approval';
-import { isReadyForApproval } from '@/domain/approvals/approve';
+import { isReadyForApproval } from '@/domain/approvals/approval';
 import { approvalsOf, standingApproval, stillMatches } from '@/domain/approvals/standing';
 import { mayAdd } from '@/domain/permissions/grants';
 import { useActor } from '@/hooks/useActor';

@@ -13,6 +13,7 @@ import {
   text,
 } from '@/domain/records/fields';
 import { files } from '@/domain/records/files';
+import type { Records } from '@/domain/records/Records';
 import type { RecordOf } from '@/domain/records/types';
 import { latestScopeVersion, saveVersion, scopeOf } from '@/domain/scope/scope';
 
@@ -48,11 +49,21 @@ export const approvalFields = {
 
 export type Approval = RecordOf<'approvals'>;
 
+/** Whether there is something finished to sign. */
+export function isReadyForApproval({ kind, id }: Subject, records: Records): boolean {
+  if (kind === 'audits') return records.get(kind, id)?.status === 'done';
+  if (kind === 'reviews') return Boolean(records.get(kind, id)?.finalisedAt);
+  if (kind === 'controls') return records.all(kind).length > 0;
+  // The built-in criteria hold without a record.
+  return kind === 'criteria' || records.get(kind, id) !== undefined;
+}
+
 export const approvals: Description<'approvals'> = {
   fields: approvalFields,
   numbering: { field: 'version', within: 'subjectId' },
   parentField: 'subjectId',
   lifetime: 'frozen',
+  rules: ({ after }, records) => [!isReadyForApproval(subjectOf(after), records) && { code: 'unfinished' }],
   // Confirming an unchanged scope saves it once more, which keeps the two numbers in step.
   followUps: ({ after }, context) =>
     after.subjectKind === 'scope' && (after.version ?? 0) > latestScopeVersion(context.records)

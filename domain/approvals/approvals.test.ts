@@ -16,7 +16,7 @@ import { planWrite } from '@/domain/writing/plan';
 import { reportScenario } from '@/test/support/reportScenario';
 
 import { criteriaSubject, scopeSubject, soaSubject, type Subject } from './approval';
-import { approve, isReadyForApproval } from './approve';
+import { approve } from './approve';
 import { changesSince } from './changes';
 import { readSnapshot, writeSnapshot } from './snapshot';
 import { approvalStanding, latestApproval } from './standing';
@@ -178,16 +178,13 @@ test('a replaced file stays named by the approval of its version', () => {
   expect(filesOf(entryOf('approvals', approval))).toContainEqual(file('1'));
 });
 
-test('only a done audit and a finalised review are ready for approval', () => {
-  const { scenario, subjects } = setUp();
-  const begun = (['audits', 'reviews'] as const).map((kind) => ({
-    kind,
-    id: scenario.add(kind, { date: '2027-01-08' }).id,
-  }));
-  const ready = [...begun, subjects.audit, subjects.review].map((each) =>
-    isReadyForApproval(each, scenario.records),
-  );
-  expect(ready).toEqual([false, false, true, true]);
+test('only a done audit and a finalised review can be approved', () => {
+  const { scenario, subjects, sign } = setUp();
+  for (const subject of [subjects.audit, subjects.review]) {
+    const { id } = scenario.add(subject.kind, { date: '2027-01-08' });
+    expect(() => sign({ ...subject, id })).toThrow('unfinished');
+    expect(sign(subject).approval.version).toBe(1);
+  }
 });
 
 test('a damaged or newer snapshot is refused with its cause', () => {

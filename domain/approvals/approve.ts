@@ -3,21 +3,12 @@ import { signatureOf } from '@/domain/organisation/signature';
 import type { StoredFile } from '@/domain/records/files';
 import { filesOf } from '@/domain/records/links';
 import type { Records } from '@/domain/records/Records';
-import { isFinalised } from '@/domain/reviews/review';
 import { latestScopeVersion } from '@/domain/scope/scope';
 import { type Edit, edit, type WriteContext } from '@/domain/writing/edit';
 
 import type { Subject } from './approval';
 import { digestOf } from './digest';
 import { latestApproval } from './standing';
-
-/** Whether there is something finished to sign. */
-export function isReadyForApproval({ kind, id }: Subject, records: Records): boolean {
-  if (kind === 'audits') return records.get(kind, id)?.status === 'done';
-  if (kind === 'reviews') return records.getMany(kind, [id]).some(isFinalised);
-  // The built-in criteria hold without a record.
-  return kind === 'criteria' || records.all(kind).length > 0;
-}
 
 /** An approved scope bears the number of its saved version, so that "version 3" means one thing. */
 export const nextVersion = (subject: Subject, records: Records): number =>

@@ -1,5 +1,5 @@
 import { criteriaSubject, scopeSubject, soaSubject, type Subject } from '@/domain/approvals/approval';
-import { isReadyForApproval } from '@/domain/approvals/approve';
+import { isReadyForApproval } from '@/domain/approvals/approval';
 import { approverRoles } from '@/domain/approvals/permission';
 import { approvalStanding, latestApproval } from '@/domain/approvals/standing';
 import { type Day, daysLater } from '@/domain/calendar';
