@@ -2,7 +2,9 @@ import { afterEach, expect, test, vi } from 'vitest';
 
 import { Scenario } from '@/dev/Scenario';
 import { dayOf } from '@/domain/calendar';
+import { requestTreatment } from '@/domain/risks/signing';
 import { createFormats } from '@/domain/wording/formats';
+import { edit } from '@/domain/writing/edit';
 
 import { measureStatus } from './measure';
 
@@ -49,4 +51,44 @@ test('finishing a recurring measure dates it and plans one next round for the sa
   });
   expect(more).toEqual([]);
   expect(scenario.get('risks', risk.id).measureIds).toEqual([id, next.id]);
+});
+
+test('a next round answers no request for treatment, and such a request keeps nobody from finishing', () => {
+  const scenario = new Scenario();
+  const worker = scenario.add('users', { displayName: 'Worker' });
+  const { id } = scenario.add('measures', { title: 'Drill', recurrence: 'yearly', responsibleId: worker.id });
+  const risk = scenario.add('risks', { measureIds: [id] });
+  scenario.write([requestTreatment(risk, 'Drills are not enough', scenario.actor)]);
+
+  scenario.as({ id: worker.id, role: 'auditor', mode: 'server' }).set('measures', id, { status: 'done' });
+  expect(scenario.get('risks', risk.id)).toMatchObject({
+    measureIds: [id, expect.any(String)],
+    treatmentRequest: 'Drills are not enough',
+  });
+});
+
+test('a next round follows the links that were changed in the same save', () => {
+  const scenario = new Scenario();
+  const { id } = scenario.add('measures', { title: 'Drill', recurrence: 'yearly' });
+  const [left, joined] = [scenario.add('risks', { measureIds: [id] }), scenario.add('risks')];
+  scenario.write([
+    edit('measures', id, { status: 'done' }),
+    edit('risks', left.id, { measureIds: [] }),
+    edit('risks', joined.id, { measureIds: [id] }),
+  ]);
+  expect(scenario.records.all('risks').map(({ measureIds }) => measureIds.length)).toEqual([0, 2]);
+});
+
+test('finishing two recurring measures of one risk at once links both next rounds', () => {
+  const scenario = new Scenario();
+  const ids = ['Drill', 'Restore'].map(
+    (title) => scenario.add('measures', { title, recurrence: 'yearly' }).id,
+  );
+  const risk = scenario.add('risks', { measureIds: ids });
+  scenario.write([requestTreatment(risk, 'More', scenario.actor)]);
+  scenario.write(ids.map((id) => edit('measures', id, { status: 'done' })));
+  expect(scenario.get('risks', risk.id)).toMatchObject({
+    measureIds: scenario.records.all('measures').map(({ id }) => id),
+    treatmentRequest: 'More',
+  });
 });

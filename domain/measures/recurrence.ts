@@ -30,6 +30,9 @@ export function nextRound(
     }),
     ...records
       .where('risks', 'measureIds', after.id)
-      .map((risk) => edit('risks', risk.id, { measureIds: [...risk.measureIds, id] })),
+      .map((risk) => ({
+        ...edit('risks', risk.id, { measureIds: [...risk.measureIds, id] }),
+        isUpkeep: true,
+      })),
   ];
 }

@@ -34,7 +34,7 @@ export interface Description<K extends Kind> {
   isFinal?(record: RecordOf<K>): boolean;
   /** Values that follow from an edit. */
   settle?(change: Change<K>, context: WriteContext): Partial<Values<K>>;
-  /** Edits to other records that belong to the same write. */
+  /** Edits to other records that belong to the same write. Here the context's records already hold it. */
   followUps?(change: Change<K>, context: WriteContext): Edit[];
   /** Rules that span fields or records. `records` already holds the change. */
   rules?(change: Change<K>, records: Records): Verdict[];

@@ -14,6 +14,8 @@ export type Edit<K extends Kind = Kind> = {
     values: EditValues<Each>;
     /** The stored record only held this one's place, so nothing is dated or planned as if it changed today. */
     arrives?: boolean;
+    /** Only keeps a link current. Nobody decided anything, so no other value follows from it. */
+    isUpkeep?: boolean;
   };
 }[K];
 

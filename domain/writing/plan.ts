@@ -18,16 +18,24 @@ export interface Plan {
   problems: RecordProblem[];
 }
 
+const combined = (earlier: Edit, next: Edit): Edit => ({
+  ...edit(next.kind, next.id, { ...earlier.values, ...next.values }),
+  isUpkeep: earlier.isUpkeep && next.isUpkeep,
+});
+
 function mergedByRecord(edits: readonly Edit[]): Edit[] {
   const merged = new Map<string, Edit>();
   for (const next of edits) {
     const earlier = merged.get(next.id);
-    merged.set(next.id, earlier ? edit(next.kind, next.id, { ...earlier.values, ...next.values }) : next);
+    merged.set(next.id, earlier ? combined(earlier, next) : next);
   }
   return [...merged.values()];
 }
 
-function changeFor<K extends Kind>({ kind, id, values, arrives }: Edit<K>, context: WriteContext): Change<K> {
+function changeFor<K extends Kind>(
+  { kind, id, values, arrives, isUpkeep }: Edit<K>,
+  context: WriteContext,
+): Change<K> {
   const before = context.records.stored(kind).get(id);
   const edited: Record<string, unknown> = { deleted: false, ...((before ?? blankValues(kind)) as object) };
   for (const [name, value] of Object.entries<unknown>(values)) {
@@ -39,6 +47,7 @@ function changeFor<K extends Kind>({ kind, id, values, arrives }: Edit<K>, conte
     updatedBy: context.actor.id,
   }) as unknown as RecordOf<K>;
   const change = { kind, before, after };
+  if (isUpkeep) return change;
   Object.assign(after, describe(kind).settle?.(arrives ? { ...change, before: undefined } : change, context));
   return change;
 }
@@ -90,14 +99,28 @@ function planEdits(edits: readonly Edit[], context: WriteContext): Plan {
   return { records, changes, problems };
 }
 
+/** Each sees what the earlier ones did, since two may add to the same list of links. */
+function followUpsOf(changes: readonly Change[], { records, ...context }: WriteContext): Edit[] {
+  return changes.flatMap((change) => {
+    const edits = describe(change.kind).followUps?.(change, { ...context, records }) ?? [];
+    if (edits.length > 0)
+      records = applied(
+        records,
+        edits.map((each) => changeFor(each, { ...context, records })),
+      );
+    return edits;
+  });
+}
+
 /** Works out all that a write would do: merge, stamp, settle, number and check. It stores nothing. */
 export function planWrite(edits: readonly Edit[], context: WriteContext): Plan {
   const plan = planEdits(edits, context);
   if (plan.problems.length > 0) return plan;
   const arriving = new Set(edits.filter((each) => each.arrives).map((each) => each.id));
-  const followUps = plan.changes
-    .filter((change) => !arriving.has(change.after.id))
-    .flatMap((change) => describe(change.kind).followUps?.(change, context) ?? []);
+  const followUps = followUpsOf(
+    plan.changes.filter((change) => !arriving.has(change.after.id)),
+    { ...context, records: plan.records },
+  );
   return followUps.length > 0 ? planEdits([...edits, ...followUps], context) : plan;
 }
 
