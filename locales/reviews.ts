@@ -114,8 +114,8 @@ export const reviews = {
   inputsFilled: ['{{filled}} of {{total}} inputs', '{{filled}} von {{total}} Eingaben'],
   facts: ['From the records', 'Aus den Einträgen'],
   period: [
-    '“Now” covers {{from}} to {{to}}. “Before” is the previous review’s period.',
-    '„Jetzt“ umfasst die Zeit vom {{from}} bis {{to}}, „Zuvor“ den Zeitraum der vorigen Bewertung.',
+    '“Now” covers {{from}} to {{to}}, and earlier events that were entered late. “Before” is the previous review’s period.',
+    '„Jetzt“ umfasst die Zeit vom {{from}} bis {{to}} und nachgetragene frühere Ereignisse, „Zuvor“ den Zeitraum der vorigen Bewertung.',
   ],
   firstPeriod: [
     'This is the first review, so “Now” covers everything up to {{to}}.',

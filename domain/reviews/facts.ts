@@ -1,4 +1,4 @@
-import { type Day, daysLater } from '@/domain/calendar';
+import { type Day, daysBetween, daysLater } from '@/domain/calendar';
 import { derived, keysOf, present } from '@/domain/collections';
 import type { Isms, Records } from '@/domain/records/Records';
 
@@ -20,15 +20,18 @@ type Dated = Pick<Review, 'id' | 'date'>;
 
 const dayOfReview = (review: Dated | undefined): Day => review?.date ?? '';
 
-export function previousReview(review: Dated, records: Records): Review | undefined {
-  return records
+/** Oldest first, and one for each day. */
+function earlierReviews(review: Dated, records: Records): Review[] {
+  const earlier = records
     .all('reviews')
-    .filter((other) => other.id !== review.id && dayOfReview(other) < dayOfReview(review))
-    .reduce<Review | undefined>(
-      (latest, other) => (dayOfReview(other) > dayOfReview(latest) ? other : latest),
-      undefined,
-    );
+    .filter((other) => other.id !== review.id && dayOfReview(other) < dayOfReview(review));
+  return earlier
+    .sort((one, other) => daysBetween(dayOfReview(other), dayOfReview(one)))
+    .filter(({ date }, index, all) => date !== all[index - 1]?.date);
 }
+
+export const previousReview = (review: Dated, records: Records): Review | undefined =>
+  earlierReviews(review, records).at(-1);
 
 /** One pass over the records serves every review. */
 const tallies = derived((isms: Isms) =>
@@ -40,23 +43,38 @@ const tallies = derived((isms: Isms) =>
     })),
 );
 
+interface Period {
+  end: Day;
+  /** The figure with which its review was finalised. */
+  frozen?: number | null;
+}
+
+/** An event that was entered after its own period had been finalised counts in the next. */
+function eventsPerPeriod(days: readonly Day[], periods: readonly Period[]): number[] {
+  const upTo = (end = '') => days.filter((day) => day <= end).length;
+  let counted = 0;
+  return periods.map(({ end, frozen }, index) => {
+    const count = frozen ?? upTo(end) - Math.min(counted, upTo(periods[index - 1]?.end));
+    counted += count;
+    return count;
+  });
+}
+
 /** What the records say today of the time since the previous review, beside that review's own figures. */
 export function currentFacts(review: Dated, isms: Isms): Facts {
-  const previous = previousReview(review, isms.records);
-  const beforeThat = previous && previousReview(previous, isms.records);
-  const between = (days: Day[], from: Dated | undefined, to: Dated) =>
-    days.filter((day) => day > dayOfReview(from) && day <= dayOfReview(to)).length;
+  const earlier = earlierReviews(review, isms.records);
+  const lastDate = earlier.at(-1)?.date;
 
   return {
-    since: previous?.date ? daysLater(previous.date, 1) : null,
+    since: lastDate ? daysLater(lastDate, 1) : null,
     figures: tallies(isms).map(({ name, tally }) => {
-      const frozen = previous?.facts.figures.find((figure) => figure.name === name)?.current;
-      if (typeof tally === 'number') return { name, current: tally, previous: frozen ?? null };
-      return {
-        name,
-        current: between(tally, previous, review),
-        previous: frozen ?? (previous ? between(tally, beforeThat, previous) : null),
-      };
+      const past = earlier.map((each) => ({
+        end: dayOfReview(each),
+        frozen: each.facts.figures.find((figure) => figure.name === name)?.current,
+      }));
+      if (typeof tally === 'number') return { name, current: tally, previous: past.at(-1)?.frozen ?? null };
+      const counts = eventsPerPeriod(tally, [...past, { end: dayOfReview(review) }]);
+      return { name, current: counts.at(-1) ?? null, previous: counts.at(-2) ?? null };
     }),
   };
 }

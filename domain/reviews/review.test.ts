@@ -89,3 +89,21 @@ test('"Acting as" decides who finalises in standalone mode', () => {
 test('a review cannot be finalised before its date', () => {
   expect(reviewed(new Scenario(), '2027-01-09').sign).toThrow('notHeldYet');
 });
+
+test('an event that is entered after its period was finalised counts once, in the next review', () => {
+  const { scenario, fact, sign } = reviewed();
+  const addAudit = (date: string) => scenario.add('audits', { date, status: 'done' });
+  const first = addAudit('2026-11-01');
+  sign();
+  addAudit('2026-12-01');
+  addAudit('2027-03-01');
+
+  const second = reviewed(scenario.on('2028-01-08'), '2028-01-08');
+  second.sign();
+  const third = reviewed(scenario, '2029-01-08');
+  expect([fact, second.fact, third.fact].map((of) => of('auditsDone')[0])).toEqual([1, 2, 0]);
+
+  scenario.set('audits', first.id, { deleted: true });
+  addAudit('2028-03-01');
+  expect(third.fact('auditsDone')).toEqual([1, 2]);
+});
