@@ -4,7 +4,7 @@ import { controlList } from '@/domain/controls/list';
 import { tallyControls } from '@/domain/controls/progress';
 import type { Records } from '@/domain/records/Records';
 
-import { type ColumnOf, figures, heading, table } from '../blocks';
+import { type ColumnOf, columnsOfPart, figures, heading, table } from '../blocks';
 import { fieldsFor, labelsOf, listed, refsOf } from '../fromRecords';
 import type { ReportDefinition, ReportSource } from '../report';
 import { statusTag } from '../tags';
@@ -35,8 +35,6 @@ function columns(source: ReportSource): ColumnOf<Control>[] {
   const { column } = fieldsFor('controls', source);
   const risksOf = (control: Control) =>
     measuresOf(control, records).flatMap(({ id }) => records.where('risks', 'measureIds', id));
-  const status = ({ applicable, implStatus }: Control) =>
-    applicable === false ? null : statusTag('controls.statuses', implStatus, source.wording);
 
   return [
     column('ref', 0),
@@ -44,8 +42,17 @@ function columns(source: ReportSource): ColumnOf<Control>[] {
     column('section', 'sheet'),
     column('applicable', 0),
     column('justification', 5),
-    column('inclusionReasons', 'labelled'),
-    [t('fields.status'), 0, status],
+    ...columnsOfPart(
+      (control: Control) => (control.applicable ? control : undefined),
+      [
+        column('inclusionReasons', 'labelled'),
+        [
+          t('fields.status'),
+          0,
+          ({ implStatus }) => statusTag('controls.statuses', implStatus, source.wording),
+        ],
+      ],
+    ),
     [t('measures.many'), 3, (control) => labelsOf('measures', measuresOf(control, records), source)],
     [t('risks.many'), 1, (control) => refsOf(risksOf(control))],
     [
