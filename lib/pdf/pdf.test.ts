@@ -39,7 +39,14 @@ describe('in a browser', () => {
     'R&D <b>Größe</b> ≥ 5 €',
     'Łukasz, Gül Şahin, Nguyễn, Олена, Σοφία',
     'office (a\\b) -> 3x4 → ✓',
+    '• „Größe“ – ǅemal, Ṽ, Ӝ, Ҕ, Ϟ',
+    '☒ a⇔b ➔ ★ ⚠ ① Ⅳ 20 ℃',
   ])('%s prints literally', async (text) => expect((await drawn(paragraph(text)))[1]).toContain(text));
+
+  test('Word’s own bullets and arrows, emoji ticks and unusual spaces print as what they look like', async () => {
+    const [, page] = await drawn(paragraph('\uf0b7 a\u00a0b\u3000c \uf0e0 d \u{1f86a} \uf0fc ✅ ❌ Ｅ'));
+    expect(page).toContain('• a b c → d → ✓ ✔ ✘ E');
+  });
 
   test('a letter can be copied though an earlier report had it only with an accent', async () => {
     await drawn(heading('ÝĴŴ'), paragraph('Text'));

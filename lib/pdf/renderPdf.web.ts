@@ -1,6 +1,7 @@
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
 import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
+import DejaVuSans from 'dejavu-fonts-ttf/ttf/DejaVuSans.ttf';
 import { Asset } from 'expo-asset';
 
 import { drawReport } from './draw/drawReport';
@@ -16,12 +17,13 @@ async function download(font: number): Promise<Uint8Array> {
 }
 
 async function downloadFonts(): Promise<FontFiles> {
-  const [display, regular, strong] = await Promise.all([
+  const [display, regular, strong, spare] = await Promise.all([
     download(DMSans_700Bold),
     download(SourceSans3_400Regular),
     download(SourceSans3_600SemiBold),
+    download(DejaVuSans),
   ]);
-  return { display, regular, strong };
+  return { display, regular, strong, spare };
 }
 
 let fonts: FontFiles | undefined;

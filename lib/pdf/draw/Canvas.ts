@@ -5,8 +5,10 @@ import { cached } from '@/domain/collections';
 
 /** One line of set text. */
 export interface Line {
+  /** Glyph numbers. Those in brackets are the spare font's. */
   hex: string;
   font: PDFFont;
+  spare: PDFFont;
   size: number;
   color: string;
   /** The ground of a tag. */
@@ -73,10 +75,17 @@ export class Canvas {
     this.operators = [];
   }
 
-  private show({ hex, font, size, color }: Line, position: string): void {
+  private select(font: PDFFont, size: number): string {
     const name = cached(this.fontNames, font, () => this.page.node.newFontDictionary('Font', font.ref));
-    this.operators.push(
-      `BT ${componentsOf(color)} rg ${name.asString()} ${size} Tf ${position} <${hex}> Tj ET`,
+    return `${name.asString()} ${size} Tf`;
+  }
+
+  private show({ hex, font, spare, size, color }: Line, position: string): void {
+    const own = this.select(font, size);
+    const glyphs = hex.replace(
+      /\((\w+)\)/g,
+      (_, rare: string) => `> Tj ${this.select(spare, size)} <${rare}> Tj ${own} <`,
     );
+    this.operators.push(`BT ${componentsOf(color)} rg ${own} ${position} <${glyphs}> Tj ET`);
   }
 }

@@ -48,6 +48,7 @@ export class Flow {
     return typeface.wrap(text, (room - inset) / size).map(({ hex, width }) => ({
       hex,
       font: typeface.font,
+      spare: typeface.spare,
       size,
       color: tag?.ink ?? color,
       tint: tag?.tint,

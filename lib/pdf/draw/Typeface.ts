@@ -1,13 +1,15 @@
 import type { PDFFont } from '@cantoo/pdf-lib';
 
-import { cached } from '@/domain/collections';
+import { cached, derived } from '@/domain/collections';
 
 import type { TextStyle } from '../theme';
+import { lookalikeOf } from './lookalikes';
 
-export type FontFiles = Record<TextStyle['face'], Uint8Array>;
+/** The spare font prints the rarer letters and symbols, which the others lack. */
+export type FontFiles = Record<TextStyle['face'] | 'spare', Uint8Array>;
 
-/** Text as a page holds it: glyph numbers in hex, and their width at a size of 1. */
-export interface Glyphs {
+/** As a `Line` holds them, with their width at a size of 1. */
+interface Glyphs {
   hex: string;
   width: number;
 }
@@ -18,25 +20,28 @@ const joined = (one: Glyphs, other: Glyphs): Glyphs => ({
   width: one.width + other.width,
 });
 
+const codePointsOf = derived((font: PDFFont) => new Set<number | undefined>(font.getCharacterSet()));
+const has = (font: PDFFont, letter: string) => codePointsOf(font).has(letter.codePointAt(0));
+
 const lineBreak = /\r\n|[\n\r\v\f\u2028\u2029]/;
 const invisible = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 /** A line may end after spaces, a hyphen or a slash, but not inside a number such as R-012. */
 const unbreakable = /[ \t]+|(?:[^ \t/-]|-(?=\d))+[/-]*|[/-]+/g;
 
 /**
- * Sets text in one font, glyph by glyph and without ligatures, so that it prints and copies as it was typed.
+ * Sets text glyph by glyph and without ligatures, so that it prints and copies as it was typed.
  * Each word is measured once: the font's own layout would take seconds over a long table.
  */
 export class Typeface {
   private readonly known = new Map<string, Glyphs>();
-  private readonly covered: ReadonlySet<number | undefined>;
 
-  constructor(readonly font: PDFFont) {
-    this.covered = new Set(font.getCharacterSet());
-  }
+  constructor(
+    readonly font: PDFFont,
+    readonly spare: PDFFont,
+  ) {}
 
   covers(text: string): boolean {
-    return [...text].every((letter) => this.covered.has(letter.codePointAt(0)));
+    return [...text].every((letter) => has(this.font, letter));
   }
 
   widestWord(text: string): number {
@@ -78,9 +83,9 @@ export class Typeface {
     if (letters.length > 1) return letters.map((letter) => this.set(letter)).reduce(joined);
     if (word === '\t') return this.set('    ');
     if (invisible.test(word)) return nothing;
-    // An empty box would lose what was written, so a character that the font lacks prints as its code point.
-    if (!this.covers(word))
-      return this.set(`[U+${word.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')}]`);
-    return { hex: this.font.encodeText(word).asString(), width: this.font.widthOfTextAtSize(word, 1) };
+    const font = [this.font, this.spare].find((each) => has(each, word));
+    if (!font) return this.set(lookalikeOf(word));
+    const hex = font.encodeText(word).asString();
+    return { hex: font === this.spare ? `(${hex})` : hex, width: font.widthOfTextAtSize(word, 1) };
   };
 }

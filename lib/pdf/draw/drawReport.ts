@@ -59,11 +59,12 @@ export async function drawReport(report: Report, fonts: FontFiles, logo?: Logo):
   const wording = wordingFor(report.language);
   const document = await PDFDocument.create();
   document.registerFontkit({ create: parseFont });
-  const embed = async (file: Uint8Array) => new Typeface(await document.embedFont(file, { subset: true }));
+  const embed = (file: Uint8Array) => document.embedFont(file, { subset: true });
+  const spare = await embed(fonts.spare);
   const faces = {
-    display: await embed(fonts.display),
-    regular: await embed(fonts.regular),
-    strong: await embed(fonts.strong),
+    display: new Typeface(await embed(fonts.display), spare),
+    regular: new Typeface(await embed(fonts.regular), spare),
+    strong: new Typeface(await embed(fonts.strong), spare),
   };
   const flow = new Flow(document, faces, pageSize(report));
 
