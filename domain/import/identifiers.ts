@@ -33,25 +33,26 @@ export function withDroppedZero(ref: string, previous: string, isRepeated: boole
   return gap === 1 || (isRepeated && gap > 0 && count < previousCount) ? `${ref}0` : undefined;
 }
 
+/** Day and month, and the year too where it was typed: 5.1.2 becomes a day in 2002, and 5.1 one of today's year. */
 function dateParts(ref: string): number[] | undefined {
-  const numeric = /^\d{4}-(\d\d)-(\d\d)$/.exec(ref)?.slice(1).reverse();
   const parts =
-    numeric ??
+    /^\d\d(\d\d)-(\d\d)-(\d\d)$/.exec(ref)?.slice(1).reverse() ??
     (
-      /^(\d\d)[./](\d\d)[./](?:19|20)\d\d$/.exec(ref) ??
+      /^(\d\d)[./](\d\d)[./](?:19|20)(\d\d)$/.exec(ref) ??
       /^(\d\d?)(?:\. |-)([A-Z][a-zä]{2})$/.exec(ref) ??
       /^([A-Z][a-zä]{2})[ -](\d\d)$/.exec(ref)
     )?.slice(1);
-  const numbers = parts?.map((part) => Number(part) || monthNamed(part));
+  const numbers = parts
+    ?.map((part) => Number(part) || monthNamed(part))
+    .filter((number, index) => index < 2 || number < 20);
   return numbers?.every(Boolean) ? numbers : undefined;
 }
 
 /** A spreadsheet takes 5.1 for the fifth of January. This is what was probably typed. */
 export function beforeItBecameADate(ref: string, previous: string): string | undefined {
   const parts = dateParts(ref);
-  if (!parts) return undefined;
-  const [chapter] = partsOf(previous);
-  return (parts[0] !== chapter && parts[1] === chapter ? parts.reverse() : parts).join('.');
+  const distance = (chapter = 0) => Math.abs(chapter - parseInt(previous, 10));
+  return parts && (distance(parts.at(-1)) < distance(parts[0]) ? parts.reverse() : parts).join('.');
 }
 
 /** A rounded long number or a formula's error, from which nothing can be recovered. */

@@ -12,13 +12,13 @@ import { changesFor } from './edits/update';
 import { type Answers, Inquiry, type Question, type Switch } from './Inquiry';
 import { inSteps, type Item, type Job, remaining, type Steps } from './job';
 import { type Layout, proposeLayout, shownColumns } from './layout/layout';
-import { kindsLinkedBy, Linker } from './links/Linker';
+import { Linker } from './links/Linker';
 import { type Edition, matchControls, proposeCatalogue } from './matching/controls';
 import { matchRecords } from './matching/records';
 import { createRepeatCheck } from './rows/repeats';
 import { createSorter } from './rows/sorter';
 import type { Source } from './table';
-import { targetsOf } from './targets';
+import { kindsLinkedBy, targetsOf } from './targets';
 import { createValueReader } from './values/values';
 
 /** A source, and all that the user has said about it. */

@@ -44,7 +44,7 @@ function fieldTargets(kind: Kind, field: NamedField): Target[] {
 function backlinkTarget(kind: Kind, other: Kind): Target | undefined {
   const joining = (from: Kind, to: Kind) =>
     linkFieldsOf(from).filter(({ targets }) => targets !== 'any' && targets.includes(to));
-  const [field, ...further] = [...joining(other, kind), ...joining(kind, other)];
+  const [field, ...further] = joining(other, kind);
   if (field?.type !== 'links' || field.managed || further.length > 0 || joining(kind, other).length > 0)
     return undefined;
   if (kind === 'users' || describe(other).lifetime || describe(other).idOf) return undefined;
@@ -91,6 +91,11 @@ export const targetsOf = (kind: Kind): readonly Target[] =>
 /** What an import proposes and offers: nothing of a framework that is not chosen. */
 export const shownTargetsOf = (kind: Kind, records: Records): Target[] =>
   targetsOf(kind).filter(({ field }) => isShown(field, records));
+
+export function kindsLinkedBy({ field }: Target): readonly Kind[] {
+  if (!('targets' in field)) return [];
+  return field.targets === 'any' ? kinds.filter((kind) => describe(kind).titleField) : field.targets;
+}
 
 /** A single link whose cell may list more, and the field that takes the rest. */
 export const overflowOf = (kind: Kind, name: string): string | undefined =>

@@ -1,9 +1,10 @@
 import { cached, unique } from '@/domain/collections';
+import { kinds } from '@/domain/records/descriptions';
 import type { Kind } from '@/domain/records/types';
 import { wordingFor } from '@/domain/wording/wording';
 import { languages } from '@/locales';
 
-import { type Target, targetsOf, titleFieldOf } from '../targets';
+import { hasField, type Target, targetsOf, titleFieldOf } from '../targets';
 import {
   combined,
   commonHeaders,
@@ -13,7 +14,7 @@ import {
   numberWords,
   titleWords,
 } from '../vocabulary/headers';
-import { phrases, wordsOf } from '../words';
+import { phrases, wordKey, wordsOf } from '../words';
 
 export const namesOfKind = (kind: Kind): string[] => [
   ...languages.map(wordingFor).flatMap(({ t }) => [t(`${kind}.one`), t(`${kind}.many`)]),
@@ -79,10 +80,18 @@ export interface HeaderMatch {
   extent: 'whole' | 'head' | 'part';
 }
 
-/** All of a header's words, and those that are left without numbers and a note in brackets. */
-function readingsOf(header: string): [all: string[], bare: string[]] {
+/** All of a header's words; those without numbers, a note in brackets or a leading "P ="; and of "Asset / area" the first. */
+function readingsOf(header: string): [all: string[], bare: string[], first: string[]] {
   const spaced = header.length > longestHeader.letters ? '' : header.replace(/([a-z])([A-Z])/g, '$1 $2');
-  return [wordsOf(spaced), wordsOf(spaced.replace(/[([][^]*/, '')).filter((word) => !/^\d+$/.test(word))];
+  const bare = spaced.replace(/^\w\w? ?=|[([][^]*|(?:\b|_)\d\w*/g, '');
+  return [wordsOf(spaced), wordsOf(bare), wordsOf(bare.replace(/(?:\/| or | oder )[^]*/, ''))];
+}
+
+/** In a list of risks, "Control ID" and "Control name" are not the risk's. */
+export function isAboutAnotherKind(kind: Kind, header: string): boolean {
+  const [, words] = readingsOf(header);
+  const mentions = (other: Kind) => namesOfKind(other).some((name) => words.includes(wordKey(name)));
+  return !mentions(kind) && kinds.some((other) => hasField(other, 'ref') && mentions(other));
 }
 
 export const isKnownHeader = (kind: Kind, header: string): boolean =>
@@ -92,8 +101,8 @@ export const isKnownHeader = (kind: Kind, header: string): boolean =>
 
 export function matchHeader(kind: Kind, target: Target, header: string): HeaderMatch | undefined {
   const { names, rankOf } = indexOf(kind, target);
-  const [all, words] = readingsOf(header);
-  const [rank, bareRank] = [rankOf(all), rankOf(words)];
+  const [all, words, first] = readingsOf(header);
+  const [rank, bareRank] = [rankOf(all), rankOf(words) ?? rankOf(first)];
   const ranked = (best: number, place: number) => best - (0.05 * place) / (place + 20);
   if (rank !== undefined) return { score: ranked(1, rank), extent: 'whole' };
   if (bareRank !== undefined) return { score: ranked(0.94, bareRank), extent: 'whole' };
@@ -103,12 +112,11 @@ export function matchHeader(kind: Kind, target: Target, header: string): HeaderM
   const abbreviations = wordsOf(header.match(/\p{L}{4,}\./gu)?.join() ?? '');
   const says = (word: string, name: string) =>
     endsIn(word, name) || (abbreviations.includes(word) && name.startsWith(word));
-  const matches = names
-    .filter((name) => name.length > 0 && name.every((part) => words.some((word) => says(word, part))))
-    .map((name): HeaderMatch => {
-      const isHead = name.some((part) => says(head, part));
-      const coverage = Math.min(1, name.join('').length / words.join('').length);
-      return { score: (isHead ? 0.45 : 0.4) + 0.3 * coverage, extent: isHead ? 'head' : 'part' };
-    });
-  return matches.sort((one, other) => other.score - one.score)[0];
+  const held = names.filter(
+    (name) => name.length > 0 && name.every((part) => words.some((word) => says(word, part))),
+  );
+  if (held.length === 0) return undefined;
+  const isHead = held.flat().some((part) => says(head, part));
+  const coverage = Math.min(1, Math.max(...held.map((name) => name.join('').length)) / words.join('').length);
+  return { score: (isHead ? 0.45 : 0.4) + 0.3 * coverage, extent: isHead ? 'head' : 'part' };
 }

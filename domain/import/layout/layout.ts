@@ -29,11 +29,11 @@ export function layoutOf(
   return { table, headerRow, columns: proposeColumns(kind, table, headerRow, records) };
 }
 
-/** The sheet that is named after the register, or else that has the most of its columns and rows. */
+/** The sheet with the most of the register's columns and rows. A fitting name counts as twice the columns. */
 export function proposeLayout(kind: Kind, source: Source, records: Records): Layout {
   const names = namesOfKind(kind).map(wordKey);
   const scoreOf = ({ table, columns }: Layout) =>
-    present(columns).length *
+    present(columns).length ** 2 *
     Math.log(table.rows.length + 1) *
     (names.some((name) => wordKey(table.name).includes(name)) ? 4 : 1);
   const [best] = source.tables

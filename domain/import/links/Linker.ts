@@ -1,12 +1,12 @@
 import { cached, present, unique } from '@/domain/collections';
-import { describe, kinds } from '@/domain/records/descriptions';
+import { describe } from '@/domain/records/descriptions';
 import type { Kind } from '@/domain/records/types';
 import { idsIn } from '@/domain/records/values';
 import { type Edit, edit } from '@/domain/writing/edit';
 
 import { isRefLike } from '../identifiers';
 import { type Item, type Job, labelOf, textIn } from '../job';
-import { isList, overflowOf, type Target } from '../targets';
+import { isList, kindsLinkedBy, overflowOf, type Target } from '../targets';
 import { leaveUnanswered } from '../values/values';
 import { oneLine } from '../words';
 import { Directory } from './Directory';
@@ -15,11 +15,6 @@ import { canStandIn, placeholderFor, revival } from './placeholders';
 
 /** Null where nothing is linked, and undefined while a question is open. */
 type Link = { name: string; id: string | null | undefined };
-
-export function kindsLinkedBy({ field }: Target): readonly Kind[] {
-  if (!('targets' in field)) return [];
-  return field.targets === 'any' ? kinds.filter((kind) => describe(kind).titleField) : field.targets;
-}
 
 /** Turns the names in cells into links, and makes placeholders for records that do not exist yet. */
 export class Linker {

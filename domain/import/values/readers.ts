@@ -9,8 +9,9 @@ import type { Target } from '../targets';
 import { isNotApplicable, isOverdueWord, saysNothing } from '../vocabulary/values';
 import { excerpt, nameKey } from '../words';
 import { dayWith, instantOn, periodIn } from './dates';
-import { optionLookUp, ratingLookUp, stepsOf, yesOrNo } from './meanings';
+import { optionLookUp, ratingLookUp, yesOrNo } from './meanings';
 import { numberWith, splitQuantity } from './numbers';
+import { ratingReader } from './ratings';
 
 /** Gives null for a text that says nothing, and undefined while a question about it is open. */
 type Reader = (text: string) => unknown;
@@ -32,7 +33,8 @@ export function recogniserOf(field: Field, records: Records): ((text: string) =>
       return (text) => yesOrNo(text) !== undefined;
     case 'rating': {
       const { own, foreign, numberIn } = ratingLookUp(field, records);
-      return (text) => own(text) ?? foreign(text) ?? (numberIn(text) ?? Infinity) <= 10;
+      return (text) =>
+        own(text) ?? foreign(text) ?? ((numberIn(text) ?? Infinity) <= 10 || /\d ?%$/.test(text));
     }
     case 'choice':
     case 'choices': {
@@ -45,11 +47,8 @@ export function recogniserOf(field: Field, records: Records): ((text: string) =>
 }
 
 /** Reads the cells of one column. `texts` are all its distinct texts, which settle what one alone leaves open. */
-export function createReader(
-  target: Target,
-  texts: readonly string[],
-  { inquiry, wording, records }: Job,
-): Reader {
+export function createReader(target: Target, texts: readonly string[], job: Job): Reader {
+  const { inquiry, wording, records } = job;
   const { field, name } = target;
   const { t } = wording;
   const about = (text: string) => ({ field: target.label(wording), value: excerpt(text) });
@@ -132,29 +131,18 @@ export function createReader(
         name === 'applicable' && isNotApplicable(text)
           ? false
           : (yesOrNo(text) ?? askAbout(text, [true, false]));
-    case 'rating': {
-      const { own, foreign, numberIn } = ratingLookUp(field, records);
-      const steps = stepsOf(field.steps);
-      // On a scale up to ten, a 4 is not our 4 either. Nor need "rare" be ours among words that we lack.
-      const isLonger = texts.filter((text) => (numberIn(text) ?? 0) > field.steps).length > 1;
-      const hasOtherWords = texts.some((text) => foreign(text) && !own(text));
-      const readStep = (text: string) => {
-        const numbered = steps.find((each) => each === numberIn(text));
-        const step = numbered ?? own(text);
-        const isDoubtful = numbered ? isLonger : hasOtherWords;
-        return step && !isDoubtful ? step : askAbout(text, steps, step ?? foreign(text));
-      };
-      // Of several columns, the highest holds.
-      return (text) => {
-        const found = text.split('\n').map(readStep);
-        return found.includes(undefined) ? undefined : Math.max(...found.map(Number)) || null;
-      };
-    }
+    case 'rating':
+      return ratingReader(field, texts, askAbout, job);
     case 'choice':
     case 'choices': {
       const optionFor = optionLookUp(field);
+      // "In progress – waiting for the supplier"
+      const mentionedIn = (text: string) => {
+        const [option, ...others] = unique(present(text.split(/ [-–—] |[(:]/).map(optionFor)));
+        return others.length === 0 ? option : undefined;
+      };
       const readOption = (text: string) =>
-        optionFor(text) ?? (isOverdueWord(text) ? null : askAbout(text, field.options));
+        optionFor(text) ?? (isOverdueWord(text) ? null : askAbout(text, field.options, mentionedIn(text)));
       if (field.type === 'choice') return readOption;
       return (text) => {
         const parts = text.split('\n').flatMap((line) => (optionFor(line) ? line : line.split(/[;,]/)));

@@ -1,6 +1,6 @@
 import type { Kind } from '@/domain/records/types';
 
-import { phrases } from '../words';
+import { isOneOf, phrases } from '../words';
 
 type Synonyms = Readonly<Record<string, string>>;
 
@@ -13,8 +13,13 @@ export const numberWords = 'id, nr, no, number, nummer, ref, reference, referenz
 
 export const titleWords = 'title, titel, name, bezeichnung';
 
-export const goalWords =
-  'c, i, a, v, confidentiality, integrity, availability, vertraulichkeit, integrität, verfügbarkeit';
+export const isNumberWord = isOneOf(numberWords);
+
+export const isGoalWord = isOneOf(
+  'c, i, a, v, confidentiality, integrity, availability, vertraulichkeit, integrität, verfügbarkeit',
+);
+
+export const isTreatmentWord = isOneOf('treatment, response, behandlung, risikobehandlung');
 
 export const descriptionWords = 'description, beschreibung';
 
@@ -27,11 +32,12 @@ export const kindWords: Partial<Record<string, string>> = {
   vulnerabilities: 'weakness, verwundbarkeit',
   risks: 'risikoszenario, szenario, scenario, risk statement, risk scenario, risk event',
   measures: `action, actions, mitigation, mitigations, gegenmaßnahme, gegenmaßnahmen, treatment plan,
-    mitigation plan, action plan, behandlungsplan, planned controls, additional controls, task, aufgabe, to do`,
+    mitigation plan, action plan, behandlungsplan, planned controls, additional controls, task, aufgabe, to do,
+    remediation, risikominderung, prävention`,
   controls: `annex a, anhang a, iso 27001, anforderung, anforderungen, requirement, safeguard, normbezug,
     normreferenz, soa`,
   objectives: 'sicherheitsziel, informationssicherheitsziel, goal',
-  actions: 'corrective action, maßnahme, verbesserungsmaßnahme, capa',
+  actions: 'corrective action, action plan, maßnahme, verbesserungsmaßnahme, capa',
   findings: 'abweichung, nonconformity',
   incidents: 'sicherheitsvorfall, ereignis, event',
 };
@@ -67,12 +73,12 @@ export const commonHeaders: Synonyms = {
 };
 
 const likelihood = `likelihood, eintrittswahrscheinlichkeit, wahrscheinlichkeit, probability, eintrittshäufigkeit,
-  häufigkeit, frequency, eintritt, prob, ew, ewk, w, e, l, p`;
+  häufigkeit, frequency, eintritt, auftreten, occurrence, prob, ew, ewk, w, e, l, p`;
 const impact = `impact, schadensausmaß, auswirkung, auswirkungen, schadenshöhe, schadenhöhe, schaden, ausmaß,
-  schadenspotenzial, consequence, consequences, severity, schwere, sh, sa, s, a, i`;
+  schadenspotenzial, consequence, consequences, folgen, severity, schwere, schweregrad, sh, sa, s, a, i`;
 const untreated = 'inherent, brutto, gross, initial, vor, before, current, aktuell';
 const residual =
-  'residual, rest, restrisiko, netto, net, nach, after, post, res, verbleibend, neu, target, ziel';
+  'residual, rest, restrisiko, netto, net, nach, after, post, res, verbleibend, neu, target, ziel, forecast';
 
 export const headersByKind: Partial<Record<Kind, Synonyms>> = {
   users: {
@@ -101,10 +107,10 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
   },
   measures: { recurrence: 'recurrence, frequency, turnus, intervall, rhythmus, häufigkeit' },
   controls: {
-    ref: 'control, annex a, anhang a, clause, abschnitt, kapitel, section',
+    ref: `control, annex a, anhang a, clause, abschnitt, kapitel, section, ${combined('maßnahme', numberWords)}`,
     title: 'maßnahme, sicherheitsmaßnahme',
     applicable: `applicability, anwendbarkeit, relevant, zutreffend, in scope, applies, angewendet, ausgewählt,
-      selected, included`,
+      selected, included, necessary, required, erforderlich, notwendig`,
     justification: 'reason, rationale, grund, ausschlussgrund',
     inclusionReasons: 'reason for inclusion, reason for selection, auswahlgrund, aufnahmegrund',
     implStatus:

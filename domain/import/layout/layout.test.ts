@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+
+import { importInto } from '@/test/support/importing';
+
+import { tableOf } from '../table';
+
+const risksIn = (...lines: string[]) => importInto('risks', lines.join('\n'));
+
+test('a summary does not win over the register by its name', () => {
+  const tables = [
+    tableOf('All of Annex', [
+      ['Ref', 'Name', 'Applicable', 'Justification', 'Status'],
+      ['A.5.1', 'Our first title', 'Yes', 'Needed', 'Implemented'],
+    ]),
+    tableOf('SoA summary', [
+      ['Theme', 'Implemented'],
+      ['First', 12],
+    ]),
+  ];
+  expect(importInto('controls', { name: 'file', tables }).records).toMatchObject([{ ref: 'A.5.1' }]);
+});
+
+test('a header with alternatives or a symbol is read without them', () => {
+  expect(
+    risksIn('Asset or area;Threat / cause;A=Auftreten;F=Folgen', 'Depot;Flood;2;4').records,
+  ).toMatchObject([{ assetId: 'Depot', threatId: 'Flood', likelihood: 2, impact: 4 }]);
+});
+
+test('sentences are no people, and scores no assets', () => {
+  const { ignored } = risksIn(
+    'Risiko;Plan and owner;Wert',
+    'Flood;Move the racks upstairs before the autumn, Tom;4,5',
+  );
+  expect(ignored).toEqual(['Plan and owner', 'Wert']);
+});
+
+test('the number and name of another kind do not name the row', () => {
+  const { records } = risksIn(
+    'Control ref;Control name;Gap description',
+    '8.13;Backups;Nobody tests the restore',
+    '8.14;Spares;There is one line only',
+  );
+  expect(records).toMatchObject([{ ref: 'R-001', title: 'Nobody tests the restore' }, { ref: 'R-002' }]);
+});
+
+test('identifiers come from the column that most rows fill', () => {
+  const text =
+    'Clause;Section;Control;Applicable\nB.1 First theme;;;\n;1.1;One;Yes\n;1.2;Two;Yes\n;1.3;Three;Yes';
+  const { records, counts } = importInto('controls', text);
+  expect(counts).toEqual({ new: 3, skipped: 1 });
+  expect(records[0]).toMatchObject({ ref: '1.1', title: 'One', section: 'B.1 First theme' });
+});
+
+test('further texts join the description, and a treatment in sentences gives measures', () => {
+  const { records } = risksIn(
+    'Title;Scenario;Recommended treatment;Notes',
+    'Flood;The river rises;Move the racks upstairs before the autumn;Seen twice',
+  );
+  expect(records).toMatchObject([
+    {
+      description: 'The river rises\nNotes: Seen twice',
+      measureIds: ['Move the racks upstairs before the autumn'],
+    },
+  ]);
+});
+
+test('of the impacts under one heading, the highest holds', () => {
+  const { records } = risksIn(';Auswirkung;;;Eintritt', 'Risiko;Zeit;Geld;Ruf;', 'Streik;2;5;3;1');
+  expect(records).toMatchObject([{ impact: 5, likelihood: 1 }]);
+});
+
+test('a scale that a header states is stretched to ours, also for the residual risk', () => {
+  const { records, questions } = risksIn(
+    'Risk;Likelihood (1-3);Impact 1 to 10;Residual likelihood',
+    'Flood;3;4;2',
+  );
+  expect(records).toMatchObject([{ likelihood: 5, impact: 2, resLikelihood: 3 }]);
+  expect(questions).toHaveLength(3);
+  expect(risksIn('Risk;Likelihood (1-5)', 'Flood;3').questions).toEqual([]);
+});
+
+test('a status with a remark is proposed, unless the remark is another status', () => {
+  const text = 'Title;Status\nPatch;In progress – waiting for parts\nScan;Done (partly)';
+  expect(importInto('measures', text).questions).toMatchObject([
+    { answer: 'inProgress' },
+    { answer: undefined },
+  ]);
+});

@@ -1,0 +1,93 @@
+import type { Records } from '@/domain/records/Records';
+import type { Kind } from '@/domain/records/types';
+
+import { beforeItBecameADate, isRefLike, splitLabel } from '../identifiers';
+import { Directory } from '../links/Directory';
+import { kindsLinkedBy, type Target, titleFieldOf } from '../targets';
+import { recogniserOf } from '../values/readers';
+import { isNumberWord, isTreatmentWord } from '../vocabulary/headers';
+import { isYesOrNo } from '../vocabulary/values';
+import { shareOf, wordsOf } from '../words';
+import { isAboutAnotherKind } from './headerNames';
+import { type Header, matchColumn } from './headerRow';
+
+export interface Column extends Header {
+  index: number;
+  /** Some of its values. */
+  sample: string[];
+  /** The share of rows that have one. */
+  fill: number;
+}
+
+const distinctness = ({ sample }: Column) => new Set(sample).size / sample.length;
+const isProse = ({ sample }: Column) => shareOf(sample, (text) => text.length > 30) > 0.5;
+
+export const holdsLabels = (column: Column): boolean =>
+  shareOf(column.sample, splitLabel) > 0.7 && distinctness(column) > 0.9;
+
+/** Counts and scores name nothing, but 5.1 may name a control. */
+function holdsAmounts({ sample, text: header }: Column, target: Target): boolean {
+  const amount = kindsLinkedBy(target).includes('controls') ? /^\d+$/ : /^\d+([.,]\d+)?$/;
+  return sample.every((text) => amount.test(text)) && !wordsOf(header).some(isNumberWord);
+}
+
+/** How well the values suit the target, from 0 to 1. Any text suits a text field by half. */
+function fitOf(kind: Kind, target: Target, column: Column, records: Records): number {
+  const { sample, fill } = column;
+  const recognises = recogniserOf(target.field, records);
+  if (recognises) return shareOf(sample, recognises);
+  if (target.name === 'ref') {
+    const isCode = (text: string) => /\d/.test(text.slice(0, 12)) || !/\p{Ll}{3}/u.test(text);
+    return fill * distinctness(column) * shareOf(sample, isCode);
+  }
+  const isTitle = target.name === titleFieldOf(kind);
+  if ((isTitle || 'targets' in target.field) && holdsAmounts(column, target)) return 0;
+  if (kindsLinkedBy(target).join() === 'users' && isProse(column)) return 0.25;
+  return isTitle ? Math.min(0.5, distinctness(column) * 0.7) : 0.5;
+}
+
+/** Above 0 if the header names the target. The less clearly it does, the better the values must suit. */
+export function scoreByHeader(kind: Kind, target: Target, column: Column, records: Records): number {
+  const match = matchColumn(kind, target, column);
+  if (!match) return 0;
+  // A record's own fields come first: in a German SoA, "Maßnahme" is the control's title.
+  const score = target.backlink ? match.score * 0.9 : match.score;
+  if (column.sample.length === 0) return match.extent === 'whole' ? score : 0;
+
+  const fit = fitOf(kind, target, column, records);
+  const isNaming = target.name === 'ref' || target.name === titleFieldOf(kind);
+  const isTrusted = fit >= 0.5 || !isProse(column);
+  const holds = recogniserOf(target.field, records)
+    ? { whole: isTrusted, head: isTrusted && fit > 0, part: fit >= 0.5 }
+    : {
+        whole: fit > 0 || match.score === 1 || isNumberWord(column.text),
+        head: fit >= 0.5 && !(isNaming && isAboutAnotherKind(kind, column.text)),
+        part: false,
+      };
+  return holds[match.extent] ? score + (fit - 0.5) / 5 : 0;
+}
+
+export function suitsByValues(kind: Kind, target: Target, column: Column, records: Records): boolean {
+  const { name, field } = target;
+  const { sample, text: header, index } = column;
+  if (name === 'ref') {
+    // Further right, a column such as "CVE" or "Ticket" holds the numbers of other things.
+    const mayLead = kind === 'controls' || (index === 0 && !isAboutAnotherKind(kind, header));
+    const isIdentifier = (text: string) => isRefLike(text) && !beforeItBecameADate(text, '');
+    return mayLead && shareOf(sample, isIdentifier) > 0.6 && distinctness(column) > 0.6;
+  }
+  if (name === 'refAndTitle') return holdsLabels(column);
+  if (name === titleFieldOf(kind))
+    return distinctness(column) > 0.6 && shareOf(sample, (text) => /\p{L}/u.test(text)) > 0.8;
+  // A treatment that is written out says what is to be done.
+  if (name === 'measureIds' && isTreatmentWord(wordsOf(header).at(-1) ?? '')) return isProse(column);
+  if (field.type === 'choice') return !sample.every(isYesOrNo) && fitOf(kind, target, column, records) > 0.8;
+  // A header that is not understood still says that these dates, numbers or people are some other ones.
+  if (header) return false;
+  if (field.type === 'date' || field.type === 'rating') return fitOf(kind, target, column, records) > 0.8;
+  if (!('targets' in field) || field.targets === 'any' || holdsAmounts(column, target)) return false;
+  return field.targets.some((linked) => {
+    const directory = new Directory(linked, records.all(linked));
+    return shareOf(sample, (text) => directory.find(text).length > 0) > 0.5;
+  });
+}
