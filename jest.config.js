@@ -12,6 +12,6 @@ module.exports = {
   ],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/native/noStyles.js', '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@noble|@exodus|@streamparser|color|nativewind|p-limit|yocto-queue|standard-navigation))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@noble|@exodus|@streamparser|color|ensure-string|nativewind|p-limit|yocto-queue|standard-navigation))',
   ],
 };

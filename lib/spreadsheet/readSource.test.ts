@@ -26,6 +26,15 @@ describe('text', () => {
   });
 
   test.each([
+    ['latin1', 'K\xf6ln \x80'],
+    ['utf8', 'Köln €'],
+  ] as const)('in %s keeps an umlaut that follows a megabyte of English', async (encoding, last) => {
+    const text = `${'The loss of the data in the office and the effect of it on the staff\n'.repeat(15_000)}${last}`;
+    const { tables } = await sourceOf(Buffer.from(text, encoding));
+    expect(tables[0]?.rows.at(-1)?.cells).toEqual(['Köln €']);
+  });
+
+  test.each([
     'ID,Title\nX-1,"Größe, grob"\nX-2,Two\n',
     'ID\tTitle\rX-1\tGröße, grob\rX-2\tTwo',
     'sep=|\nID|Title\nX-1|Größe, grob\nX-2|Two',

@@ -1,5 +1,5 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import chardet from 'chardet';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { ensureString } from 'ensure-string';
 
 import { fileTypeOf } from '@/domain/documents/fileType';
 import { causeOf, Failure } from '@/domain/failure';
@@ -9,6 +9,9 @@ import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { PickedFile } from '@/lib/files/Files';
 
 import { readCsv } from './csv';
+
+// Expo's TextDecoder knows only UTF-8, and Node 20's misreads Windows-1252.
+Object.assign(globalThis, { TextDecoder });
 
 /** Pasted rows, or the content of a text file. */
 export function readText(name: string, text: string): Source {
@@ -24,10 +27,8 @@ async function readBytes(name: string, bytes: Bytes): Promise<Source> {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === 'PK\x03\x04') return { name, tables: await (await import('./readXlsx')).readXlsx(bytes) };
   if (signature === '\xd0\xcf\x11\xe0') throw new Failure('importing.errors.oldExcel');
-  // JSON is UTF-8 by definition.
-  if (signature.startsWith('{')) return readText(name, legacyHookDecode(bytes, 'utf-8'));
   if (fileTypeOf(bytes)) throw new Failure('importing.errors.notATable');
-  return readText(name, legacyHookDecode(bytes, chardet.detect(bytes) ?? undefined));
+  return readText(name, ensureString(bytes));
 }
 
 /** Goes by a file's content, whatever its name ends in. */
