@@ -5,6 +5,7 @@ import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { fixedColors, palettes } from '@/constants/colors';
 import { fonts } from '@/constants/fonts';
 import { useStores } from '@/context/app';
@@ -29,6 +30,17 @@ const paperThemes = mapValues({ light: MD3LightTheme, dark: MD3DarkTheme }, (bas
   },
 }));
 
+const arrows: Partial<Record<string, IconName>> = {
+  'chevron-left': 'chevron-back',
+  'chevron-right': 'chevron-forward',
+  'menu-up': 'chevron-up',
+};
+
+/** Paper draws only the calendar's arrows. Its own would be unnamed images, from a second icon font. */
+const paperSettings = {
+  icon: ({ name }: { name: string }) => <Icon name={arrows[name] ?? 'chevron-down'} />,
+};
+
 function widthFor(points: number): Width {
   if (points >= 1100) return 'desk';
   return points >= 700 ? 'tablet' : 'phone';
@@ -50,7 +62,9 @@ export function Appearance({ children }: { children: ReactNode }) {
       <ColorsContext value={colors[scheme]}>
         <WidthContext value={widthFor(useWindowDimensions().width)}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <PaperProvider theme={paperThemes[scheme]}>{children}</PaperProvider>
+          <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
+            {children}
+          </PaperProvider>
         </WidthContext>
       </ColorsContext>
     </WordingContext>
