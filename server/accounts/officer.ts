@@ -11,6 +11,7 @@ import { pick } from '@/domain/collections';
 import type { Caller } from '../access';
 import { ApiError } from '../ApiError';
 import { hashNewPassword } from '../auth/passwords';
+import { refuseIfReadOnly } from '../licence';
 import type { Account } from '../storage/model';
 import type { OrganisationTables } from '../storage/Store';
 import { runAs, writeAs } from '../transactions';
@@ -45,7 +46,10 @@ export const listAccounts = (caller: Caller): Promise<AccountsReply> =>
 
 export async function addColleague(caller: Caller, { password, ...wanted }: NewAccountRequest) {
   const credentials = await firstPassword(caller, password, wanted.username);
-  return writeAs(caller, (locked) => addAccount(locked, { ...wanted, ...credentials })).then(infoOf);
+  return writeAs(caller, async (locked) => {
+    await refuseIfReadOnly(locked);
+    return infoOf(await addAccount(locked, { ...wanted, ...credentials }));
+  });
 }
 
 export const changeColleague = (caller: Caller, values: AccountChangeRequest, target: Target) =>

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 
 import { revokeLicence } from '@/server/licence';
 
-import { onBothStores, start } from './support/contract';
+import { goodPassword, onBothStores, start } from './support/contract';
 import { adding, syncing } from './support/syncing';
 
 onBothStores((test) => {
@@ -47,6 +47,23 @@ onBothStores((test) => {
   });
 
   // Last, since it revokes the test key on the whole server.
+  test('after the trial no account is added, but one can still be closed', async ({
+    officer,
+    owner,
+    clock,
+  }) => {
+    clock.pass({ days: 8 });
+    const wanted = {
+      username: 'latecomer',
+      displayName: 'Lea Late',
+      role: 'auditor',
+      password: goodPassword,
+    };
+    await expect(officer.call('POST /accounts', wanted)).rejects.toThrow('readOnly');
+    await officer.call('PATCH /accounts/:userId', { active: false }, { userId: owner.userId });
+    await expect(owner.pull()).rejects.toThrow('signedOut');
+  });
+
   test('a revoked key is reported, and cannot be entered', async ({
     organisation,
     officer,
