@@ -38,8 +38,12 @@ async function send(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anchor'
       return [change, 'row' in result ? { ...result, row: readable(result.row) } : result];
     });
   } catch (error) {
-    if (!failedWith(error, 'tooLarge') || parcels.length > 1) throw error;
-    return [refusal(first, { code: 'tooLargeToSend' })];
+    if (!failedWith(error, 'tooLarge')) throw error;
+    if (parcels.length === 1) return [refusal(first, { code: 'tooLargeToSend' })];
+    // A proxy may take less than the server does, and the same batch would then fail for ever.
+    const half = parcels.length >> 1;
+    const answers = await send(parts, parcels.slice(0, half), anchor);
+    return answers.concat(await send(parts, parcels.slice(half), anchorAfter(anchor, rowsIn(answers))));
   }
 }
 

@@ -4,7 +4,7 @@ import { soaSubject } from '@/domain/approvals/approval';
 import { edit } from '@/domain/writing/edit';
 import { approvedRecords, prepareApproval } from '@/store/approvals';
 
-import { lost } from '../support/Device';
+import { Device, lost } from '../support/Device';
 import { pdfOf, storedPdf } from '../support/files';
 import { team } from './team';
 
@@ -104,6 +104,19 @@ test('an early change that rests on one in a later push gets through', async () 
   await tablet.set('controls', first.id, { ref: 'A.2' });
   await tablet.sync();
   expect(tablet.status).toMatchObject({ pending: 0, refused: [], error: undefined });
+});
+
+test('behind a proxy that takes only small bodies, the one change that is too large holds up no other', async () => {
+  const { server, laptop } = await team();
+  const device = await new Device(async (route, request) =>
+    JSON.stringify(request).length > 10_000 ? { status: 413, body: '' } : server.transport(route, request),
+  ).signIn(server.logins.officer);
+  for (const length of [6_000, 20_000, 6_001, 6_002])
+    await device.set('threats', `t${length}`, { title: 'Fire', description: 'x'.repeat(length) });
+  await device.sync();
+  await laptop.sync();
+  expect(device.status).toMatchObject({ pending: 0, refused: ['t20000'], error: undefined });
+  expect(laptop.records.all('threats').map(({ id }) => id)).toEqual(['t6000', 't6001', 't6002']);
 });
 
 test('a file goes before its record, and a colleague fetches it once', async () => {
