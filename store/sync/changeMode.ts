@@ -36,7 +36,10 @@ export function createModeChanges(device: Database, launch: Launch, services: Se
   }
 
   return {
-    /** The device's standalone workspace is erased once the server has it, so that no second truth stays behind. */
+    /**
+     * The device's standalone workspace is erased once the server has it, so that no second truth stays behind.
+     * A damaged one is kept: what could not be read has not moved, and may still be rescued.
+     */
     async moveToServer(info: WorkspaceInfo, sync: Sync, options: Parameters<typeof moveIn>[2]) {
       const { signIn } = sync.session;
       await sync.run();
@@ -47,7 +50,8 @@ export function createModeChanges(device: Database, launch: Launch, services: Se
       await resume({ ...signIn, profile });
       if (profile.userId !== signIn.profile.userId)
         await leftovers.erase(serverInfo(signIn, services).database);
-      if (info.database === standalone?.database) await eraseStandalone();
+      if (info.database === standalone?.database && source.storage.damaged.length === 0)
+        await eraseStandalone();
     },
 
     /** Fills a database of its own first, so a copy that fails halfway changes nothing. */

@@ -49,6 +49,18 @@ test('a standalone workspace moves in with its history and files, even if the la
   expect(await colleague.workspace.blobs.get(policy.hash)).toEqual(bytes);
 });
 
+test('a damaged workspace moves in as far as it can be read, and its bytes are kept', async () => {
+  const { device, info, id, move } = await newcomer();
+  const stored = device.services.databases.get(info.database)!;
+  const cutOff = stored.get('records/documents/0')!.slice(0, -1);
+  stored.set('records/documents/0', cutOff);
+  await move();
+  await device.opened();
+  expect(device.get('risks', id).title).toBe('Flood');
+  expect(stored.get('records/documents/0')).toBe(cutOff);
+  expect(device.launch.standalone).toEqual(info);
+});
+
 test('a move never overwrites colleagues’ work, and the standalone workspace is still there', async () => {
   const { server, device, id, move } = await newcomer();
   const colleague = await new Device(server.transport).signIn(server.logins.riskOwner);
