@@ -32,11 +32,12 @@ interface Options<Input> {
 /** No request nests deeper, and code that walks one that did would run out of stack. */
 const mostLevels = 16;
 
-const nestsDeeper = (value: unknown, levels: number): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  !ArrayBuffer.isView(value) &&
-  (levels === 0 || Object.values(value).some((inner) => nestsDeeper(inner, levels - 1)));
+function nestsDeeper(value: unknown, levels: number): boolean {
+  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return false;
+  const members: unknown[] = Array.isArray(value) ? value : Object.values(value);
+  for (const member of members) if (levels === 0 || nestsDeeper(member, levels - 1)) return true;
+  return false;
+}
 
 function read<Input>(schema: Options<Input>['input'], input: unknown): Input {
   if (nestsDeeper(input, mostLevels)) throw new ApiError('badRequest', { detail: 'It nests too deeply.' });

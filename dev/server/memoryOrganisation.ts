@@ -1,4 +1,5 @@
-import type { Account, Excerpt, LoggedEvent, Organisation, Rejection, Version } from '@/server/storage/model';
+import { present } from '@/domain/collections';
+import type { Account, LoggedEvent, Organisation, Rejection, Stretch, Version } from '@/server/storage/model';
 import type { OrganisationTables, Range } from '@/server/storage/Store';
 
 export interface Holdings {
@@ -18,26 +19,29 @@ export const nothing: Holdings = {
   events: [],
 };
 
-function page(
-  versions: readonly Version[],
+const tipOf = (log: readonly Version[]) => log.at(-1) ?? null;
+
+function stretchOf(
+  log: readonly Version[],
   column: 'row' | 'history',
-  { since, rows, bytes }: Range,
-  isShown = (_: Version) => true,
-) {
-  const taken: Excerpt[] = [];
+  { since, rows, bytes, anchor }: Range,
+  { chosen = log, isShown = (_: Version): boolean => true },
+): Stretch {
+  const taken: Version[] = [];
   let total = 0;
-  for (const version of versions.filter(({ stamp }) => stamp > since).slice(0, rows)) {
+  for (const version of chosen.filter(({ stamp }) => stamp > since).slice(0, rows)) {
     if (total >= bytes) break;
-    const size = Buffer.byteLength(version[column]);
-    taken.push({
-      stamp: version.stamp,
-      rev: version.rev,
-      size,
-      text: isShown(version) ? version[column] : null,
-    });
-    total += size;
+    taken.push(version);
+    total += Buffer.byteLength(version[column]);
   }
-  return taken;
+  const shown = taken.filter(isShown);
+  return {
+    items: present(shown.map(({ row, history }) => (column === 'row' ? row : history.slice(1, -1)))).join(),
+    next: (shown.at(-1) ?? taken.at(-1))?.stamp ?? null,
+    more: taken.length >= rows || total >= bytes,
+    isAnchored: !anchor || log.some(({ rev }) => rev === anchor),
+    newest: tipOf(log),
+  };
 }
 
 export function organisationTables(
@@ -65,20 +69,17 @@ export function organisationTables(
       append: (versions) => hold({ versions: held().versions.concat(versions) }),
       async rows(range, which) {
         const latest = new Map(held().versions.map((version) => [version.recordId, version]));
-        return page(
-          held().versions,
-          'row',
-          range,
-          (each) => which === 'all' || latest.get(each.recordId) === each,
-        );
+        const isShown = (each: Version) => which === 'all' || latest.get(each.recordId) === each;
+        return stretchOf(held().versions, 'row', range, { isShown });
       },
-      history: async (range, recordId) => page(versionsOf(recordId), 'history', range),
+      history: async (range, recordId) =>
+        stretchOf(held().versions, 'history', range, { chosen: versionsOf(recordId) }),
       current: async (recordId) => versionsOf(recordId).at(-1)?.row,
       has: async (rev) => held().versions.some((version) => version.rev === rev),
       reject: (rejections) => hold({ rejections: held().rejections.concat(rejections) }),
-      async known(changeIds) {
+      async recall(changeIds) {
         const wanted = new Set(changeIds);
-        return [...held().versions, ...held().rejections].flatMap((each) =>
+        const known = [...held().versions, ...held().rejections].flatMap((each) =>
           each.changeId && wanted.has(each.changeId)
             ? {
                 changeId: each.changeId,
@@ -87,6 +88,7 @@ export function organisationTables(
               }
             : [],
         );
+        return { known, newest: tipOf(held().versions) };
       },
     },
     attachments: {

@@ -37,7 +37,7 @@ export async function seedOrganisation(
   const passwordHash = await hashPassword(context, testPassword);
   return foundOrganisation(context, async (locked) => {
     const workspace = { records: scenario.entries, history: scenario.history };
-    await locked.ledgers.open(locked, (ledger) => carryIn(ledger, workspace));
+    await locked.ledgers.open(locked, (ledger) => carryIn(ledger, workspace, locked.own.log));
     for (const bytes of files) await locked.own.attachments.add(sha256(bytes), bytes);
 
     const logins = {} as Logins;

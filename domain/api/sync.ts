@@ -13,6 +13,9 @@ export const protocol = 1;
 /** A change of more than `bytes` travels alone. Past `mostBytes` the server answers `tooLarge`. */
 export const pushLimits = { changes: 1_000, bytes: 1_000_000, mostBytes: 8_000_000 };
 
+/** A page of the log ends with the version that takes it to either. */
+export const pageLimits = { rows: 2_000, bytes: 2_000_000 };
+
 /** One version of a record. `data.updatedAt` is its stamp, unique in the organisation and in commit order. */
 export interface Row {
   collection: Kind;
@@ -77,8 +80,15 @@ export interface Page {
   more: boolean;
 }
 
+export interface Anchor {
+  rev: string;
+  at: Instant;
+}
+
 export interface PullReply extends Page {
   rows: Row[];
+  /** With `more`, the log's newest version: the page leaves out what was superseded up to there. */
+  anchor?: Anchor;
 }
 
 export interface HistoryReply extends Page {

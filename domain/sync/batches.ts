@@ -4,12 +4,15 @@ import { pushLimits } from '@/domain/api/sync';
 const bytesIn = (text: string) => text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0);
 
 /** The items in their order, cut to what one call may carry. One that exceeds a call travels alone. */
-export function* inBatches<Item extends object>(items: Iterable<Item>): Generator<Item[]> {
+export function* inBatches<Item extends object>(
+  items: Iterable<Item>,
+  mostBytes = pushLimits.bytes,
+): Generator<Item[]> {
   let batch: Item[] = [];
   let bytes = 0;
   for (const item of items) {
     const size = bytesIn(JSON.stringify(item)) + 1;
-    if (batch.length === pushLimits.changes || (batch.length > 0 && bytes + size > pushLimits.bytes)) {
+    if (batch.length === pushLimits.changes || (batch.length > 0 && bytes + size > mostBytes)) {
       yield batch;
       [batch, bytes] = [[], 0];
     }

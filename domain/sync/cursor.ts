@@ -1,4 +1,4 @@
-import type { Row } from '@/domain/api/sync';
+import type { Anchor, Row } from '@/domain/api/sync';
 import type { Instant } from '@/domain/calendar';
 
 /** How far a device has followed the server's log. */
@@ -6,7 +6,7 @@ export interface Cursor {
   /** Where the next pull goes on. */
   since?: Instant;
   /** The newest version in any reply. A server that lacks it was restored from a backup. */
-  anchor?: { rev: string; at: Instant };
+  anchor?: Anchor;
   /** The last revs that newer ones replaced. After a restore they show how much of the log is shared. */
   formerRevs?: readonly string[];
   /** The first sync has come to its end. */

@@ -45,7 +45,7 @@ export function createServerBlobs(local: BlobStore, backend: Backend, report: (t
   };
 
   /** Sends those that the server lacks and `source` has. Answers with the ones that it would not take. */
-  async function send(hashes: string[], source = local): Promise<Set<string>> {
+  async function send(hashes: string[], source = local, onSent?: () => void): Promise<Set<string>> {
     const refused = new Set<string>();
     for (const hash of await missingOf(unique(hashes))) {
       const bytes = await source.get(hash);
@@ -56,6 +56,7 @@ export function createServerBlobs(local: BlobStore, backend: Backend, report: (t
           refused.add(hash);
         },
       );
+      onSent?.();
     }
     return refused;
   }

@@ -1,5 +1,6 @@
-import { blankValues, fieldsOf, kinds } from '@/domain/records/descriptions';
-import type { Kind, RecordOf } from '@/domain/records/types';
+import { withBlanks } from '@/domain/records/blanks';
+import { kinds } from '@/domain/records/descriptions';
+import type { Kind } from '@/domain/records/types';
 import type { Copy, Queued } from '@/domain/sync/copy';
 import type { Cursor } from '@/domain/sync/cursor';
 
@@ -27,10 +28,6 @@ interface Position {
 
 const positionKey = 'sync/position';
 const mostFormerRevs = 200;
-
-/** A field that the other side's release does not know yet is blank. */
-export const withBlanks = (kind: Kind, record: RecordOf): RecordOf =>
-  fieldsOf(kind).every(({ name }) => name in record) ? record : { ...blankValues(kind), ...record };
 
 function revive({ queued, ...item }: QueueItem): QueueItem {
   const { base, theirs } = queued;

@@ -75,9 +75,9 @@ export const finishMove = (
     const workspace = await joinedParts(locked, request.parts);
     const { userId: wanted = account.userId } = request;
     const isFree = (await own.accounts()).every((each) => each.userId !== wanted);
-    const userId = await locked.ledgers.open(locked, (ledger) => {
+    const userId = await locked.ledgers.open(locked, async (ledger) => {
       refuseIfUsed(ledger);
-      carryIn(ledger, workspace);
+      await carryIn(ledger, workspace, own.log);
       return isFree && replacePerson(ledger, account.userId, wanted) ? wanted : account.userId;
     });
     if (userId !== account.userId) {

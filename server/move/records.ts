@@ -8,8 +8,12 @@ import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/
 import { parseRecord } from '@/domain/records/validation';
 
 import { ApiError } from '../ApiError';
+import type { Log } from '../storage/Store';
 import { isReservedId } from '../sync/identity';
 import type { Ledger } from '../sync/Ledger';
+
+/** Few enough to go into the socket at once, and to let other calls take their turn in between. */
+const batchLength = 500;
 
 const invalid = (kind: Kind, id: unknown, problem: Problem) =>
   new ApiError('moveInvalid', { problem: { ...problem, kind, id: typeof id === 'string' ? id : '' } });
@@ -53,14 +57,15 @@ function verdictOn({ kind, record }: Entry, before: Records, after: Records): Ve
 }
 
 /** Adds a whole workspace, each record with its own history. People who are already there stay as they are. */
-export function carryIn(ledger: Ledger, { records, history }: MovePart): void {
+export async function carryIn(ledger: Ledger, { records, history }: MovePart, log: Log): Promise<void> {
   const before = ledger.records;
   const arriving = records.filter(({ kind, record }) => kind !== 'users' || !before.get('users', record.id));
   const after = before.with(arriving);
-  for (const entry of arriving) {
+  const histories = groupBy(history, (entry) => entry.id);
+  for (const [index, entry] of arriving.entries()) {
+    if (index % batchLength === 0) await ledger.startSaving(log);
     const problem = verdictOn(entry, before, after);
     if (problem) throw invalid(entry.kind, entry.record.id, problem);
+    ledger.add(entry, histories.get(entry.record.id) ?? []);
   }
-  const histories = groupBy(history, (entry) => entry.id);
-  for (const entry of arriving) ledger.add(entry, histories.get(entry.record.id) ?? []);
 }

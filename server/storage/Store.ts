@@ -3,15 +3,15 @@ import type { Instant } from '@/domain/calendar';
 
 import type {
   Account,
-  Excerpt,
   Guesses,
-  KnownChange,
   LoggedEvent,
   Organisation,
+  Recollection,
   Rejection,
   Revocation,
   Session,
   SignedInAccount,
+  Stretch,
   Version,
 } from './model';
 
@@ -20,17 +20,19 @@ export interface Range {
   since: number;
   rows: number;
   bytes: number;
+  /** A rev that the reader has seen. A log that lacks it was restored from a backup. */
+  anchor?: string;
 }
 
 /** The change feed, the history, and the memory of what each change was answered. */
 export interface Log {
   append(versions: readonly Version[]): Promise<unknown>;
-  rows(range: Range, which: 'all' | 'current'): Promise<Excerpt[]>;
-  history(range: Range, recordId?: string): Promise<Excerpt[]>;
+  rows(range: Range, which: 'all' | 'current'): Promise<Stretch>;
+  history(range: Range, recordId?: string): Promise<Stretch>;
   current(recordId: string): Promise<string | undefined>;
   has(rev: string): Promise<boolean>;
   reject(rejections: readonly Rejection[]): Promise<unknown>;
-  known(changeIds: readonly string[]): Promise<KnownChange[]>;
+  recall(changeIds: readonly string[]): Promise<Recollection>;
 }
 
 /** What one organisation holds. Nothing here can reach another's. */

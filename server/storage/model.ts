@@ -68,13 +68,18 @@ export interface Version {
   history: string;
 }
 
-/** A version's row or history, with its size in bytes. */
-export interface Excerpt {
-  stamp: number;
-  rev: string;
-  size: number;
-  /** Null for a superseded row, where current ones were asked for. */
-  text: string | null;
+export type Tip = Pick<Version, 'stamp' | 'rev'>;
+
+/** A part of the log, and what else was true of the log at the moment it was read. */
+export interface Stretch {
+  /** Its rows or history entries as JSON, oldest first and separated by commas. */
+  items: string;
+  /** The stamp after which to go on. Null if there was no version to read. */
+  next: number | null;
+  more: boolean;
+  /** The log holds the range's anchor, or none was given. */
+  isAnchored: boolean;
+  newest: Tip | null;
 }
 
 /** The answer, as JSON, to a change that was not applied. */
@@ -88,6 +93,12 @@ export interface KnownChange {
   changeId: string;
   isApplied: boolean;
   json: string;
+}
+
+/** What a push has to know of the log, read in one go. */
+export interface Recollection {
+  known: KnownChange[];
+  newest: Tip | null;
 }
 
 export interface Revocation {

@@ -1,14 +1,18 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import type { Row } from '@/domain/api/sync';
 import { dayOf, type Instant } from '@/domain/calendar';
+import { cached } from '@/domain/collections';
 import { type HistoryEntry, historyEntry } from '@/domain/history/entry';
 import type { Role } from '@/domain/permissions/actor';
+import { withBlanks } from '@/domain/records/blanks';
 import { Records } from '@/domain/records/Records';
 import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import type { Edit } from '@/domain/writing/edit';
 import { planOrRefuse } from '@/domain/writing/plan';
 
-import type { Version } from '../storage/model';
-import type { Stamped } from './pages';
+import type { Tip, Version } from '../storage/model';
+import type { Log } from '../storage/Store';
 import { WorkingTable } from './WorkingTable';
 
 export interface Sources {
@@ -18,10 +22,12 @@ export interface Sources {
 
 /** An organisation's current records, as its log gives them up to `tip`, and the versions to be appended. */
 export class Ledger {
-  tip = { stamp: 0, rev: '' };
+  tip?: Tip;
   /** The length of all rows seen: an upper estimate of what it holds. */
   size = 1;
-  readonly unsaved: Version[] = [];
+  /** Settles once the log has all that it was handed. */
+  saved: Promise<unknown> = Promise.resolve();
+  private readonly unsaved: Version[] = [];
   private readonly tables = new Map<Kind, WorkingTable>();
   private readonly revs = new Map<string, string>();
   private readonly seen = new Set<string>();
@@ -30,23 +36,33 @@ export class Ledger {
 
   /** A new object each time, so that nothing which was derived from an earlier state is used again. */
   get records(): Records {
+    this.tables.forEach((table, kind) => table.isChanged && this.tables.set(kind, table.renewed()));
     return new Records(this.tables);
   }
 
   put(kind: Kind, id: string, record: RecordOf | undefined): void {
-    this.tables.set(kind, (this.tables.get(kind) ?? new WorkingTable()).put(id, record));
+    cached(this.tables, kind, () => new WorkingTable()).put(id, record);
   }
 
-  read(stored: readonly Stamped[]): void {
-    for (const version of stored) {
-      const { collection, id, data } = JSON.parse(version.text) as Row;
-      this.put(collection, id, data);
-      this.advance(id, version);
+  /** Takes the `items` of a stretch of the log. */
+  read(items: string): void {
+    for (const row of JSON.parse(`[${items}]`) as Row[]) {
+      this.put(row.collection, row.id, withBlanks(row.collection, row.data));
+      this.advance(row);
     }
+    this.size += items.length;
+  }
+
+  /** Hands the log what has been added. More can be checked and added while the database stores that. */
+  async startSaving(log: Log): Promise<void> {
+    await this.saved;
+    if (this.unsaved.length === 0) return;
+    this.saved = log.append(this.unsaved.splice(0));
+    await Promise.race([this.saved, nextTurn()]);
   }
 
   /** The log may hold more: versions that were superseded before the ledger first read it. */
-  hasSeen(rev = ''): boolean {
+  hasSeen(rev: string): boolean {
     return this.seen.has(rev);
   }
 
@@ -58,14 +74,14 @@ export class Ledger {
 
   /** Later than every stamp before it, whatever the clock does. */
   nextStamp(): Instant {
-    return new Date(Math.max(this.sources.now().getTime(), this.tip.stamp + 1)).toISOString();
+    return new Date(Math.max(this.sources.now().getTime(), (this.tip?.stamp ?? 0) + 1)).toISOString();
   }
 
   /** Takes a record that has been `put` and carries the `nextStamp`. */
   append({ kind, record }: Entry, history: readonly HistoryEntry[], changeId: string | null = null): Version {
     const row: Row = { collection: kind, id: record.id, rev: this.sources.newId(), data: record };
     const version = {
-      stamp: Date.parse(record.updatedAt),
+      stamp: this.advance(row).stamp,
       recordId: row.id,
       rev: row.rev,
       changeId,
@@ -73,7 +89,7 @@ export class Ledger {
       history: JSON.stringify(history),
     };
     this.unsaved.push(version);
-    this.advance(row.id, { stamp: version.stamp, rev: row.rev, text: version.row });
+    this.size += version.row.length;
     return version;
   }
 
@@ -96,10 +112,9 @@ export class Ledger {
     for (const change of changes) this.add(entryOf(change.kind, change.after), [historyEntry(change, role)]);
   }
 
-  private advance(id: string, { stamp, rev, text }: Stamped) {
+  private advance({ id, rev, data }: Row): Tip {
     this.revs.set(id, rev);
     this.seen.add(rev);
-    this.tip = { stamp, rev };
-    this.size += text.length;
+    return (this.tip = { stamp: Date.parse(data.updatedAt), rev });
   }
 }

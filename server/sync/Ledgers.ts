@@ -1,12 +1,12 @@
 import { LRUCache } from 'lru-cache';
 
+import { pageLimits } from '@/domain/api/sync';
+
 import type { Organisation } from '../storage/model';
 import type { Log, OrganisationTables } from '../storage/Store';
 import { Ledger, type Sources } from './Ledger';
-import { pageAfter } from './pages';
 
 const cacheSize = 200_000_000;
-const batchLength = 5_000;
 
 /**
  * Checking a change needs the organisation's records, so those in use are kept at hand. They are held
@@ -20,33 +20,39 @@ export class Ledgers {
 
   constructor(private readonly sources: Sources) {}
 
-  /** Needs the organisation's lock. Appends to the log what `work` added to the ledger. */
+  /**
+   * Needs the organisation's lock. Appends to the log what `work` added to the ledger.
+   * A caller who has read the log's `newestRev` under that lock saves a query by naming it.
+   */
   async open<Result>(
     { organisation, own: { log } }: { organisation: Organisation; own: OrganisationTables },
     work: (ledger: Ledger) => Result | Promise<Result>,
+    newestRev?: string,
   ): Promise<Result> {
     const kept = this.cache.get(organisation.id);
     // It stays out of the cache while in use, so that a failure leaves no half-changed one behind.
     this.cache.delete(organisation.id);
-    const ledger = (kept && (await caughtUp(kept, log))) ?? (await readRest(new Ledger(this.sources), log));
+    const ledger = newestRev && kept?.tip?.rev === newestRev ? kept : await this.caughtUp(log, kept);
 
-    const result = await work(ledger);
-    while (ledger.unsaved.length > 0) await log.append(ledger.unsaved.splice(0, batchLength));
-    this.cache.set(organisation.id, ledger);
-    return result;
+    try {
+      const result = await work(ledger);
+      await ledger.startSaving(log);
+      this.cache.set(organisation.id, ledger);
+      return result;
+    } finally {
+      await ledger.saved;
+    }
   }
-}
 
-/** Revs are random, so a log that holds the ledger's last row also holds all before it. */
-async function caughtUp(ledger: Ledger, log: Log): Promise<Ledger | undefined> {
-  const { items, more } = await pageAfter(ledger.tip.stamp - 1, (range) => log.rows(range, 'all'));
-  if (items[0]?.rev !== ledger.tip.rev) return undefined;
-  ledger.read(items.slice(1));
-  return more ? readRest(ledger, log) : ledger;
-}
-
-async function readRest(ledger: Ledger, log: Log): Promise<Ledger> {
-  const { items, more } = await pageAfter(ledger.tip.stamp, (range) => log.rows(range, 'current'));
-  ledger.read(items);
-  return more ? readRest(ledger, log) : ledger;
+  /** Revs are random, so a log that holds the ledger's last row also holds all before it. */
+  private async caughtUp(log: Log, ledger = new Ledger(this.sources)): Promise<Ledger> {
+    const range = { ...pageLimits, since: ledger.tip?.stamp ?? 0, anchor: ledger.tip?.rev };
+    for (;;) {
+      const { items, next, more, isAnchored } = await log.rows(range, 'current');
+      if (!isAnchored) return this.caughtUp(log);
+      ledger.read(items);
+      if (!more || next === null) return ledger;
+      range.since = next;
+    }
+  }
 }

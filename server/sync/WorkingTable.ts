@@ -16,6 +16,7 @@ function enter(index: Index, field: string, row: RecordOf) {
  * many to copy rows and indexes for each as the app's immutable table does.
  */
 export class WorkingTable extends Table<RecordOf> {
+  isChanged = false;
   private all?: readonly RecordOf[];
 
   constructor(
@@ -41,8 +42,8 @@ export class WorkingTable extends Table<RecordOf> {
     return new Table<RecordOf>().with([...this.stored, ...rows]);
   }
 
-  /** Sets or removes a row. Only the table that it returns may be read from then on. */
-  put(id: string, row: RecordOf | undefined): WorkingTable {
+  /** Sets or removes a row. */
+  put(id: string, row: RecordOf | undefined): void {
     const old = this.rows.get(id);
     for (const [field, index] of this.indexes) {
       for (const value of valuesOf(old, field))
@@ -51,6 +52,12 @@ export class WorkingTable extends Table<RecordOf> {
     }
     if (row) this.rows.set(id, row);
     else this.rows.delete(id);
+    this.all = undefined;
+    this.isChanged = true;
+  }
+
+  /** The same rows as another object, from which nothing has been derived yet. */
+  renewed(): WorkingTable {
     return new WorkingTable(this.rows, this.indexes);
   }
 

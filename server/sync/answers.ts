@@ -1,5 +1,6 @@
 import type { PushResult } from '@/domain/api/sync';
 
+import type { KnownChange } from '../storage/model';
 import type { Log } from '../storage/Store';
 
 /** A `PushResult` as JSON. */
@@ -17,10 +18,8 @@ export const rejected = (result: PushResult): Answer => ({
   result: JSON.stringify(result),
 });
 
-export const firstAnswers = async (log: Log, changeIds: string[]) =>
-  (await log.known(changeIds)).map(({ changeId, isApplied, json }) =>
-    isApplied ? applied(changeId, json) : rejected(JSON.parse(json) as PushResult),
-  );
+export const firstAnswer = ({ changeId, isApplied, json }: KnownChange): Answer =>
+  isApplied ? applied(changeId, json) : rejected(JSON.parse(json) as PushResult);
 
 /** A change that was applied is remembered by its version. */
 export async function remember(log: Log, answers: readonly Answer[]) {

@@ -7,10 +7,9 @@ import { Serialised } from '../endpoint';
 import { lateEditTest } from '../licence';
 import type { Account } from '../storage/model';
 import { type Locked, writeAs } from '../transactions';
-import { type Answer, firstAnswers, remember } from './answers';
+import { type Answer, firstAnswer, remember } from './answers';
 import { createJudge } from './judge';
 import type { Ledger } from './Ledger';
-import { checkAnchor } from './pull';
 
 /** A small push can ask for a large record a thousand times over. */
 function replyBudget() {
@@ -43,16 +42,17 @@ export const push = (caller: Caller, { anchor, changes }: PushRequest) =>
   writeAs(caller, async (locked, account) => {
     const { log } = locked.own;
     const waiting = groupBy(changes, ({ changeId }) => changeId);
-    const known = await firstAnswers(log, [...waiting.keys()]);
+    const { known, newest } = await log.recall([...waiting.keys()]);
     for (const { changeId } of known) waiting.delete(changeId);
 
-    const judged = await locked.ledgers.open(locked, async (ledger) => {
-      if (!ledger.hasSeen(anchor)) await checkAnchor(log, anchor);
+    async function judgeWaiting(ledger: Ledger) {
+      if (anchor && !ledger.hasSeen(anchor) && !(await log.has(anchor))) throw new ApiError('unknownAnchor');
       return judgeAll(locked, ledger, account, present([...waiting.values()].map(([first]) => first)));
-    });
+    }
+    const judged = await locked.ledgers.open(locked, judgeWaiting, newest?.rev);
     await remember(log, judged);
 
-    const byId = groupBy([...known, ...judged], ({ changeId }) => changeId);
+    const byId = groupBy([...known.map(firstAnswer), ...judged], ({ changeId }) => changeId);
     const answers = changes.flatMap(({ changeId }) => byId.get(changeId) ?? []).map(replyBudget());
     return new Serialised<PushReply>(
       `{"results":[${answers.map(({ result }) => result).join()}]}`,

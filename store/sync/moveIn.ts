@@ -1,9 +1,11 @@
 import type { MovePart } from '@/domain/api/move';
+import { pushLimits } from '@/domain/api/sync';
 import { filesIn } from '@/domain/backup/contents';
 import { Failure } from '@/domain/failure';
+import type { HistoryEntry } from '@/domain/history/entry';
 import { kinds } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
-import { entryOf } from '@/domain/records/types';
+import { type Entry, entryOf } from '@/domain/records/types';
 import { inBatches } from '@/domain/sync/batches';
 import { Refusal } from '@/domain/writing/edit';
 import { failedWith, type OnProgress } from '@/lib/backend/Backend';
@@ -11,16 +13,21 @@ import { failedWith, type OnProgress } from '@/lib/backend/Backend';
 import type { Workspace } from '../openWorkspace';
 import type { Sync } from './openSync';
 
+/** Parts under way at once, so that device, server and database work side by side. */
+const lanes = 3;
+
+/** Together they are no larger than a push, so a slow line has as much time for them. */
+const partBytes = pushLimits.bytes / lanes;
+
+/** In the progress, a file counts as this many records. */
+const fileWeight = 500;
+
 export const storedEntries = (records: Records) =>
   kinds.flatMap((kind) => records.stored(kind).stored.map((record) => entryOf(kind, record)));
 
-async function partsOf({ isms, history }: Workspace): Promise<MovePart[]> {
-  const entries = [];
-  for await (const batch of history.all()) entries.push(batch);
-  return [
-    ...[...inBatches(storedEntries(isms.getState().records))].map((records) => ({ records, history: [] })),
-    ...[...inBatches(entries.flat())].map((batch) => ({ records: [], history: batch })),
-  ];
+function* partsOf(entries: Entry[], history: HistoryEntry[]): Generator<MovePart> {
+  for (const batch of inBatches(entries, partBytes)) yield { records: batch, history: [] };
+  for (const batch of inBatches(history, partBytes)) yield { records: [], history: batch };
 }
 
 interface MoveOptions {
@@ -36,24 +43,34 @@ export async function moveIn(
   { userId, onProgress }: MoveOptions,
 ) {
   const { backend } = session;
-  const [files, parts] = [filesIn(source.isms.getState().records), await partsOf(source)];
+  const { records } = source.isms.getState();
+  const pages = [];
+  for await (const page of source.history.all()) pages.push(page);
+  const [files, entries, history] = [filesIn(records), storedEntries(records), pages.flat()];
+  const total = files.length * fileWeight + entries.length + history.length + 1;
   let done = 0;
-  const advance = () => onProgress?.((done += 1) / (files.length + parts.length + 1));
+  const advance = (by: number) => onProgress?.((done += by) / total);
 
   try {
     const { moveId } = await backend.call('POST /moves');
-    for (const { hash, name } of files) {
-      if ((await blobs.send([hash], source.blobs)).size > 0)
-        throw new Failure('problems.fileRefused', { name });
-      advance();
+    const hashes = files.map(({ hash }) => hash);
+    const refusedHashes = await blobs.send(hashes, source.blobs, () => advance(fileWeight));
+    const refused = files.find(({ hash }) => refusedHashes.has(hash));
+    if (refused) throw new Failure('problems.fileRefused', { name: refused.name });
+
+    const unsent = partsOf(entries, history);
+    let parts = 0;
+    // A lane that fails closes the generator, which ends the others too.
+    async function lane() {
+      for (const part of unsent) {
+        await backend.call('PUT /moves/:moveId/parts/:index', part, { moveId, index: String(parts++) });
+        advance(part.records.length + part.history.length);
+      }
     }
-    for (const [index, part] of parts.entries()) {
-      await backend.call('PUT /moves/:moveId/parts/:index', part, { moveId, index: String(index) });
-      advance();
-    }
+    await Promise.all(Array.from({ length: lanes }, lane));
+
     // Finishing can be repeated, and a large workspace can outlast the time for one call.
-    const finish = () =>
-      backend.call('POST /moves/:moveId/finish', { parts: parts.length, userId }, { moveId });
+    const finish = () => backend.call('POST /moves/:moveId/finish', { parts, userId }, { moveId });
     return await finish().catch(finish);
   } catch (error) {
     throw failedWith(error, 'moveInvalid') && error.reply?.problem

@@ -1,10 +1,10 @@
 import type { PullReply, Row } from '@/domain/api/sync';
+import { withBlanks } from '@/domain/records/blanks';
 import { isKind } from '@/domain/records/descriptions';
 import { pulled } from '@/domain/sync/copy';
 import { anchorAfter, type Cursor } from '@/domain/sync/cursor';
 import { rewind } from '@/domain/sync/rewind';
 import type { Backend } from '@/lib/backend/Backend';
-import { withBlanks } from '@/lib/storage/SyncLedger';
 
 import type { SyncParts } from './parts';
 
@@ -17,8 +17,8 @@ async function* pagesFrom(backend: Backend, from: Cursor, history?: 'true') {
   let cursor = from;
   let asked: Promise<PullReply> | undefined = ask(cursor);
   while (asked) {
-    const { rows, next, more }: PullReply = await asked;
-    cursor = { since: next ?? cursor.since, anchor: anchorAfter(cursor.anchor, rows) };
+    const { rows, next, more, anchor }: PullReply = await asked;
+    cursor = { since: next ?? cursor.since, anchor: anchor ?? anchorAfter(cursor.anchor, rows) };
     asked = more ? ask(cursor) : undefined;
     // Its failure is met at the top of the loop, unless the caller has given up by then.
     asked?.catch(() => undefined);

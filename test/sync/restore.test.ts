@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { pageLimits } from '@/domain/api/sync';
 import { accept } from '@/domain/risks/signing';
+import { edit } from '@/domain/writing/edit';
 
 import { pdfOf, storedPdf } from '../support/files';
 import { team } from './team';
@@ -37,6 +39,23 @@ test('a lost version meets an edit made after the restore as a conflict', async 
   expect(tablet.stateOf(id)).toBe('conflict');
   await tablet.resolve(id);
   expect(tablet.get('risks', id)).toMatchObject({ title: 'Lost', impact: 5 });
+});
+
+test('a restore between two pages hides no record that the first page left out as superseded', async () => {
+  const { server, tablet, laptop } = await team();
+  const { id } = await laptop.add('threats', { title: 'In the backup' });
+  await laptop.workspace.writer.write(
+    Array.from({ length: pageLimits.rows }, (_, n) => edit('threats', `t${n}`, { title: 'Threat' })),
+  );
+  await laptop.sync();
+  const backup = server.store.snapshot();
+  await laptop.set('threats', id, { title: 'After it' });
+  await laptop.sync();
+
+  tablet.once('GET /sync/pull', (pass) => pass().finally(() => server.store.restore(backup)));
+  await tablet.sync();
+  expect(tablet.get('threats', id)).toMatchObject({ title: 'In the backup' });
+  expect(tablet.status).toMatchObject({ pending: 0, conflict: [], error: undefined });
 });
 
 test('somebody else’s lost signature waits for its signer', async () => {

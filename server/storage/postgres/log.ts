@@ -1,83 +1,91 @@
-import { type RawBuilder, sql } from 'kysely';
-
-import type { Excerpt, Version } from '../model';
+import type { Recollection, Stretch } from '../model';
 import type { Log, Range } from '../Store';
 import type { Database } from './Schema';
+import { first, only, statement } from './statement';
+
+// In every statement, $1 is the organisation.
 
 /**
  * As the indexes spell it. Given the organisation as a condition of its own, PostgreSQL reads that
  * organisation's whole log for as long as its statistics take it for a short one.
  */
-const keyOf = (column: string) => sql`(${sql.raw(column)} || '/' || organisation_id)`;
+const keyOf = (column: string) => `(${column} || '/' || organisation_id)`;
+const is = (column: string, value: string) => `${keyOf(column)} = ${value} || '/' || $1`;
+const isOurs = 'organisation_id = $1';
+const isCurrent = `not exists (select from versions where ${is('record_id', 'page.record_id')} and stamp > page.stamp)`;
+const newest = `(
+  select json_build_object('stamp', stamp, 'rev', rev) from versions where ${isOurs} order by stamp desc limit 1
+) as newest`;
 
-export function logTable(db: Database, organisationId: string): Log {
-  const keyFor = (value: string) => `${value}/${organisationId}`;
-  const select = async <Row>(query: RawBuilder<Row>) => (await query.execute(db)).rows;
-  const isOurs = sql`organisation_id = ${organisationId}`;
-  const isOf = (recordId: string) => sql`${keyOf('record_id')} = ${keyFor(recordId)}`;
-  const isSuperseded = sql`exists (
-    select from versions where ${keyOf('record_id')} = page.record_id || ${keyFor('')} and stamp > page.stamp
-  )`;
-
-  // The page's end is found first, from the stamps alone, so that no plan reads or sorts the rows beyond it.
-  const page = (
-    chosen: RawBuilder<unknown>,
-    column: 'row' | 'history',
-    { since, rows, bytes }: Range,
-    isLeftOut = sql`false`,
-  ) =>
-    select(sql<Excerpt>`
-      select stamp, rev, size, case when not ${isLeftOut} then text end as text
+/** Its end is found first, from the stamps alone, so that no plan reads or sorts the rows beyond it. */
+function stretchOf(chosen: string, column: '"row"' | 'history', isShown = 'true') {
+  const items = column === 'history' ? `nullif(left(substr(text, 2), -1), '')` : 'text';
+  const read = statement<Stretch>(`
+    select
+      coalesce(string_agg(${items}, ',') filter (where is_shown), '') as items,
+      coalesce(max(stamp) filter (where is_shown), max(stamp)) as next,
+      count(*) >= $3 or coalesce(max(total), 0) >= $4 as more,
+      $5::text is null or exists (select from versions where ${is('rev', '$5')}) as is_anchored,
+      ${newest}
+    from (
+      select stamp, text, total, ${isShown} as is_shown
       from (
-        select stamp, rev, record_id, text, size,
-          sum(size) over (order by stamp rows unbounded preceding) as total
-        from versions, lateral (select ${sql.ref(column)} as text, octet_length(${sql.ref(column)}) as size) excerpt
-        where ${chosen} and stamp > ${since} and stamp <= (
+        select stamp, record_id, ${column} as text,
+          sum(octet_length(${column})) over (order by stamp rows unbounded preceding) as total
+        from versions
+        where ${chosen} and stamp > $2 and stamp <= (
           select max(stamp)
-          from (select stamp from versions where ${chosen} and stamp > ${since} order by stamp limit ${rows}) stamps
+          from (select stamp from versions where ${chosen} and stamp > $2 order by stamp limit $3) stamps
         )
       ) page
-      where total - size < ${bytes}
-      order by stamp`);
-
-  return {
-    append(added) {
-      // Neither an id nor JSON holds a line break, and a column sent as lines needs no escaping.
-      const column = (name: keyof Version) =>
-        sql`string_to_array(${added.map((version) => version[name]).join('\n')}, chr(10), '')`;
-      return select(sql`
-        insert into versions (organisation_id, stamp, record_id, rev, change_id, "row", history)
-        select ${organisationId}, * from unnest(
-          ${column('stamp')}::bigint[], ${column('recordId')}, ${column('rev')},
-          ${column('changeId')}, ${column('row')}, ${column('history')}
-        )`);
-    },
-
-    rows: (range, which) => page(isOurs, 'row', range, which === 'current' ? isSuperseded : undefined),
-
-    history: (range, recordId) => page(recordId ? isOf(recordId) : isOurs, 'history', range),
-
-    async current(recordId) {
-      const [version] = await select(
-        sql<{ row: string }>`select "row" from versions where ${isOf(recordId)} order by stamp desc limit 1`,
-      );
-      return version?.row;
-    },
-
-    has: async (rev) =>
-      (await select(sql`select from versions where ${keyOf('rev')} = ${keyFor(rev)}`)).length > 0,
-
-    reject: (rejections) =>
-      db
-        .insertInto('rejections')
-        .values(rejections.map((each) => ({ ...each, organisationId })))
-        .execute(),
-
-    known: (changeIds) =>
-      select(sql`
-        select change_id, true as is_applied, "row" as json
-        from versions where ${keyOf('change_id')} = any(${changeIds.map(keyFor)})
-        union all
-        select change_id, false, result from rejections where ${isOurs} and change_id = any(${changeIds})`),
-  };
+      where total - octet_length(text) < $4
+      order by stamp
+    ) stretch`);
+  return (db: Database, organisationId: string, { since, rows, bytes, anchor }: Range, ...rest: string[]) =>
+    read(db, organisationId, since, rows, bytes, anchor, ...rest).then(only);
 }
+
+const rows = { all: stretchOf(isOurs, '"row"'), current: stretchOf(isOurs, '"row"', isCurrent) };
+const wholeHistory = stretchOf(isOurs, 'history');
+const recordHistory = stretchOf(is('record_id', '$6'), 'history');
+
+// Neither an id nor JSON holds a line break, and a column sent as lines needs no escaping.
+const columns = ['stamp', 'recordId', 'rev', 'changeId', 'row', 'history'] as const;
+const lines = (place: number) => `string_to_array($${place}, chr(10), '')`;
+const append = statement(`
+  insert into versions (organisation_id, stamp, record_id, rev, change_id, "row", history)
+  select $1, unnest(${lines(2)}::bigint[]), ${[3, 4, 5, 6, 7].map((place) => `unnest(${lines(place)})`).join()}`);
+
+const current = statement<{ row: string }>(
+  `select "row" from versions where ${is('record_id', '$2')} order by stamp desc limit 1`,
+);
+
+const withRev = statement(`select from versions where ${is('rev', '$2')}`);
+
+const recall = statement<Recollection>(`
+  select coalesce(json_agg(known), '[]') as known, ${newest}
+  from (
+    select change_id as "changeId", true as "isApplied", "row" as json
+    from versions where ${keyOf('change_id')} = any($3)
+    union all
+    select change_id, false, result from rejections where ${isOurs} and change_id = any($2)
+  ) known`);
+
+export const logTable = (db: Database, organisationId: string): Log => ({
+  append: (added) =>
+    append(db, organisationId, ...columns.map((name) => added.map((version) => version[name]).join('\n'))),
+  rows: (range, which) => rows[which](db, organisationId, range),
+  history: (range, recordId) =>
+    recordId ? recordHistory(db, organisationId, range, recordId) : wholeHistory(db, organisationId, range),
+  current: async (recordId) => first(await current(db, organisationId, recordId))?.row,
+  has: async (rev) => (await withRev(db, organisationId, rev)).length > 0,
+  reject: (rejections) =>
+    db
+      .insertInto('rejections')
+      .values(rejections.map((each) => ({ ...each, organisationId })))
+      .execute(),
+  recall(changeIds) {
+    const keys = changeIds.map((id) => `${id}/${organisationId}`);
+    return recall(db, organisationId, changeIds, keys).then(only);
+  },
+});

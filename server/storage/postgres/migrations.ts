@@ -97,7 +97,11 @@ const first = sql`
   );
 `;
 
+// A part is kept for seconds, and compressing it took most of the time of storing it.
+const plainMoveParts = sql`alter table move_parts alter "json" set storage external`;
+
 /** Run in the order of their names. One that has been released is never changed. */
 export const migrations: Record<string, Migration> = {
   '001-first': { up: async (db) => void (await first.execute(db)) },
+  '002-plain-move-parts': { up: async (db) => void (await plainMoveParts.execute(db)) },
 };

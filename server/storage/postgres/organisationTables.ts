@@ -1,20 +1,24 @@
 import { sql } from 'kysely';
 
+import type { Organisation } from '../model';
 import type { OrganisationTables } from '../Store';
 import { logTable } from './log';
 import type { Database } from './Schema';
+import { first, statement } from './statement';
+
+const read = statement<Organisation>('select * from organisations where id = $1');
+const lock = statement<Organisation>('select * from organisations where id = $1 for no key update');
 
 const anyOf = (values: readonly string[]) => sql<string>`any(${values})`;
 
 export function organisationTables(db: Database, organisationId: string): OrganisationTables {
   const isOurs = sql<boolean>`organisation_id = ${organisationId}`;
-  const organisation = () => db.selectFrom('organisations').selectAll().where('id', '=', organisationId);
   const attachments = () => db.selectFrom('attachments').where(isOurs);
   const moveParts = () => db.selectFrom('moveParts').where(isOurs);
 
   return {
-    read: () => organisation().executeTakeFirst(),
-    lock: () => organisation().forNoKeyUpdate().executeTakeFirst(),
+    read: () => read(db, organisationId).then(first),
+    lock: () => lock(db, organisationId).then(first),
     update: (values) =>
       db.updateTable('organisations').set(values).where('id', '=', organisationId).execute(),
     accounts: () => db.selectFrom('accounts').selectAll().where(isOurs).orderBy('username').execute(),

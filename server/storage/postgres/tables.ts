@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 
+import type { SignedInAccount } from '../model';
 import type { Tables } from '../Store';
 import { organisationTables } from './organisationTables';
 import type { Database } from './Schema';
+import { first, statement } from './statement';
 
 const accounts = (db: Database): Tables['accounts'] => ({
   async add(account) {
@@ -20,29 +22,25 @@ const accounts = (db: Database): Tables['accounts'] => ({
     db.updateTable('accounts').set(values).where('username', '=', username).execute(),
 });
 
+const accountOf = statement<SignedInAccount>(`
+  select *, (select require_second_factor from organisations where id = organisation_id)
+  from accounts
+  where username = (select username from sessions where token_hash = $1 and expires_at > $2)`);
+
 const sessions = (db: Database): Tables['sessions'] => ({
   add: (session) => db.insertInto('sessions').values(session).execute(),
-  accountOf: (tokenHash, now) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('accounts', 'accounts.username', 'sessions.username')
-      .innerJoin('organisations', 'organisations.id', 'accounts.organisationId')
-      .selectAll('accounts')
-      .select('requireSecondFactor')
-      .where('tokenHash', '=', tokenHash)
-      .where('expiresAt', '>', now)
-      .executeTakeFirst(),
+  accountOf: (tokenHash, now) => accountOf(db, tokenHash, now).then(first),
   remove: (tokenHash) => db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute(),
   removeAll: (username, keptHash = '') =>
     db.deleteFrom('sessions').where('username', '=', username).where('tokenHash', '!=', keptHash).execute(),
 });
 
 const guesses = (db: Database): Tables['guesses'] => ({
-  count(first, now) {
+  count(guess, now) {
     const holds = sql`guesses.expires_at > ${now}`;
     return db
       .insertInto('guesses')
-      .values({ ...first, count: 1 })
+      .values({ ...guess, count: 1 })
       .onConflict((conflict) =>
         conflict.columns(['subject', 'source']).doUpdateSet({
           count: sql`case when ${holds} then guesses.count + 1 else 1 end`,
