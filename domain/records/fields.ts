@@ -55,11 +55,27 @@ function nullOr(code: string, isValid: (text: string) => boolean) {
   return withQuickCheck(yup.string().nullable().test(code, code, check), check);
 }
 
-const objectOf = (fields: Fields) =>
-  yup
-    .object(mapValues(fields, (field) => field.schema))
-    .defined()
-    .noUnknown();
+function objectOf(fields: Fields) {
+  const schemas = mapValues(fields, (field) => field.schema);
+  const members = Object.entries(schemas);
+  return withQuickCheck(
+    yup.object(schemas).defined().noUnknown(),
+    (value) =>
+      typeof value === 'object' &&
+      value !== null &&
+      Object.keys(value).length === members.length &&
+      members.every(([name, schema]) => passesQuickly(schema, Reflect.get(value, name))),
+  );
+}
+
+function listOf(fields: Fields, most: number) {
+  const item = objectOf(fields);
+  return withQuickCheck(
+    yup.array(item).defined().max(most, 'tooMany'),
+    (value) =>
+      Array.isArray(value) && value.length <= most && value.every((each) => passesQuickly(item, each)),
+  );
+}
 
 function distinctItems(isItem: (item: unknown) => boolean) {
   const areGood = (items: unknown[]) => items.every(isItem) && new Set(items).size === items.length;
@@ -173,7 +189,7 @@ export const rows = <F extends Fields>(
 ): Field<readonly ValuesOfFields<F>[]> => ({
   type: 'rows',
   fields,
-  schema: yup.array(objectOf(fields)).defined().max(most, 'tooMany'),
+  schema: listOf(fields, most),
   blank: [],
 });
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { fieldsOf, kinds } from './descriptions';
+import { blanksOf, fieldLimits, type Fields } from './fields';
 import { passesQuickly } from './quickCheck';
 
 const samples = [
@@ -11,10 +12,23 @@ const samples = [
   Array.from({ length: 10_001 }, (_, index) => String(index)),
 ];
 
+/** A good item, and that item with one member added or replaced, each alone and in lists. */
+function itemsOf(fields: Fields) {
+  const good = blanksOf(fields);
+  const altered = [...Object.keys(fields), 'unknown'].flatMap((name) =>
+    samples.map((value) => ({ ...good, [name]: value })),
+  );
+  return [...[good, ...altered].flatMap((item) => [item, [item]]), Array(fieldLimits.rows + 1).fill(good)];
+}
+
 test('a quick check lets nothing through that its schema refuses', () => {
   const passed = kinds.flatMap((kind) =>
     fieldsOf(kind).flatMap((field) =>
-      [...samples, ...('options' in field ? field.options : [])]
+      [
+        ...samples,
+        ...('options' in field ? field.options : []),
+        ...('fields' in field ? itemsOf(field.fields) : []),
+      ]
         .filter((value) => passesQuickly(field.schema, value))
         .map((value) => ({
           field: `${kind}.${field.name}`,

@@ -3,7 +3,7 @@ import { ValidationError } from 'yup';
 import { isInstant } from '@/domain/calendar';
 import { problems as problemTexts } from '@/locales/problems';
 
-import { blankValues, fieldsOf, type NamedField } from './descriptions';
+import { blankValues, fieldsOf, kinds, type NamedField } from './descriptions';
 import { isId } from './fields';
 import type { Problem, ProblemCode } from './problem';
 import { passesQuickly } from './quickCheck';
@@ -51,6 +51,11 @@ const stampChecks = Object.entries({
   deleted: (value: unknown) => typeof value === 'boolean',
 });
 
+/** With every key from the start: an object that gains its last ones later is several times slower to use. */
+const templates = new Map(
+  kinds.map((kind) => [kind, Object.fromEntries([...Object.entries(blankValues(kind)), ...stampChecks])]),
+);
+
 export type Parsed<K extends Kind> =
   { record: RecordOf<K>; problem?: undefined } | { record?: undefined; problem: Problem };
 
@@ -58,7 +63,7 @@ export type Parsed<K extends Kind> =
 export function parseRecord<K extends Kind>(kind: K, data: unknown): Parsed<K> {
   if (typeof data !== 'object' || data === null) return { problem: { code: 'invalid' } };
   const given = data as AnyValues;
-  const record: Record<string, unknown> = { ...blankValues(kind) };
+  const record: Record<string, unknown> = { ...templates.get(kind) };
   for (const { name } of fieldsOf(kind)) if (given[name] !== undefined) record[name] = given[name];
   for (const [name, isValid] of stampChecks) {
     if (!isValid(given[name])) return { problem: { field: name, code: 'invalid' } };

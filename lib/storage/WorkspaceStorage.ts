@@ -1,7 +1,8 @@
 import { groupBy } from '@/domain/collections';
 import { causeOf, Failure } from '@/domain/failure';
 import type { HistoryEntry } from '@/domain/history/entry';
-import { blankValues, kinds } from '@/domain/records/descriptions';
+import { withBlanks } from '@/domain/records/blanks';
+import { kinds } from '@/domain/records/descriptions';
 import { Records } from '@/domain/records/Records';
 import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 
@@ -28,10 +29,7 @@ export class WorkspaceStorage {
     const openKind = async (kind: Kind) =>
       [
         kind,
-        await Shards.open<RecordOf>(database, keys, `records/${kind}`, (stored) => ({
-          ...blankValues(kind),
-          ...stored,
-        })),
+        await Shards.open<RecordOf>(database, keys, `records/${kind}`, (stored) => withBlanks(kind, stored)),
       ] as const;
     return new WorkspaceStorage(
       database,
