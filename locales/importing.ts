@@ -84,6 +84,7 @@ export const importing = {
       '{{ref}} is “{{held}}” here and “{{given}}” in the file. What about rows like this?',
       '{{ref}} ist hier „{{held}}“ und in der Datei „{{given}}“. Was gilt für solche Zeilen?',
     ],
+    forAll: ['{{field}}: which one do these rows belong to?', '{{field}}: Wozu gehören diese Zeilen?'],
     assetKinds: ['Which assets are primary?', 'Welche Werte sind Informationswerte?'],
   },
   assetKinds: {
@@ -103,6 +104,7 @@ export const importing = {
   open_other: ['{{count, number}} questions are open', '{{count, number}} Fragen sind offen'],
 
   create: ['Also create {{records}}', 'Auch {{records}} anlegen'],
+  createNamed: ['Create “{{name}}”', '„{{name}}“ anlegen'],
   exceptions: {
     withdrawn_one: ['Include 1 withdrawn entry', '1 zurückgezogenen Eintrag aufnehmen'],
     withdrawn_other: [
@@ -173,6 +175,10 @@ export const importing = {
       'Vermutlich hat eine Tabellenkalkulation die Null von {{suggestion}} entfernt.',
     ],
     unlinked: ['{{field}}: not linked to {{names}}.', '{{field}}: nicht mit {{names}} verknüpft.'],
+    awaited: [
+      '{{field}}: {{names}} not found. The link is made when you import that file.',
+      '{{field}}: {{names}} nicht gefunden. Die Verknüpfung entsteht, wenn Sie die zugehörige Datei importieren.',
+    ],
     replaces: [
       'Replaces “{{title}}”, which has the same number.',
       'Ersetzt „{{title}}“ mit derselben Nummer.',

@@ -16,7 +16,8 @@ import { sheetsOf } from '@/domain/reports/sheets';
 import { currentSince } from '@/domain/risks/criteria';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Services } from '@/lib/services';
-import { writeXlsx, xlsxMime } from '@/lib/spreadsheet/writeXlsx';
+import { writeXlsx } from '@/lib/spreadsheet/background';
+import { spreadsheetMimes } from '@/lib/spreadsheet/formats';
 
 import { approvedRecords } from './approvals';
 import type { Workspace } from './openWorkspace';
@@ -26,7 +27,7 @@ export interface ReportMeans {
   workspace: Pick<Workspace, 'isms' | 'blobs'> & { history: Pick<Workspace['history'], 'all'> };
 }
 
-const mimes: Record<ReportFormat, string> = { pdf: 'application/pdf', xlsx: xlsxMime };
+const mimes: Record<ReportFormat, string> = { pdf: 'application/pdf', xlsx: spreadsheetMimes.xlsx };
 
 /** The records as they were approved, unless the snapshot is lost, damaged or out of reach. */
 export const readFrozen = (

@@ -5,8 +5,9 @@ import { dayOf } from '@/domain/calendar';
 import { Failure } from '@/domain/failure';
 import type { Actor } from '@/domain/permissions/actor';
 import type { Isms } from '@/domain/records/Records';
-import type { Change, Edit, WriteContext } from '@/domain/writing/edit';
-import { planOrRefuse } from '@/domain/writing/plan';
+import { type Change, type Edit, Refusal, type WriteContext } from '@/domain/writing/edit';
+import { planInSteps } from '@/domain/writing/plan';
+import { inSlices } from '@/lib/pause';
 import type { Services } from '@/lib/services';
 
 /** As a function, the edits are worked out when it is their turn, from the records as they stand then. */
@@ -49,10 +50,10 @@ export function createWriter({ services, isms, actor, store }: WriterParts) {
   const write = (edits: Edits): Promise<Change[]> =>
     inTurn(async () => {
       const current = context();
-      const { records, changes } = planOrRefuse(
-        typeof edits === 'function' ? edits(current) : edits,
-        current,
+      const { records, changes, problems } = await inSlices(
+        planInSteps(typeof edits === 'function' ? edits(current) : edits, current),
       );
+      if (problems.length > 0) throw new Refusal(problems);
       if (changes.length === 0) return changes;
       await store(changes);
       isms.setState({ records, today: current.today });

@@ -6,7 +6,7 @@ import type { Selection } from '@/domain/lists/list';
 import { count } from '@/domain/lists/select';
 import { useIsms } from '@/hooks/useIsms';
 import { useToast } from '@/hooks/useToast';
-import type { SpreadsheetFormat } from '@/lib/spreadsheet/registerFile';
+import type { SpreadsheetFormat } from '@/lib/spreadsheet/formats';
 
 /** Open to every role, and in read-only mode. */
 export function ExportMenuItems({ selection }: { selection: Selection }) {

@@ -15,7 +15,8 @@ import type { Kind } from '@/domain/records/types';
 import { errorInWords } from '@/domain/wording/errors';
 import { useIsms } from '@/hooks/useIsms';
 import { pause } from '@/lib/pause';
-import { readSource, readText } from '@/lib/spreadsheet/readSource';
+import { readSource } from '@/lib/spreadsheet/readSource';
+import { readText } from '@/lib/spreadsheet/readText';
 
 interface Props {
   title: string;

@@ -5,9 +5,7 @@ import { useWorkspace } from '@/context/workspace';
 import { type ImportRequest, type Preview, previewImport } from '@/domain/import/preview';
 import type { Records } from '@/domain/records/Records';
 import { useIsms } from '@/hooks/useIsms';
-import { pause } from '@/lib/pause';
-
-const sliceMs = 40;
+import { inSlices, pause } from '@/lib/pause';
 
 interface Result {
   request: ImportRequest;
@@ -26,17 +24,21 @@ export function usePreview(request: ImportRequest) {
 
   useEffect(() => {
     let isWanted = true;
-    async function work() {
-      const steps = previewImport(request, { ...writer.context(), records }, wording);
-      for (await pause(); isWanted; await pause()) {
-        const until = performance.now() + sliceMs;
-        let step = steps.next();
-        while (!step.done && performance.now() < until) step = steps.next();
-        setProgress(step.done ? 0 : step.value);
-        if (step.done) return setResult({ request, records, preview: step.value });
-      }
+    function onProgress(share: number) {
+      if (!isWanted) throw new Error('A newer preview is wanted');
+      setProgress(share);
     }
-    work().catch((error: unknown) => setResult({ request, records, error }));
+    function finish(outcome: Pick<Result, 'preview' | 'error'>) {
+      if (!isWanted) return;
+      setProgress(0);
+      setResult({ request, records, ...outcome });
+    }
+    pause()
+      .then(() => inSlices(previewImport(request, { ...writer.context(), records }, wording), onProgress))
+      .then(
+        (preview) => finish({ preview }),
+        (error: unknown) => finish({ error }),
+      );
     return () => {
       isWanted = false;
     };

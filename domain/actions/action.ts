@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/calendar';
 import { completionDay, isPastDue } from '@/domain/measures/due';
 import type { Description } from '@/domain/records/description';
-import { answer, choice, date, line, link, preset, required, text } from '@/domain/records/fields';
+import { answer, choice, date, internal, line, link, preset, required, text } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/Records';
 import type { Kind, RecordOf } from '@/domain/records/types';
 import { isEmpty } from '@/domain/records/values';
@@ -15,6 +15,8 @@ export const actionFields = {
   kind: preset(choice('actions.kinds', ['corrective', 'improvement']), 'corrective'),
   source: preset(choice('actions.sources', ['audit', 'review', 'incident', 'other']), 'other'),
   sourceId: link('findings', 'reviews', 'incidents'),
+  /** The source that an import named before it existed. */
+  awaitedLinks: internal(text()),
   correction: text(),
   rootCause: text(),
   responsibleId: link('users'),
@@ -33,7 +35,7 @@ export const actionFields = {
 
 export type Action = RecordOf<'actions'>;
 
-const sourceByKind: Partial<Record<Kind, Action['source']>> = {
+export const sourceByKind: Partial<Record<Kind, Action['source']>> = {
   findings: 'audit',
   reviews: 'review',
   incidents: 'incident',

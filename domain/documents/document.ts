@@ -1,5 +1,5 @@
 import type { Description } from '@/domain/records/description';
-import { choice, date, line, link, links, preset, required } from '@/domain/records/fields';
+import { choice, date, internal, line, link, links, preset, required, text } from '@/domain/records/fields';
 import { files } from '@/domain/records/files';
 import type { RecordOf } from '@/domain/records/types';
 
@@ -29,6 +29,8 @@ export const documentFields = {
   address: line(),
   attachments: files(),
   linkedIds: links(),
+  /** The records that an import named before they existed, one to a line. */
+  awaitedLinks: internal(text()),
 };
 
 export type Document = RecordOf<'documents'>;

@@ -12,6 +12,7 @@ import type { Field } from '@/domain/records/fields';
 import type { Isms, Records } from '@/domain/records/Records';
 import { type Entry, type FieldName, type Kind, type RecordOf, valueAt } from '@/domain/records/types';
 import { idsIn } from '@/domain/records/values';
+import { inSteps, type Steps } from '@/domain/steps';
 import { valueInWords } from '@/domain/wording/values';
 import type { Wording } from '@/domain/wording/wording';
 
@@ -68,7 +69,11 @@ function cellOf(field: Field, value: unknown, records: Records, wording: Wording
 }
 
 /** A list as it is filtered and sorted, with every field, in a form that the import reads back. */
-export function registerSheet<K extends Kind>(selection: Selection<K>, isms: Isms, wording: Wording): Sheet {
+export function* registerSheet<K extends Kind>(
+  selection: Selection<K>,
+  isms: Isms,
+  wording: Wording,
+): Steps<Sheet> {
   const { kind } = selection.list;
   const { records } = isms;
   const columns: Column<K>[] = [
@@ -83,6 +88,8 @@ export function registerSheet<K extends Kind>(selection: Selection<K>, isms: Ism
   return {
     name: wording.t(`${kind as Kind}.many`),
     header: columns.map((column) => column.label),
-    rows: select(selection, isms).map((record) => columns.map((column) => column.cell(record))),
+    rows: yield* inSteps(select(selection, isms), [0, 1], (record) =>
+      columns.map((column) => column.cell(record)),
+    ),
   };
 }

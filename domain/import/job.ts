@@ -45,19 +45,3 @@ export const textIn = (values: object, name: string): string =>
 
 export const labelOf = (kind: Kind, values: object): string =>
   oneLine(present([textIn(values, 'ref'), textIn(values, titleFieldOf(kind))]).join(' '));
-
-/** Work that can be paused. It yields how far it has come, from 0 to 1. */
-export type Steps<Result> = Generator<number, Result>;
-
-const itemsPerStep = 500;
-
-export function* inSteps<Each>(
-  items: readonly Each[],
-  [from, to]: [number, number],
-  handle: (item: Each, index: number) => void,
-): Steps<void> {
-  for (const [index, item] of items.entries()) {
-    if (index % itemsPerStep === 0) yield from + ((to - from) * index) / items.length;
-    handle(item, index);
-  }
-}

@@ -42,6 +42,44 @@ describe('links', () => {
     expect(scenario.records.all('users')).toHaveLength(2);
   });
 
+  const audited = {
+    audits: 'ID;Title;Date;Status\nIA-1;Spring audit;2.3.2026;Done',
+    findings: 'ID;Audit;Finding\nNC-1;IA-1;No visitor log',
+    actions: 'ID;Action;Finding ID\nCAPA-1;Start a log;NC-1',
+    documents: 'Title;Evidence for\nVisitor log;CAPA-1, NC-1',
+  };
+
+  test.each([
+    ['audits', 'findings', 'actions', 'documents'],
+    ['documents', 'actions', 'findings', 'audits'],
+  ] as const)('are the same after %s, %s, %s and %s', (...order) => {
+    const scenario = new Scenario();
+    for (const kind of order) importInto(kind, audited[kind], { scenario });
+    expect(readable(scenario, 'audits')).toMatchObject([{ ref: 'IA-1', date: '2026-03-02', status: 'done' }]);
+    expect(readable(scenario, 'findings')).toMatchObject([{ auditId: 'Spring audit' }]);
+    expect(readable(scenario, 'actions')).toMatchObject([{ sourceId: 'No visitor log', source: 'audit' }]);
+    expect(readable(scenario, 'documents')).toMatchObject([{ linkedIds: ['Start a log', 'No visitor log'] }]);
+    for (const kind of order) expect(importInto(kind, audited[kind], { scenario }).changes).toEqual([]);
+  });
+
+  test('that were awaited are undone with the import that made them, and made again', () => {
+    const { scenario, remarks } = importInto('actions', audited.actions);
+    expect(remarks('new')).toEqual([expect.stringContaining('NC-1 not found')]);
+    const { changes } = importInto('findings', audited.findings, { scenario });
+    scenario.write(planUndo(changes, scenario.records).edits);
+    expect(scenario.records.all('actions')).toMatchObject([{ sourceId: null }]);
+    importInto('findings', audited.findings, { scenario });
+    expect(readable(scenario, 'actions')).toMatchObject([{ sourceId: 'No visitor log' }]);
+  });
+
+  test('that every row needs and no column names are asked for once', () => {
+    const text = 'ID;Finding\nNC-1;No visitor log\nNC-2;No restore test';
+    expect(importInto('findings', text).open).toMatchObject([{ key: 'auditId' }]);
+    const { records, scenario } = importInto('findings', text, { answers: { auditId: true } });
+    expect(records).toMatchObject([{ auditId: 'file' }, { auditId: 'file' }]);
+    expect(importInto('findings', text, { scenario }).questions).toEqual([]);
+  });
+
   test('by name stay with their asset when its file numbers it differently', () => {
     const { scenario } = importInto('risks', 'Risk;Asset\nOutage;ERP\nLeak;CRM');
     const { remarks } = importInto('assets', 'ID;Name\nAS-001;Firewall\nAS-002;ERP', { scenario });

@@ -2,15 +2,16 @@ import type { Control } from '@/domain/controls/control';
 import { Failure } from '@/domain/failure';
 import type { Records } from '@/domain/records/Records';
 import type { AnyValues, Kind } from '@/domain/records/types';
+import { inSteps, type Steps } from '@/domain/steps';
 import type { Wording } from '@/domain/wording/wording';
 import type { Change, Edit, WriteContext } from '@/domain/writing/edit';
-import { planWrite } from '@/domain/writing/plan';
+import { planInSteps } from '@/domain/writing/plan';
 
 import { settleAssetKinds } from './edits/assetKinds';
 import { editsFor, refuseRows } from './edits/edits';
 import { changesFor } from './edits/update';
 import { type Answers, Inquiry, type Question, type Switch } from './Inquiry';
-import { inSteps, type Item, type Job, remaining, type Steps } from './job';
+import { type Item, type Job, remaining } from './job';
 import { type Layout, proposeLayout, shownColumns } from './layout/layout';
 import { Linker } from './links/Linker';
 import { type Edition, matchControls, proposeCatalogue } from './matching/controls';
@@ -63,9 +64,8 @@ export interface Preview {
 
 function* readItems(job: Job): Steps<Item[]> {
   const rows = job.layout.table.rows.slice(job.layout.headerRow + 1);
-  const items: Item[] = [];
   const sort = createSorter(job);
-  yield* inSteps(rows, [0, 0.15], (row, index) => items.push(sort(row, rows[index + 1])));
+  const items = yield* inSteps(rows, [0, 0.15], (row, index) => sort(row, rows[index + 1]));
   yield* inSteps(remaining(items), [0.15, 0.2], createRepeatCheck(job));
   yield* inSteps(remaining(items), [0.2, 0.3], createValueReader(remaining(items), job));
   return items;
@@ -134,6 +134,7 @@ export function* previewImport(
   yield* inSteps(remaining(items), [0.5, 0.55], (item) =>
     inward.forEach((target) => linker.link(item, target)),
   );
+  linker.askForUnnamed(remaining(items));
   if (kind === 'assets') settleAssetKinds(remaining(items), job);
 
   const changes = new Map<Item, AnyValues>();
@@ -142,8 +143,7 @@ export function* previewImport(
   for (;;) {
     const { edits, writing } = editsFor(changes, linker.placeholders, job);
     const all = edits.length > 0 ? [...makingWay, ...edits] : [];
-    yield 0.7;
-    const plan = planWrite(all, context);
+    const plan = yield* planInSteps(all, context, [0.65, 1]);
     if (plan.problems.length > 0) {
       refuseRows(remaining(items), plan.problems, job);
       continue;

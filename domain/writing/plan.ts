@@ -5,6 +5,7 @@ import type { Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
 import { entryOf, type Kind, type RecordOf, valueAt } from '@/domain/records/types';
 import { isEmpty, sameAt } from '@/domain/records/values';
+import { atOnce, inSteps, type Steps, type Stretch } from '@/domain/steps';
 
 import { changesOnly } from './changedFields';
 import { checkChange } from './check';
@@ -80,14 +81,15 @@ function numberVerdict({ kind, before, after }: Change, records: Records): Verdi
   return isNumberTaken(kind, after, records) && { field, code: 'numberTaken' };
 }
 
-function planEdits(edits: readonly Edit[], context: WriteContext): Plan {
-  const wanted = mergedByRecord(edits).map((each) => changeFor(each, context));
+function* planEdits(edits: readonly Edit[], context: WriteContext, [from, to]: Stretch): Steps<Plan> {
+  const half = (from + to) / 2;
+  const wanted = yield* inSteps(mergedByRecord(edits), [from, half], (each) => changeFor(each, context));
   const changes = numbered(
     wanted.filter((change) => !changesOnly(change, [])),
     context.records,
   );
   const records = applied(context.records, changes);
-  const problems = changes.flatMap((change) =>
+  const problems = yield* inSteps(changes, [half, to], (change) =>
     present([...checkChange(change, records, context.actor), numberVerdict(change, records)]).map(
       (problem) => ({
         ...problem,
@@ -96,7 +98,7 @@ function planEdits(edits: readonly Edit[], context: WriteContext): Plan {
       }),
     ),
   );
-  return { records, changes, problems };
+  return { records, changes, problems: problems.flat() };
 }
 
 /** Each sees what the earlier ones did, since two may add to the same list of links. */
@@ -113,16 +115,23 @@ function followUpsOf(changes: readonly Change[], { records, ...context }: WriteC
 }
 
 /** Works out all that a write would do: merge, stamp, settle, number and check. It stores nothing. */
-export function planWrite(edits: readonly Edit[], context: WriteContext): Plan {
-  const plan = planEdits(edits, context);
+export function* planInSteps(
+  edits: readonly Edit[],
+  context: WriteContext,
+  stretch: Stretch = [0, 1],
+): Steps<Plan> {
+  const plan = yield* planEdits(edits, context, stretch);
   if (plan.problems.length > 0) return plan;
   const arriving = new Set(edits.filter((each) => each.arrives).map((each) => each.id));
   const followUps = followUpsOf(
     plan.changes.filter((change) => !arriving.has(change.after.id)),
     { ...context, records: plan.records },
   );
-  return followUps.length > 0 ? planEdits([...edits, ...followUps], context) : plan;
+  return followUps.length > 0 ? yield* planEdits([...edits, ...followUps], context, stretch) : plan;
 }
+
+export const planWrite = (edits: readonly Edit[], context: WriteContext): Plan =>
+  atOnce(planInSteps(edits, context));
 
 export function planOrRefuse(edits: readonly Edit[], context: WriteContext): Plan {
   const plan = planWrite(edits, context);

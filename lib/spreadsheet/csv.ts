@@ -7,8 +7,6 @@ import { maxLines, tooManyRows } from '@/domain/import/table';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Language } from '@/locales';
 
-export const csvMime = 'text/csv';
-
 const delimiters = ['\t', ';', ',', '|'];
 
 /** A spreadsheet would run such a text as a formula. An apostrophe before it keeps it text. */

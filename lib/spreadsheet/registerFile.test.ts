@@ -16,7 +16,8 @@ import { type Language, languages } from '@/locales';
 import { withAllFrameworks } from '@/test/support/frameworks';
 import { importInto, readable, sourceOf } from '@/test/support/importing';
 
-import { registerFile, type SpreadsheetFormat } from './registerFile';
+import type { SpreadsheetFormat } from './formats';
+import { registerFile } from './registerFile';
 
 const whole = (kind: Kind) => selection({ kind, facets: {}, sorts: {} });
 
@@ -68,7 +69,7 @@ test('a text that Excel would cut off is refused by name', async () => {
   });
 });
 
-const anyOrder: Kind[] = [
+const registers: Kind[] = [
   'users',
   'assets',
   'threats',
@@ -78,10 +79,13 @@ const anyOrder: Kind[] = [
   'risks',
   'objectives',
   'incidents',
+  'assetTemplates',
+  'audits',
+  'findings',
+  'reviews',
+  'actions',
+  'documents',
 ];
-
-/** These link to records that a name alone cannot create. */
-const afterwards: Kind[] = ['assetTemplates', 'audits', 'findings', 'reviews', 'actions', 'documents'];
 
 const awkward = [
   '=1+1',
@@ -146,7 +150,7 @@ function valuesFor(field: Field, scenario: Scenario): fc.Arbitrary<unknown> {
 /** Tries random records of every register, and keeps those that the rules allow. */
 function workspace(draw: fc.GeneratorValue): Scenario {
   const scenario = withAllFrameworks();
-  for (const kind of [...anyOrder, ...afterwards]) {
+  for (const kind of registers) {
     const fields = fieldsOf(kind).filter(({ name }) =>
       targetsOf(kind).some((target) => target.name.split('.')[0] === name),
     );
@@ -177,7 +181,7 @@ test(
   'importing the exports into an empty workspace gives the same values and links',
   { timeout: 60_000 },
   async () => {
-    const orders = fc.shuffledSubarray(anyOrder, { minLength: anyOrder.length });
+    const orders = fc.shuffledSubarray(registers, { minLength: registers.length });
     const property = fc.asyncProperty(
       fc.gen(),
       orders,
@@ -185,8 +189,7 @@ test(
       fc.constantFrom(...languages),
       async (draw, order, format, language) => {
         const [original, scenario] = [workspace(draw), withAllFrameworks()];
-        const registers = [...order, ...afterwards];
-        for (const kind of registers) {
+        for (const kind of order) {
           const { open, remarks } = importInto(
             kind,
             await sourceOf(await exported(original, whole(kind), format, language)),

@@ -3,11 +3,11 @@ import type { Selection } from '@/domain/lists/list';
 import type { Isms } from '@/domain/records/Records';
 import type { Wording } from '@/domain/wording/wording';
 import type { OutgoingFile } from '@/lib/files/Files';
+import { inSlices } from '@/lib/pause';
 
-import { csvMime, writeCsv } from './csv';
-import { writeXlsx, xlsxMime } from './writeXlsx';
-
-export type SpreadsheetFormat = 'xlsx' | 'csv';
+import { writeXlsx } from './background';
+import { writeCsv } from './csv';
+import { type SpreadsheetFormat, spreadsheetMimes } from './formats';
 
 export async function registerFile(
   selection: Selection,
@@ -15,13 +15,12 @@ export async function registerFile(
   isms: Isms,
   wording: Wording,
 ) {
-  const sheet = registerSheet(selection, isms, wording);
+  const sheet = await inSlices(registerSheet(selection, isms, wording));
   const { language } = wording;
-  const [mime, bytes] =
-    format === 'csv' ? [csvMime, writeCsv(sheet, language)] : [xlsxMime, await writeXlsx([sheet], language)];
+  const bytes = format === 'csv' ? writeCsv(sheet, language) : await writeXlsx([sheet], language);
   return {
     name: `${sheet.name} ${isms.today}.${format}`,
-    mime,
+    mime: spreadsheetMimes[format],
     parts: [bytes] as const,
   } satisfies OutgoingFile;
 }

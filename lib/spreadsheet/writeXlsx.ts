@@ -1,12 +1,10 @@
-import type { CellObject } from 'write-excel-file/universal-single-thread';
+import write, { type CellObject } from 'write-excel-file/universal-single-thread';
 
 import { palettes } from '@/constants/colors';
 import type { Cell, Sheet } from '@/domain/export/sheet';
 import { Failure } from '@/domain/failure';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Language } from '@/locales';
-
-export const xlsxMime = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const dateFormats: Record<Language, string> = { en: 'dd/mm/yyyy', de: 'dd.mm.yyyy' };
 const widths = { least: 10, most: 60, filterButton: 4, rowsMeasured: 500 };
@@ -74,7 +72,6 @@ function refuseLongCells({ header, rows, titles = [] }: Sheet): void {
 /** A workbook with typed cells and a frozen header that filters. Text is never taken for a formula. */
 export async function writeXlsx(sheets: readonly Sheet[], language: Language): Promise<Bytes> {
   sheets.forEach(refuseLongCells);
-  const { default: write } = await import('write-excel-file/universal-single-thread');
   const names = sheetNames(sheets);
   const workbook = write(
     sheets.map((sheet, index) => {

@@ -4,8 +4,10 @@ import type { Source } from '@/domain/import/table';
 import { fieldsOf } from '@/domain/records/descriptions';
 import { type Kind, valueAt } from '@/domain/records/types';
 import { idsIn } from '@/domain/records/values';
+import { atOnce } from '@/domain/steps';
 import { wordingFor } from '@/domain/wording/wording';
-import { readSource, readText } from '@/lib/spreadsheet/readSource';
+import { readSource } from '@/lib/spreadsheet/readSource';
+import { readText } from '@/lib/spreadsheet/readText';
 
 const wording = wordingFor('en');
 
@@ -42,10 +44,7 @@ export function importInto(
 ) {
   const source = typeof content === 'string' ? readText('file', content) : content;
   const request = { ...proposeImport(kind, source, scenario.records), ...choices };
-  const steps = previewImport(request, scenario.context, wording);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  const preview = step.value;
+  const preview = atOnce(previewImport(request, scenario.context, wording));
   const changes = scenario.write(preview.edits);
   return {
     ...preview,

@@ -5,6 +5,7 @@ import { problemInWords } from '@/domain/wording/errors';
 import { type Edit, edit, type RecordProblem, Refusal } from '@/domain/writing/edit';
 
 import { type Item, type Job, leaveOut, remaining } from '../job';
+import { awaitedEdits } from '../links/awaited';
 import { isBare } from '../links/placeholders';
 import { targetsOf } from '../targets';
 
@@ -45,6 +46,10 @@ export function editsFor(
   const needed = new Set(placeholders.size > 0 ? items.flatMap((item) => linkedIds(item, job)) : []);
   const edits = [
     ...[...placeholders.values()].filter(({ id }) => needed.has(id)),
+    ...awaitedEdits(
+      items.filter((item) => !item.existing || arrives(item, job)),
+      job,
+    ),
     ...[...writing].map((item) => ({
       ...edit(job.kind, item.id, changes.get(item) ?? {}),
       arrives: arrives(item, job),

@@ -4,7 +4,7 @@ import { unique } from '@/domain/collections';
 import { blankValues } from '@/domain/records/descriptions';
 import type { Field, Fields } from '@/domain/records/fields';
 import { type AnyValues, valueAt } from '@/domain/records/types';
-import { idsIn, isFilled } from '@/domain/records/values';
+import { idsIn, isFilled, sameAt } from '@/domain/records/values';
 import { assessmentNames } from '@/domain/risks/assessment';
 import { isAccepted } from '@/domain/risks/state';
 import { valueInWords } from '@/domain/wording/values';
@@ -83,6 +83,9 @@ export function changesFor(item: Item, job: Job): AnyValues {
       : merged(field, before, values[name], job);
     if (!dequal(value, before)) changes[whole] = value;
   }
+
+  if (values.awaitedLinks && !sameAt(values, held, 'awaitedLinks'))
+    changes.awaitedLinks = values.awaitedLinks;
 
   const title = titleFieldOf(kind);
   const [heldRef, heldTitle] = [textIn(held, 'ref'), textIn(held, title)];

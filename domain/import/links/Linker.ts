@@ -1,4 +1,4 @@
-import { cached, present, unique } from '@/domain/collections';
+import { cached, groupBy, present, unique } from '@/domain/collections';
 import { describe } from '@/domain/records/descriptions';
 import type { Kind } from '@/domain/records/types';
 import { idsIn } from '@/domain/records/values';
@@ -6,12 +6,12 @@ import { type Edit, edit } from '@/domain/writing/edit';
 
 import { isRefLike } from '../identifiers';
 import { type Item, type Job, labelOf, textIn } from '../job';
-import { isList, kindsLinkedBy, overflowOf, type Target } from '../targets';
+import { hasField, isList, kindsLinkedBy, overflowOf, type Target, targetsOf } from '../targets';
 import { leaveUnanswered } from '../values/values';
 import { oneLine } from '../words';
 import { Directory } from './Directory';
 import { namesIn } from './names';
-import { canStandIn, placeholderFor, revival } from './placeholders';
+import { canStandIn, madeUpDates, placeholderFor, revival } from './placeholders';
 
 /** Null where nothing is linked, and undefined while a question is open. */
 type Link = { name: string; id: string | null | undefined };
@@ -43,16 +43,46 @@ export class Linker {
     const links = cached(this.cells, `${target.name}\n${text}`, () => this.linksIn(text, target));
     if (links.some(({ id }) => id === undefined)) return leaveUnanswered(item, target, this.job);
 
-    const unlinked = links.flatMap(({ name, id }) => (id ? [] : name)).join(', ');
-    if (unlinked)
+    const unlinked = links.flatMap(({ name, id }) => (id ? [] : name));
+    for (const [reason, names] of groupBy(unlinked, (name) => this.whyUnlinked(name, target))) {
+      if (reason === 'awaited') item.values.awaitedLinks = names.join('\n');
       item.remarks.push(
-        wording.t('importing.remarks.unlinked', { field: target.label(wording), names: unlinked }),
+        wording.t(`importing.remarks.${reason}`, { field: target.label(wording), names: names.join(', ') }),
       );
+    }
 
     const ids = unique(present(links.map(({ id }) => id)));
     const list = target.field.type === 'links' ? target.name : overflowOf(kind, target.name);
     if (list !== target.name && ids.length > 0) item.values[target.name] = ids.shift();
     if (list && ids.length > 0) item.values[list] = unique([...idsIn(item.values[list]), ...ids]);
+  }
+
+  /** The findings of one audit have no column for it, so the user names it once for all new rows. */
+  askForUnnamed(items: readonly Item[]): void {
+    const { kind, layout, records, inquiry, wording } = this.job;
+    const added = items.filter(({ existing }) => !existing || existing.deleted);
+    for (const target of added.length > 0 ? targetsOf(kind) : []) {
+      const [linked] = kindsLinkedBy(target);
+      if (!linked || !target.field.required || layout.columns.includes(target.name)) continue;
+      const { name } = layout.table;
+      const answer = inquiry.ask(target.name, () => ({
+        text: wording.t('importing.questions.forAll', { field: target.label(wording) }),
+        options: [
+          ...records
+            .all(linked)
+            .map((record) => ({ value: record.id, label: wording.label(linked, record, records) })),
+          { value: true, label: wording.t('importing.createNamed', { name }) },
+        ],
+      }));
+      const id = answer === true ? this.create(linked, name) : answer;
+      if (id) for (const { values } of added) values[target.name] = id;
+    }
+  }
+
+  private whyUnlinked(name: string, target: Target) {
+    const linked = kindsLinkedBy(target);
+    const canWait = linked.length > 1 && hasField(this.job.kind, 'awaitedLinks');
+    return canWait && this.find(linked, name).length === 0 ? 'awaited' : 'unlinked';
   }
 
   private linksIn(text: string, target: Target): Link[] {
@@ -104,8 +134,8 @@ export class Linker {
   }
 
   private create(kind: Kind, name: string): string {
-    const { records, newId } = this.job;
-    const values = placeholderFor(kind, name, records);
+    const { records, newId, today } = this.job;
+    const values = { ...madeUpDates(kind, today), ...placeholderFor(kind, name, records) };
     const holders = describe(kind).numbering ? records.stored(kind).where('ref', textIn(values, 'ref')) : [];
     const deleted = holders.find((holder) => holder.deleted);
     const id = deleted?.id ?? newId();

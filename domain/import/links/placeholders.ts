@@ -1,3 +1,4 @@
+import { type Day, dayOf } from '@/domain/calendar';
 import { annexACatalogue, annexARefOf } from '@/domain/controls/annexA';
 import { blankValues, describe, fieldOf, fieldsOf } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
@@ -11,7 +12,13 @@ import { hasField, titleFieldOf } from '../targets';
 const isNaming = (kind: Kind, name: string) => name === 'ref' || name === titleFieldOf(kind);
 
 export const canStandIn = (kind: Kind): boolean =>
-  fieldsOf(kind).every(({ name, required }) => !required || isNaming(kind, name));
+  fieldsOf(kind).every(({ name, required, type }) => !required || isNaming(kind, name) || type === 'date');
+
+/** An audit cannot be without a date, so its placeholder has the day on which it was made. */
+export const madeUpDates = (kind: Kind, day: Day): AnyValues =>
+  Object.fromEntries(
+    fieldsOf(kind).flatMap(({ name, required, type }) => (required && type === 'date' ? [[name, day]] : [])),
+  );
 
 export const annexCatalogueIn = (records: Records): string =>
   records.all('controls').find(annexARefOf)?.catalogue ?? annexACatalogue;
@@ -33,11 +40,13 @@ export function placeholderFor(kind: Kind, name: string, records: Records): AnyV
 }
 
 /** Holds nothing but a number, a name and the links that other files gave it. */
-export const isBare = (kind: Kind, record: RecordOf): boolean =>
-  fieldsOf(kind).every(
-    ({ name, type, internal }) =>
-      internal || type === 'links' || isNaming(kind, name) || sameAt(record, blankValues(kind), name),
-  );
+export function isBare(kind: Kind, record: RecordOf): boolean {
+  return fieldsOf(kind).every(({ name, type, internal, required }) => {
+    if (internal || type === 'links' || isNaming(kind, name)) return true;
+    const given = required ? madeUpDates(kind, dayOf(new Date(record.updatedAt))) : blankValues(kind);
+    return sameAt(record, given, name);
+  });
+}
 
 /** Bare, and one of its number and its name was made up by the app. */
 export function isPlaceholder(kind: Kind, record: RecordOf): boolean {

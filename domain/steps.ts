@@ -1,0 +1,27 @@
+/** Work that can be paused. It yields how far it has come, from 0 to 1. */
+export type Steps<Result> = Generator<number, Result>;
+
+/** The part of the whole that some work makes up. */
+export type Stretch = readonly [from: number, to: number];
+
+const itemsPerStep = 250;
+
+/** Like `map`. A short list is done without a pause. */
+export function* inSteps<Item, Result>(
+  items: readonly Item[],
+  [from, to]: Stretch,
+  handle: (item: Item, index: number) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    results.push(handle(item, index));
+    if (results.length % itemsPerStep === 0) yield from + ((to - from) * index) / items.length;
+  }
+  return results;
+}
+
+export function atOnce<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
