@@ -11,6 +11,7 @@ import { kinds } from '@/domain/records/descriptions';
 import { reportCatalogue } from '@/domain/reports/catalogue';
 import { composeReport } from '@/domain/reports/report';
 import { scopeVersionsOf } from '@/domain/scope/scope';
+import { atOnce } from '@/domain/steps';
 import { wordingFor } from '@/domain/wording/wording';
 import { sampleValues } from '@/test/server/support/samples';
 import { withAllFrameworks } from '@/test/support/frameworks';
@@ -106,7 +107,7 @@ test('search, exports, reports and the import pass over the fields of a deselect
     const { isms, records } = scenario;
     return [
       select(selection(assetList, { q: 'Substation' }), isms),
-      registerSheet(selection(assetList), isms, wording),
+      atOnce(registerSheet(selection(assetList), isms, wording)),
       reportCatalogue(records).map((report) => composeReport(report, { isms, wording })),
     ].map((output) => JSON.stringify(output).includes('Substation'));
   };
