@@ -131,5 +131,9 @@ export const damage = {
     'Ein Teil der gespeicherten Daten ist beschädigt und fehlt: {{names}}. Der Rest funktioniert, und die beschädigten Bytes bleiben erhalten. Eine frühere Sicherung bringt den fehlenden Teil zurück.',
   ],
   history: ['History', 'Verlauf'],
+  queue: [
+    'Edits that were waiting to be sent are damaged and did not reach the server. Check your latest changes and enter again what is missing.',
+    'Ausstehende Änderungen sind beschädigt und haben den Server nicht erreicht. Prüfen Sie Ihre letzten Änderungen und tragen Sie Fehlendes erneut ein.',
+  ],
   save: ['Save damaged data', 'Beschädigte Daten speichern'],
 } satisfies Texts;

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { edit } from '@/domain/writing/edit';
+import { SyncLedger } from '@/lib/storage/SyncLedger';
 import { restoreInMemory, smallIsms } from '@/test/support/backups';
 import { deviceWith } from '@/test/support/failingDevice';
 
@@ -24,7 +25,7 @@ test.each(['[{"id":"cut', '', 'null', '[7]'])(
     const { workspace, disk, backUp } = await restartedAfter((stored) => stored.set('records/risks/0', text));
     await workspace.writer.write([edit('risks', 'later', { title: 'Later' })]);
 
-    expect(workspace.storage.damaged).toEqual([{ kind: 'risks', key: 'records/risks/0' }]);
+    expect(workspace.storage.damaged).toEqual([{ part: 'risks', key: 'records/risks/0' }]);
     expect(disk.get('records/risks/0')).toBe(text);
     const { records } = await backUp();
     expect([...records.all('risks'), ...records.all('measures')].map(({ title }) => title)).toEqual([
@@ -44,7 +45,14 @@ test('a history page that was cut off costs only its last line', async () => {
 
   const history = await (await backUp()).storage.history.of(riskId);
   expect(history.map(({ fields }) => Object.keys(fields))).toEqual([[], ['title']]);
-  expect(workspace.storage.damaged).toEqual([{ key: page }]);
+  expect(workspace.storage.damaged).toEqual([{ part: 'history', key: page }]);
+});
+
+test('a damaged shard of the sync queue is named', async () => {
+  const { workspace } = await restartedAfter((disk) => disk.set('sync/queue/0', '[{"id":"cut'));
+  await SyncLedger.open(workspace.storage);
+
+  expect(workspace.storage.damaged).toEqual([{ part: 'queue', key: 'sync/queue/0' }]);
 });
 
 test('damaged drafts stop neither the start nor a backup', async () => {

@@ -64,14 +64,16 @@ export class SyncLedger {
     this.nextOrder = (items.at(-1)?.order ?? 0) + 1;
   }
 
-  static async open({ database, damaged }: WorkspaceStorage): Promise<SyncLedger> {
+  static async open(storage: WorkspaceStorage): Promise<SyncLedger> {
+    const { database } = storage;
     const keys = await database.getAllKeys();
     const [revs, queue, stored] = await Promise.all([
       Shards.open<Rev>(database, keys, 'sync/revs'),
       Shards.open<QueueItem>(database, keys, 'sync/queue', revive),
       readPosition(database),
     ]);
-    const readWith = [...kinds, ...damaged.map(({ key }) => key), ...revs.damaged, ...queue.damaged].join();
+    for (const key of queue.damaged) storage.damagedQueue.add(key);
+    const readWith = [...kinds, ...storage.damaged.map(({ key }) => key), ...revs.damaged].join();
     const cursor = stored.readWith === readWith ? stored.cursor : { ...stored.cursor, since: undefined };
     return new SyncLedger(revs, queue, { ...stored, cursor, readWith });
   }

@@ -14,6 +14,9 @@ export const storageVersion = 1;
 
 /** The database of one workspace: its records in shards by kind, and their history beside them. */
 export class WorkspaceStorage {
+  /** Keys of the sync queue, which the ledger reports when it opens. */
+  readonly damagedQueue = new Set<string>();
+
   private constructor(
     readonly database: Database,
     readonly history: HistoryLog,
@@ -44,11 +47,12 @@ export class WorkspaceStorage {
     );
   }
 
-  /** A key without a kind is a page of the history, whose damage shows only once it has been read. */
-  get damaged(): { kind?: Kind; key: string }[] {
+  /** Damage to a page of the history shows only once it has been read. */
+  get damaged(): { part: Kind | 'history' | 'queue'; key: string }[] {
     return [
-      ...[...this.shards].flatMap(([kind, shards]) => shards.damaged.map((key) => ({ kind, key }))),
-      ...[...this.history.damaged].map((key) => ({ key })),
+      ...[...this.shards].flatMap(([part, shards]) => shards.damaged.map((key) => ({ part, key }))),
+      ...[...this.history.damaged].map((key) => ({ part: 'history' as const, key })),
+      ...[...this.damagedQueue].map((key) => ({ part: 'queue' as const, key })),
     ];
   }
 

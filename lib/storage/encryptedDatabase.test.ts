@@ -41,7 +41,7 @@ test.each<[string, (disk: Map<string, string>) => string]>([
   disk.set('records/risks/0', spoilt);
   const storage = await WorkspaceStorage.open(database);
 
-  expect(storage.damaged).toEqual([{ kind: 'risks', key: 'records/risks/0' }]);
+  expect(storage.damaged).toEqual([{ part: 'risks', key: 'records/risks/0' }]);
   expect(storage.readRecords().all('measures')).toHaveLength(1);
   await storage.save(smallIsms().entries, []);
   expect(disk.get('records/risks/0')).toBe(spoilt);
