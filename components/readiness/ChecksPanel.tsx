@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -8,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
 import { groupBy } from '@/domain/collections';
 import { type CheckResult, metCount, readinessOf } from '@/domain/readiness/results';
-import { type RuleState, ruleStates } from '@/domain/readiness/rule';
+import type { RuleState } from '@/domain/readiness/rule';
 import { useHasPainted } from '@/hooks/useHasPainted';
 import { useIsms } from '@/hooks/useIsms';
 import { useParams } from '@/hooks/useParams';
@@ -17,6 +18,7 @@ import { CheckSheet } from './CheckSheet';
 import { ClauseCard } from './ClauseCard';
 
 const clausesInView = 6;
+const mostPressingFirst = ['open', 'noData', 'met'] as const satisfies RuleState[];
 
 function Summary({ results }: { results: readonly CheckResult[] }) {
   const { t } = useWording();
@@ -40,8 +42,14 @@ export function ChecksPanel() {
   const [params, setParams] = useParams();
   const results = readinessOf(useIsms());
   const inState = (state?: RuleState) => results.filter((result) => !state || result.state === state);
-  const chosenState = ruleStates.find((state) => state === params.state);
-  const clauses = [...groupBy(inState(chosenState), ({ check }) => check.clause)];
+  const chosenState = mostPressingFirst.find((state) => state === params.state);
+  const clauses = (chosenState ? [chosenState] : mostPressingFirst).flatMap((state) =>
+    [...groupBy(inState(state), ({ check }) => check.clause)].map(([clause, ofClause]) => ({
+      state,
+      clause,
+      ofClause,
+    })),
+  );
   const shown = useHasPainted() ? clauses : clauses.slice(0, clausesInView);
   const opened = results.find(({ check }) => check.id === params.check);
 
@@ -49,7 +57,7 @@ export function ChecksPanel() {
     <>
       <Summary results={results} />
       <View role="radiogroup" aria-label={t('fields.status')} className="-my-1 flex-row flex-wrap gap-x-1.5">
-        {[undefined, ...ruleStates].map((state) => (
+        {[undefined, ...mostPressingFirst].map((state) => (
           <Chip
             key={state ?? 'all'}
             role="radio"
@@ -60,13 +68,15 @@ export function ChecksPanel() {
         ))}
       </View>
       <View className="gap-2">
-        {shown.map(([clause, ofClause]) => (
-          <ClauseCard
-            key={clause}
-            title={t(clause)}
-            results={ofClause}
-            onOpen={(check) => setParams({ check })}
-          />
+        {shown.map(({ state, clause, ofClause }, index) => (
+          <Fragment key={state + clause}>
+            {!chosenState && state !== shown[index - 1]?.state && (
+              <Text role="heading" variant="heading" className={index > 0 ? 'pt-4' : undefined}>
+                {t(`readiness.states.${state}`)}
+              </Text>
+            )}
+            <ClauseCard title={t(clause)} results={ofClause} onOpen={(check) => setParams({ check })} />
+          </Fragment>
         ))}
         {clauses.length === 0 && <Text color="faint">{t('readiness.noneInState')}</Text>}
       </View>
