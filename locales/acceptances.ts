@@ -11,7 +11,7 @@ export const acceptances = {
     residualScore: ['Residual score', 'Restrisikowert'],
     threshold: ['Threshold', 'Akzeptanzschwelle'],
     riskTitle: ['Risk as titled', 'Titel des Risikos'],
-    assessment: ['Values as signed', 'Werte bei Unterzeichnung'],
+    assessment: ['Values as signed', 'Stand bei Unterzeichnung'],
   },
   action: ['Accept residual risk', 'Restrisiko akzeptieren'],
   renew: ['Renew acceptance', 'Akzeptanz erneuern'],
@@ -20,7 +20,7 @@ export const acceptances = {
   why: ['Why can the organisation live with this risk?', 'Warum kann die Organisation dieses Risiko tragen?'],
   final: [
     'Your name, role and the time are recorded with these values. The record cannot be changed or deleted.',
-    'Ihr Name, Ihre Rolle und der Zeitpunkt werden mit diesen Werten festgehalten. Der Eintrag kann weder geändert noch gelöscht werden.',
+    'Ihr Name, Ihre Rolle und der Zeitpunkt werden mit dieser Bewertung festgehalten. Der Eintrag kann weder geändert noch gelöscht werden.',
   ],
   switchRole: [
     'If you hold one of these roles, choose it under “Acting as” at the foot of the menu.',
@@ -42,7 +42,7 @@ export const acceptances = {
     ],
     thresholdLowered: [
       'The threshold is now below the accepted score. The acceptance should be renewed.',
-      'Die Akzeptanzschwelle liegt jetzt unter dem akzeptierten Wert. Die Akzeptanz sollte erneuert werden.',
+      'Die Akzeptanzschwelle liegt jetzt unter dem akzeptierten Restrisiko. Die Akzeptanz sollte erneuert werden.',
     ],
     measureGone: [
       'A measure that the acceptance relied on is no longer linked. It should be renewed.',

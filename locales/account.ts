@@ -175,7 +175,7 @@ export const accounts = {
     deactivated: ['Account deactivated', 'Konto deaktiviert'],
     reactivated: ['Account reactivated', 'Konto wieder aktiviert'],
     secondFactorRequired: ['Second factor required of everyone', 'Zweiter Faktor von allen verlangt'],
-    secondFactorOptional: ['Second factor made optional', 'Zweiter Faktor freigestellt'],
+    secondFactorOptional: ['Second factor made optional', 'Zweiter Faktor nicht mehr verlangt'],
     licenceEntered: ['Licence key entered', 'Lizenzschlüssel eingegeben'],
     movedIn: ['Workspace moved in', 'Arbeitsbereich übertragen'],
   },

@@ -9,7 +9,7 @@ export const approvals = {
     approvedBy: ['Approved by', 'Freigegeben von'],
     approvedAt: ['Approved on', 'Freigegeben am'],
     digest: ['Checksum', 'Prüfsumme'],
-    snapshot: ['Snapshot', 'Eingefrorener Stand'],
+    snapshot: ['Snapshot', 'Festgeschriebener Stand'],
     keptFiles: ['Files', 'Dateien'],
   },
   subjects: {
@@ -74,11 +74,11 @@ export const approvals = {
   errors: {
     missing: [
       'The snapshot of this version is not on this device. Sync, or restore a backup that holds it.',
-      'Der eingefrorene Stand dieser Version liegt nicht auf diesem Gerät. Synchronisieren Sie, oder stellen Sie eine Sicherung wieder her, die ihn enthält.',
+      'Der festgeschriebene Stand dieser Version liegt nicht auf diesem Gerät. Synchronisieren Sie, oder stellen Sie eine Sicherung wieder her, die ihn enthält.',
     ],
     damaged: [
       'The snapshot of this version is damaged.',
-      'Der eingefrorene Stand dieser Version ist beschädigt.',
+      'Der festgeschriebene Stand dieser Version ist beschädigt.',
     ],
     newer: [
       'This version was approved in a newer Bergfried. Update the app to open it.',

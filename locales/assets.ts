@@ -70,7 +70,7 @@ export const assets = {
   ],
   inherited: ['Inherited from {{name}}', 'Geerbt von {{name}}'],
   overridden: ['Overrides {{step}} from {{name}}', 'Statt {{step}} von {{name}}'],
-  inheritAgain: ['Inherit again', 'Wieder erben'],
+  inheritAgain: ['Inherit again', 'Abweichung aufheben'],
   linkRefused: ['Link refused', 'Verknüpfung abgelehnt'],
   orphanWarning_one: [
     'One secondary asset will be orphaned and falls back to its own protection need: {{names}}',

@@ -55,12 +55,12 @@ export const checks = {
   ],
   residualsPlausible: [
     'No residual risk is lower without a measure, or higher than before treatment',
-    'Kein Restrisiko ist ohne Maßnahme geringer oder höher als das Ausgangsrisiko',
+    'Kein Restrisiko liegt über dem Ausgangsrisiko oder ohne Maßnahme darunter',
   ],
   risksAccepted: ['Every risk has a valid acceptance', 'Jedes Risiko hat eine gültige Risikoakzeptanz'],
   closedRisksAccepted: [
     'No risk above the threshold was closed without acceptance, unless it was avoided',
-    'Risiken über der Akzeptanzschwelle wurden nur akzeptiert oder vermieden geschlossen',
+    'Geschlossene Risiken über der Akzeptanzschwelle wurden akzeptiert oder vermieden',
   ],
   annexADecided: [
     'All 93 controls of Annex A are present and decided',

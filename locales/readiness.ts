@@ -15,11 +15,11 @@ export const readiness = {
   failing_other: ['{{count, number}} records to look at', '{{count, number}} Einträge zu bearbeiten'],
   missing: ['Missing: {{list}}', 'Es fehlen: {{list}}'],
   explanations: {
-    met: ['Your records show this.', 'Ihre Einträge zeigen das.'],
-    open: ['Your records do not show this yet.', 'Ihre Einträge zeigen das noch nicht.'],
+    met: ['Your records show this.', 'Ihre Einträge belegen das.'],
+    open: ['Your records do not show this yet.', 'Ihre Einträge belegen das noch nicht.'],
     noData: [
       'There are no records yet that could show this.',
-      'Es gibt noch keine Einträge, die das zeigen könnten.',
+      'Es gibt noch keine Einträge, die das belegen könnten.',
     ],
   },
   goTo: ['Go to {{name}}', 'Zu „{{name}}“'],

@@ -43,7 +43,7 @@ export const workshop = {
     templates: ['Create from a template', 'Aus einer Vorlage anlegen'],
     full: [
       '{{count, number}} selected, the most for one round',
-      '{{count, number}} ausgewählt, das Höchste für eine Runde',
+      '{{count, number}} ausgewählt, mehr sind je Runde nicht möglich',
     ],
   },
   threats: {
