@@ -60,6 +60,9 @@ export const fixedColors = {
   do: '#0073CB',
   check: '#0E8345',
   act: '#BF530A',
+  // The light theme's status colours are dark for the sake of text, and look muddy as an area.
+  'success-bar': '#1BA35A',
+  'warning-bar': '#F5A82E',
 };
 
 export const gradient = ['#5B4CCC', '#6347C2', '#8056D1'] as const;

@@ -12,7 +12,8 @@ import { useIsms } from '@/hooks/useIsms';
 
 import { ChainBox } from './ChainBox';
 
-const boxWidths = { least: 160, most: 260 };
+const boxWidths = { least: 150, most: 260 };
+const fewestBoxes = 3;
 const edgeHeight = 36;
 
 function arrow(from: number, to: number): string {
@@ -26,12 +27,15 @@ export function Chain({ start }: { start: Entry<'risks' | 'controls'> }) {
   const { records } = useIsms();
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const most = Math.max(3, Math.floor(width / boxWidths.least));
+  const most = Math.max(fewestBoxes, Math.floor(width / boxWidths.least));
+  // Narrower boxes would break long words, so they go one below the other and share one arrow.
+  const isStacked = width < fewestBoxes * boxWidths.least;
 
   const rows = useMemo(() => layOutChain(chainOf(start, records), most), [start, records, most]);
   const drawn = rows.flatMap(({ boxes }) => boxes.filter((box) => box.length === 1).flat());
-  const boxWidth = (count: number) => Math.min(boxWidths.most, width / count);
-  const centre = (index: number, count: number) => width / 2 + (index + 0.5 - count / 2) * boxWidth(count);
+  const boxWidth = (count: number) => (isStacked ? width : Math.min(boxWidths.most, width / count));
+  const centre = (index: number, count: number) =>
+    width / 2 + (isStacked ? 0 : (index + 0.5 - count / 2) * boxWidth(count));
 
   return (
     <Card title={t('connections.chain')}>
@@ -63,7 +67,7 @@ export function Chain({ start }: { start: Entry<'risks' | 'controls'> }) {
               <View
                 role="group"
                 aria-label={t(`connections.stages.${stage.name}`)}
-                className="flex-row justify-center"
+                className={isStacked ? 'gap-1' : 'flex-row justify-center'}
               >
                 {boxes.map((box, index) => (
                   <View key={index} className="px-1" style={{ width: boxWidth(boxes.length) }}>

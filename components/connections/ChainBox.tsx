@@ -77,12 +77,7 @@ export function ChainBox({ stage, box, drawn, isStart }: Props) {
           {refOf(record) || t(`${kind}.one`)}
         </Text>
       </View>
-      <Text
-        variant="caption"
-        color="ink"
-        numberOfLines={3}
-        className="max-w-full text-center web:hyphens-auto"
-      >
+      <Text variant="caption" color="ink" numberOfLines={3} className="max-w-full text-center">
         {title(kind, record, records)}
       </Text>
       {proven.length > 0 && (

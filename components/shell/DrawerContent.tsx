@@ -90,24 +90,25 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
         </Text>
         <SearchEverything compact />
       </View>
-      <ScrollView
-        role="navigation"
-        aria-label={t('shell.modules')}
-        contentContainerClassName="grow px-3 pb-1.5"
-      >
-        {groups.map(({ phase, names }) => (
-          <View key={names[0]}>
-            {phase && (
-              <Text variant="tag" color="faint" className="px-3.5 pt-2 !text-[11px] uppercase tracking-wider">
-                {t(`phases.${phase}`)}
-              </Text>
-            )}
-            {names.filter(isAvailable).map(entry)}
-          </View>
-        ))}
-        <View className="min-h-2 grow" />
-        {entry('settings')}
-      </ScrollView>
+      <View role="navigation" aria-label={t('shell.modules')} className="flex-1">
+        <ScrollView contentContainerClassName="px-3">
+          {groups.map(({ phase, names }) => (
+            <View key={names[0]}>
+              {phase && (
+                <Text
+                  variant="tag"
+                  color="faint"
+                  className="px-3.5 pt-1 !text-[11px] uppercase tracking-wider"
+                >
+                  {t(`phases.${phase}`)}
+                </Text>
+              )}
+              {names.filter(isAvailable).map(entry)}
+            </View>
+          ))}
+        </ScrollView>
+        <View className="border-t border-line px-3 py-0.5">{entry('settings')}</View>
+      </View>
       <ProfileFooter />
     </View>
   );

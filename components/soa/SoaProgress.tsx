@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { solidClass } from '@/components/ui/tones';
+import { barClass } from '@/components/ui/tones';
 import { useWording } from '@/context/appearance';
 import { keysOf } from '@/domain/collections';
 import { tallyControls } from '@/domain/controls/progress';
@@ -45,7 +45,7 @@ export function SoaProgress({ selection: { list, filters }, children }: Props) {
         {(['implemented', 'partial'] as const).map((standing) => (
           <View
             key={standing}
-            className={clsx(solidClass[standingTones[standing]], tally[standing] === 0 && 'hidden')}
+            className={clsx(barClass[standingTones[standing]], tally[standing] === 0 && 'hidden')}
             style={{ width: `${(100 * tally[standing]) / (toDo || 1)}%` }}
           />
         ))}

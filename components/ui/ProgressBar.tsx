@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { solidClass, type Tone } from './tones';
+import { barClass, type Tone } from './tones';
 
 /** `share` runs from 0 to 1. */
 export function ProgressBar({
@@ -23,7 +23,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       className="h-2 overflow-hidden rounded-full bg-field"
     >
-      <View className={clsx('h-full rounded-full', solidClass[tone])} style={{ width: `${percent}%` }} />
+      <View className={clsx('h-full rounded-full', barClass[tone])} style={{ width: `${percent}%` }} />
     </View>
   );
 }

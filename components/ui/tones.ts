@@ -21,6 +21,12 @@ export const solidClass: Record<Tone, string> = {
   info: 'bg-info',
 };
 
+export const barClass: Record<Tone, string> = {
+  ...solidClass,
+  warning: 'bg-warning-bar',
+  success: 'bg-success-bar',
+};
+
 export const toneIcon = {
   neutral: 'information-circle-outline',
   accent: 'information-circle-outline',
