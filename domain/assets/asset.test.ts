@@ -45,6 +45,11 @@ describe('protection needs', () => {
     const overridden = scenario.set('assets', server.id, { aOverride: 2, aOverrideReason: 'distribution' });
     expect(needOf(overridden, 'a', scenario.records)).toEqual({ value: 2, origin: 'override' });
   });
+
+  test('an override that has no reason yet goes with the last link', () => {
+    const { scenario, server } = sharedServer();
+    expect(scenario.set('assets', server.id, { aOverride: 2, primaryIds: [] }).aOverride).toBeNull();
+  });
 });
 
 describe('links', () => {

@@ -13,8 +13,10 @@ import {
   rows,
   text,
 } from '@/domain/records/fields';
+import type { Records } from '@/domain/records/Records';
 import type { RecordOf } from '@/domain/records/types';
 import { sameAt } from '@/domain/records/values';
+import type { Change } from '@/domain/writing/edit';
 
 export const maxPrimaryLinks = 3;
 
@@ -52,17 +54,27 @@ export const assetFields = {
 
 export type Asset = RecordOf<'assets'>;
 
+/** A deleted primary gives up its place when the links next change, so restoring it cannot make a fourth. */
+const liveLinks = ({ before, after }: Change<'assets'>, records: Records): Partial<Asset> =>
+  before && sameAt(before, after, 'primaryIds') && before.kind === after.kind
+    ? {}
+    : { primaryIds: after.primaryIds.filter((id) => !records.stored('assets').get(id)?.deleted) };
+
+/** Without links the form shows no override, so one that was only begun could never be given its reason. */
+const abandonedOverrides = (asset: Asset): Partial<Asset> =>
+  Object.fromEntries(
+    goals
+      .filter((goal) => asset.primaryIds.length === 0 && asset[`${goal}OverrideReason`] === null)
+      .map((goal) => [`${goal}Override`, null]),
+  );
+
 export const assets: Description<'assets'> = {
   fields: assetFields,
   numbering: { field: 'ref', prefix: 'AS' },
   titleField: 'name',
   ownerField: 'ownerId',
 
-  // A deleted primary gives up its place when the links next change, so restoring it cannot make a fourth.
-  settle: ({ before, after }, { records }) =>
-    before && sameAt(before, after, 'primaryIds') && before.kind === after.kind
-      ? {}
-      : { primaryIds: after.primaryIds.filter((id) => !records.stored('assets').get(id)?.deleted) },
+  settle: (change, { records }) => ({ ...liveLinks(change, records), ...abandonedOverrides(change.after) }),
 
   rules: ({ before, after }, records) => {
     const added = records.getMany(
