@@ -95,6 +95,7 @@ export const assets = {
       link: ['{{asset}} linked to {{primary}}', '{{asset}} mit {{primary}} verknüpft'],
       unlink: ['{{asset}} unlinked from {{primary}}', '{{asset}} von {{primary}} gelöst'],
     },
+    move: { before: ['Move up', 'Nach oben'], after: ['Move down', 'Nach unten'] },
     notMoved: ['Not moved', 'Nicht verschoben'],
     notMovedHint: [
       'To arrange assets yourself, sort the list “in your order”.',

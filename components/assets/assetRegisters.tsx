@@ -7,6 +7,7 @@ import { orphanedWithout } from '@/domain/assets/protection';
 import { useIsms } from '@/hooks/useIsms';
 
 import { AssetForm } from './AssetForm';
+import { AssetMenu } from './AssetMenu';
 import { AssetNeeds, AssetSummary, NeedTags } from './AssetSummary';
 import { ProtectionNeeds } from './ProtectionNeeds';
 import { ApplyTemplate, ChooseTemplate, SaveAsTemplate } from './TemplateButtons';
@@ -45,6 +46,7 @@ export const assetRegister: Register<'assets'> = {
   Form: AssetForm,
   Status: AssetNeeds,
   FormActions: SaveAsTemplate,
+  RecordMenu: AssetMenu,
   DeleteWarning: OrphanWarning,
   siblings,
   List: AssetTree,

@@ -1,9 +1,10 @@
-import { derived } from '@/domain/collections';
+import { derived, unique } from '@/domain/collections';
 import { sortedBy } from '@/domain/lists/sorting';
 import type { Records } from '@/domain/records/Records';
 import { type Edit, edit } from '@/domain/writing/edit';
 
 import type { Asset } from './asset';
+import { primariesOf, secondariesOf } from './protection';
 
 export type Side = 'before' | 'after';
 
@@ -23,6 +24,19 @@ const importedPlaces = derived((stored: readonly Asset[]) => {
 export const placeOf = (asset: Asset, records: Records): number =>
   asset.sortIndex ??
   Number(ownNumber.exec(asset.ref)?.[1] ?? importedPlaces(records.stored('assets').stored).get(asset.id));
+
+/** Of the assets that share a level of the tree with this one, the nearest on that side. */
+export function neighbourOf(asset: Asset, side: Side, records: Records): Asset | undefined {
+  const primaries = primariesOf(asset, records);
+  const peers =
+    primaries.length > 0
+      ? unique(primaries.flatMap((primary) => secondariesOf(primary, records)))
+      : records
+          .all('assets')
+          .filter((other) => other.kind === asset.kind && primariesOf(other, records).length === 0);
+  const inOrder = sortedBy(peers, (peer) => placeOf(peer, records));
+  return inOrder[inOrder.findIndex(({ id }) => id === asset.id) + (side === 'after' ? 1 : -1)];
+}
 
 /** Writes one record, unless the gap is used up: then the assets that follow make room. */
 export function moveEdits(moved: Asset, side: Side, neighbour: Asset, records: Records): Edit[] {

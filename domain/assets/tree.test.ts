@@ -10,7 +10,7 @@ import { wordingFor } from '@/domain/wording/wording';
 
 import { dropEdits, dropFor, markOn } from './drop';
 import { assetList } from './list';
-import { moveEdits } from './order';
+import { moveEdits, neighbourOf } from './order';
 import { type AssetRow, treeRows } from './tree';
 
 const inOrder = (scenario: Scenario, filters?: Filters) =>
@@ -45,6 +45,15 @@ function drag(scenario: Scenario, from: number, to: number, quarter = 2) {
 }
 
 describe('the tree', () => {
+  test('an asset’s neighbours are those on its own level', () => {
+    const { records } = estate();
+    const around = records
+      .all('assets')
+      .map((asset) => [neighbourOf(asset, 'before', records), asset, neighbourOf(asset, 'after', records)])
+      .map((three) => three.map((asset) => asset?.name ?? '-').join(''));
+    expect(around).toEqual(['-AB', 'ABC', 'BC-', '-xy', 'xy-', '-z-']);
+  });
+
   test('a secondary with two risks under three primaries shows three times and counts once', () => {
     const scenario = new Scenario();
     const primaryIds = ['A', 'B', 'C'].map((name) => scenario.add('assets', { name }).id);

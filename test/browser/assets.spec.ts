@@ -20,6 +20,16 @@ function estate(furtherPrimaries = 0) {
 
 const heightOf = async (app: Bergfried, name: string) => (await pointOn(app.row(name))).y;
 
+test('the record’s menu reorders without dragging', async ({ app }) => {
+  await app.start(estate(), '/assets');
+  await app.row('Invoices').click();
+  const isOnTop = async () => (await heightOf(app, 'Invoices')) < (await heightOf(app, 'Orders'));
+  await app.fromMenu('Record actions', 'Move up');
+  await expect.poll(isOnTop).toBe(true);
+  await app.fromMenu('Record actions', 'Move down');
+  await expect.poll(isOnTop).toBe(false);
+});
+
 test('dragging links in both directions and reorders, and deleting warns of orphans', async ({ app }) => {
   await app.start(estate(), '/assets');
   await dragByMouse(app.row('ERP'), app.row('Orders'));

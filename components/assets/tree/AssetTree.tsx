@@ -45,7 +45,7 @@ export function AssetTree({ register, selection, shown, selectedId, onSelect }: 
     [register, sort, shown, folding.groups, isms],
   );
   const view = useListView(selection, selectedId, rows, assetIdOf, onSelect);
-  const { drag, lifted, drop } = useTreeDrag(view.ref, rows, rowHeight, sort === 'own');
+  const { drag, lifted, drop } = useTreeDrag(view.ref, rows, rowHeight);
 
   const press = useCallback((id: string) => !drag.isHeld() && onSelect(id), [drag, onSelect]);
   const keepFinger = useCallback((frame: View | null) => holdScrolling(frame, drag.isHeld), [drag]);

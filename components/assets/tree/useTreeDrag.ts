@@ -3,45 +3,24 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { VirtualListRef } from '@/components/ui/VirtualList';
-import { useWording } from '@/context/appearance';
-import { type Drop, dropEdits, dropFor } from '@/domain/assets/drop';
+import { type Drop, dropFor } from '@/domain/assets/drop';
 import type { AssetRow, TreeRow } from '@/domain/assets/tree';
 import { mayAdd } from '@/domain/permissions/grants';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
-import { useToast } from '@/hooks/useToast';
-import { useWrite } from '@/hooks/useWrite';
 
-import { useRefuseLink } from '../useRefuseLink';
+import { useCarryOut } from '../useCarryOut';
 import { createRowDrag, type Held } from './rowDrag';
-
-function useCarryOut(inOwnOrder: boolean) {
-  const { t } = useWording();
-  const write = useWrite();
-  const toast = useToast();
-  const refuseLink = useRefuseLink();
-
-  return (drop: Drop) => {
-    if (drop.type === 'refuse') refuseLink();
-    else if (drop.type !== 'move') {
-      const names = { asset: drop.asset.name, primary: drop.primary.name };
-      void write(({ records }) => dropEdits(drop, records), t(`assets.tree.done.${drop.type}`, names));
-    } else if (inOwnOrder) void write(({ records }) => dropEdits(drop, records));
-    else
-      toast.show({ tone: 'info', title: t('assets.tree.notMoved'), detail: t('assets.tree.notMovedHint') });
-  };
-}
 
 /** The row that is being dragged, and what letting go would do. */
 export function useTreeDrag(
   list: RefObject<VirtualListRef | null>,
   rows: readonly TreeRow[],
   rowHeight: number,
-  inOwnOrder: boolean,
 ) {
   const { records } = useIsms();
   const mayDrag = mayAdd(useActor(), 'assets');
-  const carryOut = useCarryOut(inOwnOrder);
+  const carryOut = useCarryOut();
   const [drag] = useState(() => createRowDrag<AssetRow>(list));
 
   function dropAt({ row: lifted, from, to }: Held<AssetRow>): Drop | undefined {
