@@ -41,6 +41,7 @@ export const workshop = {
     search: ['Search assets and templates', 'Werte und Vorlagen durchsuchen'],
     existing: ['Your assets', 'Ihre Werte'],
     templates: ['Create from a template', 'Aus einer Vorlage anlegen'],
+    supports: ['Supports {{names}}', 'Unterstützt {{names}}'],
     full: [
       '{{count, number}} selected, the most for one round',
       '{{count, number}} ausgewählt, mehr sind je Runde nicht möglich',

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useMemo, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
-import { AssetNeeds } from '@/components/assets/AssetSummary';
+import { AssetNeeds, NeedTags } from '@/components/assets/AssetSummary';
 import { TickRow } from '@/components/starter/TickRow';
 import type { Starter } from '@/components/starter/useStarter';
 import { Button } from '@/components/ui/Button';
@@ -11,14 +11,19 @@ import { useGutter } from '@/components/ui/Page';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { idOf } from '@/components/workbench/list/RecordList';
 import { useWording } from '@/context/appearance';
 import { toggled } from '@/domain/collections';
-import { type AssetLine, assetLines, assetsFrom, mostAssets } from '@/domain/workshop/newAssets';
+import {
+  type AssetLine,
+  assetLines,
+  assetsFrom,
+  mostAssets,
+  previewAssets,
+} from '@/domain/workshop/newAssets';
 import { useShortcut } from '@/hooks/useShortcut';
 
 import { StepFrame } from './StepFrame';
-
-const idOf = ({ id }: AssetLine) => id;
 
 interface Props {
   starter: Starter;
@@ -34,6 +39,7 @@ export function AssetStep({ starter: { offers, write }, assetIds, onDone }: Prop
   const lines = useMemo(() => assetLines(query, offers), [query, offers]);
   const searchField = useRef<TextInput>(null);
   useShortcut('search', () => searchField.current?.focus());
+  const previews = previewAssets(chosen, offers);
   const isFull = chosen.length >= mostAssets;
 
   async function proceed() {
@@ -44,18 +50,30 @@ export function AssetStep({ starter: { offers, write }, assetIds, onDone }: Prop
     if (created) onDone([...existing, ...created.map(({ after }) => after.id)]);
   }
 
+  function renderAsset(line: Extract<AssetLine, { name: string }>) {
+    const planned = previews.get(line.id);
+    const names = planned?.primaries.map(({ name }) => name).join(', ');
+    return (
+      <TickRow
+        title={line.name}
+        caption={[
+          line.ref,
+          line.type || t(`assets.kinds.${line.kind}`),
+          names && t('workshop.assets.supports', { names }),
+        ]}
+        checked={chosen.includes(line.id)}
+        disabled={isFull && !chosen.includes(line.id)}
+        onPress={() => setChosen(toggled(chosen, line.id))}
+      >
+        {planned ? <NeedTags record={planned.needs} /> : <AssetNeeds record={line} />}
+      </TickRow>
+    );
+  }
+
   const renderItem = (line: AssetLine) => (
     <View className={gutter}>
       {'name' in line ? (
-        <TickRow
-          title={line.name}
-          caption={[line.ref, line.type || t(`assets.kinds.${line.kind}`)]}
-          checked={chosen.includes(line.id)}
-          disabled={isFull && !chosen.includes(line.id)}
-          onPress={() => setChosen(toggled(chosen, line.id))}
-        >
-          <AssetNeeds record={line} />
-        </TickRow>
+        renderAsset(line)
       ) : (
         <Text role="heading" variant="strong" className="border-b border-line px-2 pb-2 pt-4">
           {t(`workshop.assets.${line.id}`)}

@@ -24,8 +24,10 @@ export interface StarterMeasure extends StarterItem {
   annexA: readonly string[];
 }
 
-export interface StarterTemplate extends StarterItem, Record<Goal, number> {
+export interface StarterTemplate<PrimaryKey = string> extends StarterItem, Record<Goal, number> {
   type: UsualType;
+  /** The primary templates that a secondary one usually serves, the closest first. */
+  supports?: readonly PrimaryKey[];
 }
 
 /** The keys become part of record ids, so they never change. */

@@ -48,6 +48,29 @@ test('each template becomes an asset once, also after renaming and a change of l
   ]);
 });
 
+test('new assets get an owner, and secondaries their usual primaries or else the ticked ones', () => {
+  const scenario = new Scenario();
+  scenario.add('assets', { name: 'Grid plans' });
+  function adopt(...names: string[]) {
+    const ids = names.map((name) => assetLines(name, offersIn(scenario))[1]!.id);
+    scenario.write(assetsFrom(ids, offersIn(scenario), scenario.newId));
+    const [asset] = scenario.records.where('assets', 'name', names[0]!);
+    expect(asset?.ownerId).toBe(scenario.actor.id);
+    return scenario.records.getMany('assets', asset!.primaryIds).map(({ name }) => name);
+  }
+
+  expect(adopt('Laptops')).toEqual([]);
+  expect(adopt('Process control system', 'Grid plans')).toEqual(['Grid plans']);
+  expect(adopt('Website and customer portal', 'Personnel records', 'Customer data')).toEqual([
+    'Customer data',
+  ]);
+  expect(adopt('ERP system', 'Financial records')).toEqual([
+    'Financial records',
+    'Customer data',
+    'Personnel records',
+  ]);
+});
+
 test('linked threats come before those of the type, and a linked vulnerability is preferred', () => {
   const scenario = new Scenario();
   const server = addServer(scenario);
