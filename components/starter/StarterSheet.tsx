@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { idOf } from '@/components/workbench/list/RecordList';
 import { useWording } from '@/context/appearance';
 import { toggled, unique } from '@/domain/collections';
 import { adoptAll, type StarterLine, starterLines } from '@/domain/starter/lines';
@@ -15,8 +16,6 @@ import type { StarterKind } from '@/domain/starter/starter';
 import { LateControlLinks } from './LateControlLinks';
 import { TickRow } from './TickRow';
 import { useStarter } from './useStarter';
-
-const idOf = ({ id }: StarterLine) => id;
 
 export function StarterSheet({ kind, onClose }: { kind: StarterKind; onClose: () => void }) {
   const wording = useWording();

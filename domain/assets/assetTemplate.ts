@@ -22,7 +22,7 @@ export const assetTemplates: Description<'assetTemplates'> = {
 export const templateValues = (source: Values<'assetTemplates'>): Values<'assetTemplates'> =>
   pick(source, keysOf(assetTemplateFields));
 
-export const templateFrom = (asset: Asset, records: Records): Values<'assetTemplates'> => ({
+const templateFrom = (asset: Asset, records: Records): Values<'assetTemplates'> => ({
   ...templateValues(asset),
   ...effectiveNeeds(asset, records),
 });

@@ -11,7 +11,7 @@ export type Drop =
   | { type: 'move'; asset: Asset; side: Side; neighbour: Asset };
 
 /** Where a dragged row is held: over a row, and in which quarter of it, from 0 at the top to 3. */
-export interface Hover {
+interface Hover {
   row: TreeRow;
   quarter: number;
   downwards: boolean;

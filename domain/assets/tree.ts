@@ -5,7 +5,7 @@ import type { Asset } from './asset';
 import { primariesOf } from './protection';
 
 /** Stands where a primary's id would, for the secondaries that have none. */
-export const unlinkedGroup = 'unlinked';
+const unlinkedGroup = 'unlinked';
 
 interface Placed {
   key: string;

@@ -1,8 +1,8 @@
+import type { Clause } from '@/domain/audits/clauses';
 import { present } from '@/domain/collections';
 import type { Document } from '@/domain/documents/document';
 import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
-import type { Clause } from '@/domain/reports/report';
 
 const byDocumentKind: Partial<Record<Document['kind'], Clause>> = {
   policy: '5.2',

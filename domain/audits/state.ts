@@ -14,7 +14,7 @@ export const findingsOf = (audit: Pick<Audit, 'id'>, records: Records): readonly
 
 export const findingStates = ['needsAction', 'open', 'closed', 'noted'] as const;
 
-export type FindingState = (typeof findingStates)[number];
+type FindingState = (typeof findingStates)[number];
 
 /** Only a nonconformity demands an action. A finding closes once its actions have proved effective. */
 export function findingState(finding: Finding, records: Records): FindingState {

@@ -42,7 +42,7 @@ export const deadlinesOf = derived((incident: Reporting): readonly Deadline[] =>
 export const wasSentLate = ({ sent, dueAt }: Deadline): boolean =>
   sent?.sentAt != null && dueAt !== null && Date.parse(sent.sentAt) > Date.parse(dueAt);
 
-export type DeadlineState = 'sent' | 'sentLate' | 'running' | 'overdue' | 'atOnce' | 'waiting';
+type DeadlineState = 'sent' | 'sentLate' | 'running' | 'overdue' | 'atOnce' | 'waiting';
 
 export function deadlineState(deadline: Deadline, now: Instant): DeadlineState {
   if (deadline.sent) return wasSentLate(deadline) ? 'sentLate' : 'sent';

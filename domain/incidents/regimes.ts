@@ -6,7 +6,7 @@ export const statutesAsOf: Day = '2027-01-02';
 
 export const reportStages = ['early', 'notification', 'final'] as const;
 
-export type ReportStage = (typeof reportStages)[number];
+type ReportStage = (typeof reportStages)[number];
 
 /** One report that a regime demands. Without a `limit` the statute says only "without undue delay". */
 export interface Duty {

@@ -20,7 +20,7 @@ export function issueKey({ id, licensee, validUntil }: Licence, privateKey: stri
 }
 
 /** The licence in a key, if the maker signed exactly this. */
-export function readKey(key: string, publicKey: string): Licence | undefined {
+function readKey(key: string, publicKey: string): Licence | undefined {
   const [prefix, content = '', signature = '', ...rest] = tidyKey(key).split('.');
   if (prefix !== format || rest.length > 0) return undefined;
   try {

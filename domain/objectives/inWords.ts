@@ -21,7 +21,7 @@ export const progressInWords = ({ state, percent }: Progress, { t }: Wording): s
     : t(`objectives.states.${state}`);
 
 /** Such as "target at most 5 %". Empty without a target. */
-export const aimInWords = (objective: Objective, wording: Wording): string =>
+const aimInWords = (objective: Objective, wording: Wording): string =>
   objective.target === null
     ? ''
     : wording.t(`objectives.aims.${objective.direction}`, {

@@ -12,7 +12,7 @@ export const fieldLimits = { line: 2_000, text: 50_000, links: 10_000, rows: 500
 
 export type Scale = 'likelihood' | 'impact' | 'need';
 
-export type FieldShape =
+type FieldShape =
   | { type: 'line' | 'text' | 'date' | 'instant' | 'number' | 'flag' | 'answer' | 'files' }
   | { type: 'rating'; scale: Scale; steps: number }
   | { type: 'choice' | 'choices'; labels: TextGroup; options: readonly string[] }

@@ -56,7 +56,7 @@ const templates = new Map(
   kinds.map((kind) => [kind, Object.fromEntries([...Object.entries(blankValues(kind)), ...stampChecks])]),
 );
 
-export type Parsed<K extends Kind> =
+type Parsed<K extends Kind> =
   { record: RecordOf<K>; problem?: undefined } | { record?: undefined; problem: Problem };
 
 /** Reads a record from a file or the network. Missing fields are blank and unknown ones are left out. */

@@ -1,5 +1,5 @@
 import type { Approval, SubjectKind } from '@/domain/approvals/approval';
-import type { clauseNumbers } from '@/domain/audits/clauses';
+import type { Clause } from '@/domain/audits/clauses';
 import { type Day, dayOf } from '@/domain/calendar';
 import { present } from '@/domain/collections';
 import type { HistoryEntry } from '@/domain/history/entry';
@@ -33,8 +33,6 @@ export interface ReportSource {
   approval?: Approval;
   changes?: Changes;
 }
-
-export type Clause = (typeof clauseNumbers)[number];
 
 export interface ReportDefinition {
   title: TextKey;

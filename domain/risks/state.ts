@@ -35,7 +35,7 @@ export function stateOf(risk: Risk, records: Records): RiskState {
   return risk.state === 'inTreatment' && hasMeasure(risk, records) ? 'inTreatment' : untreatedState(risk);
 }
 
-export type RenewalReason = 'expired' | 'thresholdLowered' | 'measureGone';
+type RenewalReason = 'expired' | 'thresholdLowered' | 'measureGone';
 
 /** Why a standing acceptance should be signed anew. It stays as it was signed all the same. */
 export function renewalReason(

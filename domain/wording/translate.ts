@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 import { cached } from '@/domain/collections';
 import { type Language, type TextKey, textsIn, type TextValues } from '@/locales';
 
-export type Translate = (key: TextKey, values?: TextValues) => string;
+type Translate = (key: TextKey, values?: TextValues) => string;
 
 export function createTranslator(language: Language) {
   const i18n = createInstance({

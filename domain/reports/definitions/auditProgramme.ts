@@ -1,5 +1,5 @@
 import type { Audit } from '@/domain/audits/audit';
-import { clauseNumbers } from '@/domain/audits/clauses';
+import { type Clause, clauseNumbers } from '@/domain/audits/clauses';
 import { auditList } from '@/domain/audits/list';
 import { auditStatus, findingsOf } from '@/domain/audits/state';
 import { groupBy } from '@/domain/collections';
@@ -7,7 +7,7 @@ import { sortedBy } from '@/domain/lists/sorting';
 
 import { type ColumnOf, heading, remark, table } from '../blocks';
 import { fieldsFor, listed, refsOf } from '../fromRecords';
-import type { Clause, ReportDefinition, ReportSource } from '../report';
+import type { ReportDefinition, ReportSource } from '../report';
 import { statusTag } from '../tags';
 
 /** Two certification cycles, which is as many columns as a page takes. */

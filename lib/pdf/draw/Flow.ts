@@ -7,7 +7,7 @@ import { Canvas, type Line, tagInset } from './Canvas';
 import type { Typeface } from './Typeface';
 
 /** Lines below one another. */
-export interface Stack {
+interface Stack {
   x: number;
   lines: readonly Line[];
 }
