@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
-import type { WorkspaceInfo } from '@/store/openWorkspace';
-
 import { memoryStorage } from './memoryStorage';
 import type { Scenario } from './Scenario';
+import { seedDevice, seededDatabase } from './seedDevice';
 
 /** Runs in the page, and stores the entries as AsyncStorage or the blob store would. Blobs come in Base64. */
 function fillDatabase([name, store, json]: readonly [string, 'entries' | 'blobs', string]) {
@@ -24,27 +22,16 @@ function fillDatabase([name, store, json]: readonly [string, 'entries' | 'blobs'
   });
 }
 
-/** Puts a scenario into a browser's storage as its standalone workspace, before the app first starts there. */
 export async function seedBrowser(page: Page, origin: string, scenario: Scenario): Promise<void> {
-  const { databases, openDatabase } = memoryStorage();
-  const { id: userId, role } = scenario.actor;
-  const info: WorkspaceInfo = {
-    id: 'seeded',
-    database: 'bergfried-seeded',
-    mode: 'standalone',
-    createdAt: scenario.now.toISOString(),
-    userId,
-    role,
-  };
-  await (await WorkspaceStorage.open(openDatabase(info.database))).save(scenario.entries, scenario.history);
-  await openDatabase('bergfried').setItem('workspace', JSON.stringify(info));
+  const device = memoryStorage();
+  await seedDevice(device, scenario);
 
   await page.route(`${origin}/seeding`, (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
     times: 1,
   });
   await page.goto(`${origin}/seeding`);
-  for (const [name, entries] of databases)
+  for (const [name, entries] of device.databases)
     await page.evaluate(fillDatabase, [name, 'entries', JSON.stringify([...entries])] as const);
   const blobs = [...scenario.files].map(([hash, bytes]) => [hash, Buffer.from(bytes).toString('base64')]);
-  await page.evaluate(fillDatabase, [`${info.database}-blobs`, 'blobs', JSON.stringify(blobs)] as const);
+  await page.evaluate(fillDatabase, [`${seededDatabase}-blobs`, 'blobs', JSON.stringify(blobs)] as const);
 }
