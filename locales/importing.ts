@@ -36,6 +36,10 @@ export const importing = {
   column: ['Column {{letter}}', 'Spalte {{letter}}'],
   ignore: ['Do not import', 'Nicht importieren'],
   ignored: ['Ignored columns: {{names}}', 'Nicht importierte Spalten: {{names}}'],
+  chooseFrameworks: [
+    'Some of them belong to {{frameworks}}. To import them, first choose that under “Context & scope”.',
+    'Einige davon gehören zu {{frameworks}}. Wählen Sie das zuerst unter „Kontext & Geltungsbereich“, um sie zu importieren.',
+  ],
   assign: ['Assign columns', 'Spalten zuordnen'],
   both: ['{{one}} and {{other}} together', '{{one}} und {{other}} zusammen'],
   firstName: ['First name', 'Vorname'],

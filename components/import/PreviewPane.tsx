@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useWidth, useWording } from '@/context/appearance';
+import { present } from '@/domain/collections';
 import type { Answers } from '@/domain/import/Inquiry';
 import type { ImportRequest, Preview } from '@/domain/import/preview';
 
@@ -24,6 +25,7 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
   const { t } = useWording();
   const isWide = useWidth() !== 'phone';
   const { rows, questions, switches, catalogue, ignored, toCheck, records } = preview;
+  const frameworks = preview.frameworks.map((id) => t(`scope.frameworks.${id}`)).join(', ');
   const [shown, setShown] = useShownOutcome(preview);
   const answer = (answers: Answers) => onChange({ ...request, answers: { ...request.answers, ...answers } });
   const hasChoices =
@@ -35,7 +37,10 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
       {ignored.length > 0 && (
         <Notice
           tone="neutral"
-          text={t('importing.ignored', { names: ignored.join(', ') })}
+          text={present([
+            t('importing.ignored', { names: ignored.join(', ') }),
+            frameworks && t('importing.chooseFrameworks', { frameworks }),
+          ]).join('\n')}
           action={<Button variant="link" label={t('importing.assign')} onPress={onAssign} />}
         />
       )}

@@ -7,7 +7,7 @@ import { hasField, shownTargetsOf, type Target, titleFieldOf } from '../targets'
 import { isGoalWord, isNumberWord } from '../vocabulary/headers';
 import { isTotalWord, saysNothing } from '../vocabulary/values';
 import { wordsOf } from '../words';
-import { matchHeader } from './headerNames';
+import { isNameOf, matchHeader } from './headerNames';
 import { headersAt, noHeader } from './headerRow';
 import { type Column, holdsLabels, scoreByHeader, suitsByValues } from './suitability';
 
@@ -24,9 +24,6 @@ function columnsOf(table: Table, headerRow: number): Column[] {
     return { index, text, group: isSecond ? 'residual' : group, sample, fill: sample.length / rows.length };
   });
 }
-
-const isNameOf = (kind: Kind, target: Target, header: string) =>
-  matchHeader(kind, target, header)?.extent === 'whole';
 
 /** Two columns for one field: "Asset ID" with "Asset name", or impacts of several sorts. */
 function belongTogether(kind: Kind, target: Target, pair: readonly [Column, Column]): boolean {

@@ -94,6 +94,9 @@ export function isAboutAnotherKind(kind: Kind, header: string): boolean {
   return !mentions(kind) && kinds.some((other) => hasField(other, 'ref') && mentions(other));
 }
 
+export const isNameOf = (kind: Kind, target: Target, header: string): boolean =>
+  matchHeader(kind, target, header)?.extent === 'whole';
+
 export const isKnownHeader = (kind: Kind, header: string): boolean =>
   readingsOf(header).some((words) =>
     targetsOf(kind).some((target) => indexOf(kind, target).rankOf(words) !== undefined),

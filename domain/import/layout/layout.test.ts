@@ -34,6 +34,23 @@ test('sentences are no people, and scores no assets', () => {
   expect(ignored).toEqual(['Plan and owner', 'Wert']);
 });
 
+test('an impact that differs in every row is no rating', () => {
+  const rows = [...'abcdefghijklm'].map((letter) => `Outage ${letter};Delay at ${letter}`);
+  expect(risksIn('Risk;Impact', ...rows)).toMatchObject({ ignored: ['Impact'], questions: [] });
+});
+
+test('a column of a framework that is not chosen names that framework', () => {
+  expect(importInto('assets', 'Name;Zone\nRelay;Substation')).toMatchObject({
+    ignored: ['Zone'],
+    frameworks: ['iso27019'],
+  });
+});
+
+test('without a clear title, a header that mentions one wins over the first text', () => {
+  const text = 'ID;Requirement;Corrective action agreed\nCAPA-1;Clause six;Write the objectives down';
+  expect(importInto('actions', text).records).toMatchObject([{ text: 'Write the objectives down' }]);
+});
+
 test('the number and name of another kind do not name the row', () => {
   const { records } = risksIn(
     'Control ref;Control name;Gap description',

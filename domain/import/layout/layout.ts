@@ -1,5 +1,6 @@
-import { present } from '@/domain/collections';
+import { present, unique } from '@/domain/collections';
 import { Failure } from '@/domain/failure';
+import { isShown } from '@/domain/frameworks/chosen';
 import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 import type { Wording } from '@/domain/wording/wording';
@@ -8,7 +9,7 @@ import { type Source, type Table, textAt } from '../table';
 import { takesSeveralColumns, targetsOf } from '../targets';
 import { excerpt, wordKey } from '../words';
 import { proposeColumns } from './columns';
-import { namesOfKind } from './headerNames';
+import { isNameOf, namesOfKind } from './headerNames';
 import { headersAt, proposeHeaderRow } from './headerRow';
 
 /** Where the records stand in a source, and what each column holds. */
@@ -53,10 +54,19 @@ export function withColumn(kind: Kind, layout: Layout, index: number, name: stri
   return { ...layout, columns: others.map((other, at) => (at === index ? name : other)) };
 }
 
+/** Frameworks that are not chosen, and whose fields the ignored columns name. */
+export function frameworksNeeded(kind: Kind, { table, headerRow, columns }: Layout, records: Records) {
+  const ignored = headersAt(table, headerRow).filter((_, index) => !columns[index]);
+  const named = targetsOf(kind).filter(
+    (target) => !isShown(target.field, records) && ignored.some(({ text }) => isNameOf(kind, target, text)),
+  );
+  return unique(present(named.map(({ field }) => field.framework)));
+}
+
 const letterOf = (index: number): string =>
   (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 
-export interface ShownColumn {
+interface ShownColumn {
   index: number;
   /** Its header, or else its letter. */
   name: string;

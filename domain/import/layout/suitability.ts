@@ -21,6 +21,8 @@ export interface Column extends Header {
 
 const distinctness = ({ sample }: Column) => new Set(sample).size / sample.length;
 const isProse = ({ sample }: Column) => shareOf(sample, (text) => text.length > 30) > 0.5;
+const isTooVaried = ({ sample }: Column, { field }: Target) =>
+  (field.type === 'rating' || field.type === 'choice') && new Set(sample).size > 12;
 
 export const holdsLabels = (column: Column): boolean =>
   shareOf(column.sample, splitLabel) > 0.7 && distinctness(column) > 0.9;
@@ -56,7 +58,8 @@ export function scoreByHeader(kind: Kind, target: Target, column: Column, record
 
   const fit = fitOf(kind, target, column, records);
   const isNaming = target.name === 'ref' || target.name === titleFieldOf(kind);
-  const isTrusted = fit >= 0.5 || !isProse(column);
+  // "Impact" may also head what would happen, in words.
+  const isTrusted = fit >= 0.5 || !(isProse(column) || isTooVaried(column, target));
   const holds = recogniserOf(target.field, records)
     ? { whole: isTrusted, head: isTrusted && fit > 0, part: fit >= 0.5 }
     : {

@@ -96,3 +96,10 @@ test('withdrawn entries are counted and left out unless asked for', () => {
   expect(switches).toEqual([{ key: 'withdrawn', on: false, names: ['V1.2', 'V1.3'] }]);
   expect(importInto('controls', text, { answers: { withdrawn: true } }).counts).toEqual({ new: 3 });
 });
+
+test.each(['2010-01-02', '10.01.2002'])('after 10.1.1, the date %s was 10.1.2', (date) => {
+  const { records } = importInto('controls', `ID;Title\n10.1.1;One\n${date};Two`, {
+    answers: { suggestions: true },
+  });
+  expect(records).toMatchObject([{ ref: '10.1.1' }, { ref: '10.1.2' }]);
+});

@@ -1,5 +1,6 @@
 import { describe } from '@/domain/records/descriptions';
 import { linksTo } from '@/domain/records/links';
+import { refOf } from '@/domain/records/titles';
 import { entryOf, type RecordOf } from '@/domain/records/types';
 import { type Edit, edit } from '@/domain/writing/edit';
 
@@ -19,19 +20,17 @@ export function titleFor(values: object, { kind, layout }: Job): string {
   return textIn(values, title) || (needsNone ? '' : headline(textIn(values, 'description')));
 }
 
-const refIn = (values: object) => textIn(values, 'ref');
-
 function areStrangers({ values }: Item, record: RecordOf, job: Job): boolean {
   const [held, given] = [titleFor(record, job), titleFor(values, job)];
-  return held !== given && held !== refIn(record) && !areRelated(held, given);
+  return held !== given && held !== refOf(record) && !areRelated(held, given);
 }
 
 /** Two registers may both count from R-01. The user says whether the file's numbers are the ones here. */
 function settleSharedNumbers(items: readonly Item[], job: Job): void {
   const { kind, records, inquiry, wording } = job;
-  const holders = new Map(records.all(kind).map((record) => [refKey(refIn(record)), record]));
+  const holders = new Map(records.all(kind).map((record) => [refKey(refOf(record)), record]));
   const retitled = items.flatMap((item) => {
-    const record = refIn(item.values) ? holders.get(refKey(refIn(item.values))) : undefined;
+    const record = refOf(item.values) ? holders.get(refKey(refOf(item.values))) : undefined;
     const [held, given] = [record && titleFor(record, job), titleFor(item.values, job)];
     return record && held && given && held !== given && !isPlaceholder(kind, record)
       ? { item, record, held, given }
@@ -41,7 +40,7 @@ function settleSharedNumbers(items: readonly Item[], job: Job): void {
   if (!clash) return;
   const answer = inquiry.ask('sameNumber', () => ({
     text: wording.t('importing.questions.sameNumber', {
-      ref: refIn(clash.record),
+      ref: refOf(clash.record),
       held: excerpt(clash.held),
       given: excerpt(clash.given),
     }),
@@ -56,9 +55,9 @@ function settleSharedNumbers(items: readonly Item[], job: Job): void {
 /** A record without a number gets the next free one when it is written. */
 function freeNumbers(holders: readonly RecordOf[], items: readonly Item[], job: Job): Edit[] {
   const { kind, wording } = job;
-  const wanted = new Map(describe(kind).numbering ? items.map((item) => [refIn(item.values), item]) : []);
+  const wanted = new Map(describe(kind).numbering ? items.map((item) => [refOf(item.values), item]) : []);
   return holders.flatMap((holder) => {
-    const item = wanted.get(refIn(holder));
+    const item = wanted.get(refOf(holder));
     if (!holder.deleted)
       item?.remarks.push(wording.t('importing.remarks.takesNumber', { title: titleFor(holder, job) }));
     return item ? edit(kind, holder.id, { ref: '' }) : [];
@@ -68,7 +67,7 @@ function freeNumbers(holders: readonly RecordOf[], items: readonly Item[], job: 
 /** Finds the record that each row updates. Answers with the edits that free the numbers which rows need. */
 export function matchRecords(items: readonly Item[], job: Job): Edit[] {
   const { kind, records, layout } = job;
-  const ref = (values: object) => refKey(refIn(values));
+  const ref = (values: object) => refKey(refOf(values));
   const title = (values: object) => titleKey(kind, titleFor(values, job));
   const label = (values: object) => titleKey(kind, labelOf(kind, values));
   const live = records.all(kind);
@@ -82,7 +81,7 @@ export function matchRecords(items: readonly Item[], job: Job): Edit[] {
     fits: ({ values }, record) => !isPlaceholder(kind, record) || title(values) === title(record),
   });
   // The app numbered a placeholder itself, so its name says more than a number that the file happens to share.
-  for (const key of [title, label, (values: object) => titleKey(kind, refIn(values))])
+  for (const key of [title, label, (values: object) => titleKey(kind, refOf(values))])
     pairing.pair(placeholders, { key, recordKey: title });
   pairing.pair(placeholders, {
     key: ref,

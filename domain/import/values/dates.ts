@@ -2,7 +2,7 @@ import { type Day, daysLater, type Instant, isDay, monthsLater } from '@/domain/
 
 import { monthNamed } from '../vocabulary/values';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+type DateOrder = 'dayFirst' | 'monthFirst';
 
 const timeOfDay = /(?:T|,? )(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?(am|pm|uhr)? ?(Z|UTC|[+-]\d\d:\d\d)?$/i;
 const weekday = /^(?:mo|di|mi|do|fr|sa|so|tu|we|th|su)[a-z]*\.?,? /i;

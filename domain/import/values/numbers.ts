@@ -1,6 +1,6 @@
 import type { SourceCell } from '../table';
 
-export type DecimalMark = '.' | ',';
+type DecimalMark = '.' | ',';
 
 const spellings: Record<DecimalMark, RegExp> = {
   '.': /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+|(?=\.\d))(\.\d*)?(e[+-]?\d+)?$/i,

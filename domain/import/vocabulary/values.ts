@@ -2,8 +2,8 @@ import type { Scale } from '@/domain/records/fields';
 
 import { isOneOf } from '../words';
 
-export const yesWords = 'yes, ja, y, j, x, true, wahr, 1, ✓, ✔, ☑, ✅';
-export const noWords = 'no, nein, n, false, falsch, 0, ✗, ✘, ☐, ❌';
+const yesWords = 'yes, ja, y, j, x, true, wahr, 1, ✓, ✔, ☑, ✅';
+const noWords = 'no, nein, n, false, falsch, 0, ✗, ✘, ☐, ❌';
 
 export const affirmations = `${yesWords}, applicable, anwendbar, zutreffend, relevant, included, in scope, active,
   aktiv, effective, wirksam`;
@@ -121,7 +121,7 @@ export const isOpenRiskWord =
 /** Asset types that ISO/IEC 27005 counts as primary: information and processes. */
 export const primaryTypes = /(information(en|swerte?| assets?)?|data|daten|process(es)?|prozesse?)$/i;
 
-export const monthWords = [
+const monthWords = [
   'jan, january, januar, jänner',
   'feb, february, februar',
   'mar, march, märz, mär, mrz',
