@@ -11,9 +11,9 @@ import { ModeSection } from '@/components/sync/ModeSection';
 export const settingsSections = [
   AccountSection,
   OrganisationSection,
+  LogoSection,
   ModeSection,
   AccountsSection,
-  LogoSection,
   AppearanceSection,
   LicenceSection,
   BackupSection,

@@ -27,7 +27,6 @@ export const assets = {
     fields: ['Further details', 'Weitere Angaben'],
   },
   kinds: { primary: ['Primary', 'Informationswert'], secondary: ['Secondary', 'Unterstützend'] },
-  owner: ['Owner', 'Zuständig'],
   need: ['Protection need', 'Schutzbedarf'],
   needs: {
     1: ['Low', 'Gering'],
@@ -42,6 +41,7 @@ export const assets = {
   },
   hints: {
     name: ['e.g. Customer data, or Billing system', 'z. B. Kundendaten oder Abrechnungssystem'],
+    type: ['Choose or type', 'Wählen oder eingeben'],
     primaryIds: [
       'Link up to three. This asset then inherits their highest protection need.',
       'Verknüpfen Sie bis zu drei. Dieser Wert erbt dann deren höchsten Schutzbedarf.',
@@ -122,7 +122,7 @@ export const assetTemplates = {
     'Eine Vorlage gibt neuen Werten Typ und Schutzbedarf vor.',
   ],
   fields: assets.fields,
-  hints: { fields: assets.hints.fields },
+  hints: { type: assets.hints.type, fields: assets.hints.fields },
   save: ['Save as template', 'Als Vorlage speichern'],
   saved: ['Template saved', 'Vorlage gespeichert'],
   apply: ['New from template', 'Neu aus Vorlage'],

@@ -28,7 +28,6 @@ export const documents = {
   },
   openAddress: ['Open the address', 'Adresse öffnen'],
   addressFailed: ['The address cannot be opened', 'Die Adresse lässt sich nicht öffnen'],
-  owner: ['Owner', 'Zuständig'],
   review: ['Review', 'Prüfung'],
   reviewStates: {
     overdue: ['Past review', 'Prüfung überfällig'],

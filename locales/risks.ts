@@ -31,7 +31,7 @@ export const risks = {
     state: ['State', 'Status'],
   },
   hints: {
-    title: ['Leave empty to use threat and asset', 'Leer lassen, um Bedrohung und Wert zu übernehmen'],
+    title: ['Leave empty to use threat and asset', 'Ohne Eingabe: Bedrohung und Wert'],
   },
   treatments: {
     modify: ['Modify', 'Reduzieren'],

@@ -36,7 +36,7 @@ function FindingRow({ record }: RecordProps<'findings'>) {
       title={record.text}
       caption={[record.ref, clausesInShort(record.clauses), audit && title('audits', audit, records)]}
     >
-      <Tag tone={record.type === 'nonconformity' ? 'accent' : 'info'} label={t(findingClass(record))} />
+      <Tag tone={record.type === 'nonconformity' ? 'danger' : 'info'} label={t(findingClass(record))} />
       <FindingStatus record={record} />
     </RowText>
   );

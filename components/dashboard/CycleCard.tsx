@@ -30,9 +30,9 @@ export function CycleCard() {
 
   return (
     <Card large title={t('dashboard.cycle')} aside={<NextStepLink />} className="grow">
-      <View className="grow flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-3">
+      <View className="grow flex-row flex-wrap content-center items-center justify-center gap-x-5 gap-y-3">
         <Wheel totals={totals} onPress={openPhase} />
-        <View className="shrink grow basis-40 flex-row flex-wrap gap-x-2">
+        <View className="shrink grow basis-32 flex-row flex-wrap gap-x-2">
           {keysOf(openByPhase).map((phase) => (
             <Tap
               key={phase}

@@ -27,10 +27,10 @@ function Tile({ icon, tone, label, value, onPress }: TileProps) {
     <Tap
       aria-label={`${label}: ${value}`}
       onPress={onPress}
-      className="grow flex-row flex-wrap items-center gap-x-3.5 gap-y-2 rounded-2xl border border-line bg-surface px-4 py-3.5 web:hover:border-accent"
+      className="grow flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-2xl border border-line bg-surface py-3.5 pl-4 pr-0.5 web:hover:border-accent"
     >
       <IconTile name={icon} tone={tone} />
-      <View className="shrink grow basis-36">
+      <View className="shrink grow basis-28">
         <Text variant="title">{value}</Text>
         <Text variant="caption">{label}</Text>
       </View>
@@ -63,7 +63,7 @@ export function Tiles() {
   const openSum = useOpenSum();
   const counted = (figure: Figure) => number(countOf(figure, isms));
   return (
-    <Columns minWidth={480}>
+    <Columns minWidth={420}>
       <Columns minWidth={130}>
         <Tile
           icon="warning-outline"

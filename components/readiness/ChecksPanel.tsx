@@ -43,7 +43,8 @@ export function ChecksPanel() {
   const results = readinessOf(useIsms());
   const inState = (state?: RuleState) => results.filter((result) => !state || result.state === state);
   const chosenState = mostPressingFirst.find((state) => state === params.state);
-  const clauses = (chosenState ? [chosenState] : mostPressingFirst).flatMap((state) =>
+  const states = mostPressingFirst.filter((state) => state === chosenState || inState(state).length > 0);
+  const clauses = (chosenState ? [chosenState] : states).flatMap((state) =>
     [...groupBy(inState(state), ({ check }) => check.clause)].map(([clause, ofClause]) => ({
       state,
       clause,
@@ -57,11 +58,11 @@ export function ChecksPanel() {
     <>
       <Summary results={results} />
       <View role="radiogroup" aria-label={t('fields.status')} className="-my-1 flex-row flex-wrap gap-x-1.5">
-        {[undefined, ...mostPressingFirst].map((state) => (
+        {[undefined, ...states].map((state) => (
           <Chip
             key={state ?? 'all'}
             role="radio"
-            label={`${t(state ? `readiness.states.${state}` : 'readiness.all')} ${inState(state).length}`}
+            label={`${t(state ? `readiness.states.${state}` : 'readiness.all')} · ${inState(state).length}`}
             selected={state === chosenState}
             onPress={() => setParams({ state })}
           />

@@ -45,10 +45,9 @@ export function SignatureSheet({ riskId, onClose }: { riskId: string; onClose: (
       }
       onClose={onClose}
     >
-      <Card>
+      <Card title={t('acceptances.fields.residualScore')} aside={<ScoreTag score={residual} />}>
         <View className="flex-row items-center gap-3">
           <Signer signature={signatureOf(actor, records)} when={longDate(today)} />
-          <ScoreTag score={residual} />
         </View>
         <Text variant="caption">{t('acceptances.final')}</Text>
       </Card>

@@ -70,7 +70,7 @@ export function ScopeScreen() {
         aria-label={t('scope.many')}
         className={clsx(
           'border-line bg-surface dark:bg-canvas',
-          showsDetail ? ['w-[36%] max-w-[320px] border-r', isPhone && 'hidden'] : 'flex-1',
+          showsDetail ? ['w-[42%] max-w-[372px] border-r', isPhone && 'hidden'] : 'flex-1',
         )}
       >
         <View className="border-b border-line px-4 pb-2 pt-4">

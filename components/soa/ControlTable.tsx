@@ -45,7 +45,7 @@ function Cells(cells: Record<Column, ReactNode>) {
     <View className="flex-row items-center gap-2 px-4 py-2">
       <View className="w-[11%] min-w-[72px]">{cells.identifier}</View>
       <View className="flex-[1.6] pr-1">{cells.title}</View>
-      <View className="w-[78px]">{cells.applicable}</View>
+      <View className="w-[86px]">{cells.applicable}</View>
       {cells.justification && <View className="flex-1 pr-2">{cells.justification}</View>}
       <View className="w-[130px] items-start">{cells.status}</View>
       <View className="w-20 items-start">{cells.measures}</View>

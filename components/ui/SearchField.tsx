@@ -10,7 +10,10 @@ import { filledBox, type InputProps } from './Labelled';
 import { ShortcutHint } from './ShortcutHint';
 
 type Props = InputProps<string> &
-  Pick<TextInputProps, 'onKeyPress' | 'onSubmitEditing'> & { shortcut?: Shortcut; ref?: Ref<TextInput> };
+  Pick<TextInputProps, 'placeholder' | 'onKeyPress' | 'onSubmitEditing'> & {
+    shortcut?: Shortcut;
+    ref?: Ref<TextInput>;
+  };
 
 export function SearchField({ label, onChange, shortcut, ...input }: Props) {
   const { t } = useWording();

@@ -33,7 +33,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Valu
     <View className="border-b border-line">
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         {/* A browser reports a change of size but not of place, so new labels measure every tab anew. */}
-        <View key={tabs.map((tab) => tab.label).join()} role="tablist" className="flex-row gap-5">
+        <View key={tabs.map((tab) => tab.label).join()} role="tablist" className="flex-row gap-3">
           {tabs.map((tab) => (
             <Tap
               key={tab.value}

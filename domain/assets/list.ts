@@ -17,7 +17,7 @@ export const assetList: ListSpec<'assets'> = {
   facets: {
     kind: kindFacet,
     type: { label: 'fields.type', values: 'text', of: (asset) => asset.type },
-    owner: { label: 'assets.owner', values: 'users', of: (asset) => asset.ownerId },
+    owner: { label: 'list.owner', values: 'users', of: (asset) => asset.ownerId },
     need: {
       label: 'assets.need',
       values: { labels: 'assets.needs', options: ['4', '3', '2', '1'] },

@@ -31,7 +31,7 @@ export const documentList: ListSpec<'documents'> = {
       values: { labels: 'documents.reviewStates', options: reviewStates },
       of: reviewState,
     },
-    owner: { label: 'documents.owner', values: 'users', of: (document) => document.ownerId },
+    owner: { label: 'list.owner', values: 'users', of: (document) => document.ownerId },
     classification: {
       label: 'documents.fields.classification',
       values: optionsOf(documentFields.classification),

@@ -11,7 +11,7 @@ export const objectiveList: ListSpec<'objectives'> = {
       values: { labels: 'objectives.states', options: progressStates },
       of: (objective, { records }) => progressOf(objective, records).state,
     },
-    owner: { label: 'fields.ownerId', values: 'users', of: (objective) => objective.ownerId },
+    owner: { label: 'list.owner', values: 'users', of: (objective) => objective.ownerId },
     measured: yesOrNo('objectives.measured', hasCurrentMeasurement),
     overdue: yesOrNo('objectives.overdue', isObjectiveOverdue),
   },

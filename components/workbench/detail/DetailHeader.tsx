@@ -19,7 +19,7 @@ const longTitle = 48;
 function Heading({ caption, title }: { caption: string; title: string }) {
   const isRoomy = useWidth() === 'desk' && title.length <= longTitle;
   return (
-    <View className="shrink grow basis-56">
+    <View className="shrink grow basis-52">
       <Text variant="caption">{caption}</Text>
       <Text role="heading" variant={isRoomy ? 'title' : 'heading'} numberOfLines={3}>
         {title}
@@ -33,10 +33,9 @@ function RecordHeading({ entry: { kind, record } }: { entry: Entry }) {
   const { records, today } = useIsms();
   const register = useRegister(kind);
   const day = dayOf(record.updatedAt);
-  const changed = t(day === today ? 'detail.changedToday' : 'detail.changedOn', {
-    date: date(day),
-    name: nameOf(record.updatedBy, records),
-  });
+  const when = day === today ? t('detail.changedToday') : t('detail.changedOn', { date: date(day) });
+  const hasRoom = useWidth() === 'desk';
+  const changed = hasRoom ? t('detail.changedBy', { when, name: nameOf(record.updatedBy, records) }) : when;
   return (
     <>
       <Heading caption={present([refOf(record), changed]).join(' · ')} title={title(kind, record, records)} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -43,43 +43,49 @@ function FacetItems({ selection, name, onChange }: Props & { name: string }) {
   );
 }
 
-export function FilterBar({ selection, onChange }: Props) {
+/** The list's filters, after its children: the search field and its buttons. */
+export function FilterBar({ selection, onChange, children }: Props & { children: ReactNode }) {
   const wording = useWording();
   const { records } = useIsms();
   const [showsAll, setShowsAll] = useState(false);
   const facets = Object.entries(selection.list.facets);
 
   return (
-    <View className="shrink flex-row flex-wrap gap-x-1.5">
-      {facets.map(([name, facet]) => {
-        const filter = filterInWords(facet, selection.filters[name], wording, records);
-        if (!filter && ((facet.rare && !showsAll) || !isShown(facet, records))) return null;
-        const label = wording.t(facet.label);
-        return (
-          <Menu
-            key={name}
-            label={label}
-            trigger={(open) => (
-              <Chip
-                label={filter || label}
-                selected={filter !== ''}
-                trailingIcon="chevron-down"
-                onPress={open}
-              />
-            )}
-          >
-            <FacetItems selection={selection} name={name} onChange={onChange} />
-          </Menu>
-        );
-      })}
-      {facets.some(([, facet]) => facet.rare) && (
-        <IconButton
-          icon="options-outline"
-          color={showsAll ? 'accent' : 'muted'}
-          label={wording.t('list.moreFilters')}
-          onPress={() => setShowsAll(!showsAll)}
-        />
-      )}
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="grow basis-72 flex-row items-center">
+        {children}
+        {facets.some(([, facet]) => facet.rare) && (
+          <IconButton
+            icon="options-outline"
+            color={showsAll ? 'accent' : 'muted'}
+            label={wording.t('list.moreFilters')}
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
+      </View>
+      <View className="shrink flex-row flex-wrap gap-x-1.5">
+        {facets.map(([name, facet]) => {
+          const filter = filterInWords(facet, selection.filters[name], wording, records);
+          if (!filter && ((facet.rare && !showsAll) || !isShown(facet, records))) return null;
+          const label = wording.t(facet.label);
+          return (
+            <Menu
+              key={name}
+              label={label}
+              trigger={(open) => (
+                <Chip
+                  label={filter || label}
+                  selected={filter !== ''}
+                  trailingIcon="chevron-down"
+                  onPress={open}
+                />
+              )}
+            >
+              <FacetItems selection={selection} name={name} onChange={onChange} />
+            </Menu>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function ListHeader<K extends RegisterKind>({ register, selection, shownC
   const kind: RegisterKind = list.kind;
   const { t } = useWording();
   const { listMenus } = useFrame();
-  // Beside the drawer's button, a long title needs the room that "New" would take.
+  // Beside the drawer's button, a long title needs the room that "New" and the order would take.
   const isNarrow = useWidth() === 'tablet';
   const [, setParams] = useParams();
   const total = useIsms().records.all(kind).length;
@@ -36,7 +36,7 @@ export function ListHeader<K extends RegisterKind>({ register, selection, shownC
         shownCount === total
           ? t(`${kind}.count`, { count: total })
           : t('list.filtered', { shown: shownCount, total }),
-        shownCount > 1 && activeSort && t(activeSort.label),
+        shownCount > 1 && !isNarrow && activeSort && t(activeSort.label),
       ]).join(' · ')}
       actions={
         <>

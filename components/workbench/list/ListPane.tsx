@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useMemo, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
@@ -55,7 +56,7 @@ export function ListPane<K extends RegisterKind>({
 
   return (
     <View role="region" aria-label={t(`${kind}.many`)} className="flex-1">
-      <View className="gap-2 border-b border-line px-4 pb-2 pt-4">
+      <View className={clsx('gap-2 border-line px-4 pt-4', (hasRecords || !siblings) && 'border-b pb-2')}>
         <ListHeader
           register={register}
           selection={selection}
@@ -65,30 +66,28 @@ export function ListPane<K extends RegisterKind>({
         {siblings && <SiblingTabs siblings={siblings} current={kind} />}
         {hasRecords && Summary && <Summary selection={selection} />}
         {hasRecords && (
-          <View className="flex-row flex-wrap items-center gap-2">
-            <View className="grow basis-64 flex-row items-center gap-1">
-              <View className="flex-1">
-                <SearchField
-                  ref={searchField}
-                  label={t(`${kind}.search`)}
-                  shortcut="search"
-                  value={selection.filters.q ?? ''}
-                  onChange={setQuery}
-                  onSubmitEditing={() =>
-                    shown[0] && onSelect((shown.find(({ id }) => id === selectedId) ?? shown[0]).id)
-                  }
-                />
-              </View>
-              <IconButton
-                icon="checkbox-outline"
-                color={ticks.ids && 'accent'}
-                label={t('bulk.start')}
-                disabled={creation.disabled}
-                onPress={() => ticks.set(ticks.ids ? undefined : new Set())}
+          <FilterBar selection={selection} onChange={setFilters}>
+            <View className="mr-1 flex-1">
+              <SearchField
+                ref={searchField}
+                label={t(`${kind}.search`)}
+                placeholder={t('common.search')}
+                shortcut="search"
+                value={selection.filters.q ?? ''}
+                onChange={setQuery}
+                onSubmitEditing={() =>
+                  shown[0] && onSelect((shown.find(({ id }) => id === selectedId) ?? shown[0]).id)
+                }
               />
             </View>
-            <FilterBar selection={selection} onChange={setFilters} />
-          </View>
+            <IconButton
+              icon="checkbox-outline"
+              color={ticks.ids && 'accent'}
+              label={t('bulk.start')}
+              disabled={creation.disabled}
+              onPress={() => ticks.set(ticks.ids ? undefined : new Set())}
+            />
+          </FilterBar>
         )}
       </View>
       <UnsavedRow kind={kind} selected={selectedId === unsavedId} onPress={creation.onPress} />

@@ -1,5 +1,5 @@
 import type { Audit } from '@/domain/audits/audit';
-import { type Clause, clauseNumbers } from '@/domain/audits/clauses';
+import { type Clause, clauseNumbers, clausesInShort } from '@/domain/audits/clauses';
 import { auditList } from '@/domain/audits/list';
 import { auditStatus, findingsOf } from '@/domain/audits/state';
 import { groupBy } from '@/domain/collections';
@@ -55,11 +55,7 @@ export const auditProgramme: ReportDefinition = {
         column('scope', 'labelled'),
         column('kind', 0),
         column('auditorId', 0),
-        [
-          label('clauses'),
-          2,
-          (audit) => clauseNumbers.filter((each) => audit.clauses.includes(each)).join(', '),
-        ],
+        [label('clauses'), 2, (audit) => clausesInShort(audit.clauses)],
         [t('findings.many'), 0, (audit) => findingsOf(audit, isms.records).length],
         [
           label('status'),
