@@ -42,7 +42,6 @@ export const detail = {
   notSavedYet: ['Not saved yet', 'Noch nicht gespeichert'],
   unsaved: ['Unsaved changes', 'Nicht gespeichert'],
   viewOnly: ['View only', 'Nur Ansicht'],
-  checkFields: ['Check the marked fields.', 'Prüfen Sie die markierten Felder.'],
   saved: ['{{kind}} saved', '{{kind}} gespeichert'],
   deleted: ['{{kind}} deleted', '{{kind}} gelöscht'],
   discarded: ['Changes discarded', 'Änderungen verworfen'],
