@@ -1,0 +1,5 @@
+import { serve } from '@/lib/worker';
+
+import { readBytes } from './readBytes';
+
+serve(readBytes);

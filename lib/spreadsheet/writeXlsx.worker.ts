@@ -1,0 +1,5 @@
+import { serve } from '@/lib/worker';
+
+import { writeXlsx } from './writeXlsx';
+
+serve(writeXlsx);
