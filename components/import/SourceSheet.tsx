@@ -41,7 +41,9 @@ export function SourceSheet({ title, kind, pasted, onPaste, onRead, onClose }: P
     setReading(name);
     try {
       await pause();
-      onRead(proposeImport(kind, await source(), records));
+      const content = await source();
+      await pause();
+      onRead(proposeImport(kind, content, records));
     } catch (cause) {
       setError(`${name}: ${errorInWords(cause, wording)}`);
     }

@@ -1,5 +1,7 @@
 import { groupBy, present } from '@/domain/collections';
 import type { HistoryEntry } from '@/domain/history/entry';
+import { inSteps } from '@/domain/steps';
+import { inSlices } from '@/lib/pause';
 
 import type { Database, Staged } from './Database';
 
@@ -51,7 +53,11 @@ export class HistoryLog {
   }
 
   async stage(additions: readonly HistoryEntry[]): Promise<Staged> {
-    const buckets = groupBy(additions, (entry) => bucketOf(entry.id));
+    const lineOf = (entry: HistoryEntry) => ({
+      bucket: bucketOf(entry.id),
+      line: `${JSON.stringify(entry)}\n`,
+    });
+    const buckets = groupBy(await inSlices(inSteps(additions, [0, 1], lineOf)), ({ bucket }) => bucket);
     const tails = await this.database.getMany(
       [...buckets.keys()].map((bucket) => keyOf(bucket, this.lastPageOf(bucket))),
     );
@@ -62,9 +68,9 @@ export class HistoryLog {
       let page = this.lastPageOf(bucket);
       let text = tails[keyOf(bucket, page)] ?? '';
       if (isCutOff(text)) [page, text] = [page + 1, ''];
-      for (const entry of added) {
+      for (const { line } of added) {
         if (text.length > pageLength) [page, text] = [page + 1, ''];
-        text += `${JSON.stringify(entry)}\n`;
+        text += line;
         entries[keyOf(bucket, page)] = text;
       }
       lastPages.set(bucket, page);
