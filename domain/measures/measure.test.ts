@@ -5,6 +5,7 @@ import { dayOf } from '@/domain/calendar';
 import { requestTreatment } from '@/domain/risks/signing';
 import { createFormats } from '@/domain/wording/formats';
 import { edit } from '@/domain/writing/edit';
+import { planUndo } from '@/domain/writing/undo';
 
 import { measureStatus } from './measure';
 
@@ -65,6 +66,20 @@ test('a next round answers no request for treatment, and such a request keeps no
     measureIds: [id, expect.any(String)],
     treatmentRequest: 'Drills are not enough',
   });
+});
+
+test('whoever finished a recurring measure can undo that, but cannot otherwise unlink its next round', () => {
+  const scenario = new Scenario();
+  const worker = scenario.add('users', { displayName: 'Worker' });
+  const { id } = scenario.add('measures', { title: 'Drill', recurrence: 'yearly', responsibleId: worker.id });
+  const risk = scenario.add('risks', { measureIds: [id] });
+  scenario.as({ id: worker.id, role: 'auditor', mode: 'server' });
+  const changes = scenario.write([edit('measures', id, { status: 'done' })]);
+
+  expect(() => scenario.set('risks', risk.id, { measureIds: [id] })).toThrow('forbidden');
+  scenario.write(planUndo(changes, scenario.records).edits);
+  expect(scenario.records.all('measures')).toMatchObject([{ status: 'planned' }]);
+  expect(scenario.get('risks', risk.id).measureIds).toEqual([id]);
 });
 
 test('a next round follows the links that were changed in the same save', () => {

@@ -32,10 +32,11 @@ function requestsTreatment(change: Change<'risks'>, actor: Actor): boolean {
 function linksNextRound(change: Change<'risks'>, records: Records, actor: Actor): boolean {
   const linked = change.before?.measureIds ?? [];
   const isOwnNextRound = (id: string) => {
-    const round = records.get('measures', id);
+    const round = records.stored('measures').get(id);
     return (
       round?.previousRoundId != null &&
-      !linked.includes(id) &&
+      // Undoing deletes the round, and only then may its link go too.
+      linked.includes(id) === round.deleted &&
       linked.includes(round.previousRoundId) &&
       mayEdit(actor, entryOf('measures', round), records)
     );
