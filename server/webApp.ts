@@ -17,6 +17,7 @@ const policy = {
   imgSrc: [self, 'blob:', 'data:'],
   frameSrc: ['blob:'],
   workerSrc: [self, 'blob:'],
+  objectSrc: [none],
   baseUri: [none],
   formAction: [none],
   frameAncestors: [none],
@@ -30,6 +31,7 @@ export async function webApp(server: FastifyInstance, { root }: { root: string }
   await server.register(compress, { globalDecompression: false });
   await server.register(fastifyStatic, {
     root,
+    dotfiles: 'ignore',
     setHeaders: (reply, path) =>
       reply.header(
         'cache-control',

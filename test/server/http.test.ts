@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
@@ -20,6 +20,8 @@ const script = `/index-${'a'.repeat(32)}.js`;
 const code = 'console.log(1);'.repeat(1_000);
 writeFileSync(path.join(webRoot, 'index.html'), '<title>Bergfried</title>');
 writeFileSync(path.join(webRoot, script), code);
+mkdirSync(path.join(webRoot, 'assets'));
+writeFileSync(path.join(webRoot, 'assets', '.hidden'), 'Secret');
 afterAll(() => rmSync(webRoot, { recursive: true }));
 
 async function serve(options = {}) {
@@ -42,13 +44,38 @@ test('every screen gets the page, under a policy that runs only its own scripts'
   expect([statusCode, body]).toEqual([200, '<title>Bergfried</title>']);
   expect(headers).toMatchObject({
     'content-security-policy': expect.stringMatching(
-      /^default-src 'none';script-src 'self';.*frame-ancestors 'none'/,
+      /^default-src 'none';script-src 'self';.*object-src 'none';base-uri 'none';.*frame-ancestors 'none'/,
     ),
     'strict-transport-security': expect.stringContaining('max-age='),
     'referrer-policy': 'no-referrer',
     'cache-control': 'no-cache',
   });
   expect((await send('GET', '/missing.js')).statusCode).toBe(404);
+});
+
+test('the page, a reply and a refusal all carry the security headers, and no reply is cached', async () => {
+  const { send, signedIn } = await serve();
+  const replies = [await send('GET', '/sync/pull', signedIn), await send('GET', '/sync/pull')];
+  for (const { headers } of [await send('GET', '/'), ...replies])
+    expect(headers).toMatchObject({
+      'strict-transport-security': 'max-age=31536000; includeSubDomains',
+      'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+      'x-content-type-options': 'nosniff',
+      'referrer-policy': 'no-referrer',
+      'content-type': expect.stringMatching(/; charset=utf-8$/),
+    });
+  for (const { headers } of replies) expect(headers['cache-control']).toBe('no-store');
+});
+
+test('there is no listing, hidden file, TRACE or switch of the stand-in', async () => {
+  const { send } = await serve();
+  for (const call of ['GET /assets/', 'GET /assets/.hidden', 'TRACE /health', 'POST /dev/switches'])
+    expect((await send(...call.split(' '))).statusCode, call).toBeOneOf([403, 404]);
+});
+
+test('a parameter that is given twice is refused', async () => {
+  const { send, signedIn } = await serve();
+  expect((await send('GET', '/sync/pull?history=true&history=false', signedIn)).statusCode).toBe(400);
 });
 
 test('the web build is compressed, and cached for good where its name tells its content', async () => {

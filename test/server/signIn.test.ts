@@ -99,6 +99,23 @@ onBothStores((test) => {
     expect(account.passwordHash).toMatch(/^\$argon2id\$/);
   });
 
+  test('a long password counts to its last character, and is stored with Argon2id', async ({
+    organisation,
+    officer,
+  }) => {
+    const { username, password } = organisation.logins.officer;
+    const newPassword = `${goodPassword} `.repeat(10).slice(0, 256);
+    await officer.call('POST /auth/password', { password, newPassword });
+    const errorWith = (typed) =>
+      errorOf(organisation.anonymous.send('POST /auth/login', { username, password: typed }));
+
+    expect(await errorWith(newPassword)).toBeUndefined();
+    for (const other of [newPassword.slice(0, -1), newPassword.toUpperCase()])
+      expect(await errorWith(other)).toBe('wrongCredentials');
+    const account = await organisation.context.store.run(({ accounts }) => accounts.get(username));
+    expect(account.passwordHash).toMatch(/^\$argon2id\$/);
+  });
+
   test('a weak password is refused', async ({ organisation, officer }) => {
     const { username, password } = organisation.logins.officer;
     const choose = (newPassword) => errorOf(officer.send('POST /auth/password', { password, newPassword }));
