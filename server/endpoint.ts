@@ -11,7 +11,7 @@ export class Serialised<Reply> {
   declare readonly reply?: Reply;
 
   constructor(
-    readonly json: string,
+    readonly json: Buffer,
     readonly status = 200,
   ) {}
 }

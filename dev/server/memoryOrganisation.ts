@@ -35,8 +35,9 @@ function stretchOf(
     total += Buffer.byteLength(version[column]);
   }
   const shown = taken.filter(isShown);
+  const texts = shown.map(({ row, history }) => (column === 'row' ? row : history.slice(1, -1)));
   return {
-    items: present(shown.map(({ row, history }) => (column === 'row' ? row : history.slice(1, -1)))).join(),
+    items: Buffer.from(present(texts).join()),
     next: (shown.at(-1) ?? taken.at(-1))?.stamp ?? null,
     more: taken.length >= rows || total >= bytes,
     isAnchored: !anchor || log.some(({ rev }) => rev === anchor),
