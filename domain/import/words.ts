@@ -39,7 +39,7 @@ export function areRelated(one: string, other: string): boolean {
 export const withoutMarkdownLinks = (text: string): string =>
   text.replace(/\[([^[\]]{1,200})\]\([^()\s]{1,500}\)/g, '$1');
 
-const headlineLength = 200;
+const headlineLength = 500;
 
 /** A title for an entry that has only a text: its first sentence, or as much of it as fits. */
 export function headline(text: string): string {
