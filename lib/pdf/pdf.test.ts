@@ -53,6 +53,16 @@ describe('in a browser', () => {
     expect((await drawn(heading('YJW'), paragraph('Text')))[1]).toContain('YJW');
   });
 
+  test('a heading and its lead-in stand on the page where their table starts', async () => {
+    const sections = Array.from({ length: 12 }, (_, index) => [
+      heading('Kapitel'),
+      paragraph('Einleitung'),
+      narrowTable(Array(index + 1).fill('Zeile')),
+    ]);
+    const pages = await drawn(...sections.flat());
+    expect(pages.flatMap((page) => page.match(/Kapitel Einleitung Begründung/g) ?? [])).toHaveLength(12);
+  });
+
   test('a heading that its font cannot spell is set in the text’s', async () => {
     expect((await drawn(heading('Каталог'), paragraph('Text')))[1]).toContain('Каталог Text');
   });

@@ -1,4 +1,5 @@
 import { actionsFrom } from '@/domain/actions/state';
+import { clausesInShort } from '@/domain/audits/clauses';
 import type { Finding } from '@/domain/audits/finding';
 import { findingsOf, findingState } from '@/domain/audits/state';
 import { sortedBy } from '@/domain/lists/sorting';
@@ -30,9 +31,10 @@ export const auditReport: ReportDefinition = {
     return [
       heading(t('audits.one')),
       facts([
-        ...(['kind', 'date', 'status', 'auditorId', 'scope', 'criteria', 'clauses'] as const).map((name) =>
+        ...(['kind', 'date', 'status', 'auditorId', 'scope', 'criteria'] as const).map((name) =>
           fact(audit, name),
         ),
+        [t('audits.fields.clauses'), clausesInShort(audit.clauses)],
         isFilled(audit.independenceNote) && fact(audit, 'independenceNote'),
       ]),
       heading(t('findings.many')),

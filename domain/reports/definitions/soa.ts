@@ -53,7 +53,7 @@ function columns(source: ReportSource): ColumnOf<Control>[] {
         ],
       ],
     ),
-    [t('measures.many'), 3, (control) => labelsOf('measures', measuresOf(control, records), source)],
+    [t('measures.many'), 5, (control) => labelsOf('measures', measuresOf(control, records), source)],
     [t('risks.many'), 1, (control) => refsOf(risksOf(control))],
     [
       t('reports.evidence'),

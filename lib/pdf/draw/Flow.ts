@@ -73,6 +73,10 @@ export class Flow {
     this.headings.push(...heading);
   }
 
+  get holdsHeading(): boolean {
+    return this.headings.length > 0;
+  }
+
   /** Turns the page unless this much still fits below any waiting headings. */
   reserve(height: number, onNewPage?: () => void): void {
     const headings = { x: this.left, lines: this.headings.splice(0) };

@@ -7,6 +7,7 @@ import { drawTable } from './drawTable';
 import { type Flow, heightOf } from './Flow';
 
 const gap = 12;
+const shortLine = /^.{1,200}$/;
 
 const factStacks = (flow: Flow, [label, value]: Fact) => [
   { x: flow.left, lines: flow.lines(label, 'label', factLabelWidth - gap) },
@@ -38,7 +39,12 @@ function drawFigures(flow: Flow, figures: readonly Fact[]): void {
   flow.row(stacks, padding);
 }
 
-export async function drawBlock(flow: Flow, block: Block, wording: Wording): Promise<void> {
+export async function drawBlock(
+  flow: Flow,
+  block: Block,
+  next: Block | undefined,
+  wording: Wording,
+): Promise<void> {
   switch (block.type) {
     case 'heading':
     case 'subheading':
@@ -46,6 +52,13 @@ export async function drawBlock(flow: Flow, block: Block, wording: Wording): Pro
       return flow.keepWithNext(flow.lines(block.text, block.type));
     case 'paragraph':
     case 'remark':
+      // A short lead-in moves on with its heading, or the two would end a page without their subject.
+      if (
+        flow.holdsHeading &&
+        shortLine.test(block.text) &&
+        (next?.type === 'table' || next?.type === 'matrices')
+      )
+        return flow.keepWithNext([...flow.lines(block.text, block.type), ...flow.lines('', 'note')]);
       flow.write(block.text, block.type);
       break;
     case 'facts':

@@ -70,7 +70,8 @@ export async function drawReport(report: Report, fonts: FontFiles, logo?: Logo):
 
   drawCover(flow, report, logo && (await embedLogo(document, logo)));
   flow.newPage();
-  for (const block of report.blocks) await drawBlock(flow, block, wording);
+  for (const [index, block] of report.blocks.entries())
+    await drawBlock(flow, block, report.blocks[index + 1], wording);
   drawMargins(flow, report, wording);
   return saveDocument(document, report);
 }
