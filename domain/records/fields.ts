@@ -5,7 +5,7 @@ import { mapValues } from '@/domain/collections';
 import type { FrameworkId } from '@/domain/frameworks/fields';
 import type { TextGroup } from '@/locales';
 
-import { passesQuickly, withQuickCheck } from './quickCheck';
+import { satisfying } from './quickCheck';
 import type { Kind } from './types';
 
 export const fieldLimits = { line: 2_000, text: 50_000, links: 10_000, rows: 500 };
@@ -42,47 +42,24 @@ export const blanksOf = <F extends Fields>(fields: F) =>
 export const isId = (value: unknown): value is string =>
   typeof value === 'string' && /^[\w.:-]{1,100}$/.test(value);
 
-const isBoolean = (value: unknown) => typeof value === 'boolean';
+const textUpTo = (limit: number) => yup.string().defined().max(limit, 'tooLong');
 
-const textUpTo = (limit: number) =>
-  withQuickCheck(
-    yup.string().defined().max(limit, 'tooLong'),
-    (value) => typeof value === 'string' && value.length <= limit,
-  );
+const nullOr = (code: string, isValid: (text: string) => boolean) =>
+  yup
+    .string()
+    .nullable()
+    .test(satisfying(code, (value) => value === null || (typeof value === 'string' && isValid(value))));
 
-function nullOr(code: string, isValid: (text: string) => boolean) {
-  const check = (value: unknown) => value === null || (typeof value === 'string' && isValid(value));
-  return withQuickCheck(yup.string().nullable().test(code, code, check), check);
-}
-
-function objectOf(fields: Fields) {
-  const schemas = mapValues(fields, (field) => field.schema);
-  const members = Object.entries(schemas);
-  return withQuickCheck(
-    yup.object(schemas).defined().noUnknown(),
-    (value) =>
-      typeof value === 'object' &&
-      value !== null &&
-      Object.keys(value).length === members.length &&
-      members.every(([name, schema]) => passesQuickly(schema, Reflect.get(value, name))),
-  );
-}
-
-function listOf(fields: Fields, most: number) {
-  const item = objectOf(fields);
-  return withQuickCheck(
-    yup.array(item).defined().max(most, 'tooMany'),
-    (value) =>
-      Array.isArray(value) && value.length <= most && value.every((each) => passesQuickly(item, each)),
-  );
-}
+const objectOf = (fields: Fields) =>
+  yup
+    .object(mapValues(fields, (field) => field.schema))
+    .defined()
+    .noUnknown();
 
 function distinctItems(isItem: (item: unknown) => boolean) {
-  const areGood = (items: unknown[]) => items.every(isItem) && new Set(items).size === items.length;
-  return withQuickCheck(
-    yup.array().defined().max(fieldLimits.links, 'tooMany').test('items', 'invalid', areGood),
-    (value) => Array.isArray(value) && value.length <= fieldLimits.links && areGood(value),
-  );
+  const areGood = (items: unknown) =>
+    Array.isArray(items) && items.every(isItem) && new Set(items).size === items.length;
+  return yup.array().defined().max(fieldLimits.links, 'tooMany').test(satisfying('invalid', areGood));
 }
 
 export const line = (): Field<string> => ({ type: 'line', schema: textUpTo(fieldLimits.line), blank: '' });
@@ -109,25 +86,23 @@ export function number({ min = -1e15, max = 1e15, whole = false } = {}): Field<n
     .max(max, 'tooLarge')
     .nullable()
     .defined();
-  const isWholeAndInRange = (value: unknown) =>
-    Number.isInteger(value) && Number(value) >= min && Number(value) <= max;
   return {
     type: 'number',
-    schema: withQuickCheck(whole ? schema.integer('notWhole') : schema, isWholeAndInRange),
+    schema: whole ? schema.integer('notWhole') : schema,
     blank: null,
   };
 }
 
 export const flag = (blank = false): Field<boolean> => ({
   type: 'flag',
-  schema: withQuickCheck(yup.boolean().defined(), isBoolean),
+  schema: yup.boolean().defined(),
   blank,
 });
 
 /** Yes, no, or not decided yet. */
 export const answer = (): Field<boolean | null> => ({
   type: 'answer',
-  schema: withQuickCheck(yup.boolean().nullable().defined(), isBoolean),
+  schema: yup.boolean().nullable().defined(),
   blank: null,
 });
 
@@ -144,9 +119,7 @@ export function choice<const Option extends string>(
     type: 'choice',
     labels,
     options,
-    schema: withQuickCheck(yup.string().oneOf(options).nullable().defined(), (value) =>
-      options.some((option) => option === value),
-    ),
+    schema: yup.string().oneOf(options).nullable().defined(),
     blank: null,
   };
 }
@@ -189,17 +162,14 @@ export const rows = <F extends Fields>(
 ): Field<readonly ValuesOfFields<F>[]> => ({
   type: 'rows',
   fields,
-  schema: listOf(fields, most),
+  schema: yup.array(objectOf(fields)).defined().max(most, 'tooMany'),
   blank: [],
 });
 
 /** The field always holds a value, and starts with this one. */
 export const preset = <Value>(field: Field<Value | null>, blank: NoInfer<Value>): Field<Value> => ({
   ...field,
-  schema: withQuickCheck(
-    field.schema.nonNullable('required') as yup.Schema,
-    (value) => value !== null && passesQuickly(field.schema, value),
-  ),
+  schema: field.schema.nonNullable('required') as yup.Schema,
   blank,
 });
 

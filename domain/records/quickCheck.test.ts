@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import * as yup from 'yup';
 
 import { fieldsOf, kinds } from './descriptions';
 import { blanksOf, fieldLimits, type Fields } from './fields';
@@ -20,6 +22,28 @@ function itemsOf(fields: Fields) {
   );
   return [...[good, ...altered].flatMap((item) => [item, [item]]), Array(fieldLimits.rows + 1).fill(good)];
 }
+
+test('a quick check agrees with its schema on any JSON', () => {
+  const value = fc.oneof(
+    fc.jsonValue({ maxDepth: 2 }),
+    fc.integer({ min: -2, max: 70 }),
+    fc.constantFrom(...samples),
+  );
+  fc.assert(
+    fc.property(fc.constantFrom(...kinds.flatMap(fieldsOf)), value, ({ schema }, given) => {
+      expect(passesQuickly(schema, given)).toBe(schema.isValidSync(given, { strict: true }));
+    }),
+    { seed: 1, numRuns: 3_000 },
+  );
+});
+
+test('a rule that the quick check does not know is left to yup', () => {
+  const refuseAll = () => false;
+  expect(passesQuickly(yup.string().email(), 'a@example.org')).toBe(false);
+  expect(passesQuickly(yup.number().moreThan(1), 1)).toBe(false);
+  expect(passesQuickly(yup.string().notOneOf(['a']), 'a')).toBe(false);
+  expect(passesQuickly(yup.string().nullable().test(refuseAll), null)).toBe(false);
+});
 
 test('a quick check lets nothing through that its schema refuses', () => {
   const passed = kinds.flatMap((kind) =>
