@@ -26,11 +26,18 @@ export interface WorkspaceInfo {
   role: Role;
 }
 
-/** Reads a workspace and builds the stores that live for as long as it is open. */
-export async function openWorkspace(info: WorkspaceInfo, services: Services, session?: Session) {
-  const database = services.openDatabase(info.database);
-  const drafts = createDraftsStore(database);
-  const [storage] = await Promise.all([WorkspaceStorage.open(database), drafts.persist.rehydrate()]);
+export const openWorkspace = async (info: WorkspaceInfo, services: Services, session?: Session) =>
+  workspaceOn(await WorkspaceStorage.open(services.openDatabase(info.database)), info, services, session);
+
+/** Builds the stores that live for as long as a workspace is open. */
+export async function workspaceOn(
+  storage: WorkspaceStorage,
+  info: WorkspaceInfo,
+  services: Services,
+  session?: Session,
+) {
+  const drafts = createDraftsStore(storage.database);
+  await drafts.persist.rehydrate();
   const isms = createStore<Isms>(() => ({
     records: storage.readRecords(),
     today: dayOf(services.clock.now()),

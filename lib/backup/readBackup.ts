@@ -47,18 +47,29 @@ export async function readBackup(
 ): Promise<BackupContents> {
   const workspace = new Map<string | number, unknown>();
   const entries = new Map<string, Entry>();
+  const unstored: Entry[] = [];
   const history: HistoryEntry[] = [];
   const hashes = new Set<string>();
   const joinFile = fileJoiner();
   let unreadable = 0;
 
-  for await (const items of readItems(file, lock, onProgress)) {
+  let storing = Promise.resolve();
+
+  /** The disk writes one batch while the next is parsed. A failure shows when that one is due. */
+  async function storeBatch(withHistory: boolean) {
+    await storing;
+    storing = storage.save(unstored.splice(0), withHistory ? history.splice(0) : []);
+    storing.catch(() => undefined);
+  }
+
+  async function take(items: readonly Item[]) {
     for (const item of items) {
       const { section, key, value } = item;
       if (isKind(section)) {
         const entry = entryIn(section, item);
         if (entries.has(entry.record.id)) throw damagedAt(item);
         entries.set(entry.record.id, entry);
+        unstored.push(entry);
       } else if (section === 'history' && isHistoryEntry(value)) {
         history.push(value);
       } else if (section === 'files') {
@@ -71,12 +82,22 @@ export async function readBackup(
       } else throw damagedAt(item);
     }
     if (entries.size > maxRecords) throw new Failure('backup.errors.tooMany', { limit: maxRecords });
-    if (history.length >= historyBatch) await storage.save([], history.splice(0));
+  }
+
+  try {
+    for await (const items of readItems(file, lock, onProgress)) {
+      await take(items);
+      // Each write of history rewrites the last page of every bucket, so there are few.
+      const isHistoryDue = history.length >= (items.at(-1)?.section === 'history' ? historyBatch : 1);
+      if (isHistoryDue || unstored.length > 0) await storeBatch(isHistoryDue);
+    }
+    if (history.length > 0) await storeBatch(true);
+  } finally {
+    await storing;
   }
 
   const origin = parseOrigin(Object.fromEntries(workspace));
   if (!origin) throw damagedAt({ section: 'workspace', key: 0 });
-  await storage.save([...entries.values()], history);
   const records = new Records().with(entries.values());
   return { origin, records, gaps: { missingFiles: missingFileNames(records, hashes), unreadable } };
 }

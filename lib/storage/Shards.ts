@@ -53,7 +53,9 @@ export class Shards<Item extends { id: string }> {
   }
 
   items(): Item[] {
-    return [...this.shards.values()].flatMap((shard) => [...shard.values()]);
+    const items: Item[] = [];
+    for (const shard of this.shards.values()) items.push(...shard.values());
+    return items;
   }
 
   /** Changes nothing here until the entries are stored, so a failed write leaves no trace. */
@@ -73,17 +75,17 @@ export class Shards<Item extends { id: string }> {
     }
 
     const entries: Record<string, string> = {};
-    const serialise = (number: number, content: [string, Item][]) => {
-      const text = JSON.stringify(content.map(([, item]) => item));
-      if (text.length <= maxShardLength || content.length === 1) {
+    const serialise = (number: number, shard: Shard<Item>) => {
+      const text = JSON.stringify([...shard.values()]);
+      if (text.length <= maxShardLength || shard.size === 1) {
         entries[this.keyOf(number)] = text;
-        touched.set(number, new Map(content));
+        touched.set(number, shard);
       } else {
-        serialise(number, content.slice(0, content.length >> 1));
-        serialise(++last, content.slice(content.length >> 1));
+        serialise(number, new Map([...shard].slice(0, shard.size >> 1)));
+        serialise(++last, new Map([...shard].slice(shard.size >> 1)));
       }
     };
-    for (const [number, shard] of [...touched]) serialise(number, [...shard]);
+    for (const [number, shard] of [...touched]) serialise(number, shard);
 
     return { entries, stored: () => touched.forEach((shard, number) => this.adopt(number, shard)) };
   }

@@ -5,7 +5,7 @@ import type { PickedFile } from '@/lib/files/Files';
 import type { Services } from '@/lib/services';
 import { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
 import { type createLaunchStore, newStandaloneInfo } from '@/store/launch';
-import { openWorkspace, type Workspace, type WorkspaceInfo } from '@/store/openWorkspace';
+import { type Workspace, type WorkspaceInfo, workspaceOn } from '@/store/openWorkspace';
 
 import type { BackupOptions } from './exportBackup';
 import type { Leftovers } from './leftovers';
@@ -39,14 +39,13 @@ function workspaceToReplace(launch: Launch): Workspace | undefined {
   return stage.workspace;
 }
 
-async function replaceWith(info: WorkspaceInfo, { launch, leftovers, services }: Parts): Promise<void> {
-  const restored = await openWorkspace(info, services);
+async function replaceWith(restored: Workspace, { launch, leftovers }: Parts): Promise<void> {
   try {
     const replaced = workspaceToReplace(launch);
     if (replaced) await leftovers.note(replaced.info.database);
     await launch.getState().switchTo(restored);
     await Promise.allSettled([
-      leftovers.keep(info.database),
+      leftovers.keep(restored.info.database),
       replaced && leftovers.erase(replaced.info.database),
     ]);
   } catch (error) {
@@ -93,7 +92,7 @@ export async function prepareRestore(
     const restored = { ...info, ...identity };
     const apply = async () => {
       isApplied = true;
-      await replaceWith(restored, parts);
+      await replaceWith(await workspaceOn(storage, restored, services), parts);
     };
     return { ...contents, info: restored, apply, discard };
   } catch (error) {
