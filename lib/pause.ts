@@ -3,10 +3,12 @@ import type { Steps } from '@/domain/steps';
 /** Lets the screen draw and take input before long work goes on. */
 export const pause = () => new Promise((resume) => setTimeout(resume, 0));
 
-const sliceMs = 40;
-
 /** Does long work between the screen's turns. `onProgress` may throw to give it up. */
-export async function inSlices<Result>(steps: Steps<Result>, onProgress?: (share: number) => void) {
+export async function inSlices<Result>(
+  steps: Steps<Result>,
+  onProgress?: (share: number) => void,
+  sliceMs = 40,
+) {
   for (let start = performance.now(); ;) {
     const step = steps.next();
     if (step.done) return step.value;

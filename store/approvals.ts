@@ -1,9 +1,11 @@
 import type { Approval, Subject } from '@/domain/approvals/approval';
 import { approve } from '@/domain/approvals/approve';
-import { readSnapshot, writeSnapshot } from '@/domain/approvals/snapshot';
+import { hashAhead } from '@/domain/approvals/digest';
+import { readSnapshot, snapshotInSteps } from '@/domain/approvals/snapshot';
 import { causeOf, Failure } from '@/domain/failure';
 import type { Records } from '@/domain/records/Records';
 import type { BlobStore } from '@/lib/blobs/BlobStore';
+import { inSlices } from '@/lib/pause';
 
 import type { Edits } from './writer';
 
@@ -14,7 +16,8 @@ export async function prepareApproval(
   records: Records,
   blobs: Pick<BlobStore, 'put'>,
 ): Promise<Edits> {
-  const bytes = writeSnapshot(subject, records);
+  const bytes = await inSlices(snapshotInSteps(subject, records));
+  await inSlices(hashAhead(subject, records));
   const hash = await blobs.put(bytes).catch((error: unknown) => {
     throw new Failure('errors.storageWrite', { cause: causeOf(error) }, { cause: error });
   });

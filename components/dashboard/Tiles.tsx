@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { useWording } from '@/context/appearance';
 import { countOf, type Figure, figures, overdueFigures, totalOf } from '@/domain/dashboard/figures';
-import { metCount, readinessOf } from '@/domain/readiness/results';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { metCount, readinessInSteps } from '@/domain/readiness/results';
+import { useInSlices } from '@/hooks/useInSlices';
 import { useIsms } from '@/hooks/useIsms';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -42,9 +42,7 @@ function ReadinessTile() {
   const { t } = useWording();
   const isms = useIsms();
   const open = useOpen();
-  // The checks read every record, so they wait for the other late parts as well.
-  const othersShown = useHasPainted();
-  const results = useHasPainted(othersShown) ? readinessOf(isms) : undefined;
+  const results = useInSlices(readinessInSteps, isms);
   return (
     <Tile
       icon="ribbon-outline"

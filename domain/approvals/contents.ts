@@ -6,9 +6,10 @@ import { scopeVersionsOf } from '@/domain/scope/scope';
 
 import type { Subject, SubjectKind } from './approval';
 
-const distinct = (entries: readonly Entry[]) => [
-  ...new Map(entries.map((entry) => [entry.record.id, entry])).values(),
-];
+function distinct(entries: readonly Entry[]): Entry[] {
+  const seen = new Set<RecordOf>();
+  return entries.filter(({ record }) => !seen.has(record) && seen.add(record));
+}
 
 const entriesOf = <K extends Kind>(kind: K, found: readonly RecordOf<K>[]) =>
   found.map((record) => entryOf(kind, record));

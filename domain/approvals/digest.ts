@@ -5,6 +5,7 @@ import stringify from 'fast-json-stable-stringify';
 import { cached, derived } from '@/domain/collections';
 import { filledValues } from '@/domain/history/differences';
 import type { Records } from '@/domain/records/Records';
+import { inSteps, type Steps, type Stretch } from '@/domain/steps';
 
 import type { Subject } from './approval';
 import { approvedParts, type Part } from './parts';
@@ -14,6 +15,10 @@ const hashOf = derived(({ id, fields, values }: Part) => {
   const text = stringify([id, filledValues(fields, values)]);
   return BigInt(`0x${bytesToHex(sha256(utf8ToBytes(text)))}`);
 });
+
+/** Does the slow part of `digestOf` beforehand, for those who must not hold up the screen. */
+export const hashAhead = (subject: Subject, records: Records, stretch: Stretch = [0, 1]): Steps<unknown> =>
+  inSteps(approvedParts(subject, records), stretch, hashOf);
 
 const digestsIn = derived((_records: Records) => new Map<string, string>());
 

@@ -1,6 +1,10 @@
+import { soaSubject } from '@/domain/approvals/approval';
+import { hashAhead } from '@/domain/approvals/digest';
+import { latestApproval } from '@/domain/approvals/standing';
 import { derived } from '@/domain/collections';
 import { chosenFrameworks } from '@/domain/frameworks/frameworks';
 import type { Isms } from '@/domain/records/Records';
+import { atOnce, type Steps } from '@/domain/steps';
 
 import type { Check } from './check';
 import { type OutsideAnswer, outsideAnswerTo } from './outsideAnswer';
@@ -17,11 +21,19 @@ export function resultOf(check: Check, isms: Isms): CheckResult {
   return { ...check.rule.judge(isms), ...(answer && { state: 'met' }), check, answer };
 }
 
-export const readinessOf = derived((isms: Isms) =>
-  chosenFrameworks(isms.records)
-    .flatMap(({ checks }) => checks)
-    .map((check) => resultOf(check, isms)),
-);
+export function* readinessInSteps(isms: Isms): Steps<CheckResult[]> {
+  const { records } = isms;
+  if (latestApproval(soaSubject, records)) yield* hashAhead(soaSubject, records, [0, 0]);
+  const checks = chosenFrameworks(records).flatMap((framework) => framework.checks);
+  const results: CheckResult[] = [];
+  for (const check of checks) {
+    results.push(resultOf(check, isms));
+    yield results.length / checks.length;
+  }
+  return results;
+}
+
+export const readinessOf = derived((isms: Isms) => atOnce(readinessInSteps(isms)));
 
 export const metCount = (results: readonly CheckResult[]): number =>
   results.filter(({ state }) => state === 'met').length;

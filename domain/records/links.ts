@@ -1,4 +1,4 @@
-import { cached, present } from '@/domain/collections';
+import { cached } from '@/domain/collections';
 
 import { describe, fieldsOf, kinds, type NamedField } from './descriptions';
 import type { StoredFile } from './files';
@@ -20,12 +20,14 @@ export const mayLeadTo = ({ targets }: LinkField, kind: Kind): boolean =>
   targets === 'any' || targets.includes(kind);
 
 export function linksFrom({ kind, record }: Entry, records: Records): Connection[] {
-  return linkFieldsOf(kind).flatMap(({ name }) =>
-    present(idsIn(valueAt(record, name)).map((id) => records.find(id))).map((entry) => ({
-      ...entry,
-      field: name,
-    })),
-  );
+  const connections: Connection[] = [];
+  for (const { name } of linkFieldsOf(kind)) {
+    for (const id of idsIn(valueAt(record, name))) {
+      const entry = records.find(id);
+      if (entry) connections.push({ field: name, ...entry });
+    }
+  }
+  return connections;
 }
 
 export function linksTo(target: Entry, records: Records): Connection[] {
