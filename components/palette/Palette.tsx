@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { CursorList } from '@/components/ui/CursorList';
@@ -10,10 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { RecordSummary } from '@/components/workbench/RecordLine';
 import { isRouteName, routes } from '@/constants/routes';
 import { useWording } from '@/context/appearance';
-import { cardsOf, findByLabel, findEverywhere } from '@/domain/lists/everywhere';
+import { findByLabel, findEverywhere, readAhead } from '@/domain/lists/everywhere';
 import { kinds } from '@/domain/records/descriptions';
+import type { Records } from '@/domain/records/Records';
 import type { Entry } from '@/domain/records/types';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useInSlices } from '@/hooks/useInSlices';
 import { useIsms } from '@/hooks/useIsms';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -22,6 +23,7 @@ import { type Command, useCommands } from './useCommands';
 type Match = Command | Entry;
 
 const kindsWithScreen = kinds.filter(isRouteName);
+const readRecords = (records: Records) => readAhead(kindsWithScreen, records);
 const keyOf = (match: Match) => ('run' in match ? match.group + match.label : match.record.id);
 
 function MatchRow({ match }: { match: Match }) {
@@ -50,13 +52,8 @@ export function Palette({ only, onClose }: { only?: Command['group']; onClose: (
   const open = useOpen();
   const [{ query, cursor }, setState] = useState({ query: '', cursor: 0 });
 
-  // Reads the records in the moment between opening and the first key, one kind at a time.
-  const hasPainted = useHasPainted();
-  useEffect(() => {
-    if (!hasPainted || only) return;
-    const timers = kindsWithScreen.map((kind) => setTimeout(() => cardsOf(kind, records)));
-    return () => timers.forEach(clearTimeout);
-  }, [hasPainted, only, records]);
+  // Reads the records in the moment between opening and the first key.
+  useInSlices(readRecords, only ? undefined : records);
 
   const commands = useCommands().filter(({ group }) => !only || group === only);
   const found = useMemo(

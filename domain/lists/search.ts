@@ -53,6 +53,7 @@ export function search<K extends Kind>(
   const links = namesOfType(kind, records, 'link');
 
   return searchPatterns(query).reduce((remaining, pattern) => {
+    const holdsWord = (text: string) => text !== '' && pattern.test(text);
     const titleMatches = new Map<string, boolean>();
     const matchesTitle = (id: string) => {
       const linked = records.find(id);
@@ -61,7 +62,7 @@ export function search<K extends Kind>(
     const leadsToMatch = (id: unknown) => typeof id === 'string' && cached(titleMatches, id, matchesTitle);
     return remaining.filter(
       (record) =>
-        texts.some((name) => pattern.test(valueAt(record, name) as string)) ||
+        texts.some((name) => holdsWord(valueAt(record, name) as string)) ||
         links.some((name) => leadsToMatch(valueAt(record, name))),
     );
   }, candidates);

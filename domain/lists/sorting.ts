@@ -26,7 +26,10 @@ export function sortedBy<Item>(
   const groups = groupBy(items, keyOf);
   const keys = [...groups.keys()].filter((key) => key !== null).sort(compareKeys);
   if (descending) keys.reverse();
-  return [...keys, null].flatMap((key) => groups.get(key) ?? []);
+  // `flatMap` would take as long as the sorting.
+  const sorted: Item[] = [];
+  for (const key of [...keys, null]) for (const item of groups.get(key) ?? []) sorted.push(item);
+  return sorted;
 }
 
 const numberOrders = new WeakMap<object, readonly RecordOf[]>();
