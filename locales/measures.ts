@@ -17,10 +17,7 @@ export const measures = {
     previousRoundId: ['Previous round', 'Vorige Runde'],
   },
   hints: {
-    title: [
-      'e.g. Require a second factor for remote access',
-      'z. B. Zweiten Faktor für Fernzugriffe verlangen',
-    ],
+    title: ['e.g. Require a second factor', 'z. B. Zweiten Faktor verlangen'],
   },
   statuses: {
     planned: ['Planned', 'Geplant'],

@@ -35,7 +35,7 @@ export const outsideAnswers = {
   many: ['Checks kept outside the app', 'Außerhalb der App geführte Prüfpunkte'],
   fields: { reference: ['Reference', 'Fundstelle'] },
   hints: {
-    reference: ['e.g. Personnel files, folder “Training”', 'z. B. Personalakten, Ordner „Schulungen“'],
+    reference: ['e.g. Personnel files', 'z. B. Personalakten'],
   },
   tag: ['Kept outside', 'Extern geführt'],
   why: [

@@ -8,7 +8,7 @@ export const list = {
     number: ['by number', 'nach Nummer'],
     title: ['by title', 'nach Titel'],
     changed: ['last changed first', 'zuletzt geänderte zuerst'],
-    due: ['next due first', 'nach Fälligkeit'],
+    due: ['next due first', 'nach Termin'],
     newest: ['newest first', 'neueste zuerst'],
   },
   owner: ['Owner', 'Verantwortlich'],
@@ -76,7 +76,7 @@ export const picker = {
   linkNamed: ['Link or create: {{name}}', 'Verknüpfen: {{name}}'],
   unlink: ['Unlink {{name}}', 'Verknüpfung mit {{name}} lösen'],
   nothingLinked: ['Nothing linked yet.', 'Noch nichts verknüpft.'],
-  searchOrCreate: ['Search, or type a new name', 'Suchen oder neuen Namen eingeben'],
+  searchOrCreate: ['Search, or type a new name', 'Suchen oder neu anlegen'],
   create: ['Create “{{title}}”', '„{{title}}“ anlegen'],
   typeToCreate: [
     'There is none yet. Type a name to create the first.',

@@ -31,17 +31,19 @@ export function ApprovedVersion({ approval }: { approval: Approval }) {
             when={`${title} · ${instant(approval.approvedAt ?? approval.updatedAt)}`}
           />
         </View>
-        {report &&
-          formatsOf(report).map((format) => (
-            <Button
-              key={format}
-              variant="link"
-              icon="download-outline"
-              label={t(`reports.formats.${format}`)}
-              name={t('reports.inFormat', { title, format: t(`reports.formats.${format}`) })}
-              onPress={() => exportReport(report, format, frozenSource())}
-            />
-          ))}
+        <View className="flex-row gap-1">
+          {report &&
+            formatsOf(report).map((format) => (
+              <Button
+                key={format}
+                variant="link"
+                icon="download-outline"
+                label={t(`reports.formats.${format}`)}
+                name={t('reports.inFormat', { title, format: t(`reports.formats.${format}`) })}
+                onPress={() => exportReport(report, format, frozenSource())}
+              />
+            ))}
+        </View>
       </View>
       {approval.note ? <Text selectable>{approval.note}</Text> : null}
       {!report && approval.keptFiles.length > 0 && <FileList files={approval.keptFiles} />}

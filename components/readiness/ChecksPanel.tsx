@@ -28,7 +28,13 @@ function Summary({ results }: { results: readonly CheckResult[] }) {
     <Card
       large
       title={t('readiness.summary', { met, total: results.length })}
-      aside={outside > 0 && <Tag tone="info" label={t('readiness.ofThemOutside', { count: outside })} />}
+      aside={
+        outside > 0 && (
+          <View className="py-2">
+            <Tag tone="info" label={t('readiness.ofThemOutside', { count: outside })} />
+          </View>
+        )
+      }
     >
       <ProgressBar label={t('readiness.tabs.checks')} share={met / Math.max(results.length, 1)} />
       <Text variant="caption">{t('readiness.limits')}</Text>

@@ -75,6 +75,14 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
   const route = routes[current];
   const active = 'under' in route ? route.under : current;
   const liesOver = useWidth() !== 'desk' && isShown;
+  const list = useRef<ScrollView>(null);
+  const activePhase = groups.find(({ names }) => names.some((name) => name === active))?.phase;
+  // A low screen hides the first or the last entries, which a link or a search can open too.
+  useEffect(() => {
+    if (!activePhase) list.current?.scrollTo({ y: 0 });
+    if (activePhase === 'check' || activePhase === 'act') list.current?.scrollToEnd();
+  }, [activePhase]);
+
   const entry = (name: RouteName) => (
     <DrawerEntry key={name} name={name} active={name === active} takesFocus={liesOver && name === active} />
   );
@@ -91,7 +99,7 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
         <SearchEverything compact />
       </View>
       <View role="navigation" aria-label={t('shell.modules')} className="flex-1">
-        <ScrollView contentContainerClassName="px-3">
+        <ScrollView ref={list} contentContainerClassName="px-3">
           {groups.map(({ phase, names }) => (
             <View key={names[0]}>
               {phase && (

@@ -70,10 +70,10 @@ export function Scroll({ className, children }: { className?: string; children: 
 export function Page({ children, ...header }: HeaderProps & { children: ReactNode }) {
   return (
     <View className="flex-1 bg-canvas">
-      <View className={clsx('pt-4', useGutter())}>
+      <View className={clsx('pb-2 pt-4', useGutter())}>
         <PageHeader {...header} />
       </View>
-      <Scroll>{children}</Scroll>
+      <Scroll className="!pt-2">{children}</Scroll>
     </View>
   );
 }

@@ -58,7 +58,13 @@ export function LinkPicker({
   const [cursor, setCursor] = useState(0);
 
   const found = useMemo(() => linkCandidates(targets, query, records), [targets, query, records]);
-  const shown = useMemo(() => (offers ? found.filter(offers) : found), [found, offers]);
+  // The present choice leads the list, or the cursor would make another record look chosen.
+  const leadingId = multiple || query ? undefined : chosen[0];
+  const shown = useMemo(() => {
+    const offered = offers ? found.filter(offers) : found;
+    const leading = offered.find((entry) => keyOf(entry) === leadingId);
+    return leading ? [leading, ...offered.filter((entry) => entry !== leading)] : offered;
+  }, [found, offers, leadingId]);
   const onlyKind = targets !== 'any' && targets.length === 1 ? targets[0] : undefined;
   const typed = query.trim();
   const exists = shown
