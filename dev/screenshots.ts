@@ -20,7 +20,7 @@ const tablet = { viewport: { width: 1366, height: 1024 }, locale: 'en-GB' };
 const phone = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };
 const settleMs = 1_500;
 
-/** With 256 colours, a screen looks the same at a third of the size. */
+/** With 256 colours, a screen looks the same at half the size. */
 async function save(name: string, png: Buffer) {
   const image = UPNG.decode(new Uint8Array(png).buffer);
   const small = UPNG.encode(UPNG.toRGBA8(image), image.width, image.height, 256);
