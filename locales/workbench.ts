@@ -41,6 +41,7 @@ export const detail = {
   changedBy: ['{{when}} by {{name}}', '{{when}} von {{name}}'],
   notSavedYet: ['Not saved yet', 'Noch nicht gespeichert'],
   unsaved: ['Unsaved changes', 'Nicht gespeichert'],
+  needsLicence: ['Editing needs a licence', 'Bearbeiten nur mit Lizenz'],
   viewOnly: ['View only', 'Nur Ansicht'],
   saved: ['{{kind}} saved', '{{kind}} gespeichert'],
   deleted: ['{{kind}} deleted', '{{kind}} gelöscht'],

@@ -8,6 +8,7 @@ import { useGutter } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
+import { useActor } from '@/hooks/useActor';
 import { useBusy } from '@/hooks/useBusy';
 import { useShortcut } from '@/hooks/useShortcut';
 
@@ -17,6 +18,7 @@ import { useEditor } from './editor';
 export function SaveBar({ children }: { children?: ReactNode }) {
   const { t } = useWording();
   const editor = useEditor();
+  const whyReadOnly = t(useActor().readOnly ? 'detail.needsLicence' : 'detail.viewOnly');
   const isDirty = useStore(useWorkspace().drafts, ({ drafts }) => drafts[editor.draftKey] !== undefined);
   const canSave = !editor.readOnly && (isDirty || editor.isNew);
   const [save] = useBusy(() => canSave && editor.save());
@@ -33,7 +35,7 @@ export function SaveBar({ children }: { children?: ReactNode }) {
       <View className="grow flex-row items-center gap-2.5">
         <View className={clsx('w-0 grow', (isDirty || editor.readOnly) && 'min-w-20')}>
           <Text variant="caption" numberOfLines={2} className="text-right">
-            {editor.readOnly ? t('detail.viewOnly') : isDirty && t('detail.unsaved')}
+            {editor.readOnly ? whyReadOnly : isDirty && t('detail.unsaved')}
           </Text>
         </View>
         {isDirty && <Button label={t('common.discard')} onPress={editor.discard} />}
