@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { inServerMode } from '@/components/sync/inServerMode';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { useShowDialog } from '@/components/ui/DialogHost';
 import { Sheet } from '@/components/ui/Sheet';
@@ -60,12 +61,13 @@ export const AccountSection = inServerMode(function AccountSection({ sync }) {
           hasSecondFactor && t('secondFactor.codesLeft', { count: recoveryCodesLeft }),
         ]).join(' · ')}
       </Text>
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         {changes.map((change) => (
           <Button key={change.label} label={change.label} onPress={() => begin(change)} />
         ))}
-      </View>
-      <View className="flex-row flex-wrap gap-2.5 border-t border-line pt-3">
+      </ButtonRow>
+      <View className="border-t border-line" />
+      <ButtonRow>
         {keysOf(signOutIcons).map((kind) => (
           <Button
             key={kind}
@@ -75,7 +77,7 @@ export const AccountSection = inServerMode(function AccountSection({ sync }) {
             onPress={() => showDialog((close) => <SignOutDialog sync={sync} kind={kind} onClose={close} />)}
           />
         ))}
-      </View>
+      </ButtonRow>
     </Card>
   );
 });

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
-
 import { Loading } from '@/components/history/Loading';
 import { inServerMode } from '@/components/sync/inServerMode';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -59,7 +58,7 @@ export const AccountsSection = inServerMode(function AccountsSection({ sync }) {
             readOnly={!isOfficer}
             onChange={(required) => (required ? askToRequire() : setPolicy(false))}
           />
-          <View className="flex-row flex-wrap gap-2.5">
+          <ButtonRow>
             <Button
               icon="person-add-outline"
               label={t('accounts.add')}
@@ -76,7 +75,7 @@ export const AccountsSection = inServerMode(function AccountsSection({ sync }) {
               disabled={!isOfficer}
               onPress={() => showDialog((close) => <AccountLog backend={backend} onClose={close} />)}
             />
-          </View>
+          </ButtonRow>
         </>
       )}
     </Card>

@@ -56,7 +56,11 @@ const DrawerEntry = memo(function DrawerEntry({ name, active, takesFocus }: Entr
       )}
     >
       <Icon name={routes[name].icon} color={color} />
-      <Text variant={active ? 'label' : 'body'} color={color} className="flex-1 !text-[13.5px]">
+      <Text
+        variant={active ? 'label' : 'body'}
+        color={color}
+        className="flex-1 !text-[13.5px] !leading-[17px]"
+      >
         {t(`routes.${name}`)}
       </Text>
     </Tap>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { useShowDialog } from '@/components/ui/DialogHost';
 import type { IconName } from '@/components/ui/Icon';
@@ -46,14 +47,14 @@ function ServerMode({ sync }: { sync: Sync }) {
         <Text variant="caption">{text}</Text>
       </View>
       <MoveOffer />
-      <View className="flex-row flex-wrap gap-2.5">
+      <ButtonRow>
         <Button icon="sync-outline" label={t('sync.now')} onPress={sync.run} />
         <Opener icon="swap-horizontal-outline" label={t('mode.change')} Dialog={ConnectSheet} />
         <Opener icon="copy-outline" label={t('mode.copy')} Dialog={CopyDialog} />
         {standalone && (
           <Opener icon="tablet-landscape-outline" label={t('mode.reopen')} Dialog={ReopenDialog} />
         )}
-      </View>
+      </ButtonRow>
     </>
   );
 }

@@ -13,14 +13,18 @@ import type { Difference, Side } from '@/domain/sync/merge';
 import { valueInWords } from '@/domain/wording/values';
 import { useIsms } from '@/hooks/useIsms';
 
+const longValue = 16;
+
 interface SideProps {
   side: Side;
   words: string;
+  /** Long values go one below the other on a phone, where half the width would break their words. */
+  isLong: boolean;
   checked: boolean;
   onPress: () => void;
 }
 
-function SideCard({ side, words, checked, onPress }: SideProps) {
+function SideCard({ side, words, isLong, checked, onPress }: SideProps) {
   const { t } = useWording();
   const [name, value] = [t(`conflicts.sides.${side}`), words || t('conflicts.empty')];
   return (
@@ -30,7 +34,8 @@ function SideCard({ side, words, checked, onPress }: SideProps) {
       aria-checked={checked}
       onPress={onPress}
       className={clsx(
-        'shrink grow basis-32 gap-1 rounded-2xl border p-3',
+        'shrink grow gap-1 rounded-2xl border p-3',
+        isLong ? 'basis-52' : 'basis-32',
         checked ? 'border-accent bg-accent-tint' : 'border-field bg-field',
       )}
     >
@@ -65,6 +70,7 @@ export function FieldChoice({ kind, difference: { name, values, contested }, cho
     if (name === 'deleted') return t(value ? 'conflicts.deleted' : 'conflicts.kept');
     return valueInWords(fieldOf(kind, name), value, wording, records);
   }
+  const isLong = Object.values(values).some((value) => inWords(value).length > longValue);
 
   return (
     <View className="gap-1.5">
@@ -78,6 +84,7 @@ export function FieldChoice({ kind, difference: { name, values, contested }, cho
             key={side}
             side={side}
             words={inWords(values[side])}
+            isLong={isLong}
             checked={side === chosen}
             onPress={() => onChoose(side)}
           />

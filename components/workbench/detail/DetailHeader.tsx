@@ -34,7 +34,7 @@ function RecordHeading({ entry: { kind, record } }: { entry: Entry }) {
   const register = useRegister(kind);
   const day = dayOf(record.updatedAt);
   const when = day === today ? t('detail.changedToday') : t('detail.changedOn', { date: date(day) });
-  const hasRoom = useWidth() === 'desk';
+  const hasRoom = useWidth() === 'desk' && !register?.wide;
   const changed = hasRoom ? t('detail.changedBy', { when, name: nameOf(record.updatedBy, records) }) : when;
   return (
     <>
