@@ -11,7 +11,7 @@ export class Serialised<Reply> {
   declare readonly reply?: Reply;
 
   constructor(
-    readonly json: Buffer,
+    readonly json: string,
     readonly status = 200,
   ) {}
 }

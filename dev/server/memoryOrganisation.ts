@@ -35,9 +35,8 @@ function stretchOf(
     total += Buffer.byteLength(version[column]);
   }
   const shown = taken.filter(isShown);
-  const texts = shown.map(({ row, history }) => (column === 'row' ? row : history.slice(1, -1)));
   return {
-    items: Buffer.from(present(texts).join()),
+    items: present(shown.map(({ row, history }) => (column === 'row' ? row : history.slice(1, -1)))).join(),
     next: (shown.at(-1) ?? taken.at(-1))?.stamp ?? null,
     more: taken.length >= rows || total >= bytes,
     isAnchored: !anchor || log.some(({ rev }) => rev === anchor),

@@ -24,7 +24,8 @@ export interface ApiOptions {
 export const visitOf = (request: FastifyRequest) => request.getDecorator<Visit>('visit');
 
 function send(reply: FastifyReply, body: unknown) {
-  if (body instanceof Serialised) return reply.type('application/json; charset=utf-8').send(body.json);
+  if (body instanceof Serialised)
+    return reply.type('application/json; charset=utf-8').send(Buffer.from(body.json));
   if (!(body instanceof Uint8Array)) return reply.send(body);
   // Whatever a file holds, a browser only ever downloads it.
   return reply

@@ -72,8 +72,8 @@ export type Tip = Pick<Version, 'stamp' | 'rev'>;
 
 /** A part of the log, and what else was true of the log at the moment it was read. */
 export interface Stretch {
-  /** Its rows or history entries as JSON, oldest first and separated by commas. A pull never decodes them. */
-  items: Buffer;
+  /** Its rows or history entries as JSON, oldest first and separated by commas. */
+  items: string;
   /** The stamp after which to go on. Null if there was no version to read. */
   next: number | null;
   more: boolean;

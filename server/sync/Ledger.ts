@@ -45,7 +45,7 @@ export class Ledger {
   }
 
   /** Takes the `items` of a stretch of the log. */
-  read(items: Buffer): void {
+  read(items: string): void {
     for (const row of JSON.parse(`[${items}]`) as Row[]) {
       this.put(row.collection, row.id, withBlanks(row.collection, row.data));
       this.advance(row);

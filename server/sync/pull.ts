@@ -24,10 +24,8 @@ async function readPage(
   return { ...rest, next: next === null ? (since ?? null) : new Date(next) };
 }
 
-function listing<Reply>(name: string, items: Buffer, rest: object) {
-  const [head, tail] = [`{"${name}":[`, `],${JSON.stringify(rest).slice(1)}`];
-  return new Serialised<Reply>(Buffer.concat([Buffer.from(head), items, Buffer.from(tail)]));
-}
+const listing = <Reply>(name: string, items: string, rest: object) =>
+  new Serialised<Reply>(`{"${name}":[${items}],${JSON.stringify(rest).slice(1)}`);
 
 export async function pull(caller: Caller, query: PullQuery) {
   const which = query.history === 'true' ? 'all' : 'current';

@@ -55,7 +55,7 @@ export const push = (caller: Caller, { anchor, changes }: PushRequest) =>
     const byId = groupBy([...known.map(firstAnswer), ...judged], ({ changeId }) => changeId);
     const answers = changes.flatMap(({ changeId }) => byId.get(changeId) ?? []).map(replyBudget());
     return new Serialised<PushReply>(
-      Buffer.from(`{"results":[${answers.map(({ result }) => result).join()}]}`),
+      `{"results":[${answers.map(({ result }) => result).join()}]}`,
       answers.some(({ outcome }) => outcome === 'conflict') ? 409 : 200,
     );
   });

@@ -22,7 +22,7 @@ function stretchOf(chosen: string, column: '"row"' | 'history', isShown = 'true'
   const items = column === 'history' ? `nullif(left(substr(text, 2), -1), '')` : 'text';
   const read = statement<Stretch>(`
     select
-      convert_to(coalesce(string_agg(${items}, ',') filter (where is_shown), ''), 'UTF8') as items,
+      coalesce(string_agg(${items}, ',') filter (where is_shown), '') as items,
       coalesce(max(stamp) filter (where is_shown), max(stamp)) as next,
       count(*) >= $3 or coalesce(max(total), 0) >= $4 as more,
       $5::text is null or exists (select from versions where ${is('rev', '$5')}) as is_anchored,
