@@ -4,7 +4,7 @@ import type { Store } from '@/server/storage/Store';
 
 import { memoryTables, type State } from './memoryTables';
 
-export interface MemoryStore extends Store {
+interface MemoryStore extends Store {
   /** Like a backup of the database, and as good as free. */
   snapshot(): Readonly<State>;
   restore(snapshot: Readonly<State>): void;

@@ -55,27 +55,24 @@ export interface AccountsReply extends AccountPolicy {
   accounts: AccountInfo[];
 }
 
-export const accountEvents = [
-  'signedIn',
-  'signInFailed',
-  'recoveryCodeUsed',
-  'signedOut',
-  'signedOutEverywhere',
-  'passwordChanged',
-  'secondFactorAdded',
-  'secondFactorRemoved',
-  'created',
-  'reset',
-  'roleChanged',
-  'deactivated',
-  'reactivated',
-  'secondFactorRequired',
-  'secondFactorOptional',
-  'licenceEntered',
-  'movedIn',
-] as const;
-
-export type AccountEvent = (typeof accountEvents)[number];
+export type AccountEvent =
+  | 'signedIn'
+  | 'signInFailed'
+  | 'recoveryCodeUsed'
+  | 'signedOut'
+  | 'signedOutEverywhere'
+  | 'passwordChanged'
+  | 'secondFactorAdded'
+  | 'secondFactorRemoved'
+  | 'created'
+  | 'reset'
+  | 'roleChanged'
+  | 'deactivated'
+  | 'reactivated'
+  | 'secondFactorRequired'
+  | 'secondFactorOptional'
+  | 'licenceEntered'
+  | 'movedIn';
 
 export interface AccountLogEntry extends Deed {
   event: AccountEvent;

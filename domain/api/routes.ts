@@ -33,7 +33,7 @@ interface Call<Input, Reply> {
 type FileBytes = Uint8Array<ArrayBuffer>;
 
 /** Every route. All but the first two need `Authorization: Bearer <token>`. A failure is an `ErrorReply`. */
-export interface Routes {
+interface Routes {
   /** Tells a Bergfried server from any other address. */
   'GET /health': Call<void, { product: 'bergfried'; protocol: number }>;
   'POST /auth/login': Call<LoginRequest, LoginReply>;

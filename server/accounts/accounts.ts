@@ -12,7 +12,7 @@ import { deedOf, logEvent } from './events';
 
 export type Credentials = Pick<Account, 'passwordHash' | 'mustChangePassword'>;
 
-export interface NewAccount extends Credentials, Pick<Account, 'username' | 'role'> {
+interface NewAccount extends Credentials, Pick<Account, 'username' | 'role'> {
   /** An existing person. Without one, a person is added. */
   userId?: string;
   displayName?: string;

@@ -47,9 +47,9 @@ function brokenRule<K extends Kind>(kind: K, after: RecordOf<K>, records: Record
   );
 }
 
-function verdictOn({ kind, record }: Entry, before: Records, after: Records): Verdict {
+function verdictOn({ kind, record }: Entry, ledger: Ledger, after: Records): Verdict {
   const isOnlyOne =
-    (before.findStored(record.id)?.kind ?? kind) === kind && after.findStored(record.id)?.record === record;
+    (ledger.rowOf(record.id)?.collection ?? kind) === kind && after.stored(kind).get(record.id) === record;
   const fitsKind =
     !isReservedId(kind, record.id) && (describe(kind).lifetime !== 'single' || record.id === kind);
   if (!isOnlyOne || !fitsKind) return { field: 'id', code: 'invalid' };
@@ -64,7 +64,7 @@ export async function carryIn(ledger: Ledger, { records, history }: MovePart, lo
   const histories = groupBy(history, (entry) => entry.id);
   for (const [index, entry] of arriving.entries()) {
     if (index % batchLength === 0) await ledger.startSaving(log);
-    const problem = verdictOn(entry, before, after);
+    const problem = verdictOn(entry, ledger, after);
     if (problem) throw invalid(entry.kind, entry.record.id, problem);
     ledger.add(entry, histories.get(entry.record.id) ?? []);
   }

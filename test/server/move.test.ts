@@ -96,6 +96,22 @@ onBothStores((test) => {
     await expect(officer.call('POST /moves')).rejects.toThrow('readOnly');
   });
 
+  test('a bad record at the end takes back the thousand that were stored before it', async ({ officer }) => {
+    const { risk } = standalone();
+    const before = await officer.pull();
+    const records = [...Array(1_200).keys(), 'scope'].map((id) => ({
+      kind: 'threats',
+      record: { ...risk, id: String(id) },
+    }));
+    const move = await beginMove(officer, [{ records, history: [] }]);
+    await expect(move.finish({ parts: 1 })).rejects.toMatchObject({ cause: { problem: { id: 'scope' } } });
+    expect(await officer.pull()).toEqual(before);
+
+    await move.put({ records: records.slice(0, -1), history: [] }, 0);
+    await move.finish({ parts: 1 });
+    expect(await officer.all('threats')).toHaveLength(1_200);
+  });
+
   test('a bad record is named, and nothing moves in', async ({ officer }) => {
     const { risk, parts } = standalone();
     const before = await officer.pull();

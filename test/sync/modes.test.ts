@@ -49,6 +49,19 @@ test('a standalone workspace moves in with its history and files, even if the la
   expect(await colleague.workspace.blobs.get(policy.hash)).toEqual(bytes);
 });
 
+test('a move that loses one of its parts changes nothing, and can be made again', async () => {
+  const { server, device, id, move } = await newcomer();
+  const colleague = await new Device(server.transport).signIn(server.logins.auditor);
+  device.once('PUT /moves/:moveId/parts/:index', lost);
+  await expect(move()).rejects.toThrow('unreachable');
+  await colleague.sync();
+  expect(colleague.records.all('risks')).toEqual([]);
+
+  await move();
+  await colleague.sync();
+  expect(colleague.get('risks', id).title).toBe('Flood');
+});
+
 test('a damaged workspace moves in as far as it can be read, and its bytes are kept', async () => {
   const { device, info, id, move } = await newcomer();
   const stored = device.services.databases.get(info.database)!;
