@@ -28,13 +28,13 @@ function Heading({ caption, title }: { caption: string; title: string }) {
   );
 }
 
-function RecordHeading({ entry: { kind, record } }: { entry: Entry }) {
+function RecordHeading({ entry: { kind, record }, isSidePane }: { entry: Entry; isSidePane?: boolean }) {
   const { t, date, title } = useWording();
   const { records, today } = useIsms();
   const register = useRegister(kind);
   const day = dayOf(record.updatedAt);
   const when = day === today ? t('detail.changedToday') : t('detail.changedOn', { date: date(day) });
-  const hasRoom = useWidth() === 'desk' && !register?.wide;
+  const hasRoom = useWidth() === 'desk' && !isSidePane;
   const changed = hasRoom ? t('detail.changedBy', { when, name: nameOf(record.updatedBy, records) }) : when;
   return (
     <>
@@ -66,7 +66,7 @@ export function DetailHeader({ entry, newTitle, closable, onClose }: DetailHeade
       )}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         {entry ? (
-          <RecordHeading entry={entry} />
+          <RecordHeading entry={entry} isSidePane={closable} />
         ) : (
           <Heading caption={t('detail.notSavedYet')} title={newTitle} />
         )}
