@@ -1,4 +1,6 @@
+import { cached, derived } from '@/domain/collections';
 import type { Records } from '@/domain/records/Records';
+import type { Table } from '@/domain/records/Table';
 import type { Values } from '@/domain/records/types';
 
 import { type Asset, type Goal, maxPrimaryLinks } from './asset';
@@ -6,8 +8,13 @@ import { type Asset, type Goal, maxPrimaryLinks } from './asset';
 export type Need =
   { value: number; origin: 'own' | 'override' } | { value: number; origin: 'inherited'; from: Asset };
 
-export const primariesOf = (asset: Pick<Asset, 'primaryIds'>, records: Records): Asset[] =>
-  records.getMany('assets', asset.primaryIds).filter((linked) => linked.kind === 'primary');
+const primariesByIds = derived((_assets: Table<Asset>) => new WeakMap<readonly string[], readonly Asset[]>());
+
+/** Kept until an asset changes, since each protection need of each risk's assets asks for them. */
+export const primariesOf = ({ primaryIds }: Pick<Asset, 'primaryIds'>, records: Records): readonly Asset[] =>
+  cached(primariesByIds(records.stored('assets')), primaryIds, () =>
+    records.getMany('assets', primaryIds).filter((linked) => linked.kind === 'primary'),
+  );
 
 export const secondariesOf = (asset: Asset, records: Records): readonly Asset[] =>
   records.where('assets', 'primaryIds', asset.id);
@@ -24,7 +31,10 @@ export const orphanedWithout = (primary: Asset, records: Records): Asset[] =>
 
 /** The primary that hands its need down: the one whose need is highest. */
 export const sourceOf = (asset: Pick<Asset, 'primaryIds'>, goal: Goal, records: Records): Asset | undefined =>
-  primariesOf(asset, records).sort((one, other) => other[goal] - one[goal])[0];
+  primariesOf(asset, records).reduce<Asset | undefined>(
+    (highest, each) => (highest && highest[goal] >= each[goal] ? highest : each),
+    undefined,
+  );
 
 /** A linked secondary asset inherits the highest need of its primaries, unless an override says otherwise. */
 export function needOf(asset: Values<'assets'>, goal: Goal, records: Records): Need {
