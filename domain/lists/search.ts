@@ -1,5 +1,6 @@
-import { cached } from '@/domain/collections';
 import { shownFieldsOf } from '@/domain/frameworks/chosen';
+import { kinds } from '@/domain/records/descriptions';
+import { type LinkField, mayLeadTo } from '@/domain/records/links';
 import type { Records } from '@/domain/records/Records';
 import { titleOf } from '@/domain/records/titles';
 import { type Kind, type RecordOf, valueAt } from '@/domain/records/types';
@@ -37,10 +38,14 @@ export function searchPatterns(query: string): RegExp[] {
   });
 }
 
-const namesOfType = (kind: Kind, records: Records, ...types: string[]) =>
-  shownFieldsOf(kind, records)
-    .filter((field) => types.includes(field.type) && !field.internal)
-    .map((field) => field.name);
+/** Of the records that a link may lead to, the ids of those whose title matches. */
+function matchingTargets(link: LinkField, pattern: RegExp, records: Records): Set<unknown> {
+  const ids = new Set<unknown>();
+  for (const kind of kinds.filter((each) => mayLeadTo(link, each)))
+    for (const target of records.all(kind))
+      if (pattern.test(titleOf(kind, target, records))) ids.add(target.id);
+  return ids;
+}
 
 /** Keeps the records that hold every word, in a text of their own or in the title of what they link. */
 export function search<K extends Kind>(
@@ -49,21 +54,19 @@ export function search<K extends Kind>(
   query: string,
   records: Records,
 ) {
-  const texts = namesOfType(kind, records, 'line', 'text');
-  const links = namesOfType(kind, records, 'link');
+  const fields = shownFieldsOf(kind, records).filter(({ internal }) => !internal);
+  const texts = fields.filter(({ type }) => type === 'line' || type === 'text').map(({ name }) => name);
+  const links = fields.filter((field): field is LinkField => field.type === 'link');
 
   return searchPatterns(query).reduce((remaining, pattern) => {
     const holdsWord = (text: string) => text !== '' && pattern.test(text);
-    const titleMatches = new Map<string, boolean>();
-    const matchesTitle = (id: string) => {
-      const linked = records.find(id);
-      return linked !== undefined && pattern.test(titleOf(linked.kind, linked.record, records));
-    };
-    const leadsToMatch = (id: unknown) => typeof id === 'string' && cached(titleMatches, id, matchesTitle);
+    const leads = links
+      .map((link) => ({ name: link.name, ids: matchingTargets(link, pattern, records) }))
+      .filter(({ ids }) => ids.size > 0);
     return remaining.filter(
       (record) =>
         texts.some((name) => holdsWord(valueAt(record, name) as string)) ||
-        links.some((name) => leadsToMatch(valueAt(record, name))),
+        leads.some(({ name, ids }) => ids.has(valueAt(record, name))),
     );
   }, candidates);
 }
