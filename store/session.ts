@@ -23,23 +23,24 @@ export function serverInfo({ address, profile }: SignIn, { clock }: Services): W
 }
 
 interface Listeners {
-  onSignedOut?: () => void;
+  onSignedOut: () => void;
   /** A required step is done, or the account became another person's when a workspace moved in. */
-  onRenewed?: (signIn: SignIn) => void;
+  onRenewed: (signIn: SignIn) => Promise<void>;
 }
 
 /** A signed-in user's line to their server. */
-export function createSession(
-  signIn: SignIn,
-  { network }: Services,
-  { onSignedOut, onRenewed }: Listeners = {},
-) {
+export function createSession(signIn: SignIn, { network }: Services, { onSignedOut, onRenewed }: Listeners) {
   const { address, token } = signIn;
   const profile = createStore<Profile>(() => signIn.profile);
-  profile.subscribe((now, before) => {
+
+  /** A session that is about to be replaced keeps its step, so that no screen opens on it and loses its calls. */
+  async function adopt(now: Profile) {
+    const before = profile.getState();
     if (now.userId !== before.userId || (before.requiredStep && !now.requiredStep))
-      onRenewed?.({ ...signIn, profile: now });
-  });
+      await onRenewed({ ...signIn, profile: now });
+    else profile.setState(now);
+  }
+
   const calls = new AbortController();
   const backend = network.connect({
     address,
@@ -47,15 +48,16 @@ export function createSession(
     signal: calls.signal,
     onTurnedAway(reason) {
       if (reason !== 'signedOut') profile.setState({ requiredStep: reason });
-      else if (!calls.signal.aborted) onSignedOut?.();
+      else if (!calls.signal.aborted) onSignedOut();
     },
   });
   return {
     signIn,
     profile,
     backend,
+    adopt,
     /** Where the server cannot be asked, the profile stays as it is known. */
-    refresh: () => backend.call('GET /auth/profile').then(profile.setState, () => undefined),
+    refresh: () => backend.call('GET /auth/profile').then(adopt, () => undefined),
     close: () => calls.abort(),
   };
 }

@@ -24,7 +24,7 @@ function Step({ step, session }: { step: RequiredStep; session: Session }) {
   return (
     <>
       <Notice icon="lock-closed-outline" text={t(`account.steps.${step}`)} />
-      <Form session={session} onDone={session.profile.setState} />
+      <Form session={session} onDone={session.adopt} />
     </>
   );
 }

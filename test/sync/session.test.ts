@@ -57,6 +57,20 @@ test('a second factor that becomes required stops sync and keeps the queue', asy
   expect(owner.status.pending).toBe(1);
 });
 
+test('once the step is no longer due, only the session that replaces the old one lets the user in', async () => {
+  const { officer, deviceOf } = await team();
+  const owner = await deviceOf('riskOwner');
+  await owner.add('threats', { title: 'Fire' });
+  const { session } = owner.workspace.sync!;
+  session.profile.setState({ requiredStep: 'secondFactorRequired' });
+
+  await session.refresh();
+  await owner.opened();
+  expect(session.profile.getState().requiredStep).toBe('secondFactorRequired');
+  expect(owner.workspace.sync!.session.profile.getState().requiredStep).toBeNull();
+  expect((await officer.call('GET /sync/pull', {})).rows.at(-1)?.data).toMatchObject({ title: 'Fire' });
+});
+
 test('while the licence check keeps failing, the app is editable for 14 days and read-only on day 15', async () => {
   const { tablet } = await team();
   await expect(tablet.stores.licence.getState().activate('TEST-EXPIRED')).rejects.toThrow('refusals.expired');
