@@ -1,4 +1,4 @@
-const { name, slug, scheme, platforms, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, platforms, userInterfaceStyle, experiments } = require('../app.json').expo;
 
 module.exports = {
   name,
@@ -6,5 +6,6 @@ module.exports = {
   scheme,
   platforms,
   userInterfaceStyle,
+  experiments,
   web: { bundler: 'metro', output: 'single' },
 };
