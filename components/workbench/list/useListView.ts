@@ -32,5 +32,5 @@ export function useListView<K extends Kind, Item>(
   }, [selection]);
   useEffect(() => revealSelected(), [selectedId]);
 
-  return { ref, items, endSpace: isPhone ? 96 : 0 };
+  return { ref, items, startsWhole: selectedId !== undefined, endSpace: isPhone ? 96 : 0 };
 }
