@@ -14,6 +14,10 @@ module.exports = {
   theme: {
     colors: { ...fixedColors, ...mapEntries(palettes.light, ([name]) => [name, `var(--${name})`]) },
     fontFamily: mapEntries(fonts, ([name, family]) => [name, [family, 'sans-serif']]),
+    extend: {
+      keyframes: { rise: { from: { transform: 'translateY(24px)' } } },
+      animation: { rise: 'rise 140ms ease-in-out' },
+    },
   },
   plugins: [
     plugin(({ addBase }) =>

@@ -8,7 +8,6 @@ import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Toast } from '@/components/ui/Toast';
@@ -39,18 +38,16 @@ export function App({ services }: { services: Services }) {
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
-        <GestureHandlerRootView style={fill}>
-          <SafeAreaProvider>
-            <Appearance>
-              <View className="flex-1 bg-canvas">
-                <KeyboardAvoidingView behavior="padding" style={fill}>
-                  <SafeAreaView style={fill}>{(fontsLoaded || fontError) && <Stages />}</SafeAreaView>
-                </KeyboardAvoidingView>
-                <Toast />
-              </View>
-            </Appearance>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider>
+          <Appearance>
+            <View className="flex-1 bg-canvas">
+              <KeyboardAvoidingView behavior="padding" style={fill}>
+                <SafeAreaView style={fill}>{(fontsLoaded || fontError) && <Stages />}</SafeAreaView>
+              </KeyboardAvoidingView>
+              <Toast />
+            </View>
+          </Appearance>
+        </SafeAreaProvider>
       </StoresContext>
     </ServicesContext>
   );

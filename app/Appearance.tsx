@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { colorScheme } from 'nativewind';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -15,18 +15,21 @@ import { wordingFor } from '@/domain/wording/wording';
 
 const colors = mapValues(palettes, (palette) => ({ ...palette, ...fixedColors }));
 
-const paperThemes = mapValues({ light: MD3LightTheme, dark: MD3DarkTheme }, (base, scheme) => ({
-  ...base,
+// Paper's Babel plugin does not know `MD3DarkTheme`, so importing that would bundle every component.
+const paperThemes = mapValues(colors, (palette, scheme) => ({
+  ...DefaultTheme,
+  dark: scheme === 'dark',
   fonts: configureFonts({ config: { fontFamily: fonts.body, fontWeight: 'normal' } }),
   colors: {
-    ...base.colors,
-    primary: colors[scheme].accent,
-    onPrimary: colors[scheme].surface,
-    primaryContainer: colors[scheme]['accent-tint'],
-    surface: colors[scheme].surface,
-    onSurface: colors[scheme].ink,
-    onSurfaceVariant: colors[scheme].muted,
-    elevation: mapValues(base.colors.elevation, () => colors[scheme].surface),
+    ...DefaultTheme.colors,
+    primary: palette.accent,
+    onPrimary: palette.surface,
+    primaryContainer: palette['accent-tint'],
+    onPrimaryContainer: palette.ink,
+    surface: palette.surface,
+    onSurface: palette.ink,
+    onSurfaceVariant: palette.muted,
+    elevation: mapValues(DefaultTheme.colors.elevation, () => palette.surface),
   },
 }));
 

@@ -6,6 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppShortcuts } from '@/components/palette/AppShortcuts';
 import { DrawerContent } from '@/components/shell/DrawerContent';
@@ -52,46 +53,49 @@ export function Navigator() {
   );
 
   return (
-    <NavigationContainer
-      ref={navigator}
-      linking={linking}
-      theme={theme}
-      documentTitle={{
-        formatter: (_options, route) => `${t(`routes.${routeNamed(route?.name)}`)} · ${t('common.appName')}`,
-      }}
-    >
-      <NavigatorContext value={navigator}>
-        <FrameContext value={frame}>
-          <DialogHost>
-            <AppShortcuts />
-            <Drawer.Navigator
-              backBehavior="fullHistory"
-              UNSTABLE_router={withDetailHistory}
-              drawerContent={({ state }) => (
-                <DrawerContent
-                  current={routeNamed(state.routes[state.index]?.name)}
-                  isShown={isDesk || getDrawerStatusFromState(state) === 'open'}
-                />
-              )}
-              screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
-              screenOptions={{
-                headerShown: false,
-                drawerType: isDesk ? 'permanent' : 'front',
-                drawerStyle: { width: isDesk ? 264 : 288 },
-                overlayColor: colors.scrim,
-                overlayAccessibilityLabel: t('shell.closeMenu'),
-              }}
-            >
-              {keysOf(routes).map((name) => (
-                <Drawer.Screen key={name} name={name}>
-                  {() => screens[name]}
-                </Drawer.Screen>
-              ))}
-            </Drawer.Navigator>
-            <ConflictWatch />
-          </DialogHost>
-        </FrameContext>
-      </NavigatorContext>
-    </NavigationContainer>
+    <GestureHandlerRootView>
+      <NavigationContainer
+        ref={navigator}
+        linking={linking}
+        theme={theme}
+        documentTitle={{
+          formatter: (_options, route) =>
+            `${t(`routes.${routeNamed(route?.name)}`)} · ${t('common.appName')}`,
+        }}
+      >
+        <NavigatorContext value={navigator}>
+          <FrameContext value={frame}>
+            <DialogHost>
+              <AppShortcuts />
+              <Drawer.Navigator
+                backBehavior="fullHistory"
+                UNSTABLE_router={withDetailHistory}
+                drawerContent={({ state }) => (
+                  <DrawerContent
+                    current={routeNamed(state.routes[state.index]?.name)}
+                    isShown={isDesk || getDrawerStatusFromState(state) === 'open'}
+                  />
+                )}
+                screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+                screenOptions={{
+                  headerShown: false,
+                  drawerType: isDesk ? 'permanent' : 'front',
+                  drawerStyle: { width: isDesk ? 264 : 288 },
+                  overlayColor: colors.scrim,
+                  overlayAccessibilityLabel: t('shell.closeMenu'),
+                }}
+              >
+                {keysOf(routes).map((name) => (
+                  <Drawer.Screen key={name} name={name}>
+                    {() => screens[name]}
+                  </Drawer.Screen>
+                ))}
+              </Drawer.Navigator>
+              <ConflictWatch />
+            </DialogHost>
+          </FrameContext>
+        </NavigatorContext>
+      </NavigationContainer>
+    </GestureHandlerRootView>
   );
 }

@@ -10,18 +10,40 @@ import { useStores } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { WorkspaceContext } from '@/context/workspace';
 import { errorInWords } from '@/domain/wording/errors';
+import { useFetched } from '@/hooks/useFetched';
+import { useHasPainted } from '@/hooks/useHasPainted';
+import type { Stage } from '@/store/launch';
 
-import { Navigator } from './Navigator';
+/** The modules are half of the download. The first launch shows without them, and fetches them meanwhile. */
+function useModules({ name }: Stage) {
+  const isWanted = useHasPainted(name === 'firstLaunch') || name === 'open';
+  // React's `lazy` would keep the skeleton up for 300 ms, however soon they arrive.
+  return useFetched(async () => (isWanted ? import('./Navigator') : undefined), isWanted);
+}
 
 /** What the app shows at each stage of opening the device's workspace. */
 export function Stages() {
   const wording = useWording();
   const { t } = wording;
   const { stage, start } = useStore(useStores().launch);
+  const modules = useModules(stage);
+
+  const loading = <Skeleton label={t('shell.loading')} />;
+  const failure = (error: unknown, retry: () => unknown) => (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('shell.cannotOpen')}
+      text={errorInWords(error, wording)}
+    >
+      <Button variant="primary" label={t('common.retry')} onPress={retry} />
+      {stage.name === 'failed' && <RestoreButton />}
+    </EmptyState>
+  );
 
   switch (stage.name) {
     case 'loading':
-      return <Skeleton label={t('shell.loading')} />;
+      return loading;
     case 'firstLaunch':
       return <FirstLaunch {...stage} />;
     case 'elsewhere':
@@ -31,18 +53,10 @@ export function Stages() {
         </EmptyState>
       );
     case 'failed':
-      return (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('shell.cannotOpen')}
-          text={errorInWords(stage.error, wording)}
-        >
-          <Button variant="primary" label={t('common.retry')} onPress={start} />
-          <RestoreButton />
-        </EmptyState>
-      );
+      return failure(stage.error, start);
     case 'open': {
+      if (!modules.value) return modules.error ? failure(modules.error, modules.reload) : loading;
+      const { Navigator } = modules.value;
       const { info, sync } = stage.workspace;
       return (
         <WorkspaceContext key={info.database} value={stage.workspace}>

@@ -1,24 +1,10 @@
 import { useState } from 'react';
 import { type LayoutRectangle, ScrollView, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-
-import { useColors } from '@/context/appearance';
 
 import type { Option } from './Segments';
 import { Tap } from './Tap';
 import { Text } from './Text';
-
-const slide = { duration: 160 };
-
-function Underline({ x, width }: LayoutRectangle) {
-  const { accent } = useColors();
-  const position = useAnimatedStyle(() => ({ left: withTiming(x, slide), width: withTiming(width, slide) }));
-  return (
-    <Animated.View
-      style={[{ position: 'absolute', bottom: 0, height: 2, backgroundColor: accent }, position]}
-    />
-  );
-}
+import { Underline } from './Underline';
 
 interface Props<Value> {
   tabs: readonly Option<Value>[];
