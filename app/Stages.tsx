@@ -12,11 +12,11 @@ import { WorkspaceContext } from '@/context/workspace';
 import { errorInWords } from '@/domain/wording/errors';
 import { useFetched } from '@/hooks/useFetched';
 import { useHasPainted } from '@/hooks/useHasPainted';
-import type { Stage } from '@/store/launch';
 
 /** The modules are half of the download. The first launch shows without them, and fetches them meanwhile. */
-function useModules({ name }: Stage) {
-  const isWanted = useHasPainted(name === 'firstLaunch') || name === 'open';
+function useModules() {
+  const { stage, hasFoundWorkspace = false } = useStore(useStores().launch);
+  const isWanted = useHasPainted(stage.name !== 'loading') || hasFoundWorkspace;
   // React's `lazy` would keep the skeleton up for 300 ms, however soon they arrive.
   return useFetched(async () => (isWanted ? import('./Navigator') : undefined), isWanted);
 }
@@ -26,7 +26,7 @@ export function Stages() {
   const wording = useWording();
   const { t } = wording;
   const { stage, start } = useStore(useStores().launch);
-  const modules = useModules(stage);
+  const modules = useModules();
 
   const loading = <Skeleton label={t('shell.loading')} />;
   const failure = (error: unknown, retry: () => unknown) => (

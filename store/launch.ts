@@ -28,6 +28,8 @@ export type SignOutKind = 'here' | 'everywhere' | 'erase';
 
 interface LaunchState {
   stage: Stage;
+  /** True from the moment that the start finds a workspace to read. */
+  hasFoundWorkspace?: boolean;
   /** The device's standalone workspace, which stays while a server's is open. */
   standalone?: WorkspaceInfo;
   start: (options?: { takeOver: boolean }) => Promise<void>;
@@ -79,7 +81,7 @@ export const createLaunchStore = (device: Database, services: Services) =>
 
     async function storedStage(): Promise<Stage> {
       const { standalone, last } = await pointers.read();
-      set({ standalone });
+      set({ standalone, hasFoundWorkspace: Boolean(last ? last.token : standalone) });
       if (last?.token) {
         const session = createSession(last, services, {
           onSignedOut: () => void showSignIn(last, true),
