@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const variants = {
@@ -30,7 +31,7 @@ interface Props extends TextProps {
   color?: TextColor;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'caption' ? 'faint' : 'ink',
   className,
@@ -44,4 +45,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -35,14 +35,14 @@ export function VirtualList<Item>({
   renderItem,
   rowHeight,
   initialIndex,
-  startsWhole = initialIndex !== undefined,
+  startsWhole,
   endSpace = 0,
   ownKeys,
   ...props
 }: Props<Item>) {
   const [hasLoaded, setHasLoaded] = useState(false);
-  const isLong = items.length > firstRows;
-  const isWhole = useHasPainted(hasLoaded) || startsWhole || !isLong;
+  const canWait = items.length > firstRows && !startsWhole && !initialIndex;
+  const isWhole = useHasPainted(hasLoaded) || !canWait;
   // Given keys instead of items, it keeps those places when a save changes a row but not the order.
   const keys = useMemo(
     () => (isWhole ? items : items.slice(0, firstRows)).map(keyOf),

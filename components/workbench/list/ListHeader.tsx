@@ -7,7 +7,6 @@ import { present } from '@/domain/collections';
 import type { Selection } from '@/domain/lists/list';
 import { sortNameOf } from '@/domain/lists/select';
 import { useIsms } from '@/hooks/useIsms';
-import { useParams } from '@/hooks/useParams';
 
 import { type Register, type RegisterKind, useFrame } from '../register';
 
@@ -16,16 +15,22 @@ interface Props<K extends RegisterKind> {
   selection: Selection<K>;
   shownCount: number;
   creation: ButtonProps | undefined;
+  onSort: (name: string) => void;
 }
 
-export function ListHeader<K extends RegisterKind>({ register, selection, shownCount, creation }: Props<K>) {
+export function ListHeader<K extends RegisterKind>({
+  register,
+  selection,
+  shownCount,
+  creation,
+  onSort,
+}: Props<K>) {
   const { list, ListActions, ListMenu } = register;
   const kind: RegisterKind = list.kind;
   const { t } = useWording();
   const { listMenus } = useFrame();
   // Beside the drawer's button, a long title needs the room that "New" and the order would take.
   const isNarrow = useWidth() === 'tablet';
-  const [, setParams] = useParams();
   const total = useIsms().records.all(kind).length;
   const activeSort = list.sorts[sortNameOf(selection)];
 
@@ -57,7 +62,7 @@ export function ListHeader<K extends RegisterKind>({ register, selection, shownC
                 role="radio"
                 label={t(sort.label)}
                 checked={sort === activeSort}
-                onPress={() => setParams({ sort: name })}
+                onPress={() => onSort(name)}
               />
             ))}
           </Menu>

@@ -62,6 +62,7 @@ export function ListPane<K extends RegisterKind>({
           selection={selection}
           shownCount={shown.length}
           creation={isPhone ? undefined : creation}
+          onSort={(sort) => setFilters({ sort })}
         />
         {siblings && <SiblingTabs siblings={siblings} current={kind} />}
         {hasRecords && Summary && <Summary selection={selection} />}
