@@ -4,8 +4,8 @@ import { Tag } from '@/components/ui/Tag';
 import { RowText } from '@/components/workbench/list/Row';
 import type { RecordProps, Register } from '@/components/workbench/register';
 import { useWording } from '@/context/appearance';
-import { folderNames } from '@/domain/documents/folders';
 import { documentList, isPastReview } from '@/domain/documents/list';
+import { folderNames } from '@/domain/documents/path';
 import { useIsms } from '@/hooks/useIsms';
 
 import { DocumentForm } from './DocumentForm';

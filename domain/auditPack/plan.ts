@@ -1,6 +1,6 @@
 import type { Approval } from '@/domain/approvals/approval';
 import { present } from '@/domain/collections';
-import { folderNames } from '@/domain/documents/folders';
+import { folderNames } from '@/domain/documents/path';
 import { Failure } from '@/domain/failure';
 import { inNumberOrder, sortedBy } from '@/domain/lists/sorting';
 import type { StoredFile } from '@/domain/records/files';

@@ -3,7 +3,7 @@ import { choice, date, internal, line, link, links, preset, required, text } fro
 import { files } from '@/domain/records/files';
 import type { RecordOf } from '@/domain/records/types';
 
-import { tidyPath } from './folders';
+import { tidyPath } from './path';
 
 const documentKinds = [
   'policy',

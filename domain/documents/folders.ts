@@ -4,6 +4,7 @@ import type { Records } from '@/domain/records/Records';
 import { type Edit, edit } from '@/domain/writing/edit';
 
 import type { Document } from './document';
+import { folderNames } from './path';
 
 export interface Folder {
   path: string;
@@ -20,12 +21,6 @@ interface Branch {
 }
 
 const newBranch = (): Branch => ({ branches: new Map(), documents: [], count: 0 });
-
-/** Takes a path as it is typed or pasted: with either slash, and with stray spaces. */
-export const folderNames = (path: string): string[] =>
-  present(path.split(/[/\\]/).map((name) => name.trim()));
-
-export const tidyPath = (path: string): string => folderNames(path).join('/');
 
 function grow(documents: readonly Document[]): Branch {
   const root = newBranch();
