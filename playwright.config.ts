@@ -2,8 +2,21 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './dev/chromium';
 
+/** Metro bundles the dev entry on its first request. */
+const bundling = 300_000;
+
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'production', testDir: 'test/browser' },
+    {
+      name: 'dev',
+      testDir: 'test/dev',
+      dependencies: ['production'],
+      timeout: 3 * bundling,
+      expect: { timeout: bundling },
+      use: { actionTimeout: bundling },
+    },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   timeout: 90_000,

@@ -2,10 +2,10 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// This folder is an npm workspace. Otherwise Expo would serve from here, and not find the app's lazy parts.
 const root = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [root];
-config.resolver.nodeModulesPaths = [path.join(root, 'node_modules')];
 
 module.exports = withNativeWind(config, {
   input: path.join(root, 'global.css'),
