@@ -15,14 +15,27 @@ import type { TaskView } from './useTasks';
 
 interface FilterProps {
   label: string;
-  /** Without the one that lets everything through, which is `undefined`. */
-  values: readonly string[];
+  /** Asked for when the menu opens. Without the one that lets everything through, which is `undefined`. */
+  values: () => readonly string[];
   value: string | undefined;
   inWords: (value?: string) => string;
   onChange: (value?: string) => void;
 }
 
-function Filter({ label, values, value, inWords, onChange }: FilterProps) {
+function Choices({ values, value, inWords, onChange }: FilterProps) {
+  return [undefined, ...values()].map((each) => (
+    <MenuItem
+      key={each ?? ''}
+      role="radio"
+      label={inWords(each)}
+      checked={each === value}
+      onPress={() => onChange(each)}
+    />
+  ));
+}
+
+function Filter(props: FilterProps) {
+  const { label, value, inWords } = props;
   return (
     <Menu
       label={label}
@@ -35,15 +48,7 @@ function Filter({ label, values, value, inWords, onChange }: FilterProps) {
         />
       )}
     >
-      {[undefined, ...values].map((each) => (
-        <MenuItem
-          key={each ?? ''}
-          role="radio"
-          label={inWords(each)}
-          checked={each === value}
-          onPress={() => onChange(each)}
-        />
-      ))}
+      <Choices {...props} />
     </Menu>
   );
 }
@@ -52,12 +57,15 @@ function PersonFilter({ view }: { view: TaskView }) {
   const { t } = useWording();
   const isms = useIsms();
   const actor = useActor();
-  const busy = isms.records.getMany('users', unique(allTasks(isms).map(({ personId }) => personId)));
-  const byName = sortedBy(busy, ({ displayName }) => alphabetical(displayName));
+  function people() {
+    const busy = isms.records.getMany('users', unique(allTasks(isms).map(({ personId }) => personId)));
+    const byName = sortedBy(busy, ({ displayName }) => alphabetical(displayName));
+    return unique([actor, ...byName].map(({ id }) => id));
+  }
   return (
     <Filter
       label={t('myWork.person')}
-      values={unique([actor, ...byName].map(({ id }) => id))}
+      values={people}
       value={view.personId}
       inWords={(id) => (id === actor.id ? t('myWork.me') : nameOf(id, isms.records) || t('myWork.everyone'))}
       onChange={(person) => view.filter({ person })}
@@ -73,7 +81,7 @@ export function TaskFilters({ view }: { view: TaskView }) {
       {overseesAll(actor) && <PersonFilter view={view} />}
       <Filter
         label={t('fields.kind')}
-        values={unique(view.ofAnyType.map(({ type }) => type))}
+        values={() => unique(view.ofAnyType.map(({ type }) => type))}
         value={view.type}
         inWords={(type) => (type ? option('myWork.types', type) || type : t('myWork.allTypes'))}
         onChange={(type) => view.filter({ type })}
