@@ -1,3 +1,6 @@
+// The app loads this late. Compiling it then would use up the test's time.
+import '@/app/Navigator';
+
 import { expect, test } from '@jest/globals';
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';

@@ -1,3 +1,6 @@
+// The app loads this late, and the drawer's library warns of a deprecation as it loads.
+import '@/app/Navigator';
+
 import { afterEach, beforeAll, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
