@@ -13,6 +13,7 @@ import { inServerMode } from './inServerMode';
 
 /** The conflicts, one after the other. */
 export function ConflictSheet({ sync, onClose }: { sync: Sync; onClose: () => void }) {
+  'use no memo'; // `conflictOf` answers differently for the same id once a colleague has saved again.
   const { t } = useWording();
   const toast = useToast();
   const ids = useStore(sync.status, (status) => status.conflict);
