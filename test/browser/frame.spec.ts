@@ -106,3 +106,25 @@ test('language and theme apply at once and are remembered', async ({ app, page }
   await expect(page.getByRole('link', { name: 'Risiken' })).toBeVisible();
   await expect(page.locator('html')).toHaveClass(/dark/);
 });
+
+test('a long list scrolls to its end, opens at a record far down, and shows a save there', async ({
+  app,
+  page,
+}) => {
+  const scenario = new Scenario();
+  for (let number = 1; number <= 300; number++) scenario.add('risks', { title: `Outage ${number}` });
+  await app.start(scenario, '/risks');
+  await app.row('R-001').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(app.row('Outage 300')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await app.row('Outage 299').click();
+  await expect(page).toHaveURL(/\/risks\/./);
+  await page.reload();
+  await expect(app.row('Outage 299')).toBeInViewport();
+  await app.fill('Title', 'Blackout');
+  await app.save();
+  await expect(app.row('Blackout')).toBeInViewport();
+});
