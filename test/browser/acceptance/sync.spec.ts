@@ -98,3 +98,20 @@ test('saving a form whose record a colleague has deleted asks first', async ({ s
   await app.press('Keep chosen values');
   await expect(app.row('R-001')).toContainText('Still needed');
 });
+
+test('an open conflict follows a colleague who saves once more', async ({ startTeam }) => {
+  const { device, logins } = await startTeam(twoRisks());
+  const [first, second] = [await device(logins.officer), await device(logins.officer)];
+  for (const app of [first, second]) await app.openModule('Risks');
+  await setOffline(second, true);
+  await retitle(second, 'R-001', 'My title');
+  await second.save();
+
+  for (const title of ['Their title', 'Their next title']) {
+    await setOffline(second, true);
+    await retitle(first, 'R-001', title);
+    await Promise.all([first.page.waitForResponse('**/sync/push'), first.save()]);
+    await setOffline(second, false);
+    await expect(second.dialog).toContainText(title);
+  }
+});
