@@ -9,6 +9,12 @@ import { planUndo } from '@/domain/writing/undo';
 
 import { measureStatus } from './measure';
 
+/** Answers with the next round. */
+function finish(id: string, scenario: Scenario) {
+  scenario.set('measures', id, { status: 'done' });
+  return scenario.records.where('measures', 'previousRoundId', id)[0];
+}
+
 afterEach(() => vi.unstubAllEnvs());
 
 test('a measure due on 15 March is not overdue at 23:30 that day in Los Angeles', () => {
@@ -52,6 +58,27 @@ test('finishing a recurring measure dates it and plans one next round for the sa
   });
   expect(more).toEqual([]);
   expect(scenario.get('risks', risk.id).measureIds).toEqual([id, next.id]);
+});
+
+test.each([
+  ['monthly', ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30', '2027-05-31']],
+  ['monthly', ['2027-01-30', '2027-02-28', '2027-03-30']],
+  ['monthly', ['2027-01-28', '2027-02-28', '2027-03-28']],
+  ['yearly', ['2028-02-29', '2029-02-28', '2030-02-28', '2031-02-28', '2032-02-29']],
+] as const)('a short month does not shift later rounds: %s, %j', (recurrence, days) => {
+  const scenario = new Scenario();
+  let round = scenario.add('measures', { title: 'Patch', recurrence, due: days[0] });
+  for (const day of days.slice(1)) {
+    round = finish(round.id, scenario);
+    expect(round.due).toBe(day);
+  }
+});
+
+test('a due date that was moved by hand sets a new rhythm', () => {
+  const scenario = new Scenario();
+  const first = scenario.add('measures', { title: 'Patch', recurrence: 'monthly', due: '2027-01-31' });
+  const { id } = scenario.set('measures', finish(first.id, scenario).id, { due: '2027-02-15' });
+  expect(finish(id, scenario).due).toBe('2027-03-15');
 });
 
 test('a next round answers no request for treatment, and such a request keeps nobody from finishing', () => {
