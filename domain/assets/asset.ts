@@ -1,4 +1,5 @@
 import { frameworkFields } from '@/domain/frameworks/fields';
+import { departure, departureFields } from '@/domain/frameworks/tkg/membership';
 import type { Description } from '@/domain/records/description';
 import {
   choice,
@@ -50,6 +51,7 @@ export const assetFields = {
   /** Fractional, so that reordering writes one record. Empty until the asset is first moved. */
   sortIndex: internal(number()),
   ...frameworkFields('assets'),
+  ...departureFields,
 };
 
 export type Asset = RecordOf<'assets'>;
@@ -74,7 +76,11 @@ export const assets: Description<'assets'> = {
   titleField: 'name',
   ownerField: 'ownerId',
 
-  settle: (change, { records }) => ({ ...liveLinks(change, records), ...abandonedOverrides(change.after) }),
+  settle: (change, context) => ({
+    ...liveLinks(change, context.records),
+    ...abandonedOverrides(change.after),
+    ...departure(change, context),
+  }),
 
   rules: ({ before, after }, records) => {
     const added = records.getMany(

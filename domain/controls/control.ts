@@ -1,4 +1,5 @@
 import { derived, unique } from '@/domain/collections';
+import { departure, departureFields } from '@/domain/frameworks/tkg/membership';
 import type { Description } from '@/domain/records/description';
 import { answer, choice, choices, line, preset, required, text } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/Records';
@@ -20,6 +21,7 @@ export const controlFields = {
   description: text(),
   /** Stays the same when a new edition of the catalogue renumbers the control. */
   externalId: line(),
+  ...departureFields,
 };
 
 export type Control = RecordOf<'controls'>;
@@ -27,6 +29,7 @@ export type Control = RecordOf<'controls'>;
 export const controls: Description<'controls'> = {
   fields: controlFields,
   titleField: 'title',
+  settle: departure,
   rules: ({ after }, records) => [
     after.applicable === false &&
       isEmpty(after.justification) && { field: 'justification', code: 'exclusionNeedsReason' },

@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/calendar';
+import { departure, departureFields } from '@/domain/frameworks/tkg/membership';
 import type { Description } from '@/domain/records/description';
 import { choice, date, line, link, links, managed, preset, required, text } from '@/domain/records/fields';
 import type { RecordOf } from '@/domain/records/types';
@@ -19,6 +20,7 @@ export const measureFields = {
   completedOn: date(),
   recurrence: choice('measures.recurrences', recurrences),
   previousRoundId: managed(link('measures')),
+  ...departureFields,
 };
 
 export type Measure = RecordOf<'measures'>;
@@ -28,8 +30,9 @@ export const measures: Description<'measures'> = {
   numbering: { field: 'ref', prefix: 'M' },
   titleField: 'title',
   ownerField: 'responsibleId',
-  settle: (change, { today }) => ({
-    completedOn: completionDay(change, ({ status }) => status === 'done', today),
+  settle: (change, context) => ({
+    completedOn: completionDay(change, ({ status }) => status === 'done', context.today),
+    ...departure(change, context),
   }),
   followUps: nextRound,
 };

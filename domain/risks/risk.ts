@@ -1,5 +1,6 @@
 import { present } from '@/domain/collections';
 import { frameworkFields } from '@/domain/frameworks/fields';
+import { departure, departureFields } from '@/domain/frameworks/tkg/membership';
 import type { Description } from '@/domain/records/description';
 import { choice, date, internal, line, link, links, managed, preset, text } from '@/domain/records/fields';
 import type { RecordOf } from '@/domain/records/types';
@@ -28,6 +29,7 @@ export const riskFields = {
   /** Renewed whenever the assessment changes, so that changing it back revives no acceptance. */
   assessmentId: internal(line()),
   ...frameworkFields('risks'),
+  ...departureFields,
 };
 
 export type Risk = RecordOf<'risks'>;
@@ -41,6 +43,6 @@ export const risks: Description<'risks'> = {
       ' – ',
     ) || risk.ref,
   ownerField: 'ownerId',
-  settle: settleRisk,
+  settle: (change, context) => ({ ...settleRisk(change, context), ...departure(change, context) }),
   rules: riskRules,
 };

@@ -1,5 +1,5 @@
 import { dayOf } from '@/domain/calendar';
-import { derived } from '@/domain/collections';
+import { derived, unique } from '@/domain/collections';
 import { inNumberOrder } from '@/domain/lists/sorting';
 import type { Isms, Records } from '@/domain/records/Records';
 import { type Entry, entryOf } from '@/domain/records/types';
@@ -7,25 +7,20 @@ import { sameAt } from '@/domain/records/values';
 import { scopeOf, scopeVersionsOf } from '@/domain/scope/scope';
 
 import { fieldsAddedBy } from '../chosen';
-import { assetsOf } from '../risks';
-
-const conceptKinds = ['assets', 'risks', 'controls', 'measures'] as const;
+import { belongsToConcept, conceptKinds } from './membership';
 
 /** The records that the security concept draws on. An operator's ISMS may cover much else. */
 export const conceptContents = derived((records: Records) => {
-  const { tkgCatalogue } = scopeOf(records);
-  const risks = inNumberOrder('risks', records).filter(
-    (risk) => risk.tkgConcerns.length > 0 || assetsOf(risk, records).some((asset) => asset.criticalComponent),
-  );
-  const controls = inNumberOrder('controls', records).filter(
-    ({ catalogue }) => tkgCatalogue !== '' && catalogue === tkgCatalogue,
+  const risks = inNumberOrder('risks', records).filter((each) => belongsToConcept.risks(each, records));
+  const controls = inNumberOrder('controls', records).filter((each) =>
+    belongsToConcept.controls(each, records),
   );
   const measureIds = new Set([
     ...risks.flatMap((risk) => risk.measureIds),
     ...controls.flatMap((control) => records.where('measures', 'controlIds', control.id).map(({ id }) => id)),
   ]);
   return {
-    assets: inNumberOrder('assets', records).filter((asset) => asset.criticalComponent),
+    assets: inNumberOrder('assets', records).filter((each) => belongsToConcept.assets(each, records)),
     risks,
     controls,
     measures: inNumberOrder('measures', records).filter(({ id }) => measureIds.has(id)),
@@ -45,7 +40,7 @@ function hasScopeChanged(isLater: (record: { updatedAt: string }) => boolean, re
   );
 }
 
-/** What was added to the concept, edited or deleted after the day on which it was submitted. */
+/** What was added to the concept, edited, deleted or taken out of it after the day on which it was submitted. */
 export function changedSinceSubmission({ records }: Isms): Entry[] {
   const scope = records.get('scope', 'scope');
   const submittedOn = scope?.submittedOn;
@@ -57,11 +52,16 @@ export function changedSinceSubmission({ records }: Isms): Entry[] {
       .stored.filter((record) => record.deleted && isLater(record))
       .map((record) => entryOf(kind, { ...record, deleted: false })),
   );
-  const contents = conceptContents(records.with(deletedSince));
+  const withDeleted = records.with(deletedSince);
+  const contents = conceptContents(withDeleted);
   return [
     ...(hasScopeChanged(isLater, records) ? [entryOf('scope', scope)] : []),
-    ...conceptKinds.flatMap((kind) =>
-      [...contents[kind]].filter(isLater).map((record) => entryOf(kind, record)),
-    ),
+    ...conceptKinds.flatMap((kind) => {
+      const edited = [...contents[kind]].filter(isLater);
+      const takenOut = withDeleted
+        .all(kind)
+        .filter(({ leftConceptOn }) => (leftConceptOn ?? '') > submittedOn);
+      return unique([...edited, ...takenOut]).map((record) => entryOf(kind, record));
+    }),
   ];
 }

@@ -14,6 +14,8 @@ function operator() {
   scenario.add('risks', { title: 'Outage', assetId: router.id });
   return {
     scenario,
+    router,
+    control,
     measure: scenario.add('measures', { title: 'Second path', controlIds: [control.id] }),
     tapping: scenario.add('risks', { title: 'Tapping', tkgConcerns: ['secrecy'] }),
     pool: scenario.add('risks', { title: 'Pool closes' }),
@@ -28,6 +30,25 @@ test('the security concept holds what concerns the network, and nothing else of 
     [{ Title: 'Second path' }],
   ]);
 });
+
+test.each([
+  ['assets', 'router', { criticalComponent: false }, 'Router'],
+  ['risks', 'tapping', { tkgConcerns: [] }, 'Tapping'],
+  ['controls', 'control', { catalogue: 'Other', title: 'Redundancy' }, 'Redundancy'],
+  ['measures', 'measure', { controlIds: [] }, 'Second path'],
+] as const)(
+  'one of the %s that leaves the concept counts until the next submission',
+  (kind, name, values, title) => {
+    const { scenario, ...held } = operator();
+    scenario.set('scope', 'scope', { submittedOn: '2027-01-08' });
+    scenario.on('2027-02-01').set(kind, held[name].id, values);
+    expect(verdictOn('tkg.unchanged', scenario)).toEqual(['open', title]);
+
+    scenario.set('scope', 'scope', { submittedOn: '2027-02-01' });
+    scenario.on('2027-03-01').set(kind, held[name].id, { description: 'No longer part of the network' });
+    expect(verdictOn('tkg.unchanged', scenario)).toEqual(['met']);
+  },
+);
 
 test('only what the concept holds counts as changed since submission, deletions included', () => {
   const { scenario, measure, tapping, pool } = operator();
