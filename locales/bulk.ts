@@ -51,6 +51,6 @@ export const bulk = {
   ],
   duplicate: ['Duplicate', 'Duplizieren'],
   copyOf: ['{{title}} (copy)', '{{title}} (Kopie)'],
-  notCopied: ['Not duplicated', 'Nicht dupliziert'],
+  notCopied: ['Nothing copied', 'Nichts übernommen'],
   draftFirst: ['Save or discard this draft first.', 'Speichern oder verwerfen Sie zuerst diesen Entwurf.'],
 } satisfies Texts;

@@ -6,7 +6,7 @@ import { useWorkspace } from '@/context/workspace';
 import { saveAsTemplate, templateValues } from '@/domain/assets/assetTemplate';
 import { mayAdd } from '@/domain/permissions/grants';
 import { useActor } from '@/hooks/useActor';
-import { useOpen } from '@/hooks/useOpen';
+import { useOpenCopy } from '@/hooks/useOpenCopy';
 import { useWrite } from '@/hooks/useWrite';
 
 import { TemplateSheet } from './TemplateSheet';
@@ -28,11 +28,11 @@ export function ChooseTemplate(look: Pick<ButtonProps, 'variant' | 'className'>)
 export function ApplyTemplate() {
   const { isms } = useWorkspace();
   const editor = useEditor();
-  const open = useOpen();
+  const openCopy = useOpenCopy();
 
   async function apply() {
     const template = (await editor.save()) && isms.getState().records.get('assetTemplates', editor.id);
-    if (template) open.newRecord('assets', templateValues(template));
+    if (template) openCopy('assets', templateValues(template));
   }
   return editor.isNew ? null : <FromTemplateButton onPress={apply} />;
 }

@@ -14,19 +14,19 @@ import { assetTemplateList } from '@/domain/assets/list';
 import { selection } from '@/domain/lists/list';
 import { select } from '@/domain/lists/select';
 import { useIsms } from '@/hooks/useIsms';
-import { useOpen } from '@/hooks/useOpen';
+import { useOpenCopy } from '@/hooks/useOpenCopy';
 
 import { TemplateRow, templateRowHeight } from './TemplateRow';
 
 export function TemplateSheet({ onClose }: { onClose: () => void }) {
   const { t } = useWording();
-  const open = useOpen();
+  const openCopy = useOpenCopy();
   const [query, setQuery] = useState('');
   const found = select(selection(assetTemplateList, { q: query }), useIsms());
 
   function apply(template: AssetTemplate) {
     onClose();
-    open.newRecord('assets', templateValues(template));
+    openCopy('assets', templateValues(template));
   }
   const renderItem = (template: AssetTemplate) => (
     <Tap onPress={() => apply(template)} className="mx-3 rounded-2xl web:hover:bg-drawer">

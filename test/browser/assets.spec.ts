@@ -110,3 +110,26 @@ test.describe('by touch', () => {
     expect(await heightOf(app, 'Orders')).toBeLessThan(await heightOf(app, 'Invoices'));
   });
 });
+
+test('neither a template nor a duplicate overwrites a new asset that was begun', async ({ app }) => {
+  const scenario = new Scenario();
+  scenario.add('assets', { name: 'Billing' });
+  scenario.add('assetTemplates', { name: 'Mail server' });
+  await app.start(scenario, '/assets/new');
+  await app.fill('Name', 'Half done');
+  async function applyTemplate() {
+    await app.press('New from template');
+    await app.press(/^Mail server/, app.dialog);
+  }
+
+  await applyTemplate();
+  await expect(app.message('Save or discard this draft first.')).toBeVisible();
+  await expect(app.field('Name')).toHaveValue('Half done');
+  await app.row('Billing').click();
+  await app.fromMenu('Record actions', 'Duplicate');
+  await expect(app.field('Name')).toHaveValue('Half done');
+
+  await app.press('Discard');
+  await applyTemplate();
+  await expect(app.field('Name')).toHaveValue('Mail server');
+});
