@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import { Scenario } from '@/dev/Scenario';
+import { accept } from '@/domain/risks/signing';
 
+import { downloadFrom } from './support/files';
 import { expect, test } from './support/team';
 
 test.describe('on a phone', () => {
@@ -57,8 +57,37 @@ test('an action is finished and verified from the list, and a next round reaches
   await app.press('Next month');
   await app.main.getByRole('checkbox', { name: 'Monday, 8 February 2027: 1 task' }).click();
   await expect(app.list('My work').getByRole('link')).toHaveText([/Patch.*M-002/]);
-  const download = app.page.waitForEvent('download');
-  await app.press('Export calendar (.ics)');
-  const file = await readFile(await (await download).path(), 'utf8');
+  const file = (await downloadFrom(app, 'Export calendar (.ics)')).bytes.toString();
   expect(file.match(/DTSTART.*/g)).toEqual(['DTSTART;VALUE=DATE:20270208']);
+});
+
+test('a report is logged, an acceptance renewed and a procedure approved from the list', async ({ app }) => {
+  const scenario = new Scenario({ today: '2026-01-20' });
+  const risk = scenario.add('risks', {
+    title: 'Flood',
+    likelihood: 2,
+    impact: 2,
+    resLikelihood: 2,
+    resImpact: 2,
+  });
+  scenario.write((context) => [accept(risk, 'Rare here.', context)]);
+  const awareAt = scenario.on('2027-01-07').context.now;
+  scenario.add('incidents', { title: 'Leak', awareAt, regimes: ['gdpr33'] });
+  scenario.on('2027-01-08').add('documents', { title: 'Onboarding', kind: 'procedure', address: 'Shelf 2' });
+  await app.start(scenario, '/my-work');
+
+  await app.press('Log report: Leak');
+  await app.fill('Reference', 'LDI 0042');
+  await app.press('Save', app.dialog);
+  await expect(app.main).toContainText('3 tasks');
+  await app.press('Renew: Flood');
+  await app.fill('Justification', 'Still rare.');
+  await app.press('Sign and accept');
+  await expect(app.main).toContainText('2 tasks');
+  await app.press('Approve: Onboarding');
+  await app.press('Sign and approve');
+  await expect(app.dialog).toBeHidden();
+
+  await app.page.reload();
+  await expect(app.list('My work').getByRole('link')).toHaveText([/Risk criteria/]);
 });
