@@ -2,8 +2,6 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type Ref, useCallback, useMemo, useState } from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 
-import { useHasPainted } from '@/hooks/useHasPainted';
-
 export type VirtualListRef = LegendListRef;
 
 interface Props<Item> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'> {
@@ -14,8 +12,8 @@ interface Props<Item> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'
   /** An estimate is enough. */
   rowHeight: number;
   initialIndex?: number;
-  /** For a list that is scrolled to some row as soon as it appears. */
-  startsWhole?: boolean;
+  /** The row that the list is about to be scrolled to through its `ref`. */
+  targetIndex?: number;
   /** Room at the end, such as for the floating button. */
   endSpace?: number;
   /** The keys that the list's screen binds itself. The arrow keys then move no focus here. */
@@ -23,8 +21,12 @@ interface Props<Item> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'
   ref?: Ref<VirtualListRef>;
 }
 
-/** Legend List works out a place for every row that it is given, so it gets the rest after the first paint. */
-const firstRows = 200;
+/**
+ * Legend List places every row that it is given, after each change of order or height.
+ * So while the list is near its top, it gets only these, and empty room stands for the rest.
+ */
+const firstRows = 1_000;
+const topRows = firstRows / 2;
 
 const itself = (key: string) => key;
 
@@ -35,19 +37,22 @@ export function VirtualList<Item>({
   renderItem,
   rowHeight,
   initialIndex,
-  startsWhole,
+  targetIndex = 0,
+  onScroll,
   endSpace = 0,
   ownKeys,
   ...props
 }: Props<Item>) {
-  const [hasLoaded, setHasLoaded] = useState(false);
-  const canWait = items.length > firstRows && !startsWhole && !initialIndex;
-  const isWhole = useHasPainted(hasLoaded) || !canWait;
+  const [hasLeftTop, setHasLeftTop] = useState(false);
+  // With too little room, a jump to the end would stop short of the last row.
+  const [tallest, setTallest] = useState(rowHeight);
+  const isWhole = hasLeftTop || targetIndex > topRows || initialIndex !== undefined;
   // Given keys instead of items, it keeps those places when a save changes a row but not the order.
   const keys = useMemo(
     () => (isWhole ? items : items.slice(0, firstRows)).map(keyOf),
     [items, keyOf, isWhole],
   );
+  const withheld = items.length - keys.length;
   const renderRow = useCallback(
     ({ index }: { index: number }) =>
       items[index] !== undefined && (
@@ -65,14 +70,21 @@ export function VirtualList<Item>({
         keyExtractor={itself}
         renderItem={renderRow}
         extraData={renderRow}
-        onLoad={() => setHasLoaded(true)}
+        onItemSizeChanged={({ size }) => {
+          if (withheld > 0 && size > tallest) setTallest((known) => Math.max(known, size));
+        }}
+        onScroll={(event) => {
+          const { y } = event.nativeEvent.contentOffset;
+          setHasLeftTop(y > (hasLeftTop ? 0 : topRows * rowHeight));
+          onScroll?.(event);
+        }}
         estimatedItemSize={rowHeight}
         initialScrollIndex={initialIndex}
         drawDistance={rowHeight}
         recycleItems
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingBottom: endSpace }}
+        contentContainerStyle={{ paddingBottom: withheld * tallest + endSpace }}
         {...props}
       />
     </View>

@@ -112,18 +112,18 @@ test('a long list scrolls to its end, opens at a record far down, and shows a sa
   page,
 }) => {
   const scenario = new Scenario();
-  for (let number = 1; number <= 300; number++) scenario.add('risks', { title: `Outage ${number}` });
+  for (let number = 1; number <= 1_300; number++) scenario.add('risks', { title: `Outage ${number}` });
   await app.start(scenario, '/risks');
   await app.row('R-001').hover();
   await expect(async () => {
-    await page.mouse.wheel(0, 50_000);
-    await expect(app.row('Outage 300')).toBeInViewport({ timeout: 500 });
+    await page.mouse.wheel(0, 500_000);
+    await expect(app.row('Outage 1300')).toBeInViewport({ timeout: 500 });
   }).toPass();
 
-  await app.row('Outage 299').click();
+  await app.row('Outage 1299').click();
   await expect(page).toHaveURL(/\/risks\/./);
   await page.reload();
-  await expect(app.row('Outage 299')).toBeInViewport();
+  await expect(app.row('Outage 1299')).toBeInViewport();
   await app.fill('Title', 'Blackout');
   await app.save();
   await expect(app.row('Blackout')).toBeInViewport();

@@ -18,13 +18,15 @@ export function useListView<K extends Kind, Item>(
   const ref = useRef<VirtualListRef>(null);
   const isPhone = useWidth() === 'phone';
 
+  const isSelected = (item: Item) => recordIdOf(item) === selectedId;
+  const targetIndex = selectedId ? items.findIndex(isSelected) : -1;
+
   const revealSelected = useEffectEvent(() => {
     if (!selectedId || isPhone || !ref.current) return;
-    const isSelected = (item: Item) => recordIdOf(item) === selectedId;
     // A tree may show a record several times. The row that was pressed is the one in view.
     const { start, end } = ref.current.getState();
     const inView = items.slice(start, end + 1).findIndex(isSelected);
-    const index = inView >= 0 ? start + inView : items.findIndex(isSelected);
+    const index = inView >= 0 ? start + inView : targetIndex;
     if (index >= 0) void ref.current.scrollIndexIntoView({ index, animated: false });
   });
   useEffect(() => {
@@ -32,5 +34,5 @@ export function useListView<K extends Kind, Item>(
   }, [selection]);
   useEffect(() => revealSelected(), [selectedId]);
 
-  return { ref, items, startsWhole: selectedId !== undefined, endSpace: isPhone ? 96 : 0 };
+  return { ref, items, targetIndex, endSpace: isPhone ? 96 : 0 };
 }
