@@ -4,6 +4,7 @@ import { type AnyValues, type Kind, valueAt } from '@/domain/records/types';
 import { idsIn } from '@/domain/records/values';
 import { type BacklinkChange, differingValues, type Draft, draftEdits } from '@/domain/writing/draft';
 
+import { draftKey } from './drafts';
 import type { Workspace } from './openWorkspace';
 
 const noDraft: Draft = { values: {}, backlinks: [] };
@@ -31,9 +32,9 @@ export function recordDraft(
   const base = (): AnyValues => ({ ...(stored() ?? blankValues(kind)), ...startingValues() });
   const shown = (draft = current()): AnyValues => ({ ...base(), ...draft.values });
 
-  function keep({ values, backlinks, openedWith = stored() && base() }: Draft) {
+  function keep({ values, backlinks, openedWith = stored() && base() }: Draft, under = key) {
     const isBlank = Object.keys(values).length === 0 && backlinks.length === 0;
-    drafts.getState().keep(key, isBlank ? undefined : { values, backlinks, openedWith });
+    drafts.getState().keep(under, isBlank ? undefined : { values, backlinks, openedWith });
   }
 
   return {
@@ -54,13 +55,13 @@ export function recordDraft(
       keep({ ...current(), backlinks: change.linked === isLinked ? rest : [...rest, change] });
     },
 
-    /** Keeps only what was typed while `saved` was being stored. */
+    /** Keeps only what was typed while `saved` was being stored. From now on, a new record's draft goes by its id. */
     settle(saved: Draft) {
       const typedSince = differingValues(kind, shown(), shown(saved));
-      keep({
-        values: typedSince,
-        backlinks: current().backlinks.filter((each) => !saved.backlinks.includes(each)),
-      });
+      const backlinks = current().backlinks.filter((each) => !saved.backlinks.includes(each));
+      const ownKey = draftKey(kind, id);
+      keep({ values: typedSince, backlinks }, ownKey);
+      if (key !== ownKey) keep(noDraft);
     },
   };
 }

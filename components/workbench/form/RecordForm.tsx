@@ -74,10 +74,8 @@ export function RecordForm<K extends Kind>({
         await trigger(undefined, { shouldFocus: true });
         return false;
       }
-      if (isNew) {
-        onCreated?.(id);
-        draft.clear();
-      } else draft.settle(saved);
+      if (isNew) onCreated?.(id);
+      draft.settle(saved);
       return true;
     }
 
