@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { TOTP } from 'otpauth';
 
 import { Scenario } from '@/dev/Scenario';
 import { pdfOf, storedPdf } from '@/test/support/files';
 
+import { downloadFrom, pickFiles } from './support/files';
 import { expect, submitSignIn, test } from './support/team';
 
 const [firstPassword, ownPassword] = ['harbour lantern quartz', 'meadow trombone eclipse'];
@@ -118,19 +117,11 @@ test('a backup fetches a colleague’s file, and moves with it into an empty org
   await source.openModule('Settings');
   await expect(source.button('Move a backup in')).toBeHidden();
   await source.press('Export backup');
-  const [download] = await Promise.all([source.page.waitForEvent('download'), source.press('Export')]);
+  const backup = await downloadFrom(source, 'Export');
 
   const target = await empty.device(empty.logins.officer);
   await target.openModule('Settings');
-  const [chooser] = await Promise.all([
-    target.page.waitForEvent('filechooser'),
-    target.press('Move a backup in'),
-  ]);
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: await readFile(await download.path()),
-  });
+  await pickFiles(target, 'Move a backup in', { 'backup.json': backup.bytes });
   await target.press('Move a backup in', target.dialog);
   await expect(target.message('Workspace moved in')).toBeVisible();
   const arrived = await (

@@ -1,6 +1,7 @@
 import { routes } from '@/constants/routes';
 import { reportScenario } from '@/test/support/reportScenario';
 
+import { downloadFrom } from './support/files';
 import { expect, test } from './support/fixtures';
 
 test('every screen and the PDF export run under the content policy, and a foreign script does not', async ({
@@ -15,7 +16,7 @@ test('every screen and the PDF export run under the content policy, and a foreig
   );
 
   await app.start(reportScenario().scenario, '/soa');
-  await Promise.all([page.waitForEvent('download', { timeout: 60_000 }), app.press('Export PDF')]);
+  await downloadFrom(app, 'Export PDF');
   for (const { path } of Object.values(routes)) await app.goto(`/${path.split('/:')[0]}`);
   expect(violations).toEqual([]);
 

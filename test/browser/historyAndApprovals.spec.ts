@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import { pagesOf } from '@/test/support/pdf';
 import { reportScenario } from '@/test/support/reportScenario';
 
+import { downloadFrom } from './support/files';
 import { expect, test } from './support/fixtures';
 
 test('the history names a change, and one tap shows the risk as it stood in November', async ({ app }) => {
@@ -54,8 +53,8 @@ test('release 1 of the SoA still prints as it was approved after more edits', as
     /A\.8\.13.*Before.*Data must survive.*After.*The insurer demands it/,
   );
 
-  const [download] = await Promise.all([page.waitForEvent('download'), app.press(/^Version 1.*PDF/)]);
-  const printed = (await pagesOf(await readFile(await download.path()))).join(' ');
+  const { bytes } = await downloadFrom(app, /^Version 1.*PDF/);
+  const printed = (await pagesOf(bytes)).join(' ');
   expect(printed).toMatch(/Erika Example \(Management\).*Data must survive/);
   expect(printed).not.toContain('insurer');
 });

@@ -1,13 +1,10 @@
 import { Scenario } from '@/dev/Scenario';
 
 import type { Bergfried } from './support/Bergfried';
+import { pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 
-async function chooseFile(app: Bergfried, path: string) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.press('Choose file');
-  await (await chooser).setFiles(path);
-}
+const chooseFile = (app: Bergfried, path: string) => pickFiles(app, 'Choose file', path);
 
 const option = (app: Bergfried, name: string) => app.dialog.getByRole('radio', { name, exact: true });
 

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { strFromU8, unzipSync } from 'fflate';
 
 import { onePixelPng, pdfOf, storedPdf } from '@/test/support/files';
@@ -7,15 +5,10 @@ import { pagesOf } from '@/test/support/pdf';
 import { reportScenario } from '@/test/support/reportScenario';
 
 import type { Bergfried } from './support/Bergfried';
+import { downloadFrom, pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 
-async function exported(app: Bergfried, button: string) {
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download', { timeout: 60_000 }),
-    app.press(button),
-  ]);
-  return readFile(await download.path());
-}
+const exported = async (app: Bergfried, button: string) => (await downloadFrom(app, button)).bytes;
 
 test('the SoA prints its text literally and whole, in the order of its identifiers', async ({ app }) => {
   const { scenario } = reportScenario();
@@ -60,10 +53,7 @@ test('a register offers its reports as filtered, and a record its own', async ({
 
 test('a logo must be an image, and then stands on the cover', async ({ app }) => {
   await app.start(reportScenario().scenario, '/settings');
-  async function choose(buffer: Buffer) {
-    const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('Choose logo')]);
-    await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
-  }
+  const choose = (bytes: Buffer) => pickFiles(app, 'Choose logo', { 'logo.png': bytes });
 
   await choose(Buffer.from('<html>'));
   await expect(app.message('“logo.png” is not a PNG or JPEG image.')).toBeVisible();

@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
-
 import { pdfOf } from '@/test/support/files';
 
 import type { Bergfried } from './support/Bergfried';
+import { downloadFrom, pickFiles } from './support/files';
 import { expect, test } from './support/team';
 
 async function attach(app: Bergfried, name: string, buffer: Buffer) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.press('Add file')]);
-  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer });
+  await pickFiles(app, 'Add file', { [name]: buffer });
   await app.button(`Remove ${name}`).waitFor();
   await app.save();
 }
@@ -35,11 +33,7 @@ test('a colleague sees who approved a policy and what changed since, and gets it
   await expect(auditor.detail.getByRole('group', { name: 'Changed since version 1' })).toContainText(
     /Removed.*First\.pdf.*Added.*Second\.pdf/,
   );
-  const [download] = await Promise.all([
-    auditor.page.waitForEvent('download'),
-    auditor.press('Save a copy of First.pdf'),
-  ]);
-  expect(await readFile(await download.path())).toEqual(approved);
+  expect((await downloadFrom(auditor, 'Save a copy of First.pdf')).bytes).toEqual(approved);
 
   await auditor.openTab('History');
   await expect(auditor.detail.getByRole('article').filter({ hasText: 'Management' })).toHaveCount(3);

@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
 import { Scenario } from '@/dev/Scenario';
 import { makerKeys } from '@/test/support/makerKeys';
 
+import { downloadFrom } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
 async function startAndWaitEightDays(app) {
@@ -31,9 +32,7 @@ test('check 7: eight days into the trial, edit buttons are disabled and PDF expo
 
   await app.openModule('SoA');
   await expect(app.button('New control')).toBeDisabled();
-  const download = page.waitForEvent('download');
-  await app.press('Export PDF');
-  expect(readFileSync(await (await download).path(), 'latin1')).toMatch(/^%PDF-/);
+  expect((await downloadFrom(app, 'Export PDF')).bytes.toString('latin1')).toMatch(/^%PDF-/);
 });
 
 test('a key from the licence tool unlocks the production build, and an altered, expired or test key does not', async ({

@@ -19,7 +19,7 @@ export async function pickFiles(
   );
 }
 
-export async function downloadFrom(app: Bergfried, button: string) {
+export async function downloadFrom(app: Bergfried, button: string | RegExp) {
   const [download] = await Promise.all([
     app.page.waitForEvent('download', { timeout: 60_000 }),
     app.press(button),
