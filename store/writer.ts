@@ -62,5 +62,3 @@ export function createWriter({ services, isms, actor, store }: WriterParts) {
 
   return { write, context, inTurn, close };
 }
-
-export type Writer = ReturnType<typeof createWriter>;

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
 
-export const steps = ['assets', 'threats', 'rating'] as const;
+const steps = ['assets', 'threats', 'rating'] as const;
 
 interface Props {
   step: (typeof steps)[number];

@@ -43,7 +43,7 @@ export function inNumberOrder<K extends Kind>(kind: K, records: Records): readon
   ) as typeof all;
 }
 
-export const byNumber = { label: 'list.sorts.number' } as const;
+const byNumber = { label: 'list.sorts.number' } as const;
 
 export const commonSorts = <K extends Kind>(kind: K) =>
   ({

@@ -2,7 +2,7 @@ import { keysOf } from '@/domain/collections';
 import { choice, link, links, rating, type ValuesOfFields } from '@/domain/records/fields';
 import { sameAt } from '@/domain/records/values';
 
-export const treatments = ['modify', 'retain', 'avoid', 'share'] as const;
+const treatments = ['modify', 'retain', 'avoid', 'share'] as const;
 
 /** "The risk's values": what an acceptance vouches for. Changing one of them ends it. */
 export const assessmentFields = {

@@ -11,7 +11,6 @@ export const threatFields = {
 };
 
 export type Threat = RecordOf<'threats'>;
-export type Vulnerability = RecordOf<'vulnerabilities'>;
 
 export const threats: Description<'threats'> = {
   fields: threatFields,

@@ -11,7 +11,7 @@ import { testServices } from './services';
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 /** A device whose storage can be made to fail from any write on. Each `start` is a new run of the app on it. */
-export function failingDevice() {
+function failingDevice() {
   const storage = memoryStorage();
   const saved: Bytes[] = [];
   let writesLeft = Infinity;
