@@ -4,8 +4,8 @@ import { derived, unique } from '@/domain/collections';
 import type { Records } from '@/domain/records/Records';
 import { isEmpty } from '@/domain/records/values';
 import { scoreOf } from '@/domain/risks/rating';
-import { isClosed } from '@/domain/risks/state';
 import type { Risk } from '@/domain/risks/risk';
+import { isClosed } from '@/domain/risks/state';
 
 import { openRisksOf } from '../risks';
 
