@@ -9,6 +9,7 @@ import { currentSince } from '@/domain/risks/criteria';
 import type { Wording } from '@/domain/wording/wording';
 import { sha256 } from '@/lib/blobs/sha256';
 import { type ZipEntry, zipParts } from '@/lib/files/zipParts';
+import { pause } from '@/lib/pause';
 
 import { readChanges, readFrozen, renderReport, type ReportMeans } from './reportFiles';
 
@@ -59,7 +60,7 @@ export async function saveAuditPack(
       const { path } = item;
       onProgress({ share: done / items.length, path });
       // Lets the screen show the progress before a report keeps the thread busy.
-      if (item.type === 'report') await new Promise((resume) => setTimeout(resume));
+      if (item.type === 'report') await pause();
       const content = await contentOf(item, means);
       if (signal.aborted) throw new Failure('auditPack.cancelled');
       if (content) {
