@@ -33,7 +33,12 @@ export function createDeviceLicence(
 
   async function status(): Promise<Stored> {
     const text = await database.getItem('licence');
-    return text ? (JSON.parse(text) as Stored) : keep({ trialStart: clock.now().toISOString() });
+    try {
+      return JSON.parse(text ?? '') as Stored;
+    } catch {
+      // Absent at the first launch, and undecryptable on a device that was set up from another's system backup.
+      return keep({ trialStart: clock.now().toISOString() });
+    }
   }
 
   return {
