@@ -1,3 +1,4 @@
+import { derived } from '@/domain/collections';
 import { shownFieldsOf } from '@/domain/frameworks/chosen';
 import { kinds } from '@/domain/records/descriptions';
 import { type LinkField, mayLeadTo } from '@/domain/records/links';
@@ -47,6 +48,11 @@ function matchingTargets(link: LinkField, pattern: RegExp, records: Records): Se
   return ids;
 }
 
+/** What the last word found in a list. With one more letter, only that needs to be read again. */
+const lastFinds = derived(
+  (_records: Records) => new WeakMap<object, { source: string; found: readonly RecordOf[] }>(),
+);
+
 /** Keeps the records that hold every word, in a text of their own or in the title of what they link. */
 export function search<K extends Kind>(
   kind: K,
@@ -59,14 +65,22 @@ export function search<K extends Kind>(
   const links = fields.filter((field): field is LinkField => field.type === 'link');
 
   return searchPatterns(query).reduce((remaining, pattern) => {
+    const last = lastFinds(records).get(remaining);
+    const possible = (
+      last && pattern.source.startsWith(last.source) ? last.found : remaining
+    ) as typeof remaining;
+    if (pattern.source === last?.source) return possible;
+
     const holdsWord = (text: string) => text !== '' && pattern.test(text);
     const leads = links
       .map((link) => ({ name: link.name, ids: matchingTargets(link, pattern, records) }))
       .filter(({ ids }) => ids.size > 0);
-    return remaining.filter(
+    const found = possible.filter(
       (record) =>
         texts.some((name) => holdsWord(valueAt(record, name) as string)) ||
         leads.some(({ name, ids }) => ids.has(valueAt(record, name))),
     );
+    lastFinds(records).set(remaining, { source: pattern.source, found });
+    return found;
   }, candidates);
 }
