@@ -17,7 +17,10 @@ const newest = `(
   select json_build_object('stamp', stamp, 'rev', rev) from versions where ${isOurs} order by stamp desc limit 1
 ) as newest`;
 
-/** Its end is found first, from the stamps alone, so that no plan reads or sorts the rows beyond it. */
+/**
+ * Its end is found first, from the stamps alone, so that no plan reads or sorts the rows beyond it. The limit is
+ * a subquery for the same reason: a planner that saw it exceed its estimate would sort the rest of the log.
+ */
 function stretchOf(chosen: string, column: '"row"' | 'history', isShown = 'true') {
   const items = column === 'history' ? `nullif(left(substr(text, 2), -1), '')` : 'text';
   const read = statement<Stretch>(`
@@ -35,7 +38,7 @@ function stretchOf(chosen: string, column: '"row"' | 'history', isShown = 'true'
         from versions
         where ${chosen} and stamp > $2 and stamp <= (
           select max(stamp)
-          from (select stamp from versions where ${chosen} and stamp > $2 order by stamp limit $3) stamps
+          from (select stamp from versions where ${chosen} and stamp > $2 order by stamp limit (select $3::bigint)) stamps
         )
       ) page
       where total - octet_length(text) < $4
