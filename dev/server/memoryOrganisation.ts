@@ -97,11 +97,12 @@ export function organisationTables(
       among: async (hashes) => hashes.filter((hash) => held().attachments.has(hash)),
     },
     moveParts: {
-      set: (index, json) => hold({ moveParts: new Map(held().moveParts).set(index, json) }),
-      get: async (index) => held().moveParts.get(index),
+      set: (index, lines) => hold({ moveParts: new Map(held().moveParts).set(index, lines) }),
+      before: async (length) =>
+        Array.from({ length }, (_, index) => held().moveParts.get(index) ?? []).flat(),
       total: async () => ({
         parts: held().moveParts.size,
-        bytes: [...held().moveParts.values()].reduce((bytes, json) => bytes + Buffer.byteLength(json), 0),
+        bytes: [...held().moveParts.values()].reduce((bytes, lines) => bytes + Buffer.byteLength(lines), 0),
       }),
       clear: () => hold({ moveParts: new Map() }),
     },

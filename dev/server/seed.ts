@@ -6,6 +6,7 @@ import { hashPassword } from '@/server/auth/passwords';
 import { sha256 } from '@/server/auth/secrets';
 import type { Context } from '@/server/context';
 import { carryIn } from '@/server/move/records';
+import { linesOf, stagedIn } from '@/server/move/staging';
 
 import { Scenario } from '../Scenario';
 
@@ -36,7 +37,7 @@ export async function seedOrganisation(
 ): Promise<{ id: string; logins: Logins }> {
   const passwordHash = await hashPassword(context, testPassword);
   return foundOrganisation(context, async (locked) => {
-    const workspace = { records: scenario.entries, history: scenario.history };
+    const workspace = stagedIn([linesOf({ records: scenario.entries, history: scenario.history })]);
     await locked.ledgers.open(locked, (ledger) => carryIn(ledger, workspace, locked.own.log));
     for (const bytes of files) await locked.own.attachments.add(sha256(bytes), bytes);
 

@@ -60,14 +60,14 @@ type Parsed<K extends Kind> =
   { record: RecordOf<K>; problem?: undefined } | { record?: undefined; problem: Problem };
 
 /** Reads a record from a file or the network. Missing fields are blank and unknown ones are left out. */
-export function parseRecord<K extends Kind>(kind: K, data: unknown): Parsed<K> {
+export function parseRecord<K extends Kind>(kind: K, data: unknown, stamp = data): Parsed<K> {
   if (typeof data !== 'object' || data === null) return { problem: { code: 'invalid' } };
   const given = data as AnyValues;
   const record: Record<string, unknown> = { ...templates.get(kind) };
   for (const { name } of fieldsOf(kind)) if (given[name] !== undefined) record[name] = given[name];
   for (const [name, isValid] of stampChecks) {
-    if (!isValid(given[name])) return { problem: { field: name, code: 'invalid' } };
-    record[name] = given[name];
+    record[name] = (stamp as AnyValues)[name];
+    if (!isValid(record[name])) return { problem: { field: name, code: 'invalid' } };
   }
   const [problem] = fieldProblems(kind, record);
   return problem ? { problem } : { record: record as unknown as RecordOf<K> };

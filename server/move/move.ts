@@ -10,6 +10,7 @@ import { refuseIfReadOnly } from '../licence';
 import type { Ledger } from '../sync/Ledger';
 import { type Locked, writeAs } from '../transactions';
 import { carryIn, parsePart } from './records';
+import { linesOf, stagedIn } from './staging';
 
 function refuseIfUsed({ records }: Ledger) {
   if (!isUnused(records)) throw new ApiError('organisationNotEmpty');
@@ -36,23 +37,19 @@ export async function addPart(
   { moveId, index }: Record<'moveId' | 'index', string>,
 ) {
   if (!/^\d+$/.test(index) || Number(index) >= moveLimits.parts) throw new ApiError('notFound');
-  const json = JSON.stringify(parsePart(part));
+  const lines = linesOf(parsePart(part));
   await writeAs(caller, async (locked) => {
     if (moveOf(locked, moveId).finished) throw new ApiError('organisationNotEmpty');
-    await locked.own.moveParts.set(Number(index), json);
+    await locked.own.moveParts.set(Number(index), lines);
     if ((await locked.own.moveParts.total()).bytes > moveLimits.bytes) throw new ApiError('tooLarge');
   });
 }
 
-async function joinedParts({ own: { moveParts } }: Locked, count: number): Promise<MovePart> {
+async function allParts({ own: { moveParts } }: Locked, count: number): Promise<string[]> {
   if ((await moveParts.total()).parts !== count) throw new ApiError('moveIncomplete');
-  const parts: MovePart[] = [];
-  while (parts.length < count) {
-    const json = await moveParts.get(parts.length);
-    if (!json) throw new ApiError('moveIncomplete');
-    parts.push(JSON.parse(json) as MovePart);
-  }
-  return { records: parts.flatMap((part) => part.records), history: parts.flatMap((part) => part.history) };
+  const parts = await moveParts.before(count);
+  if (parts.length !== count) throw new ApiError('moveIncomplete');
+  return parts;
 }
 
 /** Removes the person that was made for the officer's account, once their own has moved in. */
@@ -72,7 +69,7 @@ export const finishMove = (
     const { own, tables } = locked;
     if (moveOf(locked, moveId).finished) return profileOf(own, account);
 
-    const workspace = await joinedParts(locked, request.parts);
+    const workspace = await allParts(locked, request.parts).then(stagedIn);
     const { userId: wanted = account.userId } = request;
     const isFree = (await own.accounts()).every((each) => each.userId !== wanted);
     const userId = await locked.ledgers.open(locked, async (ledger) => {

@@ -1,6 +1,6 @@
 import type { MovePart } from '@/domain/api/move';
 import { isHistoryEntry } from '@/domain/backup/history';
-import { groupBy, present } from '@/domain/collections';
+import { present } from '@/domain/collections';
 import { describe, isKind } from '@/domain/records/descriptions';
 import type { Problem, Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
@@ -11,9 +11,7 @@ import { ApiError } from '../ApiError';
 import type { Log } from '../storage/Store';
 import { isReservedId } from '../sync/identity';
 import type { Ledger } from '../sync/Ledger';
-
-/** Few enough to go into the socket at once, and to let other calls take their turn in between. */
-const batchLength = 500;
+import { restamped, type Staged } from './staging';
 
 const invalid = (kind: Kind, id: unknown, problem: Problem) =>
   new ApiError('moveInvalid', { problem: { ...problem, kind, id: typeof id === 'string' ? id : '' } });
@@ -57,15 +55,16 @@ function verdictOn({ kind, record }: Entry, ledger: Ledger, after: Records): Ver
 }
 
 /** Adds a whole workspace, each record with its own history. People who are already there stay as they are. */
-export async function carryIn(ledger: Ledger, { records, history }: MovePart, log: Log): Promise<void> {
+export async function carryIn(ledger: Ledger, { records, histories }: Staged, log: Log): Promise<void> {
   const before = ledger.records;
-  const arriving = records.filter(({ kind, record }) => kind !== 'users' || !before.get('users', record.id));
-  const after = before.with(arriving);
-  const histories = groupBy(history, (entry) => entry.id);
-  for (const [index, entry] of arriving.entries()) {
-    if (index % batchLength === 0) await ledger.startSaving(log);
+  const arriving = records.filter(
+    ({ entry }) => entry.kind !== 'users' || !before.get('users', entry.record.id),
+  );
+  const after = before.with(arriving.map(({ entry }) => entry));
+  await ledger.mapWhileSaving(log, arriving, ({ entry, json }) => {
+    const { kind, record } = entry;
     const problem = verdictOn(entry, ledger, after);
-    if (problem) throw invalid(entry.kind, entry.record.id, problem);
-    ledger.add(entry, histories.get(entry.record.id) ?? []);
-  }
+    if (problem) throw invalid(kind, record.id, problem);
+    ledger.add(entry, histories.get(record.id) ?? [], (stamped) => restamped(json, stamped));
+  });
 }

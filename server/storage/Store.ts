@@ -49,8 +49,9 @@ export interface OrganisationTables {
     among(hashes: readonly string[]): Promise<string[]>;
   };
   moveParts: {
-    set(index: number, json: string): Promise<unknown>;
-    get(index: number): Promise<string | undefined>;
+    set(index: number, lines: string): Promise<unknown>;
+    /** In the order of their indexes. */
+    before(index: number): Promise<string[]>;
     total(): Promise<{ parts: number; bytes: number }>;
     clear(): Promise<unknown>;
   };

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Row } from '@/domain/api/sync';
 import { dayOf, type Instant } from '@/domain/calendar';
 import { cached } from '@/domain/collections';
-import { type HistoryEntry, historyEntry } from '@/domain/history/entry';
+import { historyEntry } from '@/domain/history/entry';
 import type { Role } from '@/domain/permissions/actor';
 import { withBlanks } from '@/domain/records/blanks';
 import { Records } from '@/domain/records/Records';
@@ -14,6 +14,9 @@ import { planOrRefuse } from '@/domain/writing/plan';
 import type { Tip, Version } from '../storage/model';
 import type { Log } from '../storage/Store';
 import { WorkingTable } from './WorkingTable';
+
+/** Few enough to go into the socket at once, and to let other calls take their turn in between. */
+const batchLength = 500;
 
 export interface Sources {
   now: () => Date;
@@ -61,6 +64,16 @@ export class Ledger {
     await Promise.race([this.saved, nextTurn()]);
   }
 
+  /** Works through many items, while the database stores what the earlier ones have added. */
+  async mapWhileSaving<Item, Result>(log: Log, items: readonly Item[], work: (item: Item) => Result) {
+    const results: Result[] = [];
+    for (const item of items) {
+      if (this.unsaved.length >= batchLength) await this.startSaving(log);
+      results.push(work(item));
+    }
+    return results;
+  }
+
   /** The log may hold more: versions that were superseded before the ledger first read it. */
   hasSeen(rev: string): boolean {
     return this.seen.has(rev);
@@ -77,27 +90,28 @@ export class Ledger {
     return new Date(Math.max(this.sources.now().getTime(), (this.tip?.stamp ?? 0) + 1)).toISOString();
   }
 
-  /** Takes a record that has been `put` and carries the `nextStamp`. */
-  append({ kind, record }: Entry, history: readonly HistoryEntry[], changeId: string | null = null): Version {
-    const row: Row = { collection: kind, id: record.id, rev: this.sources.newId(), data: record };
-    const version = {
-      stamp: this.advance(row).stamp,
-      recordId: row.id,
-      rev: row.rev,
-      changeId,
-      row: JSON.stringify(row),
-      history: JSON.stringify(history),
-    };
+  /** Takes a record that has been `put` and carries the `nextStamp`, and its history entries as JSON. */
+  append(
+    { kind, record }: Entry,
+    history: readonly string[],
+    changeId: string | null,
+    json = JSON.stringify(record),
+  ): Version {
+    const { id } = record;
+    const { stamp, rev } = this.advance({ collection: kind, id, rev: this.sources.newId(), data: record });
+    // Kinds and ids hold nothing that JSON would escape.
+    const row = `{"collection":"${kind}","id":"${id}","rev":"${rev}","data":${json}}`;
+    const version = { stamp, recordId: id, rev, changeId, row, history: `[${history.join()}]` };
     this.unsaved.push(version);
-    this.size += version.row.length;
+    this.size += row.length;
     return version;
   }
 
   /** Stamps and adds a record that has been checked. */
-  add({ kind, record }: Entry, history: readonly HistoryEntry[]): void {
+  add({ kind, record }: Entry, history: readonly string[], jsonOf?: (stamped: RecordOf) => string): void {
     const stamped = { ...record, updatedAt: this.nextStamp() };
     this.put(kind, record.id, stamped);
-    this.append(entryOf(kind, stamped), history);
+    this.append(entryOf(kind, stamped), history, null, jsonOf?.(stamped));
   }
 
   /** The server's own edits, with an officer's rights. The history names `by` in `role`. */
@@ -109,7 +123,8 @@ export class Ledger {
       today: dayOf(this.sources.now()),
       newId: this.sources.newId,
     });
-    for (const change of changes) this.add(entryOf(change.kind, change.after), [historyEntry(change, role)]);
+    for (const change of changes)
+      this.add(entryOf(change.kind, change.after), [JSON.stringify(historyEntry(change, role))]);
   }
 
   private advance({ id, rev, data }: Row): Tip {

@@ -44,7 +44,7 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>)
     if (!stored && baseRev !== null) return refused({ code: 'unknownRecord' });
 
     const stamp = { id, deleted: data.deleted ?? false, updatedAt: ledger.nextStamp(), updatedBy: actor.id };
-    const parsed = parseRecord(kind, { ...data, ...stamp });
+    const parsed = parseRecord(kind, data, stamp);
     if (parsed.problem) return refused(parsed.problem);
 
     const before = stored?.data;
@@ -56,7 +56,7 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>)
       ledger.put(kind, id, before);
       return refused(problem);
     }
-    const { row } = ledger.append(entryOf(kind, after), [historyEntry(change, actor.role)], changeId);
-    return applied(changeId, row);
+    const history = [JSON.stringify(historyEntry(change, actor.role))];
+    return applied(changeId, ledger.append(entryOf(kind, after), history, changeId).row);
   };
 }

@@ -29,7 +29,10 @@ async function judgeAll(locked: Locked, ledger: Ledger, { userId, role }: Accoun
     judge(change, { id: userId, role, mode: 'server', readOnly: isLate(change.data?.updatedAt) });
 
   const spend = replyBudget();
-  const firstRound = changes.map((change) => ({ change, first: spend(answerTo(change)) }));
+  const firstRound = await ledger.mapWhileSaving(locked.own.log, changes, (change) => ({
+    change,
+    first: spend(answerTo(change)),
+  }));
   // A queue holds one change for each record, so an early one can rest on a later one: it gets a second try.
   const lastApplied = firstRound.findLastIndex(({ first }) => first.outcome === 'applied');
   return firstRound.map(({ change, first }, index) => {

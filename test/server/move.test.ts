@@ -71,6 +71,22 @@ onBothStores((test) => {
     expect((await officer.save(adding('risks', {}))).data.updatedBy).toBe(me.id);
   });
 
+  test('any text arrives unchanged, in the record and in its history', async ({ officer }) => {
+    const { scenario, risk } = standalone();
+    const description = 'Größe\t„🔥“\n\u2028\ud800 \\u00e4 "updatedAt":"then"';
+    const changed = scenario.set('risks', risk.id, { description });
+    const move = await beginMove(officer, [
+      { records: [], history: [] },
+      { records: scenario.entries, history: scenario.history },
+    ]);
+    await move.finish({ parts: 2 });
+
+    const [row] = await officer.all('risks');
+    expect(row.data).toEqual({ ...changed, description, updatedAt: expect.stringMatching(/^2027/) });
+    const { entries } = await officer.call('GET /sync/history', { id: risk.id });
+    expect(entries.at(-1).fields.description).toEqual(['', description]);
+  });
+
   test('the officer cannot become a colleague', async ({ officer, owner }) => {
     const move = await beginMove(officer, standalone().parts);
     expect(await move.finish({ parts: 2, userId: owner.userId })).toMatchObject({ userId: officer.userId });

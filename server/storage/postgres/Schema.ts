@@ -15,7 +15,7 @@ export interface Schema {
   versions: Owned<Version>;
   rejections: Owned<Rejection>;
   attachments: Owned<{ hash: string; bytes: Uint8Array<ArrayBuffer> }>;
-  moveParts: Owned<{ index: number; json: string }>;
+  moveParts: Owned<{ index: number; lines: string }>;
   events: Owned<AccountLogEntry & { number: Generated<number> }>;
 }
 

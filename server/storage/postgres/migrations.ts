@@ -100,8 +100,16 @@ const first = sql`
 // A part is kept for seconds, and compressing it took most of the time of storing it.
 const plainMoveParts = sql`alter table move_parts alter "json" set storage external`;
 
+// Nor need it outlast a crash: a move that lacks a part is refused as incomplete, and is sent again.
+const movePartsAsLines = sql`
+  truncate move_parts;
+  alter table move_parts set unlogged;
+  alter table move_parts rename "json" to lines;
+`;
+
 /** Run in the order of their names. One that has been released is never changed. */
 export const migrations: Record<string, Migration> = {
   '001-first': { up: async (db) => void (await first.execute(db)) },
   '002-plain-move-parts': { up: async (db) => void (await plainMoveParts.execute(db)) },
+  '003-move-parts-as-lines': { up: async (db) => void (await movePartsAsLines.execute(db)) },
 };

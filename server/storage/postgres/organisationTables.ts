@@ -40,20 +40,22 @@ export function organisationTables(db: Database, organisationId: string): Organi
     },
 
     moveParts: {
-      set: (index, json) =>
+      set: (index, lines) =>
         db
           .insertInto('moveParts')
-          .values({ organisationId, index, json })
+          .values({ organisationId, index, lines })
           .onConflict((conflict) =>
-            conflict.columns(['organisationId', 'index']).doUpdateSet({ json: sql`excluded."json"` }),
+            conflict.columns(['organisationId', 'index']).doUpdateSet({ lines: sql`excluded.lines` }),
           )
           .execute(),
-      get: async (index) =>
-        (await moveParts().select('json').where('index', '=', index).executeTakeFirst())?.json,
+      before: async (index) =>
+        (await moveParts().select('lines').where('index', '<', index).orderBy('index').execute()).map(
+          ({ lines }) => lines,
+        ),
       total: () =>
         moveParts()
           .select(sql<number>`count(*)`.as('parts'))
-          .select(sql<number>`coalesce(sum(octet_length("json")), 0)`.as('bytes'))
+          .select(sql<number>`coalesce(sum(octet_length(lines)), 0)`.as('bytes'))
           .executeTakeFirstOrThrow(),
       clear: () => db.deleteFrom('moveParts').where(isOurs).execute(),
     },
