@@ -36,7 +36,8 @@ export function useRestore(file: PickedFile) {
       stepAfter,
     );
     void outcome.then(setStep);
-    return () => void outcome.then((reached) => (reached.name === 'ready' ? reached.restore.discard() : undefined));
+    return () =>
+      void outcome.then((reached) => (reached.name === 'ready' ? reached.restore.discard() : undefined));
   }, [attempt]);
   useEffect(() => () => files.removeCopies(), [files]);
 

@@ -29,15 +29,13 @@ export function requirementChecks(dice: Dice) {
         .map(({ id: controlId }) => ({ assetId, controlId })),
     );
   dice.scenario.write(
-    pairs
-      .slice(0, dice.counts.requirementChecks ?? 0)
-      .map((pair) =>
-        edit('requirementChecks', checkIdOf(pair), {
-          ...pair,
-          status: dice.oneOf(checkStatuses),
-          note: dice.prose(),
-        }),
-      ),
+    pairs.slice(0, dice.counts.requirementChecks ?? 0).map((pair) =>
+      edit('requirementChecks', checkIdOf(pair), {
+        ...pair,
+        status: dice.oneOf(checkStatuses),
+        note: dice.prose(),
+      }),
+    ),
   );
 }
 
