@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import pLimit from 'p-limit';
 
 import { indexPage } from '@/domain/auditPack/indexPage';
 import { type PackItem, type PackSource, planPack } from '@/domain/auditPack/plan';
@@ -45,6 +46,18 @@ async function contentOf(item: PackItem, means: ReportMeans) {
   return item.type === 'file' && hash !== item.file.hash ? undefined : { bytes, hash };
 }
 
+/** A browser writes workbooks in workers, so they can be made while the page draws the PDFs. */
+function startWorkbooks(items: readonly PackItem[], means: ReportMeans, signal: AbortSignal) {
+  const twoAtATime = pLimit(2);
+  const workbooks = items.filter((item) => item.type === 'report' && item.format === 'xlsx');
+  const started = new Map(
+    workbooks.map((item) => [item, twoAtATime(() => (signal.aborted ? undefined : contentOf(item, means)))]),
+  );
+  // A failure is reported when the pack reaches that workbook, and not before.
+  void Promise.allSettled(started.values());
+  return started;
+}
+
 /** Hands the audit pack to the user, and answers with the paths of what is missing from it. */
 export async function saveAuditPack(
   means: ReportMeans,
@@ -52,6 +65,7 @@ export async function saveAuditPack(
 ): Promise<string[]> {
   const source = await readSource(means, wording);
   const items = planPack(source);
+  const workbooks = startWorkbooks(items, means, signal);
   const missing = new Set<string>();
 
   async function* entries(): AsyncGenerator<ZipEntry> {
@@ -61,7 +75,7 @@ export async function saveAuditPack(
       onProgress({ share: done / items.length, path });
       // Lets the screen show the progress before a report keeps the thread busy.
       if (item.type === 'report') await pause();
-      const content = await contentOf(item, means);
+      const content = await (workbooks.get(item) ?? contentOf(item, means));
       if (signal.aborted) throw new Failure('auditPack.cancelled');
       if (content) {
         sums.push(`${content.hash}  ${path}\n`);
