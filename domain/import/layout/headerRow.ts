@@ -49,10 +49,11 @@ export function matchColumn(kind: Kind, target: Target, { text, group }: Header)
 const looksLikeData = (text: string) =>
   isRefLike(text) || /^\d[\d.,/: -]*$/.test(text) || splitLabel(text) !== undefined;
 
-function headerScore(kind: Kind, top: Table, index: number): number {
+/** Matching loosely is slow, so a row that could not reach `toBeat` even then scores nothing. */
+function headerScore(kind: Kind, top: Table, index: number, toBeat: number): number {
   const headers = headersAt(top, index);
   const known = headers.filter(({ text }) => isKnownHeader(kind, text)).length;
-  if (known === 0) return 0;
+  if (known === 0 || known + headers.length / 4 < toBeat) return 0;
   const likely = headers.filter(({ text }) =>
     targetsOf(kind).some((target) => matchHeader(kind, target, text)),
   ).length;
@@ -73,10 +74,13 @@ export function proposeHeaderRow(kind: Kind, table: Table): number {
   const top = { ...table, rows: table.rows.slice(0, headerDepth) };
   const fill = usualFill(table.rows);
   const fills = (count: number) => count > fill / 2;
-  const scores = top.rows.map((_, index) =>
-    fills(headersAt(top, index).filter(({ text }) => text).length) ? headerScore(kind, top, index) : 0,
-  );
-  const best = Math.max(0, ...scores);
+  let best = 0;
+  const scores = top.rows.map((_, index) => {
+    const isFull = fills(headersAt(top, index).filter(({ text }) => text).length);
+    const score = isFull ? headerScore(kind, top, index, best) : 0;
+    best = Math.max(best, score);
+    return score;
+  });
   const first = top.rows.findIndex((row) => fills(filledCells(row).length));
   // One known word far down is a value, such as an asset that is called "System".
   if (best >= 2 || (best > 0 && scores.indexOf(best) <= first + 1)) return scores.indexOf(best);
