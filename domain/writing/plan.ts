@@ -1,4 +1,4 @@
-import { cached, present } from '@/domain/collections';
+import { present } from '@/domain/collections';
 import { blankValues, describe } from '@/domain/records/descriptions';
 import { createNumberer, isNumberTaken } from '@/domain/records/numbering';
 import type { Verdict } from '@/domain/records/problem';
@@ -33,24 +33,12 @@ function mergedByRecord(edits: readonly Edit[]): Edit[] {
   return [...merged.values()];
 }
 
-const blankRecords = new Map<Kind, object>();
-
-/** With every key in place: copying an object is several times quicker than growing one. */
-const blankRecord = (kind: Kind) =>
-  cached(blankRecords, kind, () => ({
-    deleted: false,
-    ...blankValues(kind),
-    id: '',
-    updatedAt: '',
-    updatedBy: '',
-  }));
-
 function changeFor<K extends Kind>(
   { kind, id, values, arrives, isUpkeep }: Edit<K>,
   context: WriteContext,
 ): Change<K> {
   const before = context.records.stored(kind).get(id);
-  const edited: Record<string, unknown> = { ...((before ?? blankRecord(kind)) as object) };
+  const edited: Record<string, unknown> = { deleted: false, ...((before ?? blankValues(kind)) as object) };
   for (const [name, value] of Object.entries<unknown>(values)) {
     if (value !== undefined) edited[name] = typeof value === 'string' ? value.trim() : value;
   }
