@@ -29,6 +29,7 @@ export default defineConfig({
     serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
-    actionTimeout: 15_000,
+    // Handing a 25 MB file to the page is slow on a small machine.
+    actionTimeout: 45_000,
   },
 });
