@@ -13,6 +13,19 @@ textarea::placeholder {
   color: var(--faint);
 }
 
+/* In a low or much enlarged window, a head and a foot would leave no room between them. So they scroll along. */
+@media (max-height: 30rem) {
+  body main,
+  body [aria-modal] {
+    overflow-y: auto !important;
+  }
+
+  body main > *,
+  body [aria-modal] > * {
+    min-height: 36rem !important;
+  }
+}
+
 @media (prefers-reduced-motion: reduce) {
   body * {
     transition-duration: 0s !important;

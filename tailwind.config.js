@@ -5,6 +5,8 @@ const { fonts } = require('./constants/fonts');
 
 const mapEntries = (object, convert) => Object.fromEntries(Object.entries(object).map(convert));
 const variables = (palette) => mapEntries(palette, ([name, value]) => [`--${name}`, value]);
+/** Named in points and set in rem, so that text follows the browser's font size. */
+const inRem = (sizes) => Object.fromEntries(sizes.map((size) => [size, `${size / 16}rem`]));
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -14,6 +16,8 @@ module.exports = {
   theme: {
     colors: { ...fixedColors, ...mapEntries(palettes.light, ([name]) => [name, `var(--${name})`]) },
     fontFamily: mapEntries(fonts, ([name, family]) => [name, [family, 'sans-serif']]),
+    fontSize: inRem([11, 12, 13, 13.5, 14, 15, 16, 18, 24]),
+    lineHeight: inRem([17, 18, 19, 20, 21, 24, 30]),
     extend: {
       keyframes: { rise: { from: { transform: 'translateY(24px)' } } },
       animation: { rise: 'rise 140ms ease-in-out' },

@@ -9,7 +9,13 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { fixedColors, palettes } from '@/constants/colors';
 import { fonts } from '@/constants/fonts';
 import { useStores } from '@/context/app';
-import { ColorsContext, type Width, WidthContext, WordingContext } from '@/context/appearance';
+import {
+  ColorsContext,
+  TextScaleContext,
+  type Width,
+  WidthContext,
+  WordingContext,
+} from '@/context/appearance';
 import { mapValues } from '@/domain/collections';
 import { wordingFor } from '@/domain/wording/wording';
 
@@ -49,9 +55,15 @@ function widthFor(points: number): Width {
   return points >= 700 ? 'tablet' : 'phone';
 }
 
-/** Language, theme and width, for everything below. */
+/** A browser reports no font scale. Its setting shows in the size of a rem. */
+const remScale =
+  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
+
+/** Language, theme, width and text size, for everything below. Large text gets a narrower screen's layout. */
 export function Appearance({ children }: { children: ReactNode }) {
   const { language, theme } = useStore(useStores().preferences);
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.max(1, fontScale, remScale);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   // In a browser NativeWind sets its class only for a named scheme; on a device, naming one hides the system's.
@@ -63,11 +75,13 @@ export function Appearance({ children }: { children: ReactNode }) {
   return (
     <WordingContext value={wordingFor(language)}>
       <ColorsContext value={colors[scheme]}>
-        <WidthContext value={widthFor(useWindowDimensions().width)}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
-            {children}
-          </PaperProvider>
+        <WidthContext value={widthFor(width / textScale)}>
+          <TextScaleContext value={textScale}>
+            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+            <PaperProvider theme={paperThemes[scheme]} settings={paperSettings}>
+              {children}
+            </PaperProvider>
+          </TextScaleContext>
         </WidthContext>
       </ColorsContext>
     </WordingContext>

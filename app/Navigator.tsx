@@ -6,6 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppShortcuts } from '@/components/palette/AppShortcuts';
@@ -15,7 +16,7 @@ import { ConflictWatch } from '@/components/sync/ConflictSheet';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { FrameContext } from '@/components/workbench/register';
 import { isRouteName, type ParamList, routes } from '@/constants/routes';
-import { useColors, useWidth, useWording } from '@/context/appearance';
+import { useColors, useTextScale, useWidth, useWording } from '@/context/appearance';
 import { NavigatorContext } from '@/context/navigator';
 import { keysOf, mapValues } from '@/domain/collections';
 
@@ -36,6 +37,7 @@ export function Navigator() {
   const { t } = useWording();
   const colors = useColors();
   const isDesk = useWidth() === 'desk';
+  const drawerWidth = Math.min((isDesk ? 264 : 288) * useTextScale(), useWindowDimensions().width - 32);
   const navigator = useNavigationContainerRef<ParamList>();
   const theme = useMemo(
     () => ({
@@ -80,7 +82,7 @@ export function Navigator() {
                 screenOptions={{
                   headerShown: false,
                   drawerType: isDesk ? 'permanent' : 'front',
-                  drawerStyle: { width: isDesk ? 264 : 288 },
+                  drawerStyle: { width: drawerWidth },
                   overlayColor: colors.scrim,
                   overlayAccessibilityLabel: t('shell.closeMenu'),
                 }}

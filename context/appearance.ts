@@ -12,3 +12,6 @@ export const [WordingContext, useWording] = requiredContext<Wording>('wording');
 export const [ColorsContext, useColors] = requiredContext<Record<ColorName, string>>('colours');
 
 export const [WidthContext, useWidth] = requiredContext<Width>('width');
+
+/** How much larger than usual the user wants text, from 1 up. A fixed size that holds text is multiplied by it. */
+export const [TextScaleContext, useTextScale] = requiredContext<number>('text scale');

@@ -48,7 +48,7 @@ function ClausePicker({ title, chosen, onChange, onClose }: PickerProps) {
       <View>
         {[...clausesByChapter].map(([chapter, clauses]) => (
           <View key={chapter} className="flex-row flex-wrap items-start gap-x-2 border-t border-line py-1.5">
-            <View className="w-36">
+            <View className="min-w-36">
               <Checkbox
                 label={chapter === 'A' ? t('audits.annex') : t('audits.chapter', { chapter })}
                 value={hasAll(clauses)}

@@ -73,7 +73,7 @@ export function ChainBox({ stage, box, drawn, isStart }: Props) {
     >
       <View className="max-w-full flex-row flex-wrap items-center justify-center gap-x-1">
         {isRouteName(kind) && <Icon name={routes[kind].icon} size={14} color="accent" />}
-        <Text variant="tag" color="accent" className="!text-[11px]">
+        <Text variant="tag" color="accent" className="!text-11">
           {refOf(record) || t(`${kind}.one`)}
         </Text>
       </View>
@@ -81,7 +81,7 @@ export function ChainBox({ stage, box, drawn, isStart }: Props) {
         {title(kind, record, records)}
       </Text>
       {proven.length > 0 && (
-        <Text variant="caption" className="text-center !text-[11px]">
+        <Text variant="caption" className="text-center !text-11">
           {t('connections.evidenceFor', { refs: proven.map((other) => refOf(other.record)).join(', ') })}
         </Text>
       )}

@@ -25,7 +25,7 @@ export function ScaleCard({ scale }: { scale: 'likelihood' | 'impact' }) {
         const name = `step${step}` as const;
         return (
           <View key={step} className="flex-row items-start gap-3">
-            <View className="mt-7 h-10 w-10 items-center justify-center rounded-xl bg-accent-tint">
+            <View className="mt-7 min-h-10 min-w-10 items-center justify-center rounded-xl bg-accent-tint">
               <Text variant="heading" color="accent">
                 {step}
               </Text>

@@ -20,7 +20,7 @@ export function ThresholdMatrix({ threshold }: { threshold: number }) {
                 <View
                   key={column}
                   className={clsx(
-                    'h-7 flex-1 items-center justify-center rounded-lg border',
+                    'min-h-7 flex-1 items-center justify-center rounded-lg border',
                     isWithin ? 'border-success bg-success-tint' : 'border-field bg-field',
                   )}
                 >

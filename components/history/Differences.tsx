@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useWording } from '@/context/appearance';
+import { useTextScale, useWording } from '@/context/appearance';
 import { type Comparison, type Difference, differencesOf } from '@/domain/history/differences';
 import { useIsms } from '@/hooks/useIsms';
 
@@ -17,6 +17,7 @@ const sides = {
 
 function DifferenceLines({ label, before, after, isList }: Difference) {
   const { t } = useWording();
+  const textScale = useTextScale();
   const words = useMemo(
     () =>
       (isList ? undefined : diffWordsWithSpace(before, after, { maxEditLength })) ?? [
@@ -31,7 +32,7 @@ function DifferenceLines({ label, before, after, isList }: Difference) {
     if (isList && !text) return null;
     return (
       <View className="flex-row gap-2">
-        <Text variant="caption" className="w-[60px] pt-0.5">
+        <Text variant="caption" className="pt-0.5" style={{ minWidth: 60 * textScale }}>
           {t(`history.sides.${isList ? own : side}`)}
         </Text>
         <Text selectable color={text ? 'ink' : 'faint'} className="flex-1">

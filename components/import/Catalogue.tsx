@@ -29,7 +29,7 @@ function Lines({ title, lines }: { title: string; lines: readonly string[] }) {
         first={3}
         items={lines}
         keyOf={(line) => line}
-        renderItem={(line) => <Text className="py-2 !text-[13px]">{line}</Text>}
+        renderItem={(line) => <Text className="py-2 !text-13">{line}</Text>}
       />
     </Card>
   );

@@ -18,7 +18,7 @@ export function Welcome({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center gap-6 p-5"
     >
-      <View className="max-w-[440px] items-center gap-2">
+      <View className="max-w-[27.5rem] items-center gap-2">
         <Mark size={64} />
         <Text role="heading" aria-level={1} variant="title" className="mt-2">
           {t('common.appName')}
@@ -27,7 +27,7 @@ export function Welcome({ children }: { children: ReactNode }) {
           {t('launch.tagline')}
         </Text>
       </View>
-      <View className="w-full max-w-[460px] gap-4 rounded-[32px] border border-line bg-surface p-6">
+      <View className="w-full max-w-[28.75rem] gap-4 rounded-[32px] border border-line bg-surface p-6">
         {children}
       </View>
       <View role="radiogroup" aria-label={t('common.language')} className="flex-row gap-2">

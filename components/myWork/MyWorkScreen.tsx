@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { PageHeader, useGutter } from '@/components/ui/Page';
 import { Sheet } from '@/components/ui/Sheet';
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { useHasPainted } from '@/hooks/useHasPainted';
 
 import { Agenda } from './Agenda';
@@ -19,6 +19,7 @@ export function MyWorkScreen() {
   const { t } = useWording();
   const isPhone = useWidth() === 'phone';
   const [showsCalendar, setShowsCalendar] = useState(false);
+  const textScale = useTextScale();
   const view = useTasks();
   const hasPainted = useHasPainted();
 
@@ -57,7 +58,7 @@ export function MyWorkScreen() {
           <Agenda key={view.key} tasks={view.tasks} />
         </View>
         {!isPhone && (
-          <ScrollView className="w-[326px] grow-0" contentContainerClassName="pb-4">
+          <ScrollView className="grow-0" style={{ width: 326 * textScale }} contentContainerClassName="pb-4">
             {hasPainted && <Card>{calendar}</Card>}
           </ScrollView>
         )}

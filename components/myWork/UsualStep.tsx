@@ -1,10 +1,12 @@
+import { clsx } from 'clsx';
+
 import { ApproveSheet } from '@/components/approvals/ApproveSheet';
 import { ReportSheet } from '@/components/incidents/ReportSheet';
 import { SignatureSheet } from '@/components/risks/SignatureSheet';
 import { Button } from '@/components/ui/Button';
 import { useShowDialog } from '@/components/ui/DialogHost';
 import { Icon } from '@/components/ui/Icon';
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { monthsLater } from '@/domain/calendar';
 import type { Task } from '@/domain/myWork/task';
 import { mayAdd, mayEdit } from '@/domain/permissions/grants';
@@ -29,6 +31,7 @@ export function UsualStep({ task, title }: { task: Task; title: string }) {
   const write = useWrite();
   const showDialog = useShowDialog();
   const isDesk = useWidth() === 'desk';
+  const textScale = useTextScale();
   const mayChange = task.entry !== undefined && mayEdit(actor, task.entry, records);
 
   const button = (label: TextKey, onPress: () => unknown, isAllowed = mayChange) => (
@@ -37,7 +40,7 @@ export function UsualStep({ task, title }: { task: Task; title: string }) {
       name={`${t(label)}: ${title}`}
       disabled={!isAllowed}
       onPress={onPress}
-      className={isDesk ? 'min-w-[120px]' : '!max-w-[128px]'}
+      className={clsx(isDesk ? 'min-w-[7.5rem]' : textScale === 1 && '!max-w-32')}
     />
   );
   const sheetButton = (label: TextKey, sheet: Parameters<typeof showDialog>[0], isAllowed?: boolean) =>

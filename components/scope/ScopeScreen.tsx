@@ -12,7 +12,7 @@ import { RecordDetail } from '@/components/workbench/detail/RecordDetail';
 import { idOf } from '@/components/workbench/list/RecordList';
 import { DraftMark, RowButton, RowText } from '@/components/workbench/list/Row';
 import { routes } from '@/constants/routes';
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { scopeSubject } from '@/domain/approvals/approval';
 import { approvalsOf } from '@/domain/approvals/standing';
 import { mayAdd } from '@/domain/permissions/grants';
@@ -36,6 +36,7 @@ export function ScopeScreen() {
   const { records } = useIsms();
   const actor = useActor();
   const isPhone = useWidth() === 'phone';
+  const textScale = useTextScale();
   const inWords = useVersionWords();
   const [params, setParams] = useParams();
   const select = (version?: string) => setParams({ version });
@@ -70,8 +71,9 @@ export function ScopeScreen() {
         aria-label={t('scope.many')}
         className={clsx(
           'border-line bg-surface dark:bg-canvas',
-          showsDetail ? ['w-[42%] max-w-[372px] border-r', isPhone && 'hidden'] : 'flex-1',
+          showsDetail ? ['w-[42%] border-r', isPhone && 'hidden'] : 'flex-1',
         )}
+        style={showsDetail && { maxWidth: 372 * textScale }}
       >
         <View className="border-b border-line px-4 pb-2 pt-4">
           <PageHeader title={t('scope.many')} subtitle={t('scope.versions', { count: versions.length })} />

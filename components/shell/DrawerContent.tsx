@@ -56,11 +56,7 @@ const DrawerEntry = memo(function DrawerEntry({ name, active, takesFocus }: Entr
       )}
     >
       <Icon name={routes[name].icon} color={color} />
-      <Text
-        variant={active ? 'label' : 'body'}
-        color={color}
-        className="flex-1 !text-[13.5px] !leading-[17px]"
-      >
+      <Text variant={active ? 'label' : 'body'} color={color} className="flex-1 !text-13.5 !leading-17">
         {t(`routes.${name}`)}
       </Text>
     </Tap>
@@ -107,11 +103,7 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
           {groups.map(({ phase, names }) => (
             <View key={names[0]}>
               {phase && (
-                <Text
-                  variant="tag"
-                  color="faint"
-                  className="px-3.5 pt-1 !text-[11px] uppercase tracking-wider"
-                >
+                <Text variant="tag" color="faint" className="px-3.5 pt-1 !text-11 uppercase tracking-wider">
                   {t(`phases.${phase}`)}
                 </Text>
               )}

@@ -8,7 +8,7 @@ import { RecordList } from '@/components/workbench/list/RecordList';
 import { RowText } from '@/components/workbench/list/Row';
 import { TicksContext } from '@/components/workbench/list/ticks';
 import type { ListProps, RecordProps } from '@/components/workbench/register';
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import { cataloguesOf, lacksInclusionReason, lacksMeasure } from '@/domain/controls/control';
 import { controlFlags } from '@/domain/controls/list';
@@ -41,14 +41,21 @@ export function ControlRow({ record }: RecordProps<'controls'>) {
 type Column = 'identifier' | 'title' | 'applicable' | 'justification' | 'status' | 'measures';
 
 function Cells(cells: Record<Column, ReactNode>) {
+  const textScale = useTextScale();
   return (
     <View className="flex-row items-center gap-2 px-4 py-2">
-      <View className="w-[11%] min-w-[72px]">{cells.identifier}</View>
+      <View className="w-[11%]" style={{ minWidth: 72 * textScale }}>
+        {cells.identifier}
+      </View>
       <View className="flex-[1.6] pr-1">{cells.title}</View>
-      <View className="w-[86px]">{cells.applicable}</View>
+      <View style={{ width: 86 * textScale }}>{cells.applicable}</View>
       {cells.justification && <View className="flex-1 pr-2">{cells.justification}</View>}
-      <View className="w-[130px] items-start">{cells.status}</View>
-      <View className="w-20 items-start">{cells.measures}</View>
+      <View className="items-start" style={{ width: 130 * textScale }}>
+        {cells.status}
+      </View>
+      <View className="items-start" style={{ width: 80 * textScale }}>
+        {cells.measures}
+      </View>
     </View>
   );
 }
@@ -139,9 +146,13 @@ const likelyLayouts = { phone: 'rows', tablet: 'table', desk: 'wide' } as const;
 
 /** A table with as many columns as its pane has room for, and the usual rows where that is too few. */
 export function ControlTable({ register, ...list }: ListProps<'controls'>) {
+  const textScale = useTextScale();
   const [layout, setLayout] = useState<keyof typeof layouts>(likelyLayouts[useWidth()]);
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setLayout(layoutFor(nativeEvent.layout.width))}>
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setLayout(layoutFor(nativeEvent.layout.width / textScale))}
+    >
       {layout !== 'rows' && <TableHead isWide={layout === 'wide'} />}
       <RecordList key={String(layout === 'rows')} register={{ ...register, ...layouts[layout] }} {...list} />
     </View>

@@ -28,7 +28,7 @@ export function Avatar({ name, large }: { name: string; large?: boolean }) {
         variant={large ? 'strong' : 'tag'}
         color={tone}
         allowFontScaling={false}
-        className={clsx(!large && '!text-[11px]')}
+        className={clsx(!large && '!text-11')}
       >
         {initialsOf(name)}
       </Text>

@@ -31,7 +31,7 @@ export function Chip({ label, onPress, selected = false, role = 'button', traili
           selected ? 'border-accent bg-accent-tint' : 'border-line',
         )}
       >
-        <Text color={color} className="shrink !text-[13px]">
+        <Text color={color} className="shrink !text-13">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, text, tone, children }: Props) {
         {title}
       </Text>
       {text ? (
-        <Text color="faint" className="max-w-[360px] text-center !text-[13px]">
+        <Text color="faint" className="max-w-[22.5rem] text-center !text-13">
           {text}
         </Text>
       ) : null}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useServices } from '@/context/app';
-import { useWording } from '@/context/appearance';
+import { useTextScale, useWording } from '@/context/appearance';
 import { dayOf, type Instant, instantAt, isInstant, minuteOf, readTime, timeOf } from '@/domain/calendar';
 
 import { DateField } from './DateField';
@@ -19,6 +19,7 @@ const partsOf = (value: string) =>
 export function InstantField({ label, value, onChange, error, readOnly }: InputProps<Instant | null>) {
   const { t } = useWording();
   const { clock } = useServices();
+  const textScale = useTextScale();
   const [day = '', time = ''] = partsOf(value ?? '');
 
   function change(nextDay: string, nextTime: string) {
@@ -29,8 +30,8 @@ export function InstantField({ label, value, onChange, error, readOnly }: InputP
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-end gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-end gap-2">
+        <View className="shrink grow" style={{ flexBasis: 160 * textScale }}>
           <DateField
             label={label}
             value={day || null}
@@ -38,7 +39,7 @@ export function InstantField({ label, value, onChange, error, readOnly }: InputP
             readOnly={readOnly}
           />
         </View>
-        <View className="w-[120px]">
+        <View style={{ width: 120 * textScale }}>
           <ParsedField
             label={t('common.time')}
             aria-label={`${label}: ${t('common.time')}`}

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useWidth } from '@/context/appearance';
+import { useTextScale, useWidth } from '@/context/appearance';
 
 import { Icon, type IconName } from './Icon';
 import { Overlay } from './Overlay';
@@ -15,7 +15,7 @@ const margin = 12;
 function Popover({ anchor, children }: { anchor: LayoutRectangle; children: ReactNode }) {
   const screen = useWindowDimensions();
   const width = Math.min(
-    Math.max(anchor.width, useWidth() === 'phone' ? 320 : 300),
+    Math.max(anchor.width, (useWidth() === 'phone' ? 320 : 300) * useTextScale()),
     screen.width - 2 * margin,
   );
   const fitsRight = anchor.x + width <= screen.width - margin;

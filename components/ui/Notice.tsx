@@ -25,7 +25,7 @@ export function Notice({ text, tone = 'info', icon = toneIcon[tone], action }: P
     >
       <View className="shrink grow basis-52 flex-row items-center gap-3 py-3">
         <Icon name={icon} color={toneColor(tone)} />
-        <Text color={toneColor(tone)} className="flex-1 !text-[13px]">
+        <Text color={toneColor(tone)} className="flex-1 !text-13">
           {text}
         </Text>
       </View>

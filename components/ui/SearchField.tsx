@@ -30,7 +30,7 @@ export function SearchField({ label, onChange, shortcut, ...input }: Props) {
         blurOnSubmit={false}
         enterKeyHint="search"
         onChangeText={onChange}
-        className={`${filledBox()} px-11 font-body text-[14px] text-ink`}
+        className={`${filledBox()} px-11 font-body text-14 text-ink`}
         {...input}
       />
       <View pointerEvents="none" className="absolute inset-x-4 flex-row items-center justify-between">

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 
 import { DialogHost } from './DialogHost';
 import { FormScroll } from './FormScroll';
@@ -12,7 +12,7 @@ import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
 
-const widths = { small: 'max-w-[460px]', medium: 'max-w-[600px]', large: 'max-w-[960px]' };
+const widths = { small: 460, medium: 600, large: 960 };
 
 interface Props {
   title: string;
@@ -32,6 +32,7 @@ interface Props {
 export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, footer, children }: Props) {
   const { t } = useWording();
   const isPhone = useWidth() === 'phone';
+  const textScale = useTextScale();
   const insets = useSafeAreaInsets();
 
   return (
@@ -46,10 +47,12 @@ export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, 
             <View
               className={clsx(
                 'w-full shrink overflow-hidden border border-line bg-surface',
-                isPhone ? 'rounded-t-[32px]' : ['rounded-[32px]', widths[size]],
-                fill && (size === 'large' ? 'h-[860px]' : 'h-[680px]'),
+                isPhone ? 'rounded-t-[32px]' : 'rounded-[32px]',
               )}
-              style={{ paddingBottom: isPhone ? insets.bottom : 0 }}
+              style={[
+                isPhone ? { paddingBottom: insets.bottom } : { maxWidth: widths[size] * textScale },
+                fill && { height: (size === 'large' ? 860 : 680) * textScale },
+              ]}
             >
               <View className="min-h-[72px] justify-center pb-3 pl-6 pr-16 pt-5">
                 <Text role="heading" variant="heading" numberOfLines={3}>

@@ -31,7 +31,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Valu
               }
               className="min-h-11 min-w-11 items-center justify-center rounded-lg px-1"
             >
-              <Text variant="label" color={tab.value === value ? 'accent' : 'muted'} className="!text-[14px]">
+              <Text variant="label" color={tab.value === value ? 'accent' : 'muted'} className="!text-14">
                 {tab.label}
               </Text>
             </Tap>

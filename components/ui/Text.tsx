@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const variants = {
-  title: 'font-heading text-[24px] leading-[30px]',
-  heading: 'font-heading text-[18px] leading-[24px]',
-  strong: 'font-subheading text-[15px] leading-[20px]',
-  body: 'font-body text-[14px] leading-[21px]',
-  label: 'font-label text-[13px] leading-[19px]',
-  caption: 'font-body text-[12px] leading-[18px]',
-  tag: 'font-label text-[12px] leading-[18px]',
+  title: 'font-heading text-24 leading-30',
+  heading: 'font-heading text-18 leading-24',
+  strong: 'font-subheading text-15 leading-20',
+  body: 'font-body text-14 leading-21',
+  label: 'font-label text-13 leading-19',
+  caption: 'font-body text-12 leading-18',
+  tag: 'font-label text-12 leading-18',
 };
 
 const colors = {

@@ -27,7 +27,7 @@ export function TextField({ label, note, error, onChange, trailing, ...input }: 
           onChangeText={onChange}
           className={clsx(
             filledBox(error),
-            'py-3 pl-4 font-body text-[14px] text-ink',
+            'py-3 pl-4 font-body text-14 text-ink',
             trailing ? 'pr-12' : 'pr-4',
             input.multiline && 'max-h-96 !min-h-24 web:[field-sizing:content]',
             error && 'web:!outline-danger',

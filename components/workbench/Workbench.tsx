@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 
-import { useWidth } from '@/context/appearance';
+import { useTextScale, useWidth } from '@/context/appearance';
 import { useIsms } from '@/hooks/useIsms';
 import { useParams } from '@/hooks/useParams';
 
@@ -14,6 +14,7 @@ import type { Register, RegisterKind } from './register';
 export function Workbench<K extends RegisterKind>({ register }: { register: Register<K> }) {
   const [{ id }, setParams] = useParams();
   const width = useWidth();
+  const textScale = useTextScale();
   const select = useCallback((selected: string | undefined) => setParams({ id: selected }), [setParams]);
 
   const isPhone = width === 'phone';
@@ -27,14 +28,15 @@ export function Workbench<K extends RegisterKind>({ register }: { register: Regi
       <View
         className={clsx(
           'border-line bg-surface dark:bg-canvas',
-          listLeads ? 'flex-1' : 'w-[42%] max-w-[372px]',
+          listLeads ? 'flex-1' : 'w-[42%]',
           showsDetail && (isPhone ? 'hidden' : 'border-r'),
         )}
+        style={!listLeads && { maxWidth: 372 * textScale }}
       >
         <ListPane register={register} selectedId={id} onSelect={select} />
       </View>
       {showsDetail && (
-        <View className={listLeads ? 'w-[40%] min-w-[400px]' : 'flex-1'}>
+        <View className={listLeads ? 'w-[40%]' : 'flex-1'} style={listLeads && { minWidth: 400 * textScale }}>
           <DetailPane register={register} id={id} onSelect={select} />
         </View>
       )}

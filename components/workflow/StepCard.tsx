@@ -58,7 +58,7 @@ export function StepCard({ step: { name, state, gaps }, number, isNext, onShow }
       className={clsx('gap-3 rounded-2xl border bg-surface p-4', isNext ? 'border-accent' : 'border-line')}
     >
       <View className="flex-row items-center gap-3">
-        <View className={clsx('h-10 w-10 items-center justify-center rounded-full', tintClass[tone])}>
+        <View className={clsx('min-h-10 min-w-10 items-center justify-center rounded-full', tintClass[tone])}>
           {state === 'done' ? (
             <Icon name="checkmark" color="success" />
           ) : (
@@ -68,7 +68,7 @@ export function StepCard({ step: { name, state, gaps }, number, isNext, onShow }
           )}
         </View>
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text role="heading" variant="strong" className="mr-1 shrink !text-[16px]">
+          <Text role="heading" variant="strong" className="mr-1 shrink !text-16">
             {title}
           </Text>
           <Tag tone={tone} label={t(`workflow.states.${state}`)} />

@@ -1,10 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useListView } from '@/components/workbench/list/useListView';
 import type { ListProps } from '@/components/workbench/register';
+import { useTextScale } from '@/context/appearance';
 import { markOn } from '@/domain/assets/drop';
 import { type TreeRow, treeRows } from '@/domain/assets/tree';
 import { toggled } from '@/domain/collections';
@@ -23,7 +24,7 @@ const noGroups: readonly string[] = [];
 export function AssetTree({ register, selection, shown, selectedId, onSelect }: ListProps<'assets'>) {
   const isms = useIsms();
   // Every row is equally high, so the one under the pointer follows from a division.
-  const rowHeight = Math.round(register.rowHeight * Math.max(1, useWindowDimensions().fontScale));
+  const rowHeight = Math.round(register.rowHeight * useTextScale());
   const sort = sortNameOf(selection);
 
   // Each search starts unfolded, so that it hides no match.

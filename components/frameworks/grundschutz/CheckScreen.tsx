@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { routes } from '@/constants/routes';
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { useIsms } from '@/hooks/useIsms';
 import { useOffer } from '@/hooks/useOffer';
 import { useOpen } from '@/hooks/useOpen';
@@ -39,6 +39,7 @@ export function CheckScreen() {
   const { records } = useIsms();
   const [params, setParams] = useParams();
   const width = useWidth();
+  const textScale = useTextScale();
   const check = records.get('requirementChecks', params.id);
   const asset = records.get('assets', check?.assetId ?? params.asset);
   if (!useOffer('requirementChecks')) return <Precondition route="scope" />;
@@ -50,20 +51,16 @@ export function CheckScreen() {
     <View className="flex-1 flex-row bg-surface dark:bg-canvas">
       <View
         className={clsx(
-          isPhone ? 'flex-1' : 'w-[36%] max-w-[320px] border-r border-line',
+          isPhone ? 'flex-1' : 'w-[36%] border-r border-line',
           (check ?? (isPhone && asset)) && 'hidden',
         )}
+        style={!isPhone && { maxWidth: 320 * textScale }}
       >
         <TargetList selectedId={asset?.id} onSelect={show} />
       </View>
       <View className={clsx('flex-1', isPhone && (check ?? !asset) && 'hidden')}>
         {asset ? (
-          <Checklist
-            key={asset.id}
-            asset={asset}
-
-            onClose={() => show()}
-          />
+          <Checklist key={asset.id} asset={asset} onClose={() => show()} />
         ) : (
           <EmptyState
             icon={icon}
