@@ -5,6 +5,8 @@ import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { CreateCipher } from './Cipher';
 import { utf8 } from './encoding';
 
+const nonceAndTagBytes = 12 + 16;
+
 export const createCipher: CreateCipher = async (keyBytes) => {
   const key = await AESEncryptionKey.import(keyBytes);
   return {
@@ -15,7 +17,9 @@ export const createCipher: CreateCipher = async (keyBytes) => {
     async open(sealed, place) {
       try {
         const options = { additionalData: utf8(place) };
-        return (await aesDecryptAsync(AESSealedData.fromCombined(sealed), key, options)) as Bytes;
+        const plain = (await aesDecryptAsync(AESSealedData.fromCombined(sealed), key, options)) as Bytes;
+        // expo-crypto hands over its whole buffer, which before Android 10 ends in 16 unused bytes.
+        return plain.subarray(0, sealed.length - nonceAndTagBytes);
       } catch {
         return undefined;
       }

@@ -9,11 +9,7 @@ import { openBlobStore } from '@/lib/blobs/openBlobStore';
 import { deviceFiles } from '@/lib/files/deviceFiles';
 import { pdfOf } from '@/test/support/files';
 
-// The file system is Expo's own mock, and expo-crypto runs its browser implementation.
-jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
-  jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'),
-);
-jest.mock('expo-crypto/build/ExpoCrypto', () => jest.requireActual('expo-crypto/build/ExpoCrypto.web'));
+// The file system is Expo's own mock.
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, setItemAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

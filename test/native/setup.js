@@ -15,3 +15,7 @@ jest.mock('@legendapp/list/react-native', () => {
   }
   return { LegendList };
 });
+
+// expo-crypto runs its browser implementation.
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('expo-crypto/build/aes/ExpoCryptoAES.web'));
+jest.mock('expo-crypto/build/ExpoCrypto', () => require('expo-crypto/build/ExpoCrypto.web'));
