@@ -138,8 +138,8 @@ export const accounts = {
   actions: ['Actions for {{name}}', 'Aktionen für {{name}}'],
   firstPassword: ['First password', 'Erstes Passwort'],
   firstPasswordHint: [
-    'At least {{min}} characters. Pass it on in person: it has to be changed at the first sign-in.',
-    'Mindestens {{min}} Zeichen. Geben Sie es persönlich weiter: Es muss bei der ersten Anmeldung geändert werden.',
+    'At least {{min}} characters. Pass it on in person. It holds for {{days}} days, and has to be changed at the first sign-in.',
+    'Mindestens {{min}} Zeichen. Geben Sie es persönlich weiter. Es gilt {{days}} Tage und muss bei der ersten Anmeldung geändert werden.',
   ],
   reset: ['Reset password', 'Passwort zurücksetzen'],
   wasReset: ['Password reset', 'Passwort zurückgesetzt'],

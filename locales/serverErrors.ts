@@ -43,8 +43,20 @@ export const serverErrors = {
   ],
   wrongOtp: ['This code is wrong or has been used.', 'Dieser Code ist falsch oder bereits verwendet.'],
   wrongCode: [
-    'This code is wrong. Check that the device with your authenticator app has the right time.',
-    'Dieser Code ist falsch. Prüfen Sie die Uhrzeit des Geräts mit Ihrer Authenticator-App.',
+    'This code is wrong or has been used. Check that the device with your authenticator app has the right time.',
+    'Dieser Code ist falsch oder bereits verwendet. Prüfen Sie die Uhrzeit des Geräts mit Ihrer Authenticator-App.',
+  ],
+  firstPasswordExpired: [
+    'This first password has expired. Ask whoever gave it to you for a new one.',
+    'Dieses erste Passwort ist abgelaufen. Bitten Sie die Person, von der Sie es haben, um ein neues.',
+  ],
+  secondFactorKeyMissing: [
+    'The server lacks the key for checking this code. Use a recovery code, and tell its operator.',
+    'Dem Server fehlt der Schlüssel, um diesen Code zu prüfen. Verwenden Sie einen Wiederherstellungscode und informieren Sie den Betreiber.',
+  ],
+  secondFactorMustStay: [
+    'Your organisation requires a second factor. You can replace yours, but not remove it.',
+    'Ihre Organisation verlangt einen zweiten Faktor. Sie können Ihren ersetzen, aber nicht entfernen.',
   ],
   wrongPassword: ['This password is wrong.', 'Dieses Passwort ist falsch.'],
   tooManyAttempts: [

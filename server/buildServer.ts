@@ -4,6 +4,7 @@ import fastify, { LogController } from 'fastify';
 
 import { createContext, type Parts } from './context';
 import { api, type ApiOptions } from './http/api';
+import { logCall } from './http/callLog';
 import { answerError } from './http/errors';
 import { webApp } from './webApp';
 
@@ -26,13 +27,7 @@ export function buildServer({ webRoot, proxies, log, origins, callsPerMinute, ..
     frameworkErrors: answerError,
   });
   server.setErrorHandler(answerError);
-  // The route's pattern, since an address can hold what someone searched for.
-  server.addHook('onResponse', async ({ log, method, routeOptions, ip }, { statusCode, elapsedTime }) =>
-    log.info(
-      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), ip },
-      'answered',
-    ),
-  );
+  server.addHook('onResponse', logCall);
 
   server.register(api, { context: createContext(parts), origins, callsPerMinute });
   if (webRoot) server.register(webApp, { root: webRoot });

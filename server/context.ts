@@ -15,6 +15,8 @@ export interface Parts {
   newId?: () => string;
   /** Argon2id's cost: memory in KiB, and passes. */
   hashing?: { memoryCost: number; timeCost: number };
+  /** The first encrypts the secrets of second factors, and each may open one. */
+  secondFactorKeys?: readonly Uint8Array[];
 }
 
 export interface Context extends Required<Parts> {
@@ -27,4 +29,13 @@ export const createContext = ({
   now = () => new Date(),
   newId = randomUUID,
   hashing = { memoryCost: 65_536, timeCost: 3 },
-}: Parts): Context => ({ store, judgeKey, now, newId, hashing, ledgers: new Ledgers({ now, newId }) });
+  secondFactorKeys = [],
+}: Parts): Context => ({
+  store,
+  judgeKey,
+  now,
+  newId,
+  hashing,
+  secondFactorKeys,
+  ledgers: new Ledgers({ now, newId }),
+});

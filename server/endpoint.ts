@@ -13,6 +13,8 @@ export class Serialised<Reply> {
   constructor(
     readonly json: string,
     readonly status = 200,
+    /** The codes with which parts of the request were refused, for the log. */
+    readonly refused: readonly string[] = [],
   ) {}
 }
 

@@ -8,7 +8,7 @@ import {
   newAccountRequest,
 } from '@/domain/api/accounts';
 import { hashList } from '@/domain/api/attachments';
-import { codeRequest, loginRequest, passwordChangeRequest, passwordRequest } from '@/domain/api/auth';
+import { codeRequest, loginRequest, passwordChangeRequest, proofRequest } from '@/domain/api/auth';
 import { licenceKeyRequest } from '@/domain/api/licence';
 import { moveFinishRequest, movePart } from '@/domain/api/move';
 import type { ParamsOf, ReplyOf, Route } from '@/domain/api/routes';
@@ -51,9 +51,9 @@ export const endpoints: { [R in Route]: Endpoint<ParamsOf<R>, ReplyOf<R> | Seria
   'POST /auth/logout': endpoint(signedIn, signOut),
   'POST /auth/logout-everywhere': endpoint(signedIn, signOutEverywhere),
   'POST /auth/password': endpoint(signedIn, changePassword, { input: passwordChangeRequest }),
-  'POST /auth/second-factor': endpoint(signedIn, offerSecondFactor, { input: passwordRequest }),
+  'POST /auth/second-factor': endpoint(signedIn, offerSecondFactor, { input: proofRequest }),
   'POST /auth/second-factor/confirm': endpoint(signedIn, confirmSecondFactor, { input: codeRequest }),
-  'POST /auth/second-factor/remove': endpoint(signedIn, removeSecondFactor, { input: passwordRequest }),
+  'POST /auth/second-factor/remove': endpoint(signedIn, removeSecondFactor, { input: proofRequest }),
 
   'GET /accounts': endpoint(member, listAccounts),
   'POST /accounts': endpoint(officer, addColleague, { input: newAccountRequest }),

@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { renewSecrets } from './auth/totpSecrets';
 import { buildServer } from './buildServer';
 import { fail } from './commands/fail';
+import { createContext } from './context';
 import { openParts, settings } from './settings';
 
 const dist = path.resolve(__dirname, '../dist');
@@ -25,10 +27,20 @@ async function main() {
       server.close().then(() => server.log.info('stopped'), fail);
     });
   }
-  await server.listen({ host, port }).catch(async (error: unknown) => {
+  try {
+    const accounts = await renewSecrets(createContext(parts));
+    if (accounts.length > 0)
+      server.log.error(
+        { accounts },
+        'None of SECOND_FACTOR_KEYS opens the second factors of these accounts.',
+      );
+    await server.listen({ host, port });
+  } catch (error) {
     await server.close();
     throw error;
-  });
+  }
+  if (!parts.secondFactorKeys?.length)
+    server.log.warn('Without SECOND_FACTOR_KEYS, the secrets of second factors are stored unencrypted.');
   if (!webRoot) server.log.warn('Serving the API alone. `npm run build` makes the web app.');
 }
 

@@ -7,7 +7,7 @@ import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { LinkInput } from '@/components/workbench/links/LinkInputs';
 import { useWording } from '@/context/appearance';
 import type { AccountInfo } from '@/domain/api/accounts';
-import { passwordLength } from '@/domain/api/schemas';
+import { firstPasswordDays, passwordLength } from '@/domain/api/schemas';
 import { type Role, roles } from '@/domain/permissions/actor';
 import { useIsms } from '@/hooks/useIsms';
 import { useRequestForm } from '@/hooks/useRequestForm';
@@ -29,7 +29,7 @@ function FirstPassword(input: Omit<TextFieldProps, 'label'>) {
   return (
     <PasswordField
       label={t('accounts.firstPassword')}
-      note={t('accounts.firstPasswordHint', passwordLength)}
+      note={t('accounts.firstPasswordHint', { ...passwordLength, days: firstPasswordDays })}
       autoComplete="new-password"
       {...input}
     />

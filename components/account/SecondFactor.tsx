@@ -1,30 +1,39 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useWording } from '@/context/appearance';
-import type { PasswordRequest, SecondFactorOffer, SecondFactorReply } from '@/domain/api/auth';
+import type { ProofRequest, SecondFactorOffer, SecondFactorReply } from '@/domain/api/auth';
 import { useRequestForm } from '@/hooks/useRequestForm';
 
+import { CodeField } from './CodeField';
 import type { StepProps } from './PasswordChange';
 import { currentPasswordField, PasswordField } from './PasswordField';
 import { QrCode } from './QrCode';
 import { RecoveryCodes } from './RecoveryCodes';
 import { Submit } from './Submit';
 
-interface AskProps {
+interface AskProps extends Pick<StepProps, 'session'> {
   hint: string;
   label: string;
-  send: (request: PasswordRequest) => Promise<unknown>;
+  send: (request: ProofRequest) => Promise<unknown>;
 }
 
-function AskPassword({ hint, label, send }: AskProps) {
+const codeField = { blamedFor: ['serverErrors.wrongCode'] } as const;
+
+function AskFactors({ session, hint, label, send }: AskProps) {
   const { t } = useWording();
-  const form = useRequestForm({ password: currentPasswordField }, send);
+  const { hasSecondFactor } = useStore(session.profile);
+  const form = useRequestForm(
+    { password: currentPasswordField, otp: { ...codeField, optional: !hasSecondFactor } },
+    send,
+  );
   return (
     <>
       <Text color="muted">{hint}</Text>
       <PasswordField label={t('signIn.password')} autoFocus {...form.input('password')} />
+      {hasSecondFactor && <CodeField {...form.input('otp')} />}
       <Submit form={form} label={label} />
     </>
   );
@@ -38,7 +47,7 @@ function Pairing({
   send: (code: { otp: string }) => Promise<void>;
 }) {
   const { t } = useWording();
-  const form = useRequestForm({ otp: { blamedFor: ['serverErrors.wrongCode'] } }, send);
+  const form = useRequestForm({ otp: codeField }, send);
   return (
     <>
       <Text color="muted">{t('secondFactor.scan')}</Text>
@@ -57,8 +66,9 @@ function Pairing({
   );
 }
 
-/** The password, then the QR code, then the recovery codes. */
-export function SecondFactorSetup({ session: { backend }, onDone }: StepProps) {
+/** The factors that the account has, then the QR code, then the recovery codes. */
+export function SecondFactorSetup({ session, onDone }: StepProps) {
+  const { backend } = session;
   const { t } = useWording();
   const [offer, setOffer] = useState<SecondFactorOffer>();
   const [reply, setReply] = useState<SecondFactorReply>();
@@ -73,7 +83,8 @@ export function SecondFactorSetup({ session: { backend }, onDone }: StepProps) {
       send={(code) => backend.call('POST /auth/second-factor/confirm', code).then(setReply)}
     />
   ) : (
-    <AskPassword
+    <AskFactors
+      session={session}
       hint={t('secondFactor.hint')}
       label={t('common.continue')}
       send={(request) => backend.call('POST /auth/second-factor', request).then(setOffer)}
@@ -81,13 +92,14 @@ export function SecondFactorSetup({ session: { backend }, onDone }: StepProps) {
   );
 }
 
-export function SecondFactorRemoval({ session: { backend }, onDone }: StepProps) {
+export function SecondFactorRemoval({ session, onDone }: StepProps) {
   const { t } = useWording();
   return (
-    <AskPassword
+    <AskFactors
+      session={session}
       hint={t('secondFactor.removeHint')}
       label={t('secondFactor.remove')}
-      send={(request) => backend.call('POST /auth/second-factor/remove', request).then(onDone)}
+      send={(request) => session.backend.call('POST /auth/second-factor/remove', request).then(onDone)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { CodeField } from '@/components/account/CodeField';
 import { PasswordField, verbatim } from '@/components/account/PasswordField';
 import { Submit } from '@/components/account/Submit';
 import { TextField } from '@/components/ui/TextField';
@@ -26,7 +27,7 @@ export function SignInForm({ last, onSignedIn }: { last?: SignIn; onSignedIn?: (
     {
       address: { initial: last?.address ?? network.suggestedAddress, blamedFor: addressFailures },
       username: { initial: last?.profile.username },
-      password: { blamedFor: ['serverErrors.wrongCredentials'] },
+      password: { blamedFor: ['serverErrors.wrongCredentials', 'serverErrors.firstPasswordExpired'] },
       otp: { optional: true, blamedFor: ['serverErrors.wrongOtp'] },
     },
     (typed) =>
@@ -55,16 +56,7 @@ export function SignInForm({ last, onSignedIn }: { last?: SignIn; onSignedIn?: (
         {...form.input('username')}
       />
       <PasswordField label={t('signIn.password')} {...form.input('password')} />
-      {asksForCode && (
-        <TextField
-          label={t('signIn.code')}
-          note={t('serverErrors.otpRequired')}
-          autoComplete="one-time-code"
-          autoFocus
-          {...verbatim}
-          {...form.input('otp')}
-        />
-      )}
+      {asksForCode && <CodeField autoFocus {...form.input('otp')} />}
       <Submit form={form} label={t('signIn.submit')} />
     </>
   );

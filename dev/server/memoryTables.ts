@@ -26,6 +26,7 @@ export function memoryTables(state: State): Tables {
       add: async (account) =>
         !accountNamed(account.username) && set({ accounts: [...state.accounts, account] }).then(() => true),
       get: async (username) => accountNamed(username),
+      all: async () => state.accounts,
       update: (username, values) =>
         set({
           accounts: state.accounts.map((each) =>

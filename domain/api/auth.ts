@@ -4,23 +4,22 @@ import type { Role } from '@/domain/permissions/actor';
 
 import { currentPassword, newPassword } from './schemas';
 
-export const loginRequest = yup.object({
-  username: yup.string().defined().max(200),
+/** Every factor that the account has. Changing the second factor asks for them again. */
+export const proofRequest = yup.object({
   password: currentPassword(),
   /** Six digits from the authenticator, or a recovery code. */
   otp: yup.string().max(100),
 });
 
-export const passwordChangeRequest = yup.object({ password: currentPassword(), newPassword: newPassword() });
+export const loginRequest = proofRequest.shape({ username: yup.string().defined().max(200) });
 
-/** Changing the second factor asks for the password again. */
-export const passwordRequest = yup.object({ password: currentPassword() });
+export const passwordChangeRequest = yup.object({ password: currentPassword(), newPassword: newPassword() });
 
 export const codeRequest = yup.object({ otp: yup.string().defined().max(100) });
 
 export type LoginRequest = yup.InferType<typeof loginRequest>;
 export type PasswordChangeRequest = yup.InferType<typeof passwordChangeRequest>;
-export type PasswordRequest = yup.InferType<typeof passwordRequest>;
+export type ProofRequest = yup.InferType<typeof proofRequest>;
 export type CodeRequest = yup.InferType<typeof codeRequest>;
 
 /** Until it is done, every call outside `/auth` is answered with this code. */

@@ -21,12 +21,14 @@ export const errorStatuses = {
   wrongCredentials: 401,
   otpRequired: 401,
   wrongOtp: 401,
+  firstPasswordExpired: 401,
 
   /** A password or code that a signed-in user was asked for. They stay signed in. */
   wrongPassword: 403,
   wrongCode: 403,
   passwordChangeRequired: 403,
   secondFactorRequired: 403,
+  secondFactorMustStay: 403,
   officerOnly: 403,
   ownAccount: 403,
   readOnly: 403,
@@ -44,6 +46,7 @@ export const errorStatuses = {
   tooManyAttempts: 429,
   tooManyRequests: 429,
   internal: 500,
+  secondFactorKeyMissing: 500,
   unavailable: 503,
 } as const;
 

@@ -14,8 +14,8 @@ import type {
   LoginReply,
   LoginRequest,
   PasswordChangeRequest,
-  PasswordRequest,
   Profile,
+  ProofRequest,
   SecondFactorOffer,
   SecondFactorReply,
 } from './auth';
@@ -44,9 +44,9 @@ interface Routes {
   /** Signs the account's other devices out. */
   'POST /auth/password': Call<PasswordChangeRequest, Profile>;
   /** Changes nothing until it is confirmed. */
-  'POST /auth/second-factor': Call<PasswordRequest, SecondFactorOffer>;
+  'POST /auth/second-factor': Call<ProofRequest, SecondFactorOffer>;
   'POST /auth/second-factor/confirm': Call<CodeRequest, SecondFactorReply>;
-  'POST /auth/second-factor/remove': Call<PasswordRequest, Profile>;
+  'POST /auth/second-factor/remove': Call<ProofRequest, Profile>;
 
   /** Open to every role. The other calls on accounts are the officer's. */
   'GET /accounts': Call<void, AccountsReply>;

@@ -14,6 +14,9 @@ export const instant = () => absentOr('an instant', isInstant);
 
 export const passwordLength = { min: 12, max: 256 };
 
+/** How long a password holds that the officer or the operator has set. */
+export const firstPasswordDays = 7;
+
 export const currentPassword = () => yup.string().defined().max(passwordLength.max, 'passwordTooLong');
 
 /** The server also refuses common ones. */

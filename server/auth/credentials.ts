@@ -1,15 +1,16 @@
 import type { AccountEvent } from '@/domain/api/accounts';
-import type { CodeRequest, PasswordChangeRequest, PasswordRequest } from '@/domain/api/auth';
+import type { CodeRequest, PasswordChangeRequest, ProofRequest } from '@/domain/api/auth';
 
 import type { Caller } from '../access';
 import { logEvent } from '../accounts/events';
 import { ApiError } from '../ApiError';
 import type { Account } from '../storage/model';
 import { writeAs } from '../transactions';
-import { newOffer, newRecoveryCodes, spendCode } from './codes';
+import { newOffer, newRecoveryCodes, passesSecondFactor, spendCode } from './codes';
 import { codeLimits, guess, passwordLimits } from './guessing';
 import { hashNewPassword, isPassword } from './passwords';
 import { profileOf } from './profile';
+import { toStored } from './totpSecrets';
 
 /** A stolen token is no way round the limit on guessing. */
 async function askPassword(caller: Caller, password: string) {
@@ -17,6 +18,14 @@ async function askPassword(caller: Caller, password: string) {
   const limits = passwordLimits(username, caller.address);
   if (!(await guess(caller, limits, () => isPassword(caller, password, passwordHash))))
     throw new ApiError('wrongPassword');
+}
+
+/** So whoever has a session and the password still cannot take over the second factor. */
+async function askAllFactors(caller: Caller, { password, otp }: ProofRequest) {
+  await askPassword(caller, password);
+  const { username, secondFactor } = caller.account;
+  const spend = () => writeAs(caller, (locked, account) => passesSecondFactor(locked, account, otp));
+  if (secondFactor && !(await guess(caller, codeLimits(username), spend))) throw new ApiError('wrongCode');
 }
 
 /** Other devices have to sign in again, with the new credentials. */
@@ -40,12 +49,13 @@ export async function changePassword(caller: Caller, { password, newPassword }: 
   });
 }
 
-export async function offerSecondFactor(caller: Caller, { password }: PasswordRequest) {
+export async function offerSecondFactor(caller: Caller, proof: ProofRequest) {
   const { username, mustChangePassword } = caller.account;
   if (mustChangePassword) throw new ApiError('passwordChangeRequired');
-  await askPassword(caller, password);
+  await askAllFactors(caller, proof);
   const offer = newOffer(username);
-  await writeAs(caller, ({ tables }) => tables.accounts.update(username, { offeredSecret: offer.secret }));
+  const offeredSecret = toStored(caller, offer.secret, username);
+  await writeAs(caller, ({ tables }) => tables.accounts.update(username, { offeredSecret }));
   return offer;
 }
 
@@ -54,7 +64,8 @@ export async function confirmSecondFactor(caller: Caller, { otp }: CodeRequest) 
   const confirmed = await guess(
     caller,
     codeLimits(username),
-    async () => secret !== null && spendCode({ secret, lastStep: 0, recoveryHashes: [] }, otp, caller.now()),
+    async () =>
+      secret !== null && spendCode(caller, username, { secret, lastStep: 0, recoveryHashes: [] }, otp),
   );
   if (!confirmed) throw new ApiError('wrongCode');
   const { shown, hashes } = newRecoveryCodes();
@@ -63,8 +74,8 @@ export async function confirmSecondFactor(caller: Caller, { otp }: CodeRequest) 
   return { ...profile, recoveryCodes: shown };
 }
 
-export async function removeSecondFactor(caller: Caller, { password }: PasswordRequest) {
-  if (caller.account.requireSecondFactor) throw new ApiError('secondFactorRequired');
-  await askPassword(caller, password);
+export async function removeSecondFactor(caller: Caller, proof: ProofRequest) {
+  if (caller.account.requireSecondFactor) throw new ApiError('secondFactorMustStay');
+  await askAllFactors(caller, proof);
   return changeOwn(caller, 'secondFactorRemoved', { secondFactor: null });
 }

@@ -1,14 +1,15 @@
 import { addHours } from 'date-fns/addHours';
 
 import type { LoginReply, LoginRequest } from '@/domain/api/auth';
-import { username as usernameSchema } from '@/domain/api/schemas';
+import type { ErrorCode } from '@/domain/api/errors';
+import { firstPasswordDays, username as usernameSchema } from '@/domain/api/schemas';
 
 import type { Caller, Visit } from '../access';
 import { logEvent } from '../accounts/events';
 import { ApiError } from '../ApiError';
 import type { Account } from '../storage/model';
 import { type Locked, writeAs, writeIn } from '../transactions';
-import { spendCode } from './codes';
+import { passesSecondFactor } from './codes';
 import { codeLimits, guess, passwordLimits } from './guessing';
 import { canonicalName, isPassword } from './passwords';
 import { profileOf } from './profile';
@@ -16,15 +17,8 @@ import { newToken, sha256 } from './secrets';
 
 const sessionHours = 30 * 24;
 
-async function passesSecondFactor(locked: Locked, account: Account, otp = ''): Promise<boolean> {
-  if (!account.secondFactor) return true;
-  const secondFactor = spendCode(account.secondFactor, otp, locked.now());
-  if (!secondFactor) return false;
-  await locked.tables.accounts.update(account.username, { secondFactor });
-  if (secondFactor.recoveryHashes.length < account.secondFactor.recoveryHashes.length)
-    await logEvent(locked, 'recoveryCodeUsed', account);
-  return true;
-}
+const hasExpiredPassword = ({ mustChangePassword, lastReset, created }: Account, now: Date) =>
+  mustChangePassword && now >= addHours((lastReset ?? created).at, firstPasswordDays * 24);
 
 /** The password was checked without the lock, so the account may have changed meanwhile. */
 async function openSession(locked: Locked, checked: Account, otp?: string): Promise<LoginReply | false> {
@@ -59,13 +53,16 @@ export async function signIn(
   if (!account) throw new ApiError('wrongCredentials');
 
   const agent = { ...visit, by: account.userId };
-  const open = () => writeIn(agent, account.organisationId, (locked) => openSession(locked, account, otp));
-  if (isRight && account.secondFactor && !otp) throw new ApiError('otpRequired');
-  const reply = isRight && (await guess(visit, account.secondFactor ? codeLimits(username) : [], open));
-  if (reply) return reply;
+  const refuse = async (code: ErrorCode) => {
+    await visit.store.run((tables) => logEvent({ ...agent, tables }, 'signInFailed', account));
+    throw new ApiError(code);
+  };
+  if (!isRight) return refuse('wrongCredentials');
+  if (hasExpiredPassword(account, visit.now())) return refuse('firstPasswordExpired');
+  if (account.secondFactor && !otp) throw new ApiError('otpRequired');
 
-  await visit.store.run((tables) => logEvent({ ...agent, tables }, 'signInFailed', account));
-  throw new ApiError(isRight ? 'wrongOtp' : 'wrongCredentials');
+  const open = () => writeIn(agent, account.organisationId, (locked) => openSession(locked, account, otp));
+  return (await guess(visit, account.secondFactor ? codeLimits(username) : [], open)) || refuse('wrongOtp');
 }
 
 export const signOut = (caller: Caller) =>

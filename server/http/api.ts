@@ -12,6 +12,7 @@ import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import { type Endpoint, Serialised } from '../endpoint';
 import { endpoints } from '../endpoints';
+import { note } from './callLog';
 import { quickCompression } from './compression';
 
 export interface ApiOptions {
@@ -24,8 +25,10 @@ export interface ApiOptions {
 export const visitOf = (request: FastifyRequest) => request.getDecorator<Visit>('visit');
 
 function send(reply: FastifyReply, body: unknown) {
-  if (body instanceof Serialised)
+  if (body instanceof Serialised) {
+    if (body.refused.length > 0) note(reply.request, { refused: body.refused });
     return reply.type('application/json; charset=utf-8').send(Buffer.from(body.json));
+  }
   if (!(body instanceof Uint8Array)) return reply.send(body);
   // Whatever a file holds, a browser only ever downloads it.
   return reply
@@ -60,6 +63,7 @@ export async function api(
     reply.header('cache-control', 'no-store');
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.setDecorator('visit', await identify(context, request.ip, token));
+    note(request, { account: visitOf(request).account?.username });
   });
 
   for (const route of keysOf(endpoints)) {

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../ApiError';
+import { note } from './callLog';
 
 function explained(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -16,6 +17,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
     const frames = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
     request.log.error({ error: error.name, code: error.code, frames }, 'failed');
   }
+  note(request, { refused: [body.error] });
   if (body.retryAfter) reply.header('retry-after', body.retryAfter);
   return reply.code(statusCode).send(body);
 }

@@ -69,6 +69,7 @@ export interface Tables {
     /** False if the user name is taken. */
     add(account: Account): Promise<boolean>;
     get(username: string): Promise<Account | undefined>;
+    all(): Promise<readonly Account[]>;
     update(username: string, values: Partial<Account>): Promise<unknown>;
   };
   sessions: {

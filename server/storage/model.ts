@@ -14,6 +14,7 @@ export interface Organisation {
 }
 
 export interface SecondFactor {
+  /** In its stored form, like `offeredSecret`: see `auth/totpSecrets.ts`. */
   secret: string;
   /** The time step of the last code taken, so that none is taken twice. */
   lastStep: number;

@@ -1,4 +1,5 @@
 import type { PushResult } from '@/domain/api/sync';
+import { unique } from '@/domain/collections';
 
 import type { KnownChange } from '../storage/model';
 import type { Log } from '../storage/Store';
@@ -20,6 +21,14 @@ export const rejected = (result: PushResult): Answer => ({
 
 export const firstAnswer = ({ changeId, isApplied, json }: KnownChange): Answer =>
   isApplied ? applied(changeId, json) : rejected(JSON.parse(json) as PushResult);
+
+/** Each code once. */
+export const refusalsIn = (answers: readonly Answer[]): string[] =>
+  unique(
+    answers
+      .filter(({ outcome }) => outcome === 'refused')
+      .map(({ result }) => (JSON.parse(result) as Extract<PushResult, { outcome: 'refused' }>).reason.code),
+  );
 
 /** A change that was applied is remembered by its version. */
 export async function remember(log: Log, answers: readonly Answer[]) {

@@ -7,7 +7,7 @@ import { Serialised } from '../endpoint';
 import { lateEditTest } from '../licence';
 import type { Account } from '../storage/model';
 import { type Locked, writeAs } from '../transactions';
-import { type Answer, firstAnswer, remember } from './answers';
+import { type Answer, firstAnswer, refusalsIn, remember } from './answers';
 import { createJudge } from './judge';
 import type { Ledger } from './Ledger';
 
@@ -60,5 +60,6 @@ export const push = (caller: Caller, { anchor, changes }: PushRequest) =>
     return new Serialised<PushReply>(
       `{"results":[${answers.map(({ result }) => result).join()}]}`,
       answers.some(({ outcome }) => outcome === 'conflict') ? 409 : 200,
+      refusalsIn(answers),
     );
   });

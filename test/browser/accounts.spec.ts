@@ -26,12 +26,15 @@ test('a new colleague changes their first password, sets up the required second 
 
   const nora = await device({ username: 'nora', password: firstPassword });
   await nora.fill('Current password', firstPassword);
-  await nora.fill('New password', ownPassword);
+  await nora.page.context().grantPermissions(['clipboard-write']);
+  await nora.page.evaluate((text) => navigator.clipboard.writeText(text), ownPassword);
+  await nora.field('New password').press('ControlOrMeta+v');
+  await expect(nora.field('New password')).toHaveAttribute('type', 'password');
   await (await signInAs('officer')).call('PUT /accounts/policy', { requireSecondFactor: true });
   await nora.press('Change password');
 
   await officer.page.reload();
-  let recoveryCode = '';
+  let recoveryCodes = [];
   for (const [app, password] of [
     [officer, logins.officer.password],
     [nora, ownPassword],
@@ -42,7 +45,8 @@ test('a new colleague changes their first password, sets up the required second 
     const secret = (await app.page.getByText(/^([A-Z2-7]{4} ?){8}$/).innerText()).replaceAll(' ', '');
     await app.fill('Code', new TOTP({ secret }).generate());
     await app.press('Confirm');
-    recoveryCode = await app.page.getByRole('listitem').first().innerText();
+    const list = app.page.getByRole('list', { name: 'Recovery codes' });
+    recoveryCodes = (await list.innerText()).split(/\s+/);
     await app.press('I have kept the codes');
   }
 
@@ -50,11 +54,23 @@ test('a new colleague changes their first password, sets up the required second 
   await nora.press('Sign out');
   await nora.press('Sign out', nora.page.getByRole('dialog', { name: 'Sign out' }));
   await submitSignIn(nora, { username: 'nora', password: ownPassword });
-  await nora.fill('Code', recoveryCode);
+  await nora.fill('Code', recoveryCodes[0]);
   await nora.press('Sign in');
   await nora.openModule('Settings');
   await expect(nora.main).toContainText('9 recovery codes left');
   await expect(nora.button('Add account')).toBeDisabled();
+
+  for (const [change, button, outcome] of [
+    ['Remove second factor', 'Remove second factor', 'You can replace yours, but not remove it.'],
+    ['Replace second factor', 'Continue', 'Scan this'],
+  ]) {
+    await nora.press(change);
+    await nora.fill('Password', ownPassword);
+    await nora.fill('Code', recoveryCodes[1]);
+    await nora.press(button);
+    await expect(nora.dialog).toContainText(outcome);
+    await nora.press('Close');
+  }
 
   await officer.press('Actions for Nora New');
   await officer.press('Deactivate');

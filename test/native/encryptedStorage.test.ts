@@ -18,7 +18,8 @@ jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn() }));
 
 beforeAll(async () => {
   jest.mocked(getItemAsync).mockImplementation(async (name) => onDevice.keystore[name]);
-  for (const [name, items] of Object.entries(onDevice.databases)) await createAsyncStorage(name).setMany(items);
+  for (const [name, items] of Object.entries(onDevice.databases))
+    await createAsyncStorage(name).setMany(items);
   for (const [path, bytes] of Object.entries(onDevice.files)) {
     const file = new File(Paths.document, path);
     file.create({ intermediates: true });
@@ -48,7 +49,9 @@ test('it also opens where deciphering adds 16 unused bytes, as before Android 10
   const decrypt = aes.decryptAsync.bind(aes);
   const padded = jest
     .spyOn(aes, 'decryptAsync')
-    .mockImplementation(async (...given) => Uint8Array.of(...(await decrypt(...given)), ...new Uint8Array(16)));
+    .mockImplementation(async (...given) =>
+      Uint8Array.of(...(await decrypt(...given)), ...new Uint8Array(16)),
+    );
 
   await expectWhatABrowserStores();
   expect(padded).toHaveBeenCalled();

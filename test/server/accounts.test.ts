@@ -36,6 +36,23 @@ onBothStores((test) => {
     expect((await nora.send('GET /sync/pull')).status).toBe(200);
   });
 
+  test('a first password runs out after seven days, and one’s own never does', async ({
+    organisation,
+    officer,
+    clock,
+  }) => {
+    const { userId } = await officer.call('POST /accounts', newcomerTo(officer));
+    const signInAsNora = () => signIn(organisation.transport, newcomerTo(officer));
+    clock.pass({ days: 7 });
+    await expect(signInAsNora()).rejects.toThrow('firstPasswordExpired');
+
+    await officer.call('POST /accounts/:userId/reset', { password }, { userId });
+    clock.pass({ days: 7, seconds: -1 });
+    await signInAsNora();
+    clock.pass({ days: 3_650 });
+    expect(await organisation.signInAs('officer')).toMatchObject({ requiredStep: null });
+  });
+
   test('an existing person gets one account, under a free name', async ({ officer, stranger }) => {
     const { id: userId } = await officer.save(adding('users', { displayName: 'Paul Present' }));
     const add = (values) => officer.call('POST /accounts', { ...newcomerTo(officer), ...values });

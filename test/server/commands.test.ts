@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { scratchSchema } from '@/dev/server/scratchSchema';
 import { createKeyPair, issueKey } from '@/domain/licence/key';
 import { overHttp, signIn } from '@/test/support/apiClient';
-import { databaseUrl } from '@/test/support/server';
+import { databaseUrl, postgresStore } from '@/test/support/server';
 
 import { run, seededDatabase, serverProcess } from './support/processes';
 
@@ -30,6 +30,12 @@ test('a missing or unreachable database gets one clear line', async () => {
 });
 
 describe.skipIf(!databaseUrl)('on PostgreSQL', () => {
+  test('a new database has no account', async () => {
+    const store = await postgresStore();
+    onTestFinished(store.close);
+    expect(await store.run(({ accounts }) => accounts.all())).toEqual([]);
+  });
+
   test('the operator sets up an empty database while a server starts on it', async () => {
     const { url, drop } = await scratchSchema(databaseUrl);
     onTestFinished(async () => void (await drop()));

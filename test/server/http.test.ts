@@ -157,6 +157,24 @@ test('the log is JSON, and holds no record, search, password or token', async ()
   for (const secret of ['Secret', token, logins.officer.password]) expect(lines.join()).not.toContain(secret);
 });
 
+test('the log names the account, and why a sign-in, a call or a change was refused', async () => {
+  const lines = [];
+  const { send, signedIn } = await serve({ log: { write: (line) => lines.push(JSON.parse(line)) } });
+  await send('POST', '/auth/login', {}, { username: 'nobody', password: 'wrong' });
+  await send('POST', '/sync/push', signedIn, { protocol: 2, changes: [] });
+  await send('POST', '/sync/push', signedIn, {
+    protocol: 1,
+    changes: [adding('risks', {}), adding('measures', {})],
+  });
+
+  expect(lines).toMatchObject([
+    { route: '/auth/login', status: 401, refused: ['wrongCredentials'], ip: '127.0.0.1' },
+    { account: 'officer', status: 400, refused: ['unsupportedProtocol'] },
+    { account: 'officer', status: 200, refused: ['required'], time: expect.any(Number) },
+  ]);
+  expect(JSON.stringify(lines)).not.toContain('nobody');
+});
+
 test('a failing store shows in the health check, and tells neither caller nor log what it held', async () => {
   const lines = [];
   const store = { ...memoryStore(), run: () => Promise.reject(new Error('Secret')) };

@@ -69,16 +69,20 @@ onBothStores((test) => {
     await enrol(owner, organisation, clock);
     await owner.pull();
     await expect(owner.call('POST /auth/second-factor/remove', { password })).rejects.toThrow(
-      'secondFactorRequired',
+      'secondFactorMustStay',
     );
   });
 
-  test('its holder removes it with the password', async ({ organisation, owner, clock }) => {
-    await enrol(owner, organisation, clock);
-    await expect(owner.call('POST /auth/second-factor/remove', { password: 'wrong' })).rejects.toThrow(
-      'wrongPassword',
-    );
-    await owner.call('POST /auth/second-factor/remove', { password });
+  test('replacing or removing it takes the password and a code', async ({ organisation, owner, clock }) => {
+    const { code, recoveryCodes } = await enrol(owner, organisation, clock);
+    for (const [route, otp] of [
+      ['POST /auth/second-factor', code()],
+      ['POST /auth/second-factor/remove', recoveryCodes[0]],
+    ]) {
+      await expect(owner.call(route, { password: 'wrong', otp })).rejects.toThrow('wrongPassword');
+      await expect(owner.call(route, { password })).rejects.toThrow('wrongCode');
+      await owner.call(route, { password, otp });
+    }
     expect(await organisation.signInAs('riskOwner')).toMatchObject({ hasSecondFactor: false });
   });
 

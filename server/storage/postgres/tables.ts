@@ -18,6 +18,7 @@ const accounts = (db: Database): Tables['accounts'] => ({
   },
   get: (username) =>
     db.selectFrom('accounts').selectAll().where('username', '=', username).executeTakeFirst(),
+  all: () => db.selectFrom('accounts').selectAll().execute(),
   update: (username, values) =>
     db.updateTable('accounts').set(values).where('username', '=', username).execute(),
 });

@@ -1,0 +1,82 @@
+import { randomBytes } from 'node:crypto';
+
+import { TOTP } from 'otpauth';
+import { expect, test } from 'vitest';
+
+import { testPassword as password } from '@/dev/server/seed';
+import { sha256 } from '@/server/auth/secrets';
+import { fromStored, renewSecrets } from '@/server/auth/totpSecrets';
+import { createContext } from '@/server/context';
+import { overHttp, signIn, withoutHttp } from '@/test/support/apiClient';
+import { databaseUrl, directServer, testParts } from '@/test/support/server';
+
+import { run, seededDatabase, serverProcess } from './support/processes';
+
+const [oldKey, newKey] = [randomBytes(32), randomBytes(32)];
+const login = { username: 'officer', password };
+
+async function enrolled(store, ...keys) {
+  const serverWith = (...secondFactorKeys) => createContext({ ...testParts, store, secondFactorKeys });
+  const stored = async () => JSON.stringify(await store.run(({ accounts }) => accounts.all()));
+  const officer = await signIn(withoutHttp(serverWith(...keys)), login);
+  const { secret } = await officer.call('POST /auth/second-factor', { password });
+  const whileOffered = await stored();
+  const totp = new TOTP({ secret });
+  const { recoveryCodes } = await officer.call('POST /auth/second-factor/confirm', { otp: totp.generate() });
+  const nextCode = () => totp.generate({ timestamp: Date.now() + 30_000 });
+  return { serverWith, stored, whileOffered, secret, recoveryCodes, nextCode };
+}
+
+const enrolledInMemory = async (...keys) => enrolled((await directServer()).store, ...keys);
+
+test('with a key, the database never holds a secret as it is', async () => {
+  const { serverWith, stored, whileOffered, secret, nextCode } = await enrolledInMemory(oldKey);
+  expect(whileOffered + (await stored())).not.toContain(secret);
+  await signIn(withoutHttp(serverWith(oldKey)), { ...login, otp: nextCode() });
+});
+
+test('recovery codes have 140 bits each, and only their hashes are stored', async () => {
+  const { stored, recoveryCodes } = await enrolledInMemory();
+  expect(new Set(recoveryCodes).size).toBe(10);
+  for (const code of recoveryCodes.map((shown) => shown.replaceAll('-', ''))) {
+    expect(code).toMatch(/^[A-Z2-7]{28}$/);
+    expect(await stored()).toContain(sha256(code));
+    expect((await stored()).replaceAll('-', '')).not.toContain(code);
+  }
+});
+
+test('a new key takes over, and the old one can then be dropped', async () => {
+  const { serverWith, nextCode } = await enrolledInMemory(oldKey);
+  expect(await renewSecrets(serverWith(newKey, oldKey))).toEqual([]);
+  expect(await renewSecrets(serverWith(oldKey))).toEqual(['officer']);
+  await signIn(withoutHttp(serverWith(newKey)), { ...login, otp: nextCode() });
+});
+
+test('without the right key a code is refused with the cause, and a recovery code still works', async () => {
+  const { serverWith, recoveryCodes, nextCode } = await enrolledInMemory(oldKey);
+  for (const server of [serverWith(), serverWith(newKey)].map(withoutHttp)) {
+    await expect(signIn(server, login)).rejects.toThrow('otpRequired');
+    await expect(signIn(server, { ...login, otp: nextCode() })).rejects.toThrow('secondFactorKeyMissing');
+    await signIn(server, { ...login, otp: recoveryCodes.pop() });
+  }
+});
+
+test('a secret that the first release encrypted opens, and only for its own account', () => {
+  const keys = { secondFactorKeys: [Buffer.alloc(32, 1)] };
+  const stored = 'v1.HWfJ28VyrjGbEJRV6VqKMPHtpzF4H-imPFd1zQ-QGgFCEj8pCxcjutzqkOEtVg5iU45Q6-058p9-dH4J';
+  expect(fromStored(keys, stored, 'erika')).toBe('ABCDEFGHIJKLMNOPQRSTUVWXYZ234567');
+  expect(fromStored(keys, stored, 'otto')).toBeUndefined();
+});
+
+test.skipIf(!databaseUrl)('a server that is given a key encrypts the secrets from before', async () => {
+  const database = await seededDatabase();
+  const { stored, secret, nextCode } = await enrolled(database);
+  expect(await stored()).toContain(secret);
+
+  const { origin } = await serverProcess(database.url, { SECOND_FACTOR_KEYS: newKey.toString('hex') });
+  expect(await stored()).not.toContain(secret);
+  await signIn(overHttp(origin), { ...login, otp: nextCode() });
+
+  const mistyped = await run(['server/main.ts'], { DATABASE_URL: database.url, SECOND_FACTOR_KEYS: 'short' });
+  expect(mistyped).toMatchObject({ code: 1, errors: expect.stringContaining('64 hexadecimal digits') });
+});
