@@ -3,7 +3,8 @@ import { ValidationError } from 'yup';
 import { isInstant } from '@/domain/calendar';
 import { problems as problemTexts } from '@/locales/problems';
 
-import { blankValues, fieldsOf, kinds, type NamedField } from './descriptions';
+import { blankRecord } from './blanks';
+import { fieldsOf, type NamedField } from './descriptions';
 import { isId } from './fields';
 import type { Problem, ProblemCode } from './problem';
 import { passesQuickly } from './quickCheck';
@@ -51,11 +52,6 @@ const stampChecks = Object.entries({
   deleted: (value: unknown) => typeof value === 'boolean',
 });
 
-/** With every key from the start: an object that gains its last ones later is several times slower to use. */
-const templates = new Map(
-  kinds.map((kind) => [kind, Object.fromEntries([...Object.entries(blankValues(kind)), ...stampChecks])]),
-);
-
 type Parsed<K extends Kind> =
   { record: RecordOf<K>; problem?: undefined } | { record?: undefined; problem: Problem };
 
@@ -63,7 +59,7 @@ type Parsed<K extends Kind> =
 export function parseRecord<K extends Kind>(kind: K, data: unknown, stamp = data): Parsed<K> {
   if (typeof data !== 'object' || data === null) return { problem: { code: 'invalid' } };
   const given = data as AnyValues;
-  const record: Record<string, unknown> = { ...templates.get(kind) };
+  const record = blankRecord(kind);
   for (const { name } of fieldsOf(kind)) if (given[name] !== undefined) record[name] = given[name];
   for (const [name, isValid] of stampChecks) {
     record[name] = (stamp as AnyValues)[name];

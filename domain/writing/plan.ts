@@ -1,5 +1,6 @@
 import { present } from '@/domain/collections';
-import { blankValues, describe } from '@/domain/records/descriptions';
+import { blankRecord } from '@/domain/records/blanks';
+import { describe } from '@/domain/records/descriptions';
 import { createNumberer, isNumberTaken } from '@/domain/records/numbering';
 import type { Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
@@ -38,8 +39,9 @@ function changeFor<K extends Kind>(
   context: WriteContext,
 ): Change<K> {
   const before = context.records.stored(kind).get(id);
-  const edited: Record<string, unknown> = { deleted: false, ...((before ?? blankValues(kind)) as object) };
-  for (const [name, value] of Object.entries<unknown>(values)) {
+  const edited: Record<string, unknown> = Object.assign(blankRecord(kind), before);
+  for (const name in values) {
+    const value = valueAt(values, name);
     if (value !== undefined) edited[name] = typeof value === 'string' ? value.trim() : value;
   }
   const after = Object.assign(edited, {
