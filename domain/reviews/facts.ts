@@ -39,7 +39,7 @@ const tallies = derived((isms: Isms) =>
     .flatMap((figures) => Object.entries(figures))
     .map(([name, figure]) => ({
       name,
-      tally: 'days' in figure ? present(figure.days(isms)) : figure.count(isms),
+      tally: 'days' in figure ? present(figure.days(isms)) : figure.counter(isms),
     })),
 );
 
@@ -72,7 +72,8 @@ export function currentFacts(review: Dated, isms: Isms): Facts {
         end: dayOfReview(each),
         frozen: each.facts.figures.find((figure) => figure.name === name)?.current,
       }));
-      if (typeof tally === 'number') return { name, current: tally, previous: past.at(-1)?.frozen ?? null };
+      if (typeof tally === 'function')
+        return { name, current: tally(dayOfReview(review)), previous: past.at(-1)?.frozen ?? null };
       const counts = eventsPerPeriod(tally, [...past, { end: dayOfReview(review) }]);
       return { name, current: counts.at(-1) ?? null, previous: counts.at(-2) ?? null };
     }),

@@ -1,4 +1,4 @@
-import { isActionOverdue } from '@/domain/actions/action';
+import { type Action, isActionOverdue } from '@/domain/actions/action';
 import { isEffective, isIneffective } from '@/domain/actions/state';
 import type { Finding } from '@/domain/audits/finding';
 import { findingsOf, isFindingOpen } from '@/domain/audits/state';
@@ -18,9 +18,10 @@ import type { ReviewInput } from './review';
 
 export type FigureName = keyof typeof texts.figures;
 
-/** Either the days on which something happened, or how many of something there are today. */
+/** Either the days on which something happened, or how many of something there are today for the review of a day. */
 export type Figure =
-  { days: (isms: Isms) => readonly (Day | null | false)[] } | { count: (isms: Isms) => number };
+  | { days: (isms: Isms) => readonly (Day | null | false)[] }
+  | { counter: (isms: Isms) => (reviewDay: Day) => number };
 
 const events = <K extends Kind>(
   kind: K,
@@ -30,7 +31,21 @@ const events = <K extends Kind>(
 });
 
 const standing = <K extends Kind>(kind: K, counts: (record: RecordOf<K>, isms: Isms) => boolean): Figure => ({
-  count: (isms) => isms.records.all(kind).filter((record) => counts(record, isms)).length,
+  counter(isms) {
+    const { length } = isms.records.all(kind).filter((record) => counts(record, isms));
+    return () => length;
+  },
+});
+
+/** What a review decides itself is no input to it. */
+const decidedEarlier = (counts: (action: Action, isms: Isms) => boolean): Figure => ({
+  counter(isms) {
+    const decidedOn = isms.records
+      .all('actions')
+      .filter((action) => action.source === 'review' && counts(action, isms))
+      .map(({ sourceId }) => isms.records.get('reviews', sourceId)?.date);
+    return (reviewDay) => decidedOn.filter((day) => !day || day < reviewDay).length;
+  },
 });
 
 const found = (counts: (finding: Finding) => boolean): Figure => ({
@@ -55,11 +70,8 @@ const scopeChanges = (...names: FieldName<'scope'>[]): Figure => ({
 export const figuresByInput: Record<ReviewInput, Partial<Record<FigureName, Figure>>> = {
   earlierDecisions: {
     decisionsDone: events('actions', (action) => action.source === 'review' && action.completedOn),
-    decisionsOpen: standing('actions', (action) => action.source === 'review' && action.status === 'open'),
-    decisionsOverdue: standing(
-      'actions',
-      (action, { today }) => action.source === 'review' && isActionOverdue(action, today),
-    ),
+    decisionsOpen: decidedEarlier((action) => action.status === 'open'),
+    decisionsOverdue: decidedEarlier((action, { today }) => isActionOverdue(action, today)),
   },
   contextChanges: {
     issueChanges: scopeChanges('issuesInt', 'issuesExt', 'climateRelevant'),

@@ -75,6 +75,16 @@ test('a decision of a finalised review can still raise its action', () => {
   ]);
 });
 
+test('a decision is an earlier one only for the reviews after it', () => {
+  const { scenario, stored, fact } = reviewed();
+  scenario.write((context) => raiseFromDecision(stored(), 0, context));
+  expect(fact('decisionsOpen')[0]).toBe(0);
+  expect(reviewed(scenario, '2027-07-01').fact('decisionsOpen')[0]).toBe(1);
+
+  scenario.add('actions', { text: 'From minutes on paper', source: 'review' });
+  expect(fact('decisionsOpen')[0]).toBe(1);
+});
+
 test('"Acting as" decides who finalises in standalone mode', () => {
   const { scenario, stored, sign } = reviewed();
   for (const role of ['auditor', 'riskOwner'] as const) {
