@@ -25,7 +25,7 @@ export const actions = {
     verifiedOn: ['Date verified', 'Geprüft am'],
     followsActionId: ['Follows up', 'Folgemaßnahme zu'],
   },
-  kinds: { corrective: ['Corrective', 'Korrektur'], improvement: ['Improvement', 'Verbesserung'] },
+  kinds: { corrective: ['Corrective', 'Korrekturmaßnahme'], improvement: ['Improvement', 'Verbesserung'] },
   sources: {
     audit: ['Audit', 'Audit'],
     review: ['Review', 'Managementbewertung'],

@@ -76,17 +76,17 @@ function ClausePicker({ title, chosen, onChange, onClose }: PickerProps) {
 
 /** The clauses of the form's audit or finding, in one line. */
 export function ClausesField() {
-  const { option } = useWording();
+  const wording = useWording();
   const { label, value, onChange, error, readOnly } = useField('clauses');
   const [picking, setPicking] = useState(false);
   if (!useOffer('clausePicker')) return null;
   const chosen = idsIn(value);
-  const numbers = clausesInShort(chosen);
+  const numbers = clausesInShort(chosen, wording);
   return (
     <Labelled label={label} error={error}>
       <SelectBox
         label={label}
-        chosen={chosen.length === 1 ? option('clauses', numbers) : numbers || undefined}
+        chosen={chosen.length === 1 ? wording.option('clauses', numbers) : numbers || undefined}
         error={error}
         readOnly={readOnly}
         onPress={() => setPicking(true)}

@@ -28,13 +28,18 @@ function FindingStatus({ record }: RecordProps<'findings'>) {
 }
 
 function FindingRow({ record }: RecordProps<'findings'>) {
-  const { t, title } = useWording();
+  const wording = useWording();
+  const { t, title } = wording;
   const { records } = useIsms();
   const audit = records.get('audits', record.auditId);
   return (
     <RowText
       title={record.text}
-      caption={[record.ref, clausesInShort(record.clauses), audit && title('audits', audit, records)]}
+      caption={[
+        record.ref,
+        clausesInShort(record.clauses, wording),
+        audit && title('audits', audit, records),
+      ]}
     >
       <Tag tone={record.type === 'nonconformity' ? 'danger' : 'info'} label={t(findingClass(record))} />
       <FindingStatus record={record} />

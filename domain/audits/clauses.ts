@@ -1,5 +1,6 @@
 import { groupBy } from '@/domain/collections';
 import { choices } from '@/domain/records/fields';
+import type { Wording } from '@/domain/wording/wording';
 
 /** The auditable clauses of ISO/IEC 27001:2022, by number alone. */
 // prettier-ignore
@@ -15,11 +16,11 @@ export type Clause = (typeof clauseNumbers)[number];
 /** Clauses 4 to 10, and A for the annex. */
 export const clausesByChapter = groupBy(clauseNumbers, (clause) => clause.slice(0, clause.indexOf('.')));
 
-/** Such as "4, 6.1, 9.2": a chapter that is chosen whole goes by its own number. */
-export const clausesInShort = (chosen: readonly string[]): string =>
+/** Such as "4, 6.1, Annex A": a chapter that is chosen whole goes by its own name. */
+export const clausesInShort = (chosen: readonly string[], { t }: Wording): string =>
   [...clausesByChapter]
     .flatMap(([chapter, all]) => {
       const some = all.filter((clause) => chosen.includes(clause));
-      return some.length === all.length ? [chapter] : some;
+      return some.length === all.length ? [chapter === 'A' ? t('audits.annex') : chapter] : some;
     })
     .join(', ');

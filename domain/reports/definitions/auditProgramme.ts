@@ -55,7 +55,7 @@ export const auditProgramme: ReportDefinition = {
         column('scope', 'labelled'),
         column('kind', 0),
         column('auditorId', 0),
-        [label('clauses'), 2, (audit) => clausesInShort(audit.clauses)],
+        [label('clauses'), 2, (audit) => clausesInShort(audit.clauses, wording)],
         [t('findings.many'), 0, (audit) => findingsOf(audit, isms.records).length],
         [
           label('status'),

@@ -34,7 +34,7 @@ export const auditReport: ReportDefinition = {
         ...(['kind', 'date', 'status', 'auditorId', 'scope', 'criteria'] as const).map((name) =>
           fact(audit, name),
         ),
-        [t('audits.fields.clauses'), clausesInShort(audit.clauses)],
+        [t('audits.fields.clauses'), clausesInShort(audit.clauses, wording)],
         isFilled(audit.independenceNote) && fact(audit, 'independenceNote'),
       ]),
       heading(t('findings.many')),
