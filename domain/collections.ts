@@ -14,6 +14,9 @@ export function pick<T extends object, Key extends keyof T>(object: T, keys: rea
   return Object.fromEntries(keys.map((key) => [key, object[key]])) as Pick<T, Key>;
 }
 
+export const pickAt = <Item>(items: readonly Item[], positions: readonly number[]): Item[] =>
+  positions.map((at) => items[at] as Item);
+
 export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
   const group = groups.get(key);
   if (group) group.push(item);

@@ -1,41 +1,51 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Steps } from '@/domain/steps';
-import { inSlices } from '@/lib/pause';
-
-import { useHasPainted } from './useHasPainted';
+import { advance, inSlices, pause } from '@/lib/pause';
 
 /** Short, since nobody is waiting for this work. */
-const sliceMs = 12;
+const sliceMs = 8;
 
-/**
- * The latest result of long work on the source, or undefined until there is one. The work follows the first paint,
- * gives way to input, and is dropped when the source changes or the component leaves.
- */
-export function useInSlices<Source, Result>(
+/** The result of long work on the source. It follows the next paint, gives way to input, and ends with its source. */
+export function useInBackground<Source, Result>(
   work: (source: Source) => Steps<Result>,
   source: Source | undefined,
 ) {
-  const hasPainted = useHasPainted();
-  const [latest, setLatest] = useState<Result>();
+  const [latest, setLatest] = useState<{ source: Source; result: Result }>();
 
   useEffect(() => {
-    if (!hasPainted || source === undefined) return;
+    if (source === undefined) return;
     let isDropped = false;
-    const goOn = () => {
-      if (isDropped) throw new Error('No longer needed');
-    };
-    inSlices(work(source), goOn, sliceMs).then(
-      (result) => isDropped || setLatest(result),
-      // Thrown while rendering, a fault reaches the screen's error boundary.
-      (error: unknown) =>
-        isDropped ||
-        setLatest(() => {
-          throw error;
-        }),
-    );
+    function* untilDropped(steps: Steps<Result>): Steps<Result | undefined> {
+      while (!isDropped) {
+        const step = steps.next();
+        if (step.done) return step.value;
+        yield step.value;
+      }
+    }
+    new Promise(requestAnimationFrame)
+      .then(pause)
+      .then(() => inSlices(untilDropped(work(source)), undefined, sliceMs))
+      .then(
+        (result) => result === undefined || setLatest({ source, result }),
+        // Thrown while rendering, a fault reaches the screen's error boundary.
+        (error: unknown) =>
+          setLatest(() => {
+            throw error;
+          }),
+      );
     return () => void (isDropped = true);
-  }, [hasPainted, source, work]);
+  }, [source, work]);
 
-  return latest;
+  return latest?.source === source ? latest?.result : undefined;
+}
+
+/** Drawing the screen a second time would take longer than this. */
+const worthWaitingMs = 20;
+
+/** For work that is mostly remembered: its result at once if that is quick, and otherwise undefined until it is done. */
+export function useInSlices<Source, Result>(work: (source: Source) => Steps<Result>, source: Source) {
+  const attempt = useMemo(() => advance(work(source), worthWaitingMs), [work, source]);
+  const late = useInBackground(work, attempt.done ? undefined : source);
+  return attempt.done ? attempt.value : late;
 }

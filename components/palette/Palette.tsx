@@ -14,7 +14,7 @@ import { findByLabel, findEverywhere, readAhead } from '@/domain/lists/everywher
 import { kinds } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
 import type { Entry } from '@/domain/records/types';
-import { useInSlices } from '@/hooks/useInSlices';
+import { useInBackground } from '@/hooks/useInSlices';
 import { useIsms } from '@/hooks/useIsms';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -53,7 +53,7 @@ export function Palette({ only, onClose }: { only?: Command['group']; onClose: (
   const [{ query, cursor }, setState] = useState({ query: '', cursor: 0 });
 
   // Reads the records in the moment between opening and the first key.
-  useInSlices(readRecords, only ? undefined : records);
+  useInBackground(readRecords, only ? undefined : records);
 
   const commands = useCommands().filter(({ group }) => !only || group === only);
   const found = useMemo(

@@ -5,6 +5,7 @@ import type { Measure } from '@/domain/measures/measure';
 import { fieldsOf, named, type NamedField } from '@/domain/records/descriptions';
 import { links } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/Records';
+import { perRecord } from '@/domain/records/remembered';
 import type { Kind } from '@/domain/records/types';
 import { criteriaOf } from '@/domain/risks/criteria';
 import { scopeOf } from '@/domain/scope/scope';
@@ -58,6 +59,8 @@ function soaRow(control: Control, records: Records): Part {
   return part;
 }
 
+export const soaParts = perRecord('controls', (control, { records }) => soaRow(control, records));
+
 /** Filing a document, citing it as evidence or setting its next review leaves its content as approved. */
 const documentContent = derived((values: Document): Part => ({
   kind: 'documents',
@@ -68,10 +71,10 @@ const documentContent = derived((values: Document): Part => ({
   values,
 }));
 
-const partsByKind: Record<SubjectKind, (id: string, records: Records) => Part[]> = {
+const partsByKind: Record<SubjectKind, (id: string, records: Records) => readonly Part[]> = {
   scope: (id, records) => [whole('scope', id, scopeOf(records))],
   criteria: (id, records) => [whole('criteria', id, criteriaOf(records))],
-  controls: (_id, records) => records.all('controls').map((control) => soaRow(control, records)),
+  controls: (_id, records) => soaParts({ records }),
   documents: (id, records) => records.getMany('documents', [id]).map(documentContent),
   audits: (id, records) => [
     ...records.getMany('audits', [id]).map((audit) => whole('audits', id, audit)),
@@ -87,5 +90,5 @@ const partsByKind: Record<SubjectKind, (id: string, records: Records) => Part[]>
 };
 
 /** What is approved of a subject. A change to any of it calls for a new approval. */
-export const approvedParts = ({ kind, id }: Subject, records: Records): Part[] =>
+export const approvedParts = ({ kind, id }: Subject, records: Records): readonly Part[] =>
   partsByKind[kind](id, records);

@@ -1,7 +1,8 @@
 import type { Records } from '@/domain/records/Records';
+import type { Steps } from '@/domain/steps';
 
 import { type Approval, subjectOf } from './approval';
-import { digestOf } from './digest';
+import { digestOf, hashAhead } from './digest';
 
 /** A `Subject`, or the document, audit or review itself. */
 interface Identified {
@@ -26,8 +27,16 @@ export function standingApproval(subject: Identified, records: Records): Approva
   return approval && stillMatches(approval, records) ? approval : undefined;
 }
 
-export function approvalStanding(subject: Identified, records: Records): 'none' | 'approved' | 'changed' {
+export type ApprovalStanding = 'none' | 'approved' | 'changed';
+
+export function approvalStanding(subject: Identified, records: Records): ApprovalStanding {
   const approval = latestApproval(subject, records);
   if (!approval) return 'none';
   return stillMatches(approval, records) ? 'approved' : 'changed';
+}
+
+export function* standingInSteps(subject: Identified, records: Records): Steps<ApprovalStanding> {
+  const approval = latestApproval(subject, records);
+  if (approval) yield* hashAhead(subjectOf(approval), records);
+  return approvalStanding(subject, records);
 }

@@ -1,12 +1,12 @@
 import { isActionOverdue } from '@/domain/actions/action';
-import { derived } from '@/domain/collections';
 import { sortedBy } from '@/domain/lists/sorting';
 import { isMeasureOverdue } from '@/domain/measures/measure';
 import type { Isms } from '@/domain/records/Records';
+import { remembered } from '@/domain/records/remembered';
 import type { Entry } from '@/domain/records/types';
 
 /** Measures and actions together, the longest overdue first. */
-export const overdueWork = derived(({ records, today }: Isms): Entry<'measures' | 'actions'>[] => {
+export const overdueWork = remembered(({ records, today }: Isms): Entry<'measures' | 'actions'>[] => {
   const measures = records.all('measures').filter((measure) => isMeasureOverdue(measure, today));
   const actions = records.all('actions').filter((action) => isActionOverdue(action, today));
   return sortedBy(

@@ -3,8 +3,7 @@ import type { LinkField } from '@/domain/records/links';
 import type { Records } from '@/domain/records/Records';
 import { type Entry, entryOf } from '@/domain/records/types';
 
-import { search } from './search';
-import { inNumberOrder } from './sorting';
+import { findIn } from './search';
 
 /** The kinds whose records stand on their own, rather than inside another's screen. */
 export const topLevelKinds = kinds.filter(
@@ -16,7 +15,5 @@ const hasLeft = (entry: Entry) => entry.kind === 'users' && !entry.record.active
 /** What a link field may be set to. People who have left keep their links and get no new ones. */
 export const linkCandidates = (targets: LinkField['targets'], query: string, records: Records): Entry[] =>
   (targets === 'any' ? topLevelKinds : targets)
-    .flatMap((kind) =>
-      search(kind, inNumberOrder(kind, records), query, records).map((record) => entryOf(kind, record)),
-    )
+    .flatMap((kind) => findIn(kind, query, records).map((record) => entryOf(kind, record)))
     .filter((entry) => !hasLeft(entry));

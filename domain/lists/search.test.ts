@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { Scenario } from '@/dev/Scenario';
 
-import { search } from './search';
+import { findIn, search } from './search';
 
 test.each(['strasse süd', 'saeule', 'straße a.5'])(
   'typing and deleting “%s” finds what a fresh search does',
@@ -15,7 +15,7 @@ test.each(['strasse süd', 'saeule', 'straße a.5'])(
     const typed = [...text].map((_letter, index) => text.slice(0, index + 1));
 
     for (const query of [...typed, ...[...typed].reverse()])
-      expect(search('risks', risks, query, records)).toEqual(search('risks', [...risks], query, records));
-    expect(search('risks', risks, text, records)).toHaveLength(1);
+      expect(findIn('risks', query, records)).toEqual(search('risks', risks, query, records));
+    expect(findIn('risks', text, records)).toHaveLength(1);
   },
 );

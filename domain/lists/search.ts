@@ -1,10 +1,13 @@
-import { derived } from '@/domain/collections';
+import { cached, derived, pickAt } from '@/domain/collections';
 import { shownFieldsOf } from '@/domain/frameworks/chosen';
-import { kinds } from '@/domain/records/descriptions';
-import { type LinkField, mayLeadTo } from '@/domain/records/links';
+import type { NamedField } from '@/domain/records/descriptions';
 import type { Records } from '@/domain/records/Records';
+import { perRecordOfAnyKind } from '@/domain/records/remembered';
 import { titleOf } from '@/domain/records/titles';
 import { type Kind, type RecordOf, valueAt } from '@/domain/records/types';
+import type { Steps } from '@/domain/steps';
+
+import { inNumberOrder, numberOrder } from './sorting';
 
 const spellings: Readonly<Record<string, string>> = {
   ae: '(?:ae|ä)',
@@ -23,7 +26,7 @@ const spellings: Readonly<Record<string, string>> = {
 
 const maxWords = 12;
 
-/** One pattern for each word, forgiving case and umlauts. Matching in place needs no index to build or keep. */
+/** One pattern for each word, forgiving case and umlauts. */
 export function searchPatterns(query: string): RegExp[] {
   const words =
     query
@@ -39,48 +42,70 @@ export function searchPatterns(query: string): RegExp[] {
   });
 }
 
-/** Of the records that a link may lead to, the ids of those whose title matches. */
-function matchingTargets(link: LinkField, pattern: RegExp, records: Records): Set<unknown> {
-  const ids = new Set<unknown>();
-  for (const kind of kinds.filter((each) => mayLeadTo(link, each)))
-    for (const target of records.all(kind))
-      if (pattern.test(titleOf(kind, target, records))) ids.add(target.id);
-  return ids;
+const searchedTypes: readonly NamedField['type'][] = ['line', 'text', 'link'];
+
+const lookUps = derived((records: Records) => {
+  const [fields, titles] = [new Map<Kind, NamedField[]>(), new Map<string, string>()];
+  const searchedIn = (kind: Kind) =>
+    shownFieldsOf(kind, records).filter(({ type, internal }) => searchedTypes.includes(type) && !internal);
+  function titleFor(id: string) {
+    const linked = records.find(id);
+    return linked ? titleOf(linked.kind, linked.record, records) : '';
+  }
+  return {
+    fieldsOf: (kind: Kind) => cached(fields, kind, searchedIn),
+    linkedTitle: (id: string) => cached(titles, id, titleFor),
+  };
+});
+
+/** A record's own texts and the titles of what it links, in one: that is several times quicker to search. */
+function searchTextOf(kind: Kind, record: RecordOf, records: Records): string {
+  const { fieldsOf, linkedTitle } = lookUps(records);
+  const texts: string[] = [];
+  for (const { name, type } of fieldsOf(kind)) {
+    const value = valueAt(record, name) as string | null;
+    if (value) texts.push(type === 'link' ? linkedTitle(value) : value);
+  }
+  return texts.join('\n');
 }
 
-/** What the last word found in a list. With one more letter, only that needs to be read again. */
-const lastFinds = derived(
-  (_records: Records) => new WeakMap<object, { source: string; found: readonly RecordOf[] }>(),
-);
+const searchTexts = perRecordOfAnyKind(searchTextOf);
 
-/** Keeps the records that hold every word, in a text of their own or in the title of what they link. */
+export function* readTextsAhead(kinds: readonly Kind[], records: Records): Steps<void> {
+  for (const kind of kinds) yield* searchTexts.inSteps(kind, records);
+}
+
+export const holdsAll = (words: readonly RegExp[], text = ''): boolean =>
+  words.every((word) => word.test(text));
+
+/** Where the last search found nothing. With one more letter, those texts need not be read again. */
+const lastMisses = new WeakMap<readonly string[], { source: string; misses: Uint8Array }>();
+
+/** Says whether the record at a position in `records.all` holds every word. */
+export function searchTest(kind: Kind, query: string, records: Records): (at: number) => boolean {
+  const words = searchPatterns(query);
+  const texts = searchTexts(kind, records);
+  const source = words.map((word) => word.source).join(' ');
+  const last = lastMisses.get(texts);
+  const misses = last && source.startsWith(last.source) ? last.misses.slice() : new Uint8Array(texts.length);
+  lastMisses.set(texts, { source, misses });
+  return (at) => !(misses[at] ||= Number(!holdsAll(words, texts[at])));
+}
+
+/** The records of a kind that hold every word, in the order of their numbers. */
+export const findIn = <K extends Kind>(kind: K, query: string, records: Records): readonly RecordOf<K>[] =>
+  query
+    ? pickAt(records.all(kind), numberOrder(kind, records).filter(searchTest(kind, query, records)))
+    : inNumberOrder(kind, records);
+
+/** The same among a few records, which may be deleted ones. */
 export function search<K extends Kind>(
   kind: K,
   candidates: readonly RecordOf<K>[],
   query: string,
   records: Records,
-) {
-  const fields = shownFieldsOf(kind, records).filter(({ internal }) => !internal);
-  const texts = fields.filter(({ type }) => type === 'line' || type === 'text').map(({ name }) => name);
-  const links = fields.filter((field): field is LinkField => field.type === 'link');
-
-  return searchPatterns(query).reduce((remaining, pattern) => {
-    const last = lastFinds(records).get(remaining);
-    const possible = (
-      last && pattern.source.startsWith(last.source) ? last.found : remaining
-    ) as typeof remaining;
-    if (pattern.source === last?.source) return possible;
-
-    const holdsWord = (text: string) => text !== '' && pattern.test(text);
-    const leads = links
-      .map((link) => ({ name: link.name, ids: matchingTargets(link, pattern, records) }))
-      .filter(({ ids }) => ids.size > 0);
-    const found = possible.filter(
-      (record) =>
-        texts.some((name) => holdsWord(valueAt(record, name) as string)) ||
-        leads.some(({ name, ids }) => ids.has(valueAt(record, name))),
-    );
-    lastFinds(records).set(remaining, { source: pattern.source, found });
-    return found;
-  }, candidates);
+): readonly RecordOf<K>[] {
+  const words = searchPatterns(query);
+  if (words.length === 0) return candidates;
+  return candidates.filter((record) => holdsAll(words, searchTextOf(kind, record, records)));
 }

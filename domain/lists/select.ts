@@ -1,72 +1,74 @@
-import { cached, derived } from '@/domain/collections';
+import { cached, derived, mapValues, pickAt } from '@/domain/collections';
 import type { Isms } from '@/domain/records/Records';
+import { perRecord } from '@/domain/records/remembered';
 import type { Kind, RecordOf } from '@/domain/records/types';
 
 import { type Facet, type ListSpec, noValue, type Selection, splitValues } from './list';
-import { search } from './search';
-import { inNumberOrder, sortedBy } from './sorting';
+import { searchTest } from './search';
+import { numberOrder, sortedBy } from './sorting';
 
-const orders = derived((_isms: Isms) => new Map<string, readonly RecordOf[]>());
+// Records are handled by their position in `records.all`, beside which their keys and facet values lie.
+
+type Positions = readonly number[];
+type FacetValues = string | readonly string[];
+
+const orNoValue = (found: ReturnType<Facet<Kind>['of']>): FacetValues => (found?.length ? found : noValue);
+
+const columnsOf = derived(({ kind, facets, sorts }: ListSpec<Kind>) => ({
+  facets: mapValues(facets, (facet) =>
+    perRecord(kind, (record, isms: Isms) => orNoValue(facet.of(record, isms))),
+  ),
+  sorts: mapValues(sorts, (sort) =>
+    perRecord(kind, (record, isms: Isms) => sort.key?.(record, isms) ?? null),
+  ),
+}));
 
 export const sortNameOf = <K extends Kind>({ list, filters }: Selection<K>): string =>
   filters.sort && Object.hasOwn(list.sorts, filters.sort) ? filters.sort : (Object.keys(list.sorts)[0] ?? '');
 
-function sorted<K extends Kind>(list: ListSpec<K>, name: string, isms: Isms): readonly RecordOf<K>[] {
-  const byNumber = inNumberOrder(list.kind, isms.records);
-  const sort = list.sorts[name];
-  if (!sort?.key) return byNumber;
-  const inOrder = () => sortedBy(byNumber, (record) => sort.key?.(record, isms) ?? null, sort.descending);
-  return cached(orders(isms), `${list.kind}/${name}`, inOrder) as typeof byNumber;
+const orders = derived((_byNumber: Positions) => new WeakMap<object, Positions>());
+
+function orderOf(selection: Selection, isms: Isms): Positions {
+  const { list } = selection;
+  const name = sortNameOf(selection);
+  const byNumber = numberOrder(list.kind, isms.records);
+  const keys = columnsOf(list).sorts[name]?.(isms) ?? [];
+  return cached(orders(byNumber), keys, () =>
+    sortedBy(byNumber, (at) => keys[at] ?? null, list.sorts[name]?.descending),
+  );
 }
 
-function valuesOf<K extends Kind>(facet: Facet<K>, record: RecordOf<K>, isms: Isms): readonly string[] {
-  const found = facet.of(record, isms);
-  if (!found?.length) return [noValue];
-  return typeof found === 'string' ? [found] : found;
-}
-
-function narrowed<K extends Kind>(
-  candidates: readonly RecordOf<K>[],
-  { list, filters }: Selection<K>,
-  isms: Isms,
-) {
-  let found = candidates;
-  for (const [name, facet] of Object.entries(list.facets)) {
-    const wanted = new Set(splitValues(filters[name]));
-    const isWanted = (value: string) => wanted.has(value);
-    if (wanted.size > 0) found = found.filter((record) => valuesOf(facet, record, isms).some(isWanted));
+function narrowed(positions: Positions, { list, filters }: Selection, isms: Isms): Positions {
+  let found = positions;
+  for (const [name, column] of Object.entries(columnsOf(list).facets)) {
+    const wanted = splitValues(filters[name]);
+    if (wanted.length === 0) continue;
+    const values = column(isms);
+    const isWanted = (value: FacetValues = noValue): boolean =>
+      typeof value === 'string' ? wanted.includes(value) : value.some(isWanted);
+    found = found.filter((at) => isWanted(values[at]));
   }
-  return filters.q ? search(list.kind, found, filters.q, isms.records) : found;
+  return filters.q ? found.filter(searchTest(list.kind, filters.q, isms.records)) : found;
 }
 
 /** The records of a selection, in the order that its list shows them. */
-export function select<K extends Kind>(selection: Selection<K>, isms: Isms): readonly RecordOf<K>[] {
-  const inOrder = sorted(selection.list, sortNameOf(selection), isms);
-  // Reading the records in the order in which they lie in memory takes a good third less time.
-  const found = narrowed(isms.records.all(selection.list.kind), selection, isms);
-  if (found.length === inOrder.length) return inOrder;
-  const wanted = new Set(found);
-  return inOrder.filter((record) => wanted.has(record));
-}
+export const select = <K extends Kind>(selection: Selection<K>, isms: Isms): readonly RecordOf<K>[] =>
+  pickAt(isms.records.all(selection.list.kind), narrowed(orderOf(selection, isms), selection, isms));
 
-export const count = <K extends Kind>(selection: Selection<K>, isms: Isms): number =>
-  narrowed(isms.records.all(selection.list.kind), selection, isms).length;
+const positionsIn = derived((all: readonly RecordOf[]) => all.map((_record, at) => at));
+
+const unsorted = (selection: Selection, isms: Isms) =>
+  narrowed(positionsIn(isms.records.all(selection.list.kind)), selection, isms);
+
+export const count = (selection: Selection, isms: Isms): number => unsorted(selection, isms).length;
 
 /** How many records each value of a facet would show, given the other filters. */
-export function facetCounts<K extends Kind>(
-  { list, filters }: Selection<K>,
-  name: string,
-  isms: Isms,
-): Map<string, number> {
+export function facetCounts({ list, filters }: Selection, name: string, isms: Isms): Map<string, number> {
   const counts = new Map<string, number>();
-  const facet = list.facets[name];
-  if (!facet) return counts;
-  for (const record of narrowed(
-    isms.records.all(list.kind),
-    { list, filters: { ...filters, [name]: undefined } },
-    isms,
-  )) {
-    for (const value of valuesOf(facet, record, isms)) counts.set(value, (counts.get(value) ?? 0) + 1);
-  }
+  const values = columnsOf(list).facets[name]?.(isms);
+  if (!values) return counts;
+  const add = (value: FacetValues = noValue): unknown =>
+    typeof value === 'string' ? counts.set(value, (counts.get(value) ?? 0) + 1) : value.forEach(add);
+  for (const at of unsorted({ list, filters: { ...filters, [name]: undefined } }, isms)) add(values[at]);
   return counts;
 }

@@ -1,7 +1,8 @@
 import naturalCompare from 'string-natural-compare';
 
-import { cached, groupBy } from '@/domain/collections';
+import { cached, derived, groupBy, pickAt } from '@/domain/collections';
 import type { Records } from '@/domain/records/Records';
+import { perRecordOfAnyKind } from '@/domain/records/remembered';
 import { refOf, titleOf } from '@/domain/records/titles';
 import type { Kind, RecordOf } from '@/domain/records/types';
 
@@ -32,15 +33,22 @@ export function sortedBy<Item>(
   return sorted;
 }
 
-const numberOrders = new WeakMap<object, readonly RecordOf[]>();
+const numberKeys = perRecordOfAnyKind(
+  (kind, record, records) => refOf(record) || alphabetical(titleOf(kind, record, records)),
+);
 
-/** By number or identifier, or by title for kinds that have neither. */
+const naturalOrder = derived((keys: readonly string[]): readonly number[] =>
+  keys.map((_key, at) => at).sort((one, other) => compareNaturally(keys[one] ?? '', keys[other] ?? '')),
+);
+
+/** The positions in `records.all`, by number or identifier, or by title for kinds that have neither. */
+export const numberOrder = (kind: Kind, records: Records) => naturalOrder(numberKeys(kind, records));
+
+const inOrders = derived((_order: readonly number[]) => new WeakMap<object, readonly RecordOf[]>());
+
 export function inNumberOrder<K extends Kind>(kind: K, records: Records): readonly RecordOf<K>[] {
-  const all = records.all(kind);
-  const keyOf = (record: RecordOf<K>) => refOf(record) || alphabetical(titleOf(kind, record, records));
-  return cached(numberOrders, all, () =>
-    [...all].sort((one, other) => compareNaturally(keyOf(one), keyOf(other))),
-  ) as typeof all;
+  const [all, order] = [records.all(kind), numberOrder(kind, records)];
+  return cached(inOrders(order), all, () => pickAt(all, order)) as typeof all;
 }
 
 const byNumber = { label: 'list.sorts.number' } as const;

@@ -7,12 +7,12 @@ import { derived, present } from '@/domain/collections';
 import type { Role } from '@/domain/permissions/actor';
 import { isDecided } from '@/domain/readiness/rules/controls';
 import { isGoverning } from '@/domain/readiness/rules/documents';
-import { liveRisks } from '@/domain/readiness/rules/risks';
 import type { Isms, Records } from '@/domain/records/Records';
+import { perRecord } from '@/domain/records/remembered';
 import { residualScoreOf } from '@/domain/risks/rating';
 import type { Risk } from '@/domain/risks/risk';
 import { signingVerdict } from '@/domain/risks/signing';
-import { renewalReason, standingAcceptance } from '@/domain/risks/state';
+import { isClosed, renewalReason, standingAcceptance } from '@/domain/risks/state';
 
 import type { Task } from './task';
 
@@ -36,6 +36,7 @@ function riskTask(record: Risk, isms: Isms): Task | undefined {
     personId: type === 'treat' ? null : record.ownerId,
     roles: type === 'treat' ? ['officer'] : furtherSigners(record, isms.records),
   });
+  if (isClosed(record)) return undefined;
   if (record.treatmentRequest) return task('treat');
   const acceptance = standingAcceptance(record, isms.records);
   if (!acceptance) return residualScoreOf(record) === null ? undefined : task('accept');
@@ -44,8 +45,9 @@ function riskTask(record: Risk, isms: Isms): Task | undefined {
   return renewalReason(acceptance, record, isms) && task('renew');
 }
 
-export const riskTasks = (isms: Isms): Task[] =>
-  present(liveRisks.members(isms).map((risk) => riskTask(risk, isms)));
+const taskOfEachRisk = perRecord('risks', riskTask);
+
+export const riskTasks = (isms: Isms): Task[] => present(taskOfEachRisk(isms));
 
 /** Evidence and a half-decided SoA wait for nobody, unless they were approved before. */
 function subjectsToSign(records: Records): Subject[] {

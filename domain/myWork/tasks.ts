@@ -4,6 +4,7 @@ import { derived } from '@/domain/collections';
 import { outstandingOf } from '@/domain/incidents/deadlines';
 import { sortedBy } from '@/domain/lists/sorting';
 import type { Isms } from '@/domain/records/Records';
+import { remembered } from '@/domain/records/remembered';
 import { isFinalised } from '@/domain/reviews/review';
 
 import { approvalTasks, riskTasks } from './decisions';
@@ -96,7 +97,7 @@ const sources = [
   actionTasks,
   measureTasks,
   documentTasks,
-];
+].map(remembered);
 
 /** Everything that waits for anyone, by date, with the undated last. */
 export const allTasks = derived((isms: Isms) =>

@@ -1,6 +1,3 @@
-import { soaSubject } from '@/domain/approvals/approval';
-import { hashAhead } from '@/domain/approvals/digest';
-import { latestApproval } from '@/domain/approvals/standing';
 import { derived } from '@/domain/collections';
 import { chosenFrameworks } from '@/domain/frameworks/frameworks';
 import type { Isms } from '@/domain/records/Records';
@@ -22,11 +19,10 @@ export function resultOf(check: Check, isms: Isms): CheckResult {
 }
 
 export function* readinessInSteps(isms: Isms): Steps<CheckResult[]> {
-  const { records } = isms;
-  if (latestApproval(soaSubject, records)) yield* hashAhead(soaSubject, records, [0, 0]);
-  const checks = chosenFrameworks(records).flatMap((framework) => framework.checks);
+  const checks = chosenFrameworks(isms.records).flatMap((framework) => framework.checks);
   const results: CheckResult[] = [];
   for (const check of checks) {
+    if (check.rule.prepare) yield* check.rule.prepare(isms);
     results.push(resultOf(check, isms));
     yield results.length / checks.length;
   }

@@ -1,6 +1,7 @@
-import { derived } from '@/domain/collections';
 import type { Isms } from '@/domain/records/Records';
+import { perRecord, remembered } from '@/domain/records/remembered';
 import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
+import type { Steps } from '@/domain/steps';
 
 export const ruleStates = ['open', 'noData', 'met'] as const;
 
@@ -18,11 +19,13 @@ export interface Rule {
   /** The kind on whose screen the work is done. */
   kind: Kind;
   judge: (isms: Isms) => Outcome;
+  /** Does the slow part of judging beforehand, for those who must not hold up the screen. */
+  prepare?: (isms: Isms) => Steps<unknown>;
 }
 
 type Test<K extends Kind> = (record: RecordOf<K>, isms: Isms) => boolean;
 
-export const rule = (kind: Kind, judge: Rule['judge']): Rule => ({ kind, judge: derived(judge) });
+export const rule = (kind: Kind, judge: Rule['judge']): Rule => ({ kind, judge: remembered(judge) });
 
 export function stateFor(hasData: boolean, isMet: boolean): RuleState {
   if (!hasData) return 'noData';
@@ -31,15 +34,27 @@ export function stateFor(hasData: boolean, isMet: boolean): RuleState {
 
 /** The records of a kind that pass a test, and the rules that can be put to them. An empty set has no data. */
 export function among<K extends Kind>(kind: K, belongs: Test<K> = () => true) {
-  const members = derived((isms: Isms) => isms.records.all(kind).filter((record) => belongs(record, isms)));
+  const members = remembered((isms: Isms) =>
+    isms.records.all(kind).filter((record) => belongs(record, isms)),
+  );
 
-  const demand = (holds: Test<K>, isEnough: (failing: number, all: number) => boolean) =>
-    rule(kind, (isms) => {
-      const all = members(isms);
-      const failing = all.filter((record) => !holds(record, isms));
-      const state = stateFor(all.length > 0, isEnough(failing.length, all.length));
-      return { state, failing: state === 'open' ? failing.map((record) => entryOf(kind, record)) : [] };
+  function demand(holds: Test<K>, isEnough: (failing: number, all: number) => boolean): Rule {
+    const verdicts = perRecord(kind, (record, isms: Isms) => {
+      if (!belongs(record, isms)) return 'outside';
+      return holds(record, isms) ? 'holds' : entryOf(kind, record);
     });
+    function judge(isms: Isms): Outcome {
+      const failing: Entry[] = [];
+      let all = 0;
+      for (const verdict of verdicts(isms)) {
+        if (verdict !== 'outside') all++;
+        if (typeof verdict === 'object') failing.push(verdict);
+      }
+      const state = stateFor(all > 0, isEnough(failing.length, all));
+      return { state, failing: state === 'open' ? failing : [] };
+    }
+    return { ...rule(kind, judge), prepare: verdicts.inSteps };
+  }
   const every = (holds: Test<K>) => demand(holds, (failing) => failing === 0);
 
   return {

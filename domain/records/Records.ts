@@ -7,9 +7,17 @@ import { type Entry, entryOf, type FieldName, type Kind, type RecordOf } from '.
 const emptyTable = new Table<RecordOf>();
 const isDeleted = (record: RecordOf) => record.deleted;
 
+/** The tables that some work has read. To miss an id is to have read them all. */
+export type Consulted = Map<Kind | 'all', object>;
+
 /** Every record of a workspace at one moment. Reading passes over deleted records unless it says `stored`. */
 export class Records {
-  constructor(private readonly tables: ReadonlyMap<Kind, Table<RecordOf>> = new Map()) {}
+  constructor(
+    private readonly tables: ReadonlyMap<Kind, Table<RecordOf>> = new Map(),
+    /** Shared by the snapshots that grew out of one another. */
+    readonly lineage: object = {},
+    private readonly notes: readonly Consulted[] = [],
+  ) {}
 
   /** The same array until a record of the kind changes. */
   all<K extends Kind>(kind: K): readonly RecordOf<K>[] {
@@ -35,8 +43,11 @@ export class Records {
     if (!id) return undefined;
     for (const [kind, table] of this.tables) {
       const record = table.get(id);
-      if (record) return entryOf(kind, record);
+      if (!record) continue;
+      this.consult(kind);
+      return entryOf(kind, record);
     }
+    this.consult('all');
     return undefined;
   }
 
@@ -47,15 +58,31 @@ export class Records {
   }
 
   stored<K extends Kind>(kind: K): Table<RecordOf<K>> {
-    return (this.tables.get(kind) ?? emptyTable) as Table<RecordOf<K>>;
+    return this.consult(kind) as Table<RecordOf<K>>;
   }
 
   with(entries: Iterable<Entry>): Records {
+    this.consult('all');
     const tables = new Map(this.tables);
     for (const [kind, group] of groupBy(entries, (entry) => entry.kind)) {
       tables.set(kind, this.stored(kind).with(group.map((entry) => entry.record)));
     }
-    return new Records(tables);
+    return new Records(tables, this.lineage);
+  }
+
+  /** The same records, which note each table that is read from them. */
+  noting(consulted: Consulted): Records {
+    return new Records(this.tables, this.lineage, [...this.notes, consulted]);
+  }
+
+  stillHas(consulted: Consulted): boolean {
+    return [...consulted].every(([kind, table]) => this.consult(kind) === table);
+  }
+
+  private consult(kind: Kind | 'all'): object {
+    const found = kind === 'all' ? this.tables : (this.tables.get(kind) ?? emptyTable);
+    for (const note of this.notes) note.set(kind, found);
+    return found;
   }
 }
 

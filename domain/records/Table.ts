@@ -10,7 +10,13 @@ const maxRecentRows = 200;
 class Layer<Row extends Stamp> {
   private readonly indexes = new Map<string, Map<string, Row[]>>();
 
+  private listed?: readonly Row[];
+
   constructor(readonly rows: ReadonlyMap<string, Row> = new Map()) {}
+
+  get list(): readonly Row[] {
+    return (this.listed ??= [...this.rows.values()]);
+  }
 
   where(field: string, value: string): readonly Row[] {
     return cached(this.indexes, field, this.buildIndex).get(value) ?? none;
@@ -49,9 +55,13 @@ export class Table<Row extends Stamp> {
 
   /** In the order in which they were first added. */
   get stored(): readonly Row[] {
-    return (this.storedRows ??= [...this.settled.rows.values()]
-      .map((row) => this.recent.rows.get(row.id) ?? row)
-      .concat([...this.recent.rows.values()].filter((row) => !this.settled.rows.has(row.id))));
+    if (this.storedRows) return this.storedRows;
+    const rows = [...this.settled.list];
+    for (const row of this.recent.list) {
+      const earlier = this.settled.rows.get(row.id);
+      rows[earlier ? rows.indexOf(earlier) : rows.length] = row;
+    }
+    return (this.storedRows = rows);
   }
 
   get live(): readonly Row[] {

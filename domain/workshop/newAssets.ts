@@ -2,7 +2,7 @@ import { type Asset, maxPrimaryLinks } from '@/domain/assets/asset';
 import { templateValues } from '@/domain/assets/assetTemplate';
 import { effectiveNeeds, primariesOf } from '@/domain/assets/protection';
 import { present } from '@/domain/collections';
-import { search, searchPatterns } from '@/domain/lists/search';
+import { findIn, searchPatterns } from '@/domain/lists/search';
 import { inNumberOrder } from '@/domain/lists/sorting';
 import { blankValues } from '@/domain/records/descriptions';
 import { entryOf, type Values } from '@/domain/records/types';
@@ -41,10 +41,7 @@ export function assetLines(query: string, offers: StarterOffers): AssetLine[] {
     .map(({ id, values }) => ({ ...blankValues('assets'), ...templateValues(values), id }));
   const under = (id: 'existing' | 'templates', lines: readonly AssetLine[]) =>
     lines.length > 0 ? [{ id }, ...lines] : [];
-  return [
-    ...under('existing', search('assets', inNumberOrder('assets', records), query, records)),
-    ...under('templates', templates),
-  ];
+  return [...under('existing', findIn('assets', query, records)), ...under('templates', templates)];
 }
 
 /** The ticked templates as assets. A secondary stands under its usual primaries, or else under the ticked ones. */

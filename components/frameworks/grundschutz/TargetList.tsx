@@ -10,8 +10,7 @@ import { RowButton, RowText } from '@/components/workbench/list/Row';
 import { useWording } from '@/context/appearance';
 import type { Asset } from '@/domain/assets/asset';
 import { isAnswered, requirementsOf } from '@/domain/frameworks/grundschutz/requirements';
-import { search } from '@/domain/lists/search';
-import { inNumberOrder } from '@/domain/lists/sorting';
+import { findIn } from '@/domain/lists/search';
 import { useIsms } from '@/hooks/useIsms';
 
 function TargetRow({ asset }: { asset: Asset }) {
@@ -45,10 +44,7 @@ export function TargetList({
   const { t } = useWording();
   const { records } = useIsms();
   const [query, setQuery] = useState('');
-  const assets = useMemo(
-    () => search('assets', inNumberOrder('assets', records), query, records),
-    [query, records],
-  );
+  const assets = useMemo(() => findIn('assets', query, records), [query, records]);
 
   return (
     <View role="region" aria-label={t('frameworks.grundschutz.targets')} className="flex-1">

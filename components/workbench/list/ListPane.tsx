@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -7,9 +7,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { useWidth, useWording } from '@/context/appearance';
 import { mapValues } from '@/domain/collections';
+import { readTextsAhead } from '@/domain/lists/search';
 import { select } from '@/domain/lists/select';
 import { mayAdd } from '@/domain/permissions/grants';
+import type { Records } from '@/domain/records/Records';
 import { useActor } from '@/hooks/useActor';
+import { useInBackground } from '@/hooks/useInSlices';
 import { useIsms } from '@/hooks/useIsms';
 import { useShortcut } from '@/hooks/useShortcut';
 import { unsavedId } from '@/store/drafts';
@@ -37,6 +40,9 @@ export function ListPane<K extends RegisterKind>({
   const { selection, setFilters, setQuery } = useSelection(list);
   const shown = useMemo(() => select(selection, isms), [selection, isms]);
   const hasRecords = isms.records.all(kind).length > 0;
+  // So that the first letter of a search is answered as quickly as the next.
+  const readTexts = useCallback((records: Records) => readTextsAhead([kind], records), [kind]);
+  useInBackground(readTexts, isms.records);
 
   const { BulkBar } = useFrame();
   const ticks = useTicks();

@@ -26,7 +26,7 @@ const groupedBySection = derived((controls: readonly Control[]) => {
   );
 });
 
-const bySection = (records: Records) => groupedBySection(inNumberOrder('controls', records));
+const bySection = derived((records: Records) => groupedBySection(inNumberOrder('controls', records)));
 
 export function findModules(query: string, records: Records): Module[] {
   const patterns = searchPatterns(query);

@@ -1,5 +1,5 @@
 import { soaSubject } from '@/domain/approvals/approval';
-import { approvalStanding } from '@/domain/approvals/standing';
+import { approvalStanding, standingInSteps } from '@/domain/approvals/standing';
 import { annexARefOf, missingAnnexARefs } from '@/domain/controls/annexA';
 import { type Control, lacksInclusionReason, lacksMeasure } from '@/domain/controls/control';
 import { evidenceFor } from '@/domain/documents/evidence';
@@ -43,8 +43,14 @@ export const controlRules = {
       measuresOf(control, records).some(({ status }) => status === 'done') ||
       evidenceFor(control.id, records).length > 0,
   ),
-  soaReleased: rule('controls', ({ records }) => ({
-    state: stateFor(records.all('controls').length > 0, approvalStanding(soaSubject, records) === 'approved'),
-    failing: [],
-  })),
+  soaReleased: {
+    ...rule('controls', ({ records }) => ({
+      state: stateFor(
+        records.all('controls').length > 0,
+        approvalStanding(soaSubject, records) === 'approved',
+      ),
+      failing: [],
+    })),
+    prepare: ({ records }: Isms) => standingInSteps(soaSubject, records),
+  },
 };
