@@ -11,12 +11,28 @@ export const reports = {
 
   asOf: ['As of', 'Stand'],
   draft: ['Draft', 'Entwurf'],
+  drafts: {
+    extract: [
+      'Not applicable to an extract from the live records',
+      'Entfällt bei einem Auszug aus den laufenden Aufzeichnungen',
+    ],
+    unapproved: ['Not approved yet', 'Noch nicht freigegeben'],
+    changed: [
+      'Changed since version {{version}} was approved',
+      'Seit der Freigabe von Version {{version}} geändert',
+    ],
+    unreadable: [
+      'Version {{version}} stands, but could not be read on this device',
+      'Version {{version}} gilt, war auf diesem Gerät aber nicht lesbar',
+    ],
+  },
   approvedBy: ['Approved by', 'Freigegeben von'],
   approvedAt: ['Approved on', 'Freigegeben am'],
   filter: ['Filter', 'Filter'],
   filtered: ['filtered', 'gefiltert'],
   since: ['Since {{date}}', 'Seit {{date}}'],
   page: ['Page {{page}} of {{pages}}', 'Seite {{page}} von {{pages}}'],
+  continued: ['{{section}} (continued)', '{{section}} (Fortsetzung)'],
   noEntries: ['No entries.', 'Keine Einträge.'],
   evidence: ['Evidence', 'Nachweise'],
   clause: ['Clause', 'Normabschnitt'],
@@ -46,7 +62,7 @@ export const reports = {
   soa: {
     purpose: [
       'Which controls apply, why, and how far they are implemented.',
-      'Welche Controls gelten, warum, und wie weit sie umgesetzt sind.',
+      'Welche Controls aus welchem Grund gelten und wie weit sie umgesetzt sind.',
     ],
   },
   scope: {
@@ -114,7 +130,7 @@ export const reports = {
     ],
     legend: [
       'The heat maps count risks and leave out closed ones. A rating is likelihood × impact. The acceptance threshold is {{threshold}}.',
-      'Die Matrizen zählen Risiken ohne die geschlossenen. Bewertet wird Eintrittswahrscheinlichkeit × Schadensausmaß. Die Akzeptanzschwelle liegt bei {{threshold}}.',
+      'Die Matrizen zeigen die Anzahl der nicht geschlossenen Risiken. Der Risikowert ist Eintrittswahrscheinlichkeit × Schadensausmaß. Die Akzeptanzschwelle liegt bei {{threshold}}.',
     ],
   },
   treatment: {
@@ -139,9 +155,10 @@ export const reports = {
     title: ['Acceptance log', 'Protokoll der Risikoakzeptanzen'],
     purpose: [
       'Who accepted which residual risk, when and why, and whether that still holds.',
-      'Wer welches Restrisiko wann und warum akzeptiert hat, und ob das noch gilt.',
+      'Wer welches Restrisiko wann und warum akzeptiert hat und ob das noch gilt.',
     ],
     threshold: ['Threshold', 'Schwelle'],
+    above: ['Accepted above the threshold', 'Über der Schwelle akzeptiert'],
     riskDeleted: ['The risk has been deleted', 'Das Risiko wurde gelöscht'],
   },
   objectives: {
@@ -170,7 +187,12 @@ export const reports = {
     title: ['Audit report', 'Auditbericht'],
     purpose: [
       'What was audited against which criteria, what was found, and the conclusion.',
-      'Was nach welchen Kriterien geprüft wurde, die Feststellungen und das Fazit.',
+      'Umfang, Kriterien, Feststellungen und Fazit des Audits.',
+    ],
+    state: ['Status and action', 'Status und Maßnahme'],
+    legend: [
+      'Each status is that of {{date}}. The action log follows the actions from there.',
+      'Angegeben ist der Status am {{date}}. Den weiteren Verlauf zeigt der Bericht „Korrektur- und Verbesserungsmaßnahmen“.',
     ],
     types: {
       nonconformity: ['Nonconformities', 'Nichtkonformitäten'],
@@ -185,12 +207,15 @@ export const reports = {
       'Wer teilgenommen hat, was betrachtet und was beschlossen wurde.',
     ],
     period: ['Period reviewed', 'Betrachteter Zeitraum'],
+    firstPeriod: ['From the start to {{date}}', 'Von Beginn an bis {{date}}'],
+    current: ['This review', 'Diese Bewertung'],
+    previous: ['Previous review', 'Vorige Bewertung'],
   },
   actions: {
-    title: ['Action log', 'Korrekturen und Verbesserungen'],
+    title: ['Action log', 'Korrektur- und Verbesserungsmaßnahmen'],
     purpose: [
       'Corrective and improvement actions, from their cause to the check of their effect.',
-      'Korrektur- und Verbesserungsmaßnahmen von der Ursache bis zur Wirksamkeitsprüfung.',
+      'Jede Maßnahme von der Ursache bis zur Wirksamkeitsprüfung.',
     ],
   },
   documents: {
@@ -205,7 +230,7 @@ export const reports = {
     title: ['Incident register', 'Vorfallregister'],
     purpose: [
       'What happened, which reports were due and sent, and what was learned.',
-      'Was geschehen ist, welche Meldungen fällig waren und gesendet wurden, und die Erkenntnisse.',
+      'Alle Vorfälle mit Hergang, fälligen und gesendeten Meldungen sowie den Erkenntnissen.',
     ],
     recipient: ['To', 'An'],
     legend: [

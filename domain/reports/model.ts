@@ -5,19 +5,25 @@ import type { Language } from '@/locales';
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
-/** A word on a tint. The word alone carries the meaning, so it survives a greyscale printer. */
-export interface Tag {
+interface Phrase {
   text: string;
+  /** What a spreadsheet holds instead of the text. */
+  value?: number | null;
+}
+
+/** A word on a tint. The word alone carries the meaning, so it survives a greyscale printer. */
+export interface Tag extends Phrase {
   tone: Tone;
   /** Printed beneath it. */
   note?: string;
-  /** What a spreadsheet holds instead of the text. */
-  value?: number;
 }
 
-export type Cell = SheetCell | Tag;
+export type Cell = SheetCell | Phrase | Tag;
 
-export const isTag = (cell: Cell): cell is Tag => typeof cell === 'object' && cell !== null && 'tone' in cell;
+export const isPhrase = (cell: Cell): cell is Phrase | Tag =>
+  typeof cell === 'object' && cell !== null && 'text' in cell;
+
+export const isTag = (cell: Cell): cell is Tag => isPhrase(cell) && 'tone' in cell;
 
 export interface Column {
   label: string;
@@ -34,6 +40,8 @@ export interface Table {
   name: string;
   columns: readonly Column[];
   rows: readonly (readonly Cell[])[];
+  /** This many leading columns name a group of rows, and a page need not repeat them. */
+  groupColumns?: number;
 }
 
 export type Fact = readonly [label: string, value: string];

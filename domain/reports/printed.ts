@@ -3,7 +3,7 @@ import { isFilled } from '@/domain/records/values';
 import type { Wording } from '@/domain/wording/wording';
 
 import { orDash } from './blocks';
-import { type Cell, isTag, type Table, type Tone } from './model';
+import { type Cell, isPhrase, isTag, type Table, type Tone } from './model';
 
 /** One paragraph in a printed cell. */
 export interface Run {
@@ -12,11 +12,13 @@ export interface Run {
   tone?: Tone;
 }
 
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
 function inWords(cell: Cell, { number, date }: Wording): string {
   if (cell === null) return '';
   if (typeof cell === 'string') return cell;
   if (typeof cell === 'number') return number(cell);
-  return isTag(cell) ? cell.text : present([date(cell.day), cell.time]).join(', ');
+  return isPhrase(cell) ? cell.text : present([unbroken(date(cell.day)), cell.time]).join(', ');
 }
 
 /** A table as a page shows it, with the minor columns folded into the main ones. */

@@ -1,7 +1,7 @@
 import { present } from '@/domain/collections';
 import type { Sheet } from '@/domain/export/sheet';
 
-import { isTag, type Report } from './model';
+import { isPhrase, type Report } from './model';
 
 /** A sheet for each of the report's tables. */
 export function sheetsOf({ organisation, title, subject, about, blocks }: Report): Sheet[] {
@@ -15,6 +15,6 @@ export function sheetsOf({ organisation, title, subject, about, blocks }: Report
       name,
       titles,
       header: columns.map((column) => column.label),
-      rows: rows.map((row) => row.map((cell) => (isTag(cell) ? (cell.value ?? cell.text) : cell))),
+      rows: rows.map((row) => row.map((cell) => (isPhrase(cell) ? (cell.value ?? cell.text) : cell))),
     }));
 }

@@ -29,7 +29,7 @@ const reportOf = (...blocks: Block[]): Report => ({
 const narrowTable = (texts: string[]) =>
   table('Tabelle', texts, [
     ['Begründung', 1, (text) => text],
-    ['Rest', 9, () => 'Daneben'],
+    ['Rest', 9, () => 'Daneben '.repeat(15)],
   ]);
 
 const drawn = async (...blocks: Block[]) => pagesOf(await drawReport(reportOf(...blocks), fonts));
@@ -92,6 +92,42 @@ describe('in a browser', () => {
       expect(page).toContain('Stadtwerke Łódź');
       expect(page).toContain(`Entwurf · 08.01.2027 Seite ${index + 1} von ${pages.length}`);
     });
+  });
+
+  test('the running head is whole where it fits, and shows where it is shortened', async () => {
+    const headWith = async (subject: string) =>
+      (await pagesOf(await drawReport({ ...reportOf(), landscape: false, subject }, fonts)))[1];
+    expect(await headWith('MR-001 Bewertung des ersten Jahres im Netzbetrieb')).toContain('im Netzbetrieb');
+    expect(await headWith('lang '.repeat(50))).toMatch(/^Stadtwerke Łódź Erklärung .* lang \w+…/);
+  });
+
+  test('a table names its section again on each page, and leaves no row alone', async () => {
+    for (let length = 20; length < 26; length++) {
+      const [, ...pages] = await drawn(heading('Serverraum'), narrowTable(Array(length).fill('Zeile')));
+      for (const page of pages) expect(page.match(/Zeile/g)!.length).toBeGreaterThan(1);
+      if (length === 25) expect(pages[1]).toContain('Serverraum (Fortsetzung) Begründung');
+    }
+  });
+
+  test('what a group of rows has in common prints once on each page', async () => {
+    const steps = table(
+      'Plan',
+      Array.from({ length: 30 }, (_, index) => index),
+      [
+        ['Risiko', 1, (step) => (step < 2 ? 'R-001' : 'R-002')],
+        ['Schritt', 1, (step) => step],
+      ],
+    );
+    const [, ...pages] = await drawn({ ...steps, groupColumns: 1 });
+    expect(pages.map((page) => page.match(/R-\d+/g))).toEqual([['R-001', 'R-002'], ['R-002']]);
+  });
+
+  test('a column hands the width that it does not fill to one that would wrap', async () => {
+    const lines = table('Tabelle', Array<string>(20).fill('Wort '.repeat(18)), [
+      ['Lang', 1, (text) => text],
+      ['Kurz', 9, () => 'Ja'],
+    ]);
+    expect(await drawn(lines)).toHaveLength(2);
   });
 
   test('a heading never ends a page', async () => {

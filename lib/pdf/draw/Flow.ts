@@ -27,6 +27,8 @@ export class Flow {
   readonly bottom: number;
   canvas: Canvas;
   y = margins.top;
+  /** The latest heading. */
+  section = '';
   private headings: Line[] = [];
 
   constructor(
@@ -57,9 +59,12 @@ export class Flow {
     }));
   }
 
-  widestWord(text: string, style: StyleName): number {
+  /** The widths of a text's longest word and longest line, if nothing wraps. */
+  widest(text: string, style: StyleName, tone?: Tone) {
     const { face, size } = textStyles[style];
-    return this.faces[face].widestWord(text) * size;
+    const { word, line } = this.faces[face].widest(text);
+    const inset = tone ? 2 * tagInset : 0;
+    return { word: word * size + inset, line: line * size + inset };
   }
 
   newPage(): void {
@@ -98,8 +103,8 @@ export class Flow {
     this.row([{ x: this.left, lines: this.lines(text, style, room) }]);
   }
 
-  rule(): void {
-    this.canvas.box({ x: this.left, y: this.y, width: this.width, height: 0.6 }, colors.line);
+  rule(x = this.left): void {
+    this.canvas.box({ x, y: this.y, width: this.left + this.width - x, height: 0.6 }, colors.line);
   }
 
   /** Draws stacks side by side, over as many pages as they need. `onNewPage` repeats a table's header. */

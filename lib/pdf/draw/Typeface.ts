@@ -25,8 +25,8 @@ const has = (font: PDFFont, letter: string) => codePointsOf(font).has(letter.cod
 
 const lineBreak = /\r\n|[\n\r\v\f\u2028\u2029]/;
 const invisible = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
-/** A line may end after spaces, a hyphen or a slash, but not inside a number such as R-012. */
-const unbreakable = /[ \t]+|(?:[^ \t/-]|-(?=\d))+[/-]*|[/-]+/g;
+/** A line may end after spaces, a hyphen or a slash, but not before a dash or inside a number such as R-012. */
+const unbreakable = /[ \t]+|(?:[^ \t/-]|-(?=\d)| (?=[–·] ))+[/-]*|[/-]+/g;
 
 /**
  * Sets text glyph by glyph and without ligatures, so that it prints and copies as it was typed.
@@ -44,9 +44,18 @@ export class Typeface {
     return [...text].every((letter) => has(this.font, letter));
   }
 
-  widestWord(text: string): number {
-    const words = text.split(lineBreak).flatMap((line) => line.match(unbreakable) ?? []);
-    return words.reduce((widest, word) => Math.max(widest, this.set(word).width), 0);
+  widest(text: string): { word: number; line: number } {
+    const widest = { word: 0, line: 0 };
+    for (const paragraph of text.split(lineBreak)) {
+      let line = 0;
+      for (const word of paragraph.match(unbreakable) ?? []) {
+        const { width } = this.set(word);
+        line += width;
+        widest.word = Math.max(widest.word, width);
+      }
+      widest.line = Math.max(widest.line, line);
+    }
+    return widest;
   }
 
   wrap(text: string, room: number): Glyphs[] {

@@ -48,7 +48,8 @@ export async function drawBlock(
   switch (block.type) {
     case 'heading':
     case 'subheading':
-      if (block.type === 'heading' && flow.y > margins.top) flow.y += gap / 2;
+      if (!flow.holdsHeading && flow.y > margins.top) flow.y += gap / 2;
+      flow.section = block.text;
       return flow.keepWithNext(flow.lines(block.text, block.type));
     case 'paragraph':
     case 'remark':

@@ -40,15 +40,29 @@ function drawCover(flow: Flow, report: Report, logo: PDFEmbeddedPage | undefined
   drawFacts(flow, report.about);
 }
 
+/** The two names share one line. The cover holds in full what is shortened here. */
+function runningHead(flow: Flow, { organisation, title, subject }: Report) {
+  const widthOf = (text: string) => flow.widest(text, 'remark').line;
+  function shortened(text: string, room: number) {
+    if (widthOf(text) <= room) return text;
+    const letters = [...text];
+    while (widthOf(`${letters.join('')}…`) > room) letters.pop();
+    return `${letters.join('').trimEnd()}…`;
+  }
+  const room = flow.width - 20;
+  const name = present([title, subject]).join(' · ');
+  const start = shortened(organisation, Math.max(room / 3, room - widthOf(name) - 1));
+  return [start, shortened(name, room - widthOf(start))] as const;
+}
+
 function drawMargins(flow: Flow, report: Report, { t }: Wording): void {
-  // The cover holds a name that is too long for this one line.
-  const oneLine = (text: string) => flow.lines(text, 'remark', flow.width / 2 - 10).slice(0, 1);
+  const head = runningHead(flow, report);
   flow.pages.forEach((canvas, index) => {
     const atBothEnds = (y: number, start: string, end: string) => {
-      for (const line of oneLine(start)) canvas.text(line, flow.left, y);
-      for (const line of oneLine(end)) canvas.text(line, flow.left + flow.width - line.width, y);
+      for (const line of flow.lines(start, 'remark')) canvas.text(line, flow.left, y);
+      for (const line of flow.lines(end, 'remark')) canvas.text(line, flow.left + flow.width - line.width, y);
     };
-    if (index > 0) atBothEnds(26, report.organisation, present([report.title, report.subject]).join(' · '));
+    if (index > 0) atBothEnds(26, ...head);
     const pageNumber = t('reports.page', { page: index + 1, pages: flow.pages.length });
     atBothEnds(flow.size.height - footerY - 10, report.edition, pageNumber);
     canvas.flush();
