@@ -1,5 +1,6 @@
 import type { UsualType } from '@/domain/assets/usualTypes';
 import { wordingFor } from '@/domain/wording/wording';
+import type { EditValues } from '@/domain/writing/edit';
 
 import type { Person } from './people';
 import type { Year } from './Year';
@@ -15,6 +16,17 @@ const primaries = {
   money: ['Financial records', 'information', 'finance', 2, 3, 2, 'Energy is bought in large single payments.'],
   personnel: ['Personnel records', 'information', 'staff', 3, 2, 1, 'They hold pay and health data.'],
 } satisfies Record<string, Primary>;
+
+/** For the goals that the general rationale does not explain. */
+// prettier-ignore
+const goalRationales: Record<string, EditValues<'assets'>> = {
+  power: { cRationale: 'Switching states are no secret.', aRationale: 'Faults must be cleared within minutes.' },
+  water: { cRationale: 'Levels and flows are no secret.', iRationale: 'Wrong dosing makes the water unsafe.' },
+  fibre: { cRationale: 'Calls and traffic are secret by law.', iRationale: 'A wrong setting is soon noticed.' },
+  customers: { iRationale: 'Every bill depends on it.', aRationale: 'Billing can wait a week.' },
+  money: { cRationale: 'The annual accounts are published.', aRationale: 'Payments can be made at the bank.' },
+  personnel: { iRationale: 'Staff check their own payslips.', aRationale: 'They are needed once a month.' },
+};
 
 type Secondary = [name: string, UsualType, owner: Person, ...serves: (keyof typeof primaries)[]];
 
@@ -48,7 +60,14 @@ export function assets(year: Year) {
   });
 
   for (const [key, [name, type, owner, c, i, a, rationale]] of Object.entries(primaries))
-    year.set(-345, 'officer', 'assets', key, { ...named(name, type, owner), c, i, a, rationale });
+    year.set(-345, 'officer', 'assets', key, {
+      ...named(name, type, owner),
+      c,
+      i,
+      a,
+      rationale,
+      ...goalRationales[key],
+    });
   for (const [key, [name, type, owner, ...serves]] of Object.entries(secondaries)) {
     const primaryIds = serves.map((primary) => year.id('assets', primary));
     year.set(-342, owner, 'assets', key, {
@@ -58,7 +77,11 @@ export function assets(year: Year) {
       primaryIds,
     });
   }
-  year.set(-168, 'officer', 'assets', 'serverRoom', { aOverride: 4, aOverrideReason: 'cumulation' });
+  year.set(-168, 'officer', 'assets', 'serverRoom', {
+    aOverride: 4,
+    aOverrideReason: 'cumulation',
+    rationale: 'The fibre core and all office servers would fail together.',
+  });
 
   for (const key of ['controlSystem', 'fileServer', 'laptops']) year.adopt(-344, 'assetTemplates', key);
 }

@@ -88,6 +88,13 @@ export function audits(year: Year) {
       year.set(when, 'auditor', 'findings', key, { auditId, type, grade, text, clauses: [clause] });
     year.set(when + 2, 'auditor', 'audits', title, { status: 'done', conclusion });
     year.at(when + 4, 'auditor', (scenario) => scenario.approve({ kind: 'audits', id: auditId }));
+    year.set(-28, 'auditor', 'audits', `${title} again`, {
+      ...plan,
+      title,
+      criteria,
+      auditorId,
+      date: year.day(when + 364),
+    });
   }
   for (const [when, kind, title, scope] of planned)
     year.set(-29, 'officer', 'audits', title, {

@@ -29,13 +29,13 @@ const rows: Row[] = [
     'The control room opens the line on request, watches the session and closes it afterwards.'],
   [-78, 'Procedures/Operations', 'Checklist for joiners and leavers', 'procedure', 'staff', 'leavers',
     'Personnel tells IT and the site manager two weeks ahead. Accounts and keys end on the last working day.'],
-  [-237, 'Evidence/Staff', 'Training attendance', 'awareness', 'staff', 'training',
+  [-237, 'Records/Staff', 'Training attendance', 'awareness', 'staff', 'training',
     'Six sessions were held at the head office and the depot. Those on leave are invited again.'],
-  [-202, 'Evidence/Tests', 'Generator test under load', 'evidence', 'sites', 'power',
+  [-202, 'Records/Tests', 'Generator test under load', 'evidence', 'sites', 'power',
     'The generator took over after 14 seconds and carried the control room for four hours.'],
-  [-137, 'Evidence/Staff', 'Review of access rights', 'evidence', 'it', 'reviewRights',
+  [-137, 'Records/Staff', 'Review of access rights', 'evidence', 'it', 'reviewRights',
     'Managers checked 112 accounts of the billing system. Nine had rights that were no longer needed.'],
-  [-82, 'Evidence/Tests', 'Restore test', 'evidence', 'it', 'restoreTest',
+  [-82, 'Records/Tests', 'Restore test', 'evidence', 'it', 'restoreTest',
     'The billing system was restored from the offline copy in five hours. The totals matched.'],
 ];
 

@@ -52,7 +52,6 @@ export function frameworks(year: Year) {
     approach: 'eventBased',
     riskSource: 'Criminal groups',
     consequence: 'No bills go out for weeks, and customer data is published.',
-    affectedGoals: ['c', 'a'],
   });
 
   for (const [key, ...sections] of modelling) {

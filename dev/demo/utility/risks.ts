@@ -1,3 +1,4 @@
+import { type Goal, goals } from '@/domain/assets/asset';
 import { groupBy, unique } from '@/domain/collections';
 import type { Risk } from '@/domain/risks/risk';
 import { accept, requestTreatment } from '@/domain/risks/signing';
@@ -61,6 +62,16 @@ const rows: Row[] = [
   ['sabotage', 'routers', 'openCables', 'grid'],
 ];
 
+// prettier-ignore
+const threatsByGoal: Record<Goal, (keyof typeof threats)[]> = {
+  c: ['ransomware', 'phishing', 'accountTakeover', 'exploit', 'theft', 'insider', 'unauthorisedUse', 'privacyBreach',
+    'leak', 'lost', 'eavesdropping', 'outsideTools'],
+  i: ['intrusion', 'supplyChain', 'accountTakeover', 'forgedMessages', 'burglary', 'paymentFraud', 'insider',
+    'mistake', 'corruption', 'malware', 'tampering'],
+  a: ['ransomware', 'intrusion', 'supplyChain', 'breakdown', 'storm', 'absence', 'powerCut', 'fire', 'heat', 'burglary',
+    'flood', 'lineDown', 'providerFails', 'dataLoss', 'water', 'shortage', 'mistake', 'malware', 'sabotage'],
+};
+
 function catalogues(year: Year) {
   for (const [kind, column] of [
     ['threats', 0],
@@ -80,6 +91,7 @@ function register(year: Year) {
       assetId: year.id('assets', asset),
       vulnerabilityId: year.id('vulnerabilities', vulnerability),
       ownerId: year.person(owner),
+      affectedGoals: goals.filter((goal) => threatsByGoal[goal].includes(threat)),
     });
     if (first) year.set(workshop + 1, owner, 'risks', key, { likelihood: first[0], impact: first[1] });
     if (!residual) return;
