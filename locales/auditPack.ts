@@ -31,6 +31,10 @@ export const auditPack = {
     'Unpack the whole ZIP file so that the links work. SHA256SUMS.txt holds the checksum of every file.',
     'Entpacken Sie die ganze ZIP-Datei, damit die Links funktionieren. SHA256SUMS.txt enthält die Prüfsumme jeder Datei.',
   ],
+  editions: [
+    'A report with a version number shows the records as they were approved. All others show them as of this pack’s date, and are marked “Draft”.',
+    'Ein Bericht mit Versionsnummer zeigt den freigegebenen Stand. Alle anderen zeigen den Stand dieses Pakets und tragen den Vermerk „Entwurf“.',
+  ],
   missing: ['missing', 'fehlt'],
   missingFiles: ['Missing from this pack', 'Fehlt in diesem Paket'],
 } satisfies Texts;

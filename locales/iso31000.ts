@@ -33,6 +33,7 @@ export const iso31000 = {
       'The ten highest risks, how they have moved, and what remains after treatment.',
       'Die zehn höchsten Risiken, ihre Entwicklung und was nach der Behandlung bleibt.',
     ],
+    open: ['Risks not closed', 'Offene Risiken'],
     highest: ['The highest risks', 'Die höchsten Risiken'],
     movement: ['Movement', 'Entwicklung'],
     movements: {
@@ -42,8 +43,8 @@ export const iso31000 = {
       new: ['new', 'neu'],
     },
     legend: [
-      'Movement compares the score with that of {{date}}, or with the first one given since. Closed risks are left out.',
-      'Die Entwicklung vergleicht den Risikowert mit dem vom {{date}} oder dem ersten seither. Geschlossene Risiken sind nicht aufgeführt.',
+      'Movement compares the score with that of {{date}}, or with a newer risk’s first one. Closed risks are left out.',
+      'Verglichen wird mit dem Risikowert vom {{date}}, bei neueren Risiken mit ihrer ersten Bewertung. Geschlossene Risiken sind nicht aufgeführt.',
     ],
     noHistory: [
       'The history could not be read, so no movement is shown.',

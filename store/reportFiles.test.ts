@@ -73,7 +73,7 @@ test('a workbook names the report above its table, and keeps a formula as text',
   const [sheet] = await readXlsx((await exportSoa('xlsx')).file);
   expect(sheet?.data.map((row) => row.slice(0, 2))).toEqual([
     ['Example Utilities · Statement of applicability', null],
-    ['As of: 8 Jan 2027 · Version: Draft', null],
+    ['As of: 8 Jan 2027 · Version: Draft · Approval: Not approved yet', null],
     ['Identifier', 'Title'],
     ['A.8.13', '=1+1'],
   ]);

@@ -97,6 +97,7 @@ export function indexPage(
 <strong>${organisationName(records)}</strong>
 <h1>${t('auditPack.title')}</h1>
 <p>${t('reports.asOf')} ${date(today)}. ${t('auditPack.guide')}</p>
+<p>${t('auditPack.editions')}</p>
 <nav>${sections.map(({ title }, index) => markup`<a href="#part-${index}">${title}</a>`)}</nav>
 </header>
 ${sections.map(({ title, content }, index) => markup`<h2 id="part-${index}">${title}</h2>\n${content}`)}

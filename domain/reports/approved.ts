@@ -1,5 +1,5 @@
 import { type Approval, soaSubject } from '@/domain/approvals/approval';
-import { standingApproval } from '@/domain/approvals/standing';
+import { latestApproval, stillMatches } from '@/domain/approvals/standing';
 import { dayOf } from '@/domain/calendar';
 import { sortedBy } from '@/domain/lists/sorting';
 import type { Records } from '@/domain/records/Records';
@@ -12,12 +12,14 @@ export const subjectsOf = ({ approves: kind }: ReportDefinition, records: Record
     ? sortedBy(records.all(kind), (record) => record.date, true).map((record) => ({ kind, record }))
     : undefined;
 
+export const lastApprovalOf = ({ approves }: ReportDefinition, records: Records, subjectId?: string) =>
+  approves &&
+  latestApproval({ id: subjectId ?? (approves === 'controls' ? soaSubject.id : approves) }, records);
+
 /** The approval that still covers what the report would say today. */
-export function approvalCovering({ approves }: ReportDefinition, records: Records, subjectId?: string) {
-  return (
-    approves &&
-    standingApproval({ id: subjectId ?? (approves === 'controls' ? soaSubject.id : approves) }, records)
-  );
+export function approvalCovering(definition: ReportDefinition, records: Records, subjectId?: string) {
+  const approval = lastApprovalOf(definition, records, subjectId);
+  return approval && stillMatches(approval, records) ? approval : undefined;
 }
 
 /** Time stands still too, so that nothing falls overdue in an approved version. */

@@ -1,4 +1,5 @@
 import type { Approval, SubjectKind } from '@/domain/approvals/approval';
+import { stillMatches } from '@/domain/approvals/standing';
 import type { Clause } from '@/domain/audits/clauses';
 import { type Day, dayOf } from '@/domain/calendar';
 import { present } from '@/domain/collections';
@@ -11,6 +12,7 @@ import type { Kind } from '@/domain/records/types';
 import type { Wording } from '@/domain/wording/wording';
 import type { TextKey } from '@/locales';
 
+import { lastApprovalOf } from './approved';
 import type { Block, Fact, Report } from './model';
 
 export type ReportFormat = 'pdf' | 'xlsx';
@@ -53,8 +55,22 @@ export interface ReportDefinition {
 export const formatsOf = ({ form }: ReportDefinition): ReportFormat[] =>
   form === 'table' ? ['pdf', 'xlsx'] : ['pdf'];
 
-function approvalFacts(approval: Approval | undefined, { t, instant }: Wording): Fact[] {
-  if (!approval) return [[t('fields.version'), t('reports.draft')]];
+function whyDraft(definition: ReportDefinition, { isms, wording: { t }, subjectId }: ReportSource): string {
+  if (!definition.approves) return t('reports.drafts.extract');
+  const last = lastApprovalOf(definition, isms.records, subjectId);
+  if (!last) return t('reports.drafts.unapproved');
+  const reason = stillMatches(last, isms.records) ? 'unreadable' : 'changed';
+  return t(`reports.drafts.${reason}`, { version: last.version ?? '' });
+}
+
+function approvalFacts(definition: ReportDefinition, source: ReportSource): Fact[] {
+  const { approval } = source;
+  const { t, instant } = source.wording;
+  if (!approval)
+    return [
+      [t('fields.version'), t('reports.draft')],
+      [t('approvals.one'), whyDraft(definition, source)],
+    ];
   return present<Fact>([
     [t('fields.version'), String(approval.version)],
     [t('reports.approvedBy'), `${approval.signerName} (${t(`users.roles.${approval.signerRole}`)})`],
@@ -80,7 +96,7 @@ export function fileNameOf({ title }: ReportDefinition, format: ReportFormat, so
 }
 
 export function composeReport(definition: ReportDefinition, source: ReportSource): Report {
-  const { isms, wording, approval, filters = {} } = source;
+  const { isms, wording, filters = {} } = source;
   const { t } = wording;
   const { list } = definition;
   const organisation = isms.records.get('organisation', 'organisation');
@@ -101,7 +117,7 @@ export function composeReport(definition: ReportDefinition, source: ReportSource
     purpose: t(definition.purpose),
     about: present<Fact>([
       [t('reports.asOf'), wording.date(day)],
-      ...approvalFacts(approval, wording),
+      ...approvalFacts(definition, source),
       filter !== '' && [t('reports.filter'), filter],
     ]),
     edition: present([

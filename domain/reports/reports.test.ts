@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { Scenario } from '@/dev/Scenario';
+import { soaSubject } from '@/domain/approvals/approval';
 import { wordingFor } from '@/domain/wording/wording';
 import { languages } from '@/locales';
 import { withAllFrameworks } from '@/test/support/frameworks';
@@ -51,6 +52,18 @@ describe.each([...reportCatalogue(withAllFrameworks().records), changesReport])(
   test('is a draft in an empty workspace', () => {
     expect(compose(definition, new Scenario()).edition).toBe('Draft · 8 Jan 2027');
   });
+});
+
+test('a draft’s cover says why it is one', () => {
+  const { scenario, control } = reportScenario();
+  const reason = (definition: ReportDefinition) =>
+    new Map(compose(definition, scenario).about).get('Approval');
+  expect(reason(riskRegisterReport)).toBe('Not applicable to an extract from the live records');
+  expect(reason(soaReport)).toBe('Not approved yet');
+  scenario.as({ role: 'management' }).approve(soaSubject);
+  expect(reason(soaReport)).toBe('Version 1 stands, but could not be read on this device');
+  scenario.set('controls', control.id, { justification: 'The insurer demands it' });
+  expect(reason(soaReport)).toBe('Changed since version 1 was approved');
 });
 
 describe('the SoA', () => {
@@ -141,12 +154,19 @@ test('the acceptance log keeps the values as signed, and says whether they still
   scenario.set('risks', risk.id, { resImpact: 1 });
   expect(log()).toMatchObject([{ Status: 'Superseded', Residual: 6 }]);
   scenario.set('risks', risk.id, { deleted: true });
-  expect(log()).toMatchObject([{ Risk: 'R-001', Note: 'The risk has been deleted' }]);
+  expect(log()).toMatchObject([{ Number: 'R-001', Note: 'The risk has been deleted' }]);
 });
 
 test('an objective shows its progress and trend', () => {
   expect(rowsOf(compose(objectivesReport, reportScenario().scenario))).toMatchObject([
-    { 'Target value': 'At most 5 %', 'Latest value': '10 %', Progress: '67 %', Trend: 'Improving' },
+    {
+      Direction: 'At most',
+      'Target value': 5,
+      'Latest value': 10,
+      Unit: '%',
+      Progress: '67 %',
+      Trend: 'Improving',
+    },
   ]);
 });
 
@@ -162,7 +182,7 @@ test('the programme shows which audit covers a clause in each year', () => {
 test('an audit report lists each finding with its grade and action', () => {
   const { scenario, audit } = reportScenario();
   expect(rowsOf(compose(auditReport, scenario, { subjectId: audit.id }))).toMatchObject([
-    { Grade: 'Minor', Actions: 'CA-001 Test a restore each quarter · Łukasz Wójcik · 1 Feb 2027' },
+    { Grade: 'Minor', Actions: 'CA-001 Test a restore each quarter\nŁukasz Wójcik · 1 Feb 2027' },
   ]);
 });
 
@@ -176,9 +196,21 @@ test('the minutes hold the attendees, ten inputs and the decisions', () => {
 test('the incident register shows the reports due and sent', () => {
   expect(rowsOf(compose(incidentRegisterReport, reportScenario().scenario), 1)).toMatchObject([
     { Report: 'Early report', Status: 'Sent late', Reference: '4711' },
-    { Report: 'Notification', Status: 'Still to send' },
-    { Report: 'Final report', Due: 'Not running yet' },
+    { Report: 'Notification', Status: 'Overdue' },
+    { Report: 'Final report', Due: 'Not running yet', Status: 'Still to send' },
   ]);
+});
+
+test('the changes say what was approved, accepted and measured', () => {
+  const { scenario } = reportScenario();
+  scenario.as({ role: 'management' }).approve(soaSubject, 'For stage 1');
+  const changes = { since: '2026-01-01', entries: scenario.history };
+  const lines = rowsOf(compose(changesReport, scenario, { changes }))
+    .map((row) => [row.Record, row.Change, row.After].join(' | '))
+    .join('\n');
+  expect(lines).toContain('Statement of applicability | Version 1 approved | For stage 1');
+  expect(lines).toMatch(/R-001 .* \| Residual score 6 accepted \| \w/);
+  expect(lines).toMatch(/O-001 .* \| Created \| 10 %/);
 });
 
 test('changes read newest first, with the old and the new value in words', () => {

@@ -5,10 +5,10 @@ import type { TextGroup } from '@/locales';
 import type { Tag, Tone } from './model';
 
 const statusesByTone = {
-  success: ['low', 'accepted', 'valid', 'implemented', 'done', 'verified', 'met', 'approved'],
+  success: ['low', 'accepted', 'valid', 'implemented', 'done', 'verified', 'met', 'approved', 'sent'],
   info: ['inTreatment', 'inProgress'],
   warning: ['medium', 'renew', 'partial', 'open', 'notMet', 'changed', 'ineffective'],
-  danger: ['high', 'overdue', 'needsAction', 'nonconformity'],
+  danger: ['high', 'overdue', 'needsAction', 'nonconformity', 'sentLate'],
 } as const;
 
 const tones = new Map<string, Tone>(

@@ -48,11 +48,12 @@ export const managementSummary: ReportDefinition = {
 
     return [
       counts(risks, source, [
-        ['risks.many'],
+        [`${texts}.open`],
         ...levels.map((level): Count<Risk> => [
           `risks.levels.${level}`,
           (risk) => levelOfRisk(risk) === level,
         ]),
+        ['risks.unrated', (risk) => scoreOf(risk) === null],
         ['risks.states.accepted', (risk) => isAccepted(risk, isms.records)],
       ]),
       heading(t(`${texts}.highest`)),

@@ -44,6 +44,7 @@ export const acceptanceLog: ReportDefinition = {
     const riskOf = ({ riskId }: Acceptance) => isms.records.stored('risks').get(riskId ?? '');
     const notes = (acceptance: Acceptance) =>
       present([
+        acceptance.residualScore > acceptance.threshold && t('reports.acceptances.above'),
         riskOf(acceptance)?.deleted && t('reports.acceptances.riskDeleted'),
         acceptance.recordedBeforeMove && label('recordedBeforeMove'),
       ]);
@@ -57,8 +58,8 @@ export const acceptanceLog: ReportDefinition = {
         ]),
       ]),
       table(t('acceptances.many'), signed, [
-        ...columnsOfPart(riskOf, [[t('risks.one'), 0, (risk) => risk.ref]]),
-        column('riskTitle', 3),
+        ...columnsOfPart(riskOf, [[t('fields.ref'), 0, (risk) => risk.ref]]),
+        [t('risks.one'), 3, (acceptance) => acceptance.riskTitle],
         [t('fields.note'), 'beneath', (acceptance) => notes(acceptance).join('\n')],
         [
           t('risks.firstRating'),

@@ -9,18 +9,17 @@ import { type Count, counts, fieldsFor, listed } from '../fromRecords';
 import type { ReportDefinition, ReportSource } from '../report';
 import { statusTag } from '../tags';
 
-/** Each with who does it by when. */
+/** Each above a line that says who does it by when. */
 export const actionsInWords = (
   actions: readonly Action[],
   { isms: { records }, wording }: ReportSource,
 ): string =>
   actions
-    .map((action) =>
+    .flatMap((action) =>
       present([
         wording.label('actions', action, records),
-        nameOf(action.responsibleId, records),
-        action.due && wording.date(action.due),
-      ]).join(' · '),
+        present([nameOf(action.responsibleId, records), action.due && wording.date(action.due)]).join(' · '),
+      ]),
     )
     .join('\n');
 
@@ -56,6 +55,7 @@ export const actionLog: ReportDefinition = {
         column('correction', 'labelled'),
         column('text', 4),
         column('followsActionId', 'labelled'),
+        column('completedOn', 'labelled'),
         column('responsibleId', 0),
         column('due', 0),
         [
@@ -68,8 +68,7 @@ export const actionLog: ReportDefinition = {
               wording,
             ),
         ],
-        column('completedOn', 'beneath'),
-        column('effective', 3),
+        column('effective', 5),
         column('verifyOn', 'labelled'),
         column('verifiedOn', 'labelled'),
         column('verifiedBy', 'labelled'),

@@ -6,7 +6,7 @@ import { sortedBy } from '@/domain/lists/sorting';
 import { refOf } from '@/domain/records/titles';
 import { isFilled } from '@/domain/records/values';
 
-import { facts, heading, table } from '../blocks';
+import { facts, heading, remark, table } from '../blocks';
 import { type Count, counts, fieldsFor, refsOf } from '../fromRecords';
 import type { ReportDefinition } from '../report';
 import { statusTag } from '../tags';
@@ -59,12 +59,13 @@ export const auditReport: ReportDefinition = {
           (finding) => refsOf(records.getMany('controls', finding.controlIds)),
         ],
         [
-          t('actions.fields.text'),
+          t('reports.audit.state'),
           2,
           (finding) => statusTag('findings.states', findingState(finding, records), wording),
         ],
         [t('actions.many'), 'beneath', (finding) => actionsInWords(actionsFrom(finding.id, records), source)],
       ]),
+      findings.length > 0 && remark(t('reports.audit.legend', { date: wording.date(source.isms.today) })),
       ...section(audit, 'conclusion'),
     ];
   },

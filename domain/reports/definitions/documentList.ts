@@ -35,8 +35,8 @@ export const documentListReport: ReportDefinition = {
         column('attachments', 'beneath'),
         column('address', 'beneath'),
         column('folder', 1),
-        column('kind', 0),
-        column('classification', 'beneath'),
+        column('kind', 1),
+        column('classification', 'labelled'),
         column('version', 0),
         column('ownerId', 0),
         [

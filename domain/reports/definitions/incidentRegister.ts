@@ -1,4 +1,11 @@
-import { type Deadline, deadlinesOf, outstandingOf, wasSentLate } from '@/domain/incidents/deadlines';
+import { dateOf } from '@/domain/calendar';
+import {
+  type Deadline,
+  deadlinesOf,
+  deadlineState,
+  outstandingOf,
+  wasSentLate,
+} from '@/domain/incidents/deadlines';
 import { incidentList } from '@/domain/incidents/list';
 import { statutesAsOf } from '@/domain/incidents/regimes';
 import type { Wording } from '@/domain/wording/wording';
@@ -6,17 +13,18 @@ import type { Wording } from '@/domain/wording/wording';
 import { heading, momentCell, remark, table } from '../blocks';
 import { counts, fieldsFor, listed } from '../fromRecords';
 import type { Cell, Tag } from '../model';
-import type { ReportDefinition } from '../report';
+import type { ReportDefinition, ReportSource } from '../report';
 import { statusTag } from '../tags';
 
 const dueCell = ({ dueAt, limit }: Deadline, { t }: Wording): Cell =>
   momentCell(dueAt) ?? t(limit ? 'incidents.deadlineStates.waiting' : 'incidents.deadlineStates.atOnce');
 
-function sendingTag(deadline: Deadline, { t }: Wording): Tag {
-  if (!deadline.sent) return { text: t('incidents.flags.outstanding'), tone: 'warning' };
-  return wasSentLate(deadline)
-    ? { text: t('incidents.deadlineStates.sentLate'), tone: 'danger' }
-    : { text: t('incidents.deadlineStates.sent'), tone: 'success' };
+/** A report has a day and no time, so a deadline of that day is not yet missed in it. */
+function sendingTag(deadline: Deadline, { isms, wording }: ReportSource): Tag {
+  const state = deadlineState(deadline, dateOf(isms.today).toISOString());
+  return deadline.sent || state === 'overdue'
+    ? statusTag('incidents.deadlineStates', state, wording)
+    : { text: wording.t('incidents.flags.outstanding'), tone: 'warning' };
 }
 
 export const incidentRegisterReport: ReportDefinition = {
@@ -64,7 +72,7 @@ export const incidentRegisterReport: ReportDefinition = {
         [t('incidents.deadlineStates.running'), 0, (duty) => dueCell(duty, wording)],
         [part('sentAt'), 0, (duty) => momentCell(duty.sent?.sentAt ?? null)],
         [part('reference'), 1, (duty) => duty.sent?.reference ?? null],
-        [label('status'), 0, (duty) => sendingTag(duty, wording)],
+        [label('status'), 0, (duty) => sendingTag(duty, source)],
       ]),
       remark(t('reports.incidents.legend', { date: wording.date(statutesAsOf) })),
     ];

@@ -23,6 +23,11 @@ export const objectivesReport: ReportDefinition = {
     const latest = (objective: Objective) =>
       latestMeasurement(objective, records) ?? { value: null, date: null };
 
+    const amount = (value: number | null, objective: Objective) => ({
+      value,
+      text: withUnit(value, objective, wording),
+    });
+
     function progressTag(objective: Objective) {
       const progress = progressOf(objective, records);
       return {
@@ -49,13 +54,11 @@ export const objectivesReport: ReportDefinition = {
         column('text', 5),
         column('plan', 'labelled'),
         column('metric', 2),
-        column('baseline', 'labelled'),
-        [label('target'), 0, (objective) => targetInWords(objective, wording)],
-        [
-          t('reports.objectives.latest'),
-          0,
-          (objective) => withUnit(latest(objective).value, objective, wording),
-        ],
+        column('unit', 'sheet'),
+        [label('baseline'), 'labelled', (objective) => amount(objective.baseline, objective)],
+        column('direction', 'sheet'),
+        [label('target'), 0, (each) => ({ value: each.target, text: targetInWords(each, wording) })],
+        [t('reports.objectives.latest'), 0, (objective) => amount(latest(objective).value, objective)],
         [t('reports.objectives.measuredOn'), 'beneath', (objective) => dayCell(latest(objective).date)],
         [t('objectives.progress'), 0, progressTag],
         [t('reports.objectives.trend'), 0, trend],

@@ -22,6 +22,7 @@ export const reviewMinutes: ReportDefinition = {
     if (!review) return [];
     const { label, fact } = fieldsFor('reviews', source);
     const known = factsOf(review, isms);
+    const period = present([known.since, review.date]).map(wording.date).join(' – ');
     const attendees = records
       .getMany('users', review.attendees)
       .map((person) => `${person.displayName} (${person.function || t(`users.roles.${person.role}`)})`);
@@ -36,8 +37,8 @@ export const reviewMinutes: ReportDefinition = {
         figures.length > 0 &&
           table(name, figures, [
             [label('facts'), 1, (figure) => t(`reviews.figures.${figure.name}`)],
-            [t('reviews.thisPeriod'), 0, (figure) => figure.current],
-            [t('reviews.previousPeriod'), 0, (figure) => figure.previous],
+            [t('reports.minutes.current'), 0, (figure) => figure.current],
+            [t('reports.minutes.previous'), 0, (figure) => figure.previous],
           ]),
       ];
     });
@@ -46,9 +47,9 @@ export const reviewMinutes: ReportDefinition = {
       heading(t('reviews.one')),
       facts([
         fact(review, 'date'),
-        known.since !== null && [
+        [
           t('reports.minutes.period'),
-          present([known.since, review.date]).map(wording.date).join(' – '),
+          known.since ? period : t('reports.minutes.firstPeriod', { date: period }),
         ],
         [label('attendees'), attendees.join('\n')],
         isFinalised(review) ? fact(review, 'finalisedAt') : [t('fields.status'), t('reviews.statuses.open')],

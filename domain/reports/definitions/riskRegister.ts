@@ -12,7 +12,7 @@ import type { ReportDefinition, ReportSource } from '../report';
 import { riskMatrix } from '../riskMatrix';
 import { ratingTag, statusTag } from '../tags';
 
-export function heatMaps(risks: readonly Risk[], { wording }: ReportSource): Block {
+export function heatMaps(risks: readonly Risk[], { isms, wording }: ReportSource): Block[] {
   const { t, number } = wording;
   const live = risks.filter((risk) => !isClosed(risk));
 
@@ -26,13 +26,14 @@ export function heatMaps(risks: readonly Risk[], { wording }: ReportSource): Blo
     return riskMatrix({ title: t(title), note }, countAt, wording);
   }
 
-  return {
-    type: 'matrices',
-    matrices: [
-      heatMap('risks.firstRating', (risk) => cellName(risk.likelihood, risk.impact)),
-      heatMap('risks.residual', (risk) => cellName(risk.resLikelihood, risk.resImpact)),
-    ],
-  };
+  const matrices = [
+    heatMap('risks.firstRating', (risk) => cellName(risk.likelihood, risk.impact)),
+    heatMap('risks.residual', (risk) => cellName(risk.resLikelihood, risk.resImpact)),
+  ];
+  return [
+    { type: 'matrices', matrices },
+    remark(t('reports.risks.legend', { threshold: criteriaOf(isms.records).acceptThreshold })),
+  ];
 }
 
 export const riskRegisterReport: ReportDefinition = {
@@ -57,16 +58,15 @@ export const riskRegisterReport: ReportDefinition = {
           (risk) => stateOf(risk, records) === state,
         ]),
       ]),
-      heatMaps(risks, source),
-      remark(t('reports.risks.legend', { threshold: criteriaOf(records).acceptThreshold })),
+      ...heatMaps(risks, source),
       heading(t('risks.many')),
       table(t('risks.many'), risks, [
         column('ref', 0),
         [t('risks.one'), 5, (risk) => wording.title('risks', risk, records)],
         column('description', 'sheet'),
-        column('assetId', 3),
+        column('assetId', 2),
         column('furtherAssetIds', 'beneath'),
-        column('threatId', 4),
+        column('threatId', 8),
         column('vulnerabilityId', 'labelled'),
         column('ownerId', 0),
         column('likelihood', 'sheet'),

@@ -2,7 +2,7 @@ import { frameworkFacts } from '@/domain/frameworks/printed';
 import { isFilled } from '@/domain/records/values';
 import { scopeOf } from '@/domain/scope/scope';
 
-import { facts, heading, table } from '../blocks';
+import { heading, table } from '../blocks';
 import { fieldsFor } from '../fromRecords';
 import type { ReportDefinition } from '../report';
 
@@ -14,7 +14,7 @@ export const scopeReport: ReportDefinition = {
   clauses: ['4.1', '4.2', '4.3', '4.4'],
   body(source) {
     const scope = scopeOf(source.isms.records);
-    const { label, fact, section } = fieldsFor('scope', source);
+    const { label, section } = fieldsFor('scope', source);
     return [
       ...section(scope, 'statement'),
       ...section(scope, 'interfaces'),
@@ -22,7 +22,7 @@ export const scopeReport: ReportDefinition = {
       ...(isFilled(scope.exclusions + scope.exclusionReason) ? section(scope, 'exclusionReason') : []),
       ...section(scope, 'issuesInt'),
       ...section(scope, 'issuesExt'),
-      facts([fact(scope, 'climateRelevant')]),
+      ...section(scope, 'climateRelevant'),
       heading(label('parties')),
       table(label('parties'), scope.parties, [
         [source.wording.field('scope', 'parties.name'), 1, (party) => party.name],

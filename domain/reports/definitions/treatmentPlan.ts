@@ -63,28 +63,31 @@ export const treatmentPlan: ReportDefinition = {
         return measures.length > 0 ? measures.map((measure) => ({ risk, measure })) : [{ risk }];
       });
 
+    const ofRisk = columnsOfPart(
+      (step: Step) => step.risk,
+      [
+        column('ref', 0),
+        [t('risks.one'), 4, (risk) => wording.title('risks', risk, records)],
+        [t('risks.firstRating'), 0, (risk) => ratingTag(risk.likelihood, risk.impact, wording)],
+        column('treatment', 0),
+      ],
+    );
+    const ofMeasure = columnsOfPart(
+      (step: Step) => step.measure,
+      [
+        [t('measures.one'), 4, (measure) => wording.label('measures', measure, records)],
+        controlsColumn(source),
+        ...progressColumns(source),
+      ],
+    );
+
     return [
       measureCounts(unique(steps.flatMap((step) => step.measure ?? [])), source),
       remark(t('reports.treatment.legend')),
-      table(t('reports.treatment.title'), steps, [
-        ...columnsOfPart(
-          (step: Step) => step.risk,
-          [
-            column('ref', 0),
-            [t('risks.one'), 4, (risk) => wording.title('risks', risk, records)],
-            [t('risks.firstRating'), 0, (risk) => ratingTag(risk.likelihood, risk.impact, wording)],
-            column('treatment', 0),
-          ],
-        ),
-        ...columnsOfPart(
-          (step: Step) => step.measure,
-          [
-            [t('measures.one'), 4, (measure) => wording.label('measures', measure, records)],
-            controlsColumn(source),
-            ...progressColumns(source),
-          ],
-        ),
-      ]),
+      {
+        ...table(t('reports.treatment.title'), steps, [...ofRisk, ...ofMeasure]),
+        groupColumns: ofRisk.length,
+      },
     ];
   },
 };

@@ -46,7 +46,7 @@ export const checkResults: ReportDefinition = {
         [t(`${texts}.target`), 4, ([asset]) => label('assets', asset, records)],
         ...standings.map((standing): ColumnOf<[Asset, Requirement[]]> => [
           t(`requirementChecks.statuses.${standing}`),
-          0,
+          1,
           ([, own]) => own.filter((each) => each.standing === standing).length,
         ]),
       ]),
@@ -62,7 +62,7 @@ export const checkResults: ReportDefinition = {
           ],
           ...columnsOfPart(
             (each: Requirement) => each.check,
-            [column('measureIds', 'labelled'), column('checkedOn', 0)],
+            [column('measureIds', 5), column('checkedOn', 0)],
           ),
         ]),
       ]),

@@ -30,7 +30,7 @@ export const riskAnalysis: ReportDefinition = {
       refsOf(analysisOf(asset, isms.records)) || { text: t(`${texts}.analysis.missing`), tone: 'danger' };
 
     return [
-      heatMaps(risks, source),
+      ...heatMaps(risks, source),
       heading(t(`${texts}.analysis.due`)),
       table(t(`${texts}.targets`), sortedBy(keyAssets.members(isms), refOf), [
         ofAsset('ref', 0),
