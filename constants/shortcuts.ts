@@ -22,4 +22,6 @@ export type Shortcut = keyof typeof commandKeys | PlainKey;
 
 export const digitKeys = ['1', '2', '3', '4', '5'] as const satisfies PlainKey[];
 
+export const isCharacterKey = (shortcut: Shortcut) => shortcut.length === 1;
+
 export const isPlainKey = (key: string): key is PlainKey => Object.hasOwn(plainKeys, key);

@@ -18,7 +18,7 @@ interface LayersState {
   press: (shortcut: Shortcut) => boolean;
 }
 
-export function createLayersStore() {
+export function createLayersStore(isAllowed: (shortcut: Shortcut) => boolean) {
   const bindings = new Set<Binding>();
   return createStore<LayersState>((set, get) => ({
     stack: [baseLayer],
@@ -31,6 +31,7 @@ export function createLayersStore() {
       return () => void bindings.delete(binding);
     },
     press(shortcut) {
+      if (!isAllowed(shortcut)) return false;
       const top = get().stack.at(-1);
       const binding = [...bindings].findLast((each) => each.layer === top && each.shortcut === shortcut);
       binding?.run();

@@ -1,3 +1,4 @@
+import { isCharacterKey } from '@/constants/shortcuts';
 import type { Services } from '@/lib/services';
 
 import { createBackupsStore } from './backup/backups';
@@ -11,6 +12,7 @@ import { createToastStore } from './toast';
 /** The stores that outlive any one workspace. */
 export function createStores(services: Services) {
   const device = services.openDatabase('bergfried');
+  const preferences = createPreferencesStore(device, services.systemLanguage);
   const launch = createLaunchStore(device, services);
   const licence = createLicenceStore(services.clock);
 
@@ -25,13 +27,15 @@ export function createStores(services: Services) {
   });
 
   return {
-    preferences: createPreferencesStore(device, services.systemLanguage),
+    preferences,
     launch,
     licence,
     backups: createBackupsStore(device, launch, services),
     modeChanges: createModeChanges(device, launch, services),
     toast: createToastStore(),
-    layers: createLayersStore(),
+    layers: createLayersStore(
+      (shortcut) => preferences.getState().characterKeys || !isCharacterKey(shortcut),
+    ),
   };
 }
 

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { Columns } from '@/components/ui/Columns';
 import { Segments } from '@/components/ui/Segments';
 import { useStores } from '@/context/app';
@@ -28,6 +29,11 @@ export function AppearanceSection() {
           onChange={(theme) => preferences.setState({ theme })}
         />
       </Columns>
+      <Checkbox
+        label={t('settings.characterKeys')}
+        value={current.characterKeys}
+        onChange={(characterKeys) => preferences.setState({ characterKeys })}
+      />
     </Card>
   );
 }

@@ -15,6 +15,7 @@ import type { Risk } from '@/domain/risks/risk';
 import { stepMeaning } from '@/domain/wording/values';
 import { measuresFor, toggleMeasure } from '@/domain/workshop/rating';
 import { edit } from '@/domain/writing/edit';
+import { useCharacterKeys } from '@/hooks/useCharacterKeys';
 import { useIsms } from '@/hooks/useIsms';
 import { useShortcut } from '@/hooks/useShortcut';
 
@@ -56,6 +57,7 @@ export function RiskRating({ starter, risk, place }: { starter: Starter; risk: R
   const wording = useWording();
   const { t } = wording;
   const isPhone = useWidth() === 'phone';
+  const hasKeys = useCharacterKeys();
   const [part, setPart] = useState(0);
   const [picking, setPicking] = useState(false);
   useShortcut('ArrowUp', () => setPart(Math.max(0, part - 1)));
@@ -71,7 +73,7 @@ export function RiskRating({ starter, risk, place }: { starter: Starter; risk: R
             key={scale}
             title={t(`risks.fields.${scale}`)}
             role="radio"
-            hasKeys={part === index}
+            hasKeys={hasKeys && part === index}
             choices={ratingSteps.map((step) => {
               const { label, definition } = stepMeaning(scale, step, wording, offers.records);
               function choose() {
@@ -85,7 +87,7 @@ export function RiskRating({ starter, risk, place }: { starter: Starter; risk: R
         <KeyedChoices
           title={t('measures.many')}
           role="checkbox"
-          hasKeys={part === measuresPart}
+          hasKeys={hasKeys && part === measuresPart}
           choices={measuresFor(risk, offers).map(({ id, exists, values }) => ({
             label: values.title,
             note: exists ? values.ref : t('workshop.rating.newMeasure'),
@@ -101,7 +103,9 @@ export function RiskRating({ starter, risk, place }: { starter: Starter; risk: R
           />
         </KeyedChoices>
       </Columns>
-      <Text variant="caption">{t(isPhone ? 'workshop.rating.saved' : 'workshop.rating.keys')}</Text>
+      <Text variant="caption">
+        {t(isPhone || !hasKeys ? 'workshop.rating.saved' : 'workshop.rating.keys')}
+      </Text>
       {picking && (
         <LinkPicker
           multiple

@@ -7,6 +7,7 @@ import { digitKeys } from '@/constants/shortcuts';
 import { useWidth, useWording } from '@/context/appearance';
 import { type CheckStatus, checkStatuses } from '@/domain/frameworks/grundschutz/requirementCheck';
 import { answer, isAnswered, lackOf, type Requirement } from '@/domain/frameworks/grundschutz/requirements';
+import { useCharacterKeys } from '@/hooks/useCharacterKeys';
 import { useIsms } from '@/hooks/useIsms';
 import { useParams } from '@/hooks/useParams';
 import { useShortcut } from '@/hooks/useShortcut';
@@ -26,6 +27,7 @@ export function RequirementList({ requirements, readOnly }: Props) {
   const write = useWrite();
   const [{ id: openedId }, setParams] = useParams();
   const showsKeys = useWidth() !== 'phone' && !readOnly;
+  const hasDigits = useCharacterKeys();
   const list = useRef<VirtualListRef>(null);
   const [cursorId, showCursor] = useState(openedId ?? requirements.find((each) => !isAnswered(each))?.id);
   // Keys can come faster than the screen is drawn, and must not answer the same requirement twice.
@@ -100,7 +102,7 @@ export function RequirementList({ requirements, readOnly }: Props) {
           />
         )}
       />
-      {showsKeys && (
+      {showsKeys && hasDigits && (
         <Text variant="caption" className="border-t border-line px-4 py-2">
           {t('requirementChecks.keys')}
         </Text>
