@@ -79,8 +79,8 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
   const activePhase = groups.find(({ names }) => names.some((name) => name === active))?.phase;
   // A low screen hides the first or the last entries, which a link or a search can open too.
   useEffect(() => {
-    if (!activePhase) list.current?.scrollTo({ y: 0 });
-    if (activePhase === 'check' || activePhase === 'act') list.current?.scrollToEnd();
+    if (!activePhase) list.current?.scrollTo({ y: 0, animated: false });
+    if (activePhase === 'check' || activePhase === 'act') list.current?.scrollToEnd({ animated: false });
   }, [activePhase]);
 
   const entry = (name: RouteName) => (
@@ -101,7 +101,7 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
       <View role="navigation" aria-label={t('shell.modules')} className="flex-1">
         <ScrollView ref={list} contentContainerClassName="px-3">
           {groups.map(({ phase, names }) => (
-            <View key={names[0]}>
+            <View key={names[0]} role={phase && 'group'} aria-label={phase && t(`phases.${phase}`)}>
               {phase && (
                 <Text variant="tag" color="faint" className="px-3.5 pt-1 !text-11 uppercase tracking-wider">
                   {t(`phases.${phase}`)}

@@ -1,15 +1,17 @@
 import { useContext } from 'react';
 import { View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/context/app';
 import { useColors, useWidth, useWording } from '@/context/appearance';
 import { LayerContext } from '@/context/layer';
+import { present } from '@/domain/collections';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useShortcut } from '@/hooks/useShortcut';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Snack } from './Snack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { toneIcon } from './tones';
@@ -32,19 +34,17 @@ export function Toast() {
     message?.action?.run();
   }
   useShortcut(message?.action?.label === t('common.undo') ? 'undo' : undefined, act);
+  useAnnouncement(isOnTop ? present([message?.title, message?.detail]).join('. ') : undefined);
   if (!message || !isOnTop) return null;
 
   const { tone, title, detail, action } = message;
   return (
-    <Snackbar
+    <Snack
       key={serial}
-      visible
-      role={tone === 'danger' ? 'alert' : 'status'}
-      duration={tone === 'danger' || tone === 'warning' ? 12_000 : 6_000}
+      color={colors[`${tone}-tint`]}
+      bottom={lift[width]}
+      durationMs={tone === 'danger' || tone === 'warning' ? 12_000 : 6_000}
       onDismiss={dismiss}
-      wrapperStyle={{ alignItems: 'center', bottom: lift[width], paddingHorizontal: 12 }}
-      style={{ width: '100%', maxWidth: 440, borderRadius: 16, backgroundColor: colors[`${tone}-tint`] }}
-      contentStyle={{ marginHorizontal: 10, marginVertical: 10 }}
     >
       <View className="flex-row items-center">
         <View className="h-11 w-11 items-center justify-center rounded-xl bg-surface">
@@ -65,6 +65,6 @@ export function Toast() {
         )}
         <IconButton icon="close" label={t('common.dismiss')} onPress={dismiss} />
       </View>
-    </Snackbar>
+    </Snack>
   );
 }
