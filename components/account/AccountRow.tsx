@@ -76,7 +76,7 @@ export function AccountRow(props: Props) {
   const name = nameOf(userId, useIsms().records) || username;
   return (
     <View role="group" aria-label={name} className="flex-row items-start gap-3 py-3">
-      <PersonAvatar id={userId} />
+      <PersonAvatar id={userId} besideName />
       <View className="flex-1 gap-1.5">
         <View className="min-h-7 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
           <Text variant="strong">{name}</Text>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { tintClass, type Tone, toneColor } from '@/components/ui/tones';
 import type { RecordProps } from '@/components/workbench/register';
+import { useWording } from '@/context/appearance';
 import { type Asset, type Goal, goals } from '@/domain/assets/asset';
 import { effectiveNeeds } from '@/domain/assets/protection';
 import { type UsualType, usualTypeOf } from '@/domain/assets/usualTypes';
@@ -42,8 +43,10 @@ export function TypeIcon({ asset }: { asset: Pick<Asset, 'kind' | 'type' | 'name
 
 /** Such as C3 I2 A4. The letters are the same in German. */
 export function NeedTags({ record: needs }: { record: Record<Goal, number> }) {
+  const { t } = useWording();
+  const inWords = goals.map((goal) => `${t(`assets.fields.${goal}`)} ${needs[goal]}`).join(', ');
   return (
-    <View className="flex-row gap-1">
+    <View role="img" aria-label={inWords} className="flex-row gap-1">
       {goals.map((goal) => {
         const tone = needTones[needs[goal]] ?? 'neutral';
         return (

@@ -83,17 +83,22 @@ export function ClausesField() {
   const chosen = idsIn(value);
   const numbers = clausesInShort(chosen, wording);
   return (
-    <Labelled label={label} error={error}>
-      <SelectBox
-        label={label}
-        chosen={chosen.length === 1 ? wording.option('clauses', numbers) : numbers || undefined}
-        error={error}
-        readOnly={readOnly}
-        onPress={() => setPicking(true)}
-      />
+    <>
+      <Labelled label={label} error={error}>
+        {(description) => (
+          <SelectBox
+            {...description}
+            label={label}
+            chosen={chosen.length === 1 ? wording.option('clauses', numbers) : numbers || undefined}
+            error={error}
+            readOnly={readOnly}
+            onPress={() => setPicking(true)}
+          />
+        )}
+      </Labelled>
       {picking && (
         <ClausePicker title={label} chosen={chosen} onChange={onChange} onClose={() => setPicking(false)} />
       )}
-    </Labelled>
+    </>
   );
 }

@@ -27,6 +27,7 @@ function DayCell({ day, today, tasks, picked, onPick }: Props & { day: Day; toda
     <Tap
       role="checkbox"
       aria-checked={isPicked}
+      aria-current={day === today ? 'date' : undefined}
       aria-label={`${longDate(day)}: ${t('myWork.count', { count: tasks.length })}`}
       onPress={() => onPick(isPicked ? undefined : day)}
       className={clsx(

@@ -27,7 +27,7 @@ function ObjectiveRow({ record }: RecordProps<'objectives'>) {
       caption={[record.ref, standingInWords(record, records, wording)]}
       personId={record.ownerId}
     >
-      <View className="mb-0.5 w-full">
+      <View aria-hidden className="mb-0.5 w-full">
         <ObjectiveBar record={record} />
       </View>
       <ObjectiveStatus record={record} />

@@ -79,14 +79,12 @@ export function Palette({ only, onClose }: { only?: Command['group']; onClose: (
           onChange={(typed) => setState({ query: typed, cursor: 0 })}
           onSubmitEditing={() => marked && choose(marked)}
         />
-        <Text aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
-          {marked && ('run' in marked ? marked.label : label(marked.kind, marked.record, records))}
-        </Text>
       </View>
       {matches.length > 0 ? (
         <CursorList
           items={matches}
           keyOf={keyOf}
+          nameOf={(match) => ('run' in match ? match.label : label(match.kind, match.record, records))}
           query={query}
           rowOf={(match) => ({ onPress: () => choose(match), children: <MatchRow match={match} /> })}
           cursor={cursor}

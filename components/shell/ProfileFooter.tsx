@@ -37,7 +37,7 @@ function ProfileMenu({ label, caption, trailing, children }: Props) {
       onPress={open}
       className="flex-row items-center gap-2.5 border-t border-line bg-surface px-5 py-3"
     >
-      <Avatar name={name} large />
+      <Avatar name={name} large besideName />
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>
           {name}

@@ -11,13 +11,20 @@ function initialsOf(name: string): string {
   return (letters[0] ?? '') + (letters.slice(1).at(-1) ?? '');
 }
 
-export function Avatar({ name, large }: { name: string; large?: boolean }) {
+export interface AvatarLook {
+  large?: boolean;
+  /** The name stands beside it, and a screen reader should not say it twice. */
+  besideName?: boolean;
+}
+
+export function Avatar({ name, large, besideName }: AvatarLook & { name: string }) {
   const tone =
     tones[[...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % tones.length] ?? 'accent';
   return (
     <View
       role="img"
       aria-label={name}
+      aria-hidden={besideName}
       className={clsx(
         'items-center justify-center rounded-full',
         large ? 'h-10 w-10' : 'h-7 w-7',

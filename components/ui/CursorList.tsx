@@ -5,11 +5,14 @@ import type { PressableProps } from 'react-native';
 import { useShortcut } from '@/hooks/useShortcut';
 
 import { Tap } from './Tap';
+import { Text } from './Text';
 import { VirtualList, type VirtualListRef } from './VirtualList';
 
 interface Props<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
+  /** What a screen reader says when the mark arrives. */
+  nameOf: (item: Item) => string;
   rowOf: (item: Item) => PressableProps & { children: ReactNode };
   /** Each search starts at the top. */
   query: string;
@@ -18,7 +21,7 @@ interface Props<Item> {
 }
 
 /** The matches below a search field. The arrow keys move a mark through them while the typing goes on. */
-export function CursorList<Item>({ items, keyOf, rowOf, query, cursor, onMove }: Props<Item>) {
+export function CursorList<Item>({ items, keyOf, nameOf, rowOf, query, cursor, onMove }: Props<Item>) {
   const list = useRef<VirtualListRef>(null);
 
   function moveTo(index: number) {
@@ -42,13 +45,18 @@ export function CursorList<Item>({ items, keyOf, rowOf, query, cursor, onMove }:
     />
   );
   return (
-    <VirtualList
-      ref={list}
-      items={items}
-      keyOf={keyOf}
-      renderItem={renderItem}
-      rowHeight={56}
-      endSpace={12}
-    />
+    <>
+      <Text aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
+        {items[cursor] !== undefined && nameOf(items[cursor])}
+      </Text>
+      <VirtualList
+        ref={list}
+        items={items}
+        keyOf={keyOf}
+        renderItem={renderItem}
+        rowHeight={56}
+        endSpace={12}
+      />
+    </>
   );
 }

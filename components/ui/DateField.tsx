@@ -25,7 +25,7 @@ export function DateField(props: InputProps<Day | null>) {
           !props.readOnly && (
             <IconButton
               icon="calendar-clear-outline"
-              label={t('common.pickDate')}
+              label={`${t('common.pickDate')}: ${props.label}`}
               onPress={() => setPicking(true)}
             />
           )

@@ -8,18 +8,21 @@ interface Props {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** For a button that shows and hides something. */
+  expanded?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, disabled }: Props) {
+export function IconButton({ icon, label, onPress, color, expanded, disabled }: Props) {
   return (
     <Tap
       aria-label={label}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={() => onPress()}
       className="h-11 w-11 items-center justify-center rounded-2xl web:hover:bg-field"
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={expanded ? 'accent' : color} />
     </Tap>
   );
 }

@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/context/app';
@@ -20,6 +21,8 @@ export function InstantField({ label, value, onChange, error, readOnly }: InputP
   const { t } = useWording();
   const { clock } = useServices();
   const textScale = useTextScale();
+  const errorId = useId();
+  const description = error ? { 'aria-describedby': errorId, accessibilityHint: error } : undefined;
   const [day = '', time = ''] = partsOf(value ?? '');
 
   function change(nextDay: string, nextTime: string) {
@@ -33,6 +36,7 @@ export function InstantField({ label, value, onChange, error, readOnly }: InputP
       <View className="flex-row flex-wrap items-end gap-2">
         <View className="shrink grow" style={{ flexBasis: 160 * textScale }}>
           <DateField
+            {...description}
             label={label}
             value={day || null}
             onChange={(next) => change(next ?? '', time)}
@@ -41,6 +45,7 @@ export function InstantField({ label, value, onChange, error, readOnly }: InputP
         </View>
         <View style={{ width: 120 * textScale }}>
           <ParsedField
+            {...description}
             label={t('common.time')}
             aria-label={`${label}: ${t('common.time')}`}
             placeholder={t('common.timeFormat')}
@@ -58,7 +63,7 @@ export function InstantField({ label, value, onChange, error, readOnly }: InputP
           />
         </View>
       </View>
-      <FieldError error={error} />
+      <FieldError id={errorId} error={error} />
     </View>
   );
 }

@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tintClass, type Tone, toneColor, toneIcon } from './tones';
@@ -15,6 +17,7 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'info', icon = toneIcon[tone], action }: Props) {
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <View
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}

@@ -43,7 +43,11 @@ export function PageHeader({ title, subtitle, actions }: HeaderProps) {
           <Text role="heading" aria-level={1} variant={/\S{12}/.test(title) ? 'heading' : 'title'}>
             {title}
           </Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text aria-live="polite" variant="caption">
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         {actions}
       </View>

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewProps } from 'react-native';
 
 import { filledBox, type InputProps, Labelled } from './Labelled';
 import { Text } from './Text';
@@ -22,36 +22,43 @@ export function Segments<Value>({
   value,
   onChange,
   readOnly,
-}: ChoiceProps<Value>) {
+  onFocus,
+  onBlur,
+}: ChoiceProps<Value> & Pick<ViewProps, 'onFocus' | 'onBlur'>) {
   return (
     <Labelled label={label} note={note} error={error}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className={clsx(filledBox(error), 'flex-row flex-wrap p-px')}
-      >
-        {options.map((option) => {
-          const checked = option.value === value;
-          return (
-            <Pressable
-              key={option.label}
-              role="radio"
-              aria-label={option.name ?? option.label}
-              aria-checked={checked}
-              disabled={readOnly}
-              onPress={() => onChange(option.value)}
-              className={clsx(
-                'min-h-11 min-w-11 grow items-center justify-center rounded-[14px] px-2 active:opacity-70 web:!outline-offset-1',
-                checked && 'bg-brand',
-              )}
-            >
-              <Text variant="strong" color={checked ? 'white' : 'muted'} className="min-w-3 text-center">
-                {option.label}
-              </Text>
-            </Pressable>
-          );
-        })}
-      </View>
+      {(description) => (
+        <View
+          role="radiogroup"
+          aria-label={label}
+          {...description}
+          className={clsx(filledBox(error), 'flex-row flex-wrap p-px')}
+        >
+          {options.map((option) => {
+            const checked = option.value === value;
+            return (
+              <Pressable
+                key={option.label}
+                role="radio"
+                aria-label={option.name ?? option.label}
+                aria-checked={checked}
+                disabled={readOnly}
+                onFocus={onFocus}
+                onBlur={onBlur}
+                onPress={() => onChange(option.value)}
+                className={clsx(
+                  'min-h-11 min-w-11 grow items-center justify-center rounded-[14px] px-2 active:opacity-70 web:!outline-offset-1',
+                  checked && 'bg-brand',
+                )}
+              >
+                <Text variant="strong" color={checked ? 'white' : 'muted'} className="min-w-3 text-center">
+                  {option.label}
+                </Text>
+              </Pressable>
+            );
+          })}
+        </View>
+      )}
     </Labelled>
   );
 }

@@ -5,12 +5,12 @@ import { Pressable } from 'react-native';
 import { useWording } from '@/context/appearance';
 
 import { Icon } from './Icon';
-import { filledBox, Labelled } from './Labelled';
+import { type Description, filledBox, Labelled } from './Labelled';
 import { Menu, MenuItem } from './Menu';
 import type { ChoiceProps } from './Segments';
 import { Text } from './Text';
 
-interface BoxProps {
+interface BoxProps extends Description {
   label: string;
   chosen: string | undefined;
   leading?: ReactNode;
@@ -20,12 +20,13 @@ interface BoxProps {
 }
 
 /** A filled field that opens a menu or a picker. */
-export function SelectBox({ label, chosen, leading, error, readOnly, onPress }: BoxProps) {
+export function SelectBox({ label, chosen, leading, error, readOnly, onPress, ...description }: BoxProps) {
   const { t } = useWording();
   return (
     <Pressable
       role="button"
       aria-label={chosen ? `${label}: ${chosen}` : label}
+      {...description}
       disabled={readOnly}
       onPress={onPress}
       className={clsx(filledBox(error), 'flex-row items-center gap-2 px-4 py-1 active:opacity-70')}
@@ -52,22 +53,31 @@ export function Select<Value>({
   const chosen = options.find((option) => option.value === value);
   return (
     <Labelled label={label} note={note} error={error}>
-      <Menu
-        label={label}
-        trigger={(open) => (
-          <SelectBox label={label} chosen={chosen?.label} error={error} readOnly={readOnly} onPress={open} />
-        )}
-      >
-        {options.map((option, index) => (
-          <MenuItem
-            key={index}
-            role="radio"
-            label={option.label}
-            checked={option === chosen}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </Menu>
+      {(description) => (
+        <Menu
+          label={label}
+          trigger={(open) => (
+            <SelectBox
+              {...description}
+              label={label}
+              chosen={chosen?.label}
+              error={error}
+              readOnly={readOnly}
+              onPress={open}
+            />
+          )}
+        >
+          {options.map((option, index) => (
+            <MenuItem
+              key={index}
+              role="radio"
+              label={option.label}
+              checked={option === chosen}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </Menu>
+      )}
     </Labelled>
   );
 }

@@ -18,24 +18,27 @@ export function TextField({ label, note, error, onChange, trailing, ...input }: 
   const colors = useColors();
   return (
     <Labelled label={label} note={note} error={error}>
-      <View className="justify-center">
-        <TextInput
-          aria-label={label}
-          aria-invalid={error !== undefined}
-          placeholderTextColor={colors.faint}
-          textAlignVertical={input.multiline ? 'top' : 'center'}
-          onChangeText={onChange}
-          className={clsx(
-            filledBox(error),
-            'py-3 pl-4 font-body text-14 text-ink',
-            trailing ? 'pr-12' : 'pr-4',
-            input.multiline && 'max-h-96 !min-h-24 web:[field-sizing:content]',
-            error && 'web:!outline-danger',
-          )}
-          {...input}
-        />
-        {trailing && <View className="absolute right-0.5">{trailing}</View>}
-      </View>
+      {(description) => (
+        <View className="justify-center">
+          <TextInput
+            aria-label={label}
+            aria-invalid={error !== undefined}
+            placeholderTextColor={colors.faint}
+            textAlignVertical={input.multiline ? 'top' : 'center'}
+            onChangeText={onChange}
+            className={clsx(
+              filledBox(error),
+              'py-3 pl-4 font-body text-14 text-ink',
+              trailing ? 'pr-12' : 'pr-4',
+              input.multiline && 'max-h-96 !min-h-24 web:[field-sizing:content]',
+              error && 'web:!outline-danger',
+            )}
+            {...description}
+            {...input}
+          />
+          {trailing && <View className="absolute right-0.5">{trailing}</View>}
+        </View>
+      )}
     </Labelled>
   );
 }

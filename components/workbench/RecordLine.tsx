@@ -28,7 +28,7 @@ export function RecordSummary({ entry: { kind, record }, note }: Props) {
   const caption = present([refOf(record), note]).join(' · ');
   return (
     <View className="min-h-12 flex-1 flex-row items-center gap-2.5 py-2">
-      <PersonAvatar id={record.id} />
+      <PersonAvatar id={record.id} besideName />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
         <View className="shrink grow basis-40">
           <Text numberOfLines={2}>{title(kind, record, records)}</Text>

@@ -12,7 +12,7 @@ export function Signer({ signature, when }: { signature: Signature; when: string
   const { signerName, signerRole, recordedBeforeMove } = signature;
   return (
     <View className="shrink grow flex-row items-center gap-3">
-      <Avatar name={signerName} large />
+      <Avatar name={signerName} large besideName />
       <View className="flex-1">
         <Text variant="strong">{signerName}</Text>
         <Text variant="caption">

@@ -22,7 +22,7 @@ function TargetRow({ asset }: { asset: Asset }) {
   return (
     <RowText title={asset.name} caption={[asset.ref, progress]}>
       {total > 0 && (
-        <View className="flex-1">
+        <View aria-hidden className="flex-1">
           <ProgressBar
             label={progress}
             share={answered / total}

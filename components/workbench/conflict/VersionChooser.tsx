@@ -53,7 +53,7 @@ export function VersionChooser({ versions, note, onChoose, onClose }: Props) {
       }
     >
       <View className="flex-row items-center gap-3">
-        <PersonAvatar id={theirs.updatedBy} />
+        <PersonAvatar id={theirs.updatedBy} besideName />
         <Text color="muted" className="flex-1">
           {t(theirs.deleted ? 'conflicts.deletedBy' : 'conflicts.changedBy', author)}
         </Text>

@@ -40,19 +40,21 @@ export function ChoicesInput({ field, label, error, value, onChange, readOnly }:
     onChange(field.options.filter((each) => toggled(value, chosen).includes(each)));
   return (
     <Labelled label={label} error={error}>
-      <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-1.5">
-        {field.options.map((each) => (
-          <Chip
-            key={each}
-            role="checkbox"
-            label={option(field.labels, each)}
-            selected={value.includes(each)}
-            trailingIcon={value.includes(each) ? 'checkmark' : 'add'}
-            disabled={readOnly}
-            onPress={() => toggle(each)}
-          />
-        ))}
-      </View>
+      {(description) => (
+        <View role="group" aria-label={label} {...description} className="flex-row flex-wrap gap-x-1.5">
+          {field.options.map((each) => (
+            <Chip
+              key={each}
+              role="checkbox"
+              label={option(field.labels, each)}
+              selected={value.includes(each)}
+              trailingIcon={value.includes(each) ? 'checkmark' : 'add'}
+              disabled={readOnly}
+              onPress={() => toggle(each)}
+            />
+          ))}
+        </View>
+      )}
     </Labelled>
   );
 }

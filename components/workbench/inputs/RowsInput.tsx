@@ -26,6 +26,7 @@ export function RowsInput({
   renderRow,
 }: Props) {
   const { t } = useWording();
+  const rowName = (index: number) => t('detail.row', { number: index + 1 });
   return (
     <Card
       title={label}
@@ -42,7 +43,7 @@ export function RowsInput({
     >
       {rows.length === 0 && placeholder ? <Text variant="caption">{placeholder}</Text> : null}
       {rows.map((row, index) => (
-        <View key={index} className="flex-row items-start gap-1">
+        <View key={index} role="group" aria-label={rowName(index)} className="flex-row items-start gap-1">
           <View className="flex-1">
             <Columns minWidth={180}>
               {renderRow(row, (changed) =>
@@ -54,7 +55,7 @@ export function RowsInput({
             <View className="-mr-2 mt-7">
               <IconButton
                 icon="trash-outline"
-                label={t('common.remove', { name: t('detail.row', { number: index + 1 }) })}
+                label={t('common.remove', { name: rowName(index) })}
                 onPress={() => onChange(rows.filter((_, at) => at !== index))}
               />
             </View>

@@ -33,15 +33,20 @@ export function LinkInput({
   const [picking, setPicking] = useState(false);
   const linked = records.find(value);
   return (
-    <Labelled label={label} error={error}>
-      <SelectBox
-        label={label}
-        chosen={linked && title(linked.kind, linked.record, records)}
-        leading={<PersonAvatar id={value} />}
-        error={error}
-        readOnly={readOnly}
-        onPress={() => setPicking(true)}
-      />
+    <>
+      <Labelled label={label} error={error}>
+        {(description) => (
+          <SelectBox
+            {...description}
+            label={label}
+            chosen={linked && title(linked.kind, linked.record, records)}
+            leading={<PersonAvatar id={value} besideName />}
+            error={error}
+            readOnly={readOnly}
+            onPress={() => setPicking(true)}
+          />
+        )}
+      </Labelled>
       {picking && (
         <LinkPicker
           {...{ targets, offers, createWith }}
@@ -52,7 +57,7 @@ export function LinkInput({
           onClose={() => setPicking(false)}
         />
       )}
-    </Labelled>
+    </>
   );
 }
 

@@ -52,7 +52,7 @@ export function LinkPicker({
   onClear,
   onClose,
 }: Props) {
-  const { t, title: titleOf } = useWording();
+  const { t, title: titleOf, label } = useWording();
   const { records } = useIsms();
   const [query, setQuery] = useState('');
   const [cursor, setCursor] = useState(0);
@@ -133,7 +133,12 @@ export function LinkPicker({
         {quickCreate && <Button icon="add" label={t('picker.create', { title: typed })} onPress={create} />}
       </View>
       {shown.length > 0 && (
-        <CursorList {...{ keyOf, rowOf, query, cursor }} items={shown} onMove={setCursor} />
+        <CursorList
+          {...{ keyOf, rowOf, query, cursor }}
+          items={shown}
+          nameOf={({ kind, record }) => label(kind, record, records)}
+          onMove={setCursor}
+        />
       )}
       {shown.length === 0 && !quickCreate && (
         <EmptyState

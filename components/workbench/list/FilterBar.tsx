@@ -57,7 +57,7 @@ export function FilterBar({ selection, onChange, children }: Props & { children:
         {facets.some(([, facet]) => facet.rare) && (
           <IconButton
             icon="options-outline"
-            color={showsAll ? 'accent' : 'muted'}
+            expanded={showsAll}
             label={wording.t('list.moreFilters')}
             onPress={() => setShowsAll(!showsAll)}
           />

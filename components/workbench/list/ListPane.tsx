@@ -89,7 +89,7 @@ export function ListPane<K extends RegisterKind>({
             </View>
             <IconButton
               icon="checkbox-outline"
-              color={ticks.ids && 'accent'}
+              expanded={ticks.ids !== undefined}
               label={t('bulk.start')}
               disabled={creation.disabled}
               onPress={() => ticks.set(ticks.ids ? undefined : new Set())}
