@@ -20,6 +20,15 @@ export function* inSteps<Item, Result>(
   return results;
 }
 
+/** Makes some work a part of a larger whole. */
+export function* within<Result>([from, to]: Stretch, steps: Steps<Result>): Steps<Result> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    yield from + (to - from) * step.value;
+  }
+}
+
 export function atOnce<Result>(steps: Steps<Result>): Result {
   let step = steps.next();
   while (!step.done) step = steps.next();

@@ -4,8 +4,10 @@ import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import { unique } from '@/domain/collections';
 import type { Change } from '@/domain/writing/edit';
+import type { Plan } from '@/domain/writing/plan';
 import { canUndo, planUndo } from '@/domain/writing/undo';
 import { isOutOfReach } from '@/lib/backend/Backend';
+import type { OnProgress } from '@/lib/pause';
 import type { Edits } from '@/store/writer';
 
 import { useToast } from './useToast';
@@ -20,9 +22,9 @@ export function useWrite() {
   const toast = useToast();
 
   return useCallback(
-    (edits: Edits, done?: string, detail?: string) => {
-      const attempt = (wanted: Edits) =>
-        writer.write(wanted).catch((error: unknown) => {
+    (edits: Edits | Plan, done?: string, detail?: string, onProgress?: OnProgress) => {
+      const attempt = (...wanted: Parameters<typeof writer.write>) =>
+        writer.write(...wanted).catch((error: unknown) => {
           toast.showError(t('errors.notSaved'), error);
           return undefined;
         });
@@ -38,7 +40,7 @@ export function useWrite() {
         });
       }
 
-      return attempt(edits).then((changes) => {
+      return attempt(edits, onProgress).then((changes) => {
         if (changes && done) {
           const action = canUndo(changes)
             ? { label: t('common.undo'), run: () => void undo(changes) }

@@ -1,7 +1,12 @@
 import type { Steps } from '@/domain/steps';
 
+import { inNextTask } from './nextTask';
+
+/** Hears of the share that is done, from 0 to 1. Throwing from it stops the work. */
+export type OnProgress = (share: number) => void;
+
 /** Lets the screen draw and take input before long work goes on. */
-export const pause = () => new Promise((resume) => setTimeout(resume, 0));
+export const pause = () => new Promise<void>(inNextTask);
 
 /** Takes steps until the work is done or the time is up. */
 export function advance<Result>(steps: Steps<Result>, ms: number) {
@@ -11,12 +16,8 @@ export function advance<Result>(steps: Steps<Result>, ms: number) {
   return step;
 }
 
-/** Does long work between the screen's turns. `onProgress` may throw to give it up. */
-export async function inSlices<Result>(
-  steps: Steps<Result>,
-  onProgress?: (share: number) => void,
-  sliceMs = 40,
-) {
+/** Does long work between the screen's turns. */
+export async function inSlices<Result>(steps: Steps<Result>, onProgress?: OnProgress, sliceMs = 25) {
   for (;;) {
     const step = advance(steps, sliceMs);
     if (step.done) return step.value;

@@ -26,6 +26,7 @@ export const importing = {
   reading: ['Reading “{{name}}”', '„{{name}}“ wird gelesen'],
   failed: ['Not imported', 'Nicht importiert'],
   checking: ['Checking the rows', 'Zeilen werden geprüft'],
+  saving: ['Saving the rows', 'Zeilen werden gespeichert'],
 
   preview: ['Preview', 'Vorschau'],
   columns: ['Columns', 'Spalten'],

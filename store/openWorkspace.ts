@@ -6,6 +6,7 @@ import type { Actor, Mode, Role } from '@/domain/permissions/actor';
 import type { Isms } from '@/domain/records/Records';
 import { entryOf } from '@/domain/records/types';
 import type { Change } from '@/domain/writing/edit';
+import type { OnProgress } from '@/lib/pause';
 import type { Services } from '@/lib/services';
 import type { History } from '@/lib/storage/HistoryLog';
 import { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
@@ -52,11 +53,12 @@ export async function workspaceOn(
   const blobs = services.openBlobStore(info.database);
 
   // In server mode it is the server that keeps the history.
-  const store = (changes: readonly Change[]): Promise<void> =>
-    sync?.enqueue(changes) ??
+  const store = (changes: readonly Change[], onProgress: OnProgress): Promise<void> =>
+    sync?.enqueue(changes, onProgress) ??
     storage.save(
       changes.map(({ kind, after }) => entryOf(kind, after)),
       changes.map((change) => historyEntry(change, actor.getState().role)),
+      { onProgress },
     );
   const writer = createWriter({ services, isms, actor, store });
   const sync: Sync | undefined =

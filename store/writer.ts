@@ -6,8 +6,9 @@ import { Failure } from '@/domain/failure';
 import type { Actor } from '@/domain/permissions/actor';
 import type { Isms } from '@/domain/records/Records';
 import { type Change, type Edit, Refusal, type WriteContext } from '@/domain/writing/edit';
-import { planInSteps } from '@/domain/writing/plan';
-import { inSlices } from '@/lib/pause';
+import { type Plan, planInSteps } from '@/domain/writing/plan';
+import { renewPlan } from '@/domain/writing/renew';
+import { inSlices, type OnProgress } from '@/lib/pause';
 import type { Services } from '@/lib/services';
 
 /** As a function, the edits are worked out when it is their turn, from the records as they stand then. */
@@ -17,7 +18,12 @@ interface WriterParts {
   services: Pick<Services, 'clock' | 'newId'>;
   isms: StoreApi<Isms>;
   actor: StoreApi<Actor>;
-  store: (changes: readonly Change[]) => Promise<void>;
+  store: (changes: readonly Change[], onProgress: OnProgress) => Promise<void>;
+}
+
+function planFor(wanted: Edits | Plan, context: WriteContext) {
+  if ('edits' in wanted) return renewPlan(wanted, context);
+  return planInSteps(typeof wanted === 'function' ? wanted(context) : wanted, context);
 }
 
 /** Runs what touches the records, one task at a time. */
@@ -47,15 +53,15 @@ export function createWriter({ services, isms, actor, store }: WriterParts) {
   }
 
   /** The screens see the new records only once they are stored. A refusal or a failure changes nothing. */
-  const write = (edits: Edits): Promise<Change[]> =>
+  const write = (wanted: Edits | Plan, onProgress?: OnProgress): Promise<Change[]> =>
     inTurn(async () => {
       const current = context();
-      const { records, changes, problems } = await inSlices(
-        planInSteps(typeof edits === 'function' ? edits(current) : edits, current),
+      const { records, changes, problems } = await inSlices(planFor(wanted, current), (share) =>
+        onProgress?.(share / 4),
       );
       if (problems.length > 0) throw new Refusal(problems);
       if (changes.length === 0) return changes;
-      await store(changes);
+      await store(changes, (share) => onProgress?.((1 + 3 * share) / 4));
       isms.setState({ records, today: current.today });
       return changes;
     });

@@ -24,7 +24,8 @@ interface Props {
 export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
   const { t } = useWording();
   const isWide = useWidth() !== 'phone';
-  const { rows, questions, switches, catalogue, ignored, toCheck, records } = preview;
+  const { rows, questions, switches, catalogue, ignored, toCheck } = preview;
+  const { records } = preview.plan;
   const frameworks = preview.frameworks.map((id) => t(`scope.frameworks.${id}`)).join(', ');
   const [shown, setShown] = useShownOutcome(preview);
   const answer = (answers: Answers) => onChange({ ...request, answers: { ...request.answers, ...answers } });

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tabs } from '@/components/ui/Tabs';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +14,7 @@ import { useWrite } from '@/hooks/useWrite';
 
 import { LayoutForm } from './LayoutForm';
 import { PreviewPane } from './PreviewPane';
+import { createProgress, Progress } from './Progress';
 import { recordCount } from './recordCount';
 import { usePreview } from './usePreview';
 
@@ -33,7 +33,9 @@ export function ReviewSheet({ title, request, onChange, onBack, onClose }: Props
   const { t, number } = wording;
   const write = useWrite();
   const [tab, setTab] = useState<(typeof tabs)[number]>('preview');
-  const { preview, error, progress, isCurrent } = usePreview(request);
+  const [progress] = useState(createProgress);
+  const [isSaving, setSaving] = useState(false);
+  const { preview, error, isCurrent } = usePreview(request, progress.setState);
   const { kind, source, layout } = request;
   const written = preview ? preview.rows.new.length + preview.rows.changed.length : 0;
   const open = preview?.questions.filter(({ answer }) => answer === undefined).length ?? 0;
@@ -44,8 +46,13 @@ export function ReviewSheet({ title, request, onChange, onBack, onClose }: Props
       .filter((outcome) => preview.rows[outcome].length > 0)
       .map((outcome) => `${t(`importing.outcomes.${outcome}`)}: ${number(preview.rows[outcome].length)}`);
     const done = t('importing.done', { records: recordCount(kind, written, wording) });
-    if (await write(preview.edits, done, counts.join(' · '))) onClose();
+    setSaving(true);
+    if (await write(preview.plan, done, counts.join(' · '), progress.setState)) return onClose();
+    setSaving(false);
+    progress.setState(0);
   }
+
+  const choose = (next: ImportRequest) => isSaving || onChange(next);
 
   return (
     <Sheet
@@ -61,7 +68,7 @@ export function ReviewSheet({ title, request, onChange, onBack, onClose }: Props
               {t('importing.open', { count: open })}
             </Text>
           )}
-          <Button label={t('common.back')} onPress={onBack} />
+          <Button label={t('common.back')} disabled={isSaving} onPress={onBack} />
           <Button
             variant="primary"
             icon="download-outline"
@@ -81,19 +88,17 @@ export function ReviewSheet({ title, request, onChange, onBack, onClose }: Props
           />
         </View>
       )}
-      <View className="h-4 justify-center px-6">
-        {!isCurrent && progress > 0 && <ProgressBar label={t('importing.checking')} share={progress} />}
-      </View>
+      <Progress label={t(isSaving ? 'importing.saving' : 'importing.checking')} progress={progress} />
       <ScrollView key={tab} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-6 pb-6">
         {error !== undefined && <Notice tone="danger" text={errorInWords(error, wording)} />}
         {tab === 'columns' && (
-          <LayoutForm request={request} onChange={(next) => onChange({ ...request, layout: next })} />
+          <LayoutForm request={request} onChange={(next) => choose({ ...request, layout: next })} />
         )}
         {tab === 'preview' && preview && (
           <PreviewPane
             request={request}
             preview={preview}
-            onChange={onChange}
+            onChange={choose}
             onAssign={() => setTab('columns')}
           />
         )}

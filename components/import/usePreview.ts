@@ -5,7 +5,7 @@ import { useWorkspace } from '@/context/workspace';
 import { type ImportRequest, type Preview, previewImport } from '@/domain/import/preview';
 import type { Records } from '@/domain/records/Records';
 import { useIsms } from '@/hooks/useIsms';
-import { inSlices, pause } from '@/lib/pause';
+import { inSlices, type OnProgress, pause } from '@/lib/pause';
 
 interface Result {
   request: ImportRequest;
@@ -15,12 +15,11 @@ interface Result {
 }
 
 /** Works the preview out in slices, anew whenever a choice or a record changes. The last one stays meanwhile. */
-export function usePreview(request: ImportRequest) {
+export function usePreview(request: ImportRequest, setProgress: OnProgress) {
   const { writer } = useWorkspace();
   const { records } = useIsms();
   const wording = useWording();
   const [result, setResult] = useState<Result>();
-  const [progress, setProgress] = useState(0);
 
   useEffect(() => {
     let isWanted = true;
@@ -34,6 +33,7 @@ export function usePreview(request: ImportRequest) {
       setResult({ request, records, ...outcome });
     }
     pause()
+      .then(() => onProgress(0))
       .then(() => inSlices(previewImport(request, { ...writer.context(), records }, wording), onProgress))
       .then(
         (preview) => finish({ preview }),
@@ -42,7 +42,7 @@ export function usePreview(request: ImportRequest) {
     return () => {
       isWanted = false;
     };
-  }, [request, records, writer, wording]);
+  }, [request, records, writer, wording, setProgress]);
 
-  return { ...result, progress, isCurrent: result?.request === request && result.records === records };
+  return { ...result, isCurrent: result?.request === request && result.records === records };
 }

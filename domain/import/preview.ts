@@ -3,10 +3,10 @@ import { Failure } from '@/domain/failure';
 import type { FrameworkId } from '@/domain/frameworks/fields';
 import type { Records } from '@/domain/records/Records';
 import type { AnyValues, Kind } from '@/domain/records/types';
-import { inSteps, type Steps } from '@/domain/steps';
+import { inSteps, type Steps, within } from '@/domain/steps';
 import type { Wording } from '@/domain/wording/wording';
-import type { Change, Edit, WriteContext } from '@/domain/writing/edit';
-import { planInSteps } from '@/domain/writing/plan';
+import type { Change, WriteContext } from '@/domain/writing/edit';
+import { type Plan, planInSteps } from '@/domain/writing/plan';
 
 import { settleAssetKinds } from './edits/assetKinds';
 import { editsFor, refuseRows } from './edits/edits';
@@ -20,7 +20,7 @@ import { matchRecords } from './matching/records';
 import { createRepeatCheck } from './rows/repeats';
 import { createSorter } from './rows/sorter';
 import type { Source } from './table';
-import { kindsLinkedBy, targetsOf } from './targets';
+import { kindsLinkedBy, linkTargetsOf } from './targets';
 import { createValueReader } from './values/values';
 
 /** A source, and all that the user has said about it. */
@@ -60,9 +60,7 @@ export interface Preview {
   catalogue?: string;
   gone: Control[];
   /** The whole import, as one write that breaks no rule. */
-  edits: Edit[];
-  /** As they would stand afterwards. */
-  records: Records;
+  plan: Plan;
 }
 
 function* readItems(job: Job): Steps<Item[]> {
@@ -120,9 +118,7 @@ export function* previewImport(
 
   // A row's links to other kinds help to find its record. Links within the kind need every row's record first.
   const linker = new Linker(job);
-  const links = targetsOf(kind).filter(
-    (target) => layout.columns.includes(target.name) && 'targets' in target.field,
-  );
+  const links = linkTargetsOf(kind).filter((target) => layout.columns.includes(target.name));
   const inward = links.filter((target) => kindsLinkedBy(target).includes(kind));
   const outward = links.filter((target) => !inward.includes(target));
   yield* inSteps(remaining(items), [0.3, 0.45], (item) =>
@@ -130,9 +126,9 @@ export function* previewImport(
   );
 
   // Rows that wait for an answer claim their records too, so that those count neither as gone nor as missing.
-  const named = items.filter((item) => Object.keys(item.values).length > 0 || !item.left);
+  const named = items.filter((item) => !item.left || Object.keys(item.values).length > 0);
   const { edits: makingWay, ...edition } = match(named, request, job);
-  for (const item of named) item.id = item.existing?.id ?? context.newId();
+  yield* inSteps(named, [0.45, 0.5], (item) => (item.id = item.existing?.id ?? context.newId()));
   if (inward.length > 0) linker.include(named);
   yield* inSteps(remaining(items), [0.5, 0.55], (item) =>
     inward.forEach((target) => linker.link(item, target)),
@@ -144,9 +140,9 @@ export function* previewImport(
   yield* inSteps(remaining(items), [0.55, 0.65], (item) => changes.set(item, changesFor(item, job)));
 
   for (;;) {
-    const { edits, writing } = editsFor(changes, linker.placeholders, job);
+    const { edits, writing } = yield* within([0.65, 0.7], editsFor(changes, linker.placeholders, job));
     const all = edits.length > 0 ? [...makingWay, ...edits] : [];
-    const plan = yield* planInSteps(all, context, [0.65, 1]);
+    const plan = yield* within([0.7, 1], planInSteps(all, context));
     if (plan.problems.length > 0) {
       refuseRows(remaining(items), plan.problems, job);
       continue;
@@ -160,8 +156,7 @@ export function* previewImport(
       frameworks: frameworksNeeded(kind, layout, context.records),
       questions: [...inquiry.questions.values()],
       switches: [...inquiry.switches.values()],
-      edits: all,
-      records: plan.records,
+      plan,
     };
   }
 }

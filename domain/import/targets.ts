@@ -88,6 +88,11 @@ export const targetsOf = (kind: Kind): readonly Target[] =>
     ]),
   );
 
+const linkTargets = new Map<Kind, Target[]>();
+
+export const linkTargetsOf = (kind: Kind): readonly Target[] =>
+  cached(linkTargets, kind, () => targetsOf(kind).filter(({ field }) => 'targets' in field));
+
 /** What an import proposes and offers: nothing of a framework that is not chosen. */
 export const shownTargetsOf = (kind: Kind, records: Records): Target[] =>
   targetsOf(kind).filter(({ field }) => isShown(field, records));

@@ -6,13 +6,15 @@ import type { Verdict } from '@/domain/records/problem';
 import type { Records } from '@/domain/records/Records';
 import { entryOf, type Kind, type RecordOf, valueAt } from '@/domain/records/types';
 import { isEmpty, sameAt } from '@/domain/records/values';
-import { atOnce, inSteps, type Steps, type Stretch } from '@/domain/steps';
+import { atOnce, inSteps, type Steps } from '@/domain/steps';
 
 import { changesOnly } from './changedFields';
 import { checkChange } from './check';
 import { type Change, type Edit, edit, type RecordProblem, Refusal, type WriteContext } from './edit';
 
 export interface Plan {
+  edits: readonly Edit[];
+  context: WriteContext;
   /** As they stand once the changes are stored. */
   records: Records;
   changes: Change[];
@@ -55,7 +57,7 @@ function changeFor<K extends Kind>(
   return change;
 }
 
-const applied = (records: Records, changes: readonly Change[]) =>
+export const applied = (records: Records, changes: readonly Change[]) =>
   records.with(changes.map(({ kind, after }) => entryOf(kind, after)));
 
 function lacksNumber({ kind, after }: Change): boolean {
@@ -64,11 +66,12 @@ function lacksNumber({ kind, after }: Change): boolean {
 }
 
 function numbered(changes: Change[], records: Records): Change[] {
-  if (!changes.some(lacksNumber)) return changes;
+  const kinds = new Set(changes.filter(lacksNumber).map(({ kind }) => kind));
+  if (kinds.size === 0) return changes;
   const withNextNumber = createNumberer(
     applied(
       records,
-      changes.filter((change) => !lacksNumber(change)),
+      changes.filter((change) => kinds.has(change.kind) && !lacksNumber(change)),
     ),
   );
   return changes.map((change) =>
@@ -83,15 +86,15 @@ function numberVerdict({ kind, before, after }: Change, records: Records): Verdi
   return isNumberTaken(kind, after, records) && { field, code: 'numberTaken' };
 }
 
-function* planEdits(edits: readonly Edit[], context: WriteContext, [from, to]: Stretch): Steps<Plan> {
-  const half = (from + to) / 2;
-  const wanted = yield* inSteps(mergedByRecord(edits), [from, half], (each) => changeFor(each, context));
-  const changes = numbered(
-    wanted.filter((change) => !changesOnly(change, [])),
-    context.records,
-  );
+function* planEdits(edits: readonly Edit[], context: WriteContext): Steps<Omit<Plan, 'edits' | 'context'>> {
+  const wanted = yield* inSteps(mergedByRecord(edits), [0, 0.4], (each) => {
+    const change = changeFor(each, context);
+    return !changesOnly(change, []) && change;
+  });
+  const changes = numbered(present(wanted), context.records);
   const records = applied(context.records, changes);
-  const problems = yield* inSteps(changes, [half, to], (change) =>
+  yield 0.5;
+  const problems = yield* inSteps(changes, [0.5, 1], (change) =>
     present([...checkChange(change, records, context.actor), numberVerdict(change, records)]).map(
       (problem) => ({
         ...problem,
@@ -117,19 +120,15 @@ function followUpsOf(changes: readonly Change[], { records, ...context }: WriteC
 }
 
 /** Works out all that a write would do: merge, stamp, settle, number and check. It stores nothing. */
-export function* planInSteps(
-  edits: readonly Edit[],
-  context: WriteContext,
-  stretch: Stretch = [0, 1],
-): Steps<Plan> {
-  const plan = yield* planEdits(edits, context, stretch);
+export function* planInSteps(edits: readonly Edit[], context: WriteContext): Steps<Plan> {
+  const plan = { edits, context, ...(yield* planEdits(edits, context)) };
   if (plan.problems.length > 0) return plan;
   const arriving = new Set(edits.filter((each) => each.arrives).map((each) => each.id));
   const followUps = followUpsOf(
     plan.changes.filter((change) => !arriving.has(change.after.id)),
     { ...context, records: plan.records },
   );
-  return followUps.length > 0 ? yield* planEdits([...edits, ...followUps], context, stretch) : plan;
+  return followUps.length > 0 ? { ...plan, ...(yield* planEdits([...edits, ...followUps], context)) } : plan;
 }
 
 export const planWrite = (edits: readonly Edit[], context: WriteContext): Plan =>

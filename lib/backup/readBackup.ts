@@ -9,13 +9,13 @@ import { type Entry, entryOf, type Kind } from '@/domain/records/types';
 import { parseRecord } from '@/domain/records/validation';
 import type { BlobStore } from '@/lib/blobs/BlobStore';
 import type { PickedFile } from '@/lib/files/Files';
+import type { OnProgress } from '@/lib/pause';
 import type { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
 
 import { fileJoiner } from './fileJoiner';
 import { damagedAt, type Item } from './item';
 import type { Lock } from './passphrase';
 import { readItems } from './readItems';
-import type { OnProgress } from './writeBackup';
 
 export interface BackupContents {
   origin: Origin;

@@ -1,10 +1,10 @@
 import { partBytes } from '@/domain/backup/format';
 import type { PickedFile } from '@/lib/files/Files';
+import type { OnProgress } from '@/lib/pause';
 
 import type { Item } from './item';
 import { ItemParser } from './ItemParser';
 import { type Lock, unsealer } from './passphrase';
-import type { OnProgress } from './writeBackup';
 
 async function* itemsAsWritten(file: PickedFile, onProgress?: OnProgress): AsyncGenerator<Item[], undefined> {
   const parser = new ItemParser();

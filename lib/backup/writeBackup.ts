@@ -9,6 +9,7 @@ import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 import { parseRecord } from '@/domain/records/validation';
 import type { BlobStore, Bytes } from '@/lib/blobs/BlobStore';
+import type { OnProgress } from '@/lib/pause';
 
 import { writeJson } from './writeJson';
 
@@ -19,9 +20,6 @@ export interface BackupSource {
   history: Iterable<readonly HistoryEntry[]> | AsyncIterable<readonly HistoryEntry[]>;
   blobs: Pick<BlobStore, 'get'>;
 }
-
-/** Hears of the share that is done, from 0 to 1. Throwing from it stops the work. */
-export type OnProgress = (share: number) => void;
 
 interface Listeners {
   onProgress?: OnProgress;

@@ -2,4 +2,5 @@ import { serve } from '@/lib/worker';
 
 import { readBytes } from './readBytes';
 
-serve(readBytes);
+// One text reaches the page sooner than a clone of every cell.
+serve(async (...input: Parameters<typeof readBytes>) => JSON.stringify(await readBytes(...input)));

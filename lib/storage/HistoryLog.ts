@@ -1,7 +1,6 @@
 import { groupBy, present } from '@/domain/collections';
 import type { HistoryEntry } from '@/domain/history/entry';
-import { inSteps } from '@/domain/steps';
-import { inSlices } from '@/lib/pause';
+import type { Steps } from '@/domain/steps';
 
 import type { Database, Staged } from './Database';
 
@@ -52,25 +51,28 @@ export class HistoryLog {
     }
   }
 
-  async stage(additions: readonly HistoryEntry[]): Promise<Staged> {
-    const lineOf = (entry: HistoryEntry) => ({
-      bucket: bucketOf(entry.id),
-      line: `${JSON.stringify(entry)}\n`,
-    });
-    const buckets = groupBy(await inSlices(inSteps(additions, [0, 1], lineOf)), ({ bucket }) => bucket);
-    const tails = await this.database.getMany(
-      [...buckets.keys()].map((bucket) => keyOf(bucket, this.lastPageOf(bucket))),
-    );
+  /** Reads the last page of each bucket that grows, and answers with the work of adding to them. */
+  async stage(additions: readonly HistoryEntry[]): Promise<Steps<Staged>> {
+    const buckets = groupBy(additions, ({ id }) => bucketOf(id));
+    const keys = [...buckets.keys()].map((bucket) => keyOf(bucket, this.lastPageOf(bucket)));
+    return this.append(buckets, keys.length > 0 ? await this.database.getMany(keys) : {});
+  }
+
+  private *append(
+    buckets: ReadonlyMap<number, HistoryEntry[]>,
+    tails: Record<string, string | null>,
+  ): Steps<Staged> {
     const entries: Record<string, string> = {};
     const lastPages = new Map<number, number>();
 
     for (const [bucket, added] of buckets) {
+      if (lastPages.size > 0) yield lastPages.size / buckets.size;
       let page = this.lastPageOf(bucket);
       let text = tails[keyOf(bucket, page)] ?? '';
       if (isCutOff(text)) [page, text] = [page + 1, ''];
-      for (const { line } of added) {
+      for (const entry of added) {
         if (text.length > pageLength) [page, text] = [page + 1, ''];
-        text += line;
+        text += `${JSON.stringify(entry)}\n`;
         entries[keyOf(bucket, page)] = text;
       }
       lastPages.set(bucket, page);

@@ -1,4 +1,5 @@
 import { cached } from '@/domain/collections';
+import type { Steps } from '@/domain/steps';
 
 import type { Database, Staged } from './Database';
 
@@ -59,7 +60,7 @@ export class Shards<Item extends { id: string }> {
   }
 
   /** Changes nothing here until the entries are stored, so a failed write leaves no trace. */
-  stage(items: Iterable<Item>, removedIds: Iterable<string> = []): Staged {
+  *stage(items: Iterable<Item>, removedIds: Iterable<string> = []): Steps<Staged> {
     const touched = new Map<number, Shard<Item>>();
     const copyOf = (number: number) => cached(touched, number, () => new Map(this.shards.get(number)));
     const sizeOf = (number: number) => (touched.get(number) ?? this.shards.get(number))?.size ?? Infinity;
@@ -85,7 +86,11 @@ export class Shards<Item extends { id: string }> {
         serialise(++last, new Map([...shard].slice(shard.size >> 1)));
       }
     };
-    for (const [number, shard] of [...touched]) serialise(number, shard);
+    const due = [...touched];
+    for (const [index, [number, shard]] of due.entries()) {
+      if (index > 0) yield index / due.length;
+      serialise(number, shard);
+    }
 
     return { entries, stored: () => touched.forEach((shard, number) => this.adopt(number, shard)) };
   }

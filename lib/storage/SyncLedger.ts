@@ -1,6 +1,7 @@
 import { withBlanks } from '@/domain/records/blanks';
 import { kinds } from '@/domain/records/descriptions';
 import type { Kind } from '@/domain/records/types';
+import { type Steps, within } from '@/domain/steps';
 import type { Copy, Queued } from '@/domain/sync/copy';
 import type { Cursor } from '@/domain/sync/cursor';
 
@@ -83,7 +84,7 @@ export class SyncLedger {
   }
 
   /** For the same transaction as the copies' records. `removed` are ids that leave the device altogether. */
-  stage(copies: readonly Copy[], removed: readonly string[], cursor?: Cursor): Staged[] {
+  *stage(copies: readonly Copy[], removed: readonly string[], cursor?: Cursor): Steps<Staged[]> {
     const revs: Rev[] = [];
     const items: QueueItem[] = [];
     const settled = [...removed];
@@ -111,6 +112,10 @@ export class SyncLedger {
         for (const item of items) this.queue.set(item.id, item);
       },
     };
-    return [this.revShards.stage(revs), this.queueShards.stage(items, settled), own];
+    return [
+      yield* within([0, 0.5], this.revShards.stage(revs)),
+      yield* within([0.5, 1], this.queueShards.stage(items, settled)),
+      own,
+    ];
   }
 }

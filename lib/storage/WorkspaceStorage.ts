@@ -5,12 +5,21 @@ import { withBlanks } from '@/domain/records/blanks';
 import { kinds } from '@/domain/records/descriptions';
 import { Records } from '@/domain/records/Records';
 import { type Entry, entryOf, type Kind, type RecordOf } from '@/domain/records/types';
+import { type Steps, within } from '@/domain/steps';
+import { inSlices, type OnProgress } from '@/lib/pause';
 
 import type { Database, Staged } from './Database';
 import { HistoryLog } from './HistoryLog';
 import { Shards } from './Shards';
 
 export const storageVersion = 1;
+
+interface SaveOptions {
+  /** Further parts of the same transaction. */
+  alongside?: Steps<Staged[]>;
+  removed?: readonly Entry[];
+  onProgress?: OnProgress;
+}
 
 /** The database of one workspace: its records in shards by kind, and their history beside them. */
 export class WorkspaceStorage {
@@ -60,20 +69,39 @@ export class WorkspaceStorage {
   async save(
     entries: readonly Entry[],
     history: readonly HistoryEntry[],
-    alongside: readonly Staged[] = [],
-    removed: readonly Entry[] = [],
+    options: SaveOptions = {},
   ): Promise<void> {
     try {
-      const parts = [await this.history.stage(history), ...alongside];
-      const byKind = groupBy(entries, (entry) => entry.kind);
-      for (const [kind, shards] of this.shards) {
-        const removedIds = removed.filter((entry) => entry.kind === kind).map(({ record }) => record.id);
-        parts.push(shards.stage(byKind.get(kind)?.map(({ record }) => record) ?? [], removedIds));
-      }
+      const parts = await inSlices(
+        this.stage(entries, await this.history.stage(history), options),
+        options.onProgress,
+      );
       await this.database.setMany(Object.fromEntries(parts.flatMap((part) => Object.entries(part.entries))));
       for (const part of parts) part.stored?.();
     } catch (error) {
       throw new Failure('errors.storageWrite', { cause: causeOf(error) }, { cause: error });
     }
+  }
+
+  private *stage(
+    entries: readonly Entry[],
+    history: Steps<Staged>,
+    { alongside, removed = [] }: SaveOptions,
+  ): Steps<Staged[]> {
+    const parts = [
+      yield* within([0, 0.15], history),
+      ...(alongside ? yield* within([0.15, 0.2], alongside) : []),
+    ];
+    const byKind = groupBy(entries, (entry) => entry.kind);
+    let done = 0.2;
+    for (const [kind, shards] of this.shards) {
+      const records = byKind.get(kind)?.map(({ record }) => record) ?? [];
+      const removedIds = removed.filter((entry) => entry.kind === kind).map(({ record }) => record.id);
+      // The last fifth is left for the disk.
+      const share = (0.6 * records.length) / (entries.length || 1);
+      parts.push(yield* within([done, done + share], shards.stage(records, removedIds)));
+      done += share;
+    }
+    return parts;
   }
 }

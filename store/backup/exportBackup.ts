@@ -1,7 +1,7 @@
 import type { Gaps } from '@/domain/backup/contents';
 import { dayOf } from '@/domain/calendar';
 import { organisationName } from '@/domain/organisation/organisation';
-import type { OnProgress } from '@/lib/backup/writeBackup';
+import type { OnProgress } from '@/lib/pause';
 import type { Services } from '@/lib/services';
 import type { Workspace } from '@/store/openWorkspace';
 

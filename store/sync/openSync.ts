@@ -7,6 +7,7 @@ import { failedWith } from '@/lib/backend/Backend';
 import { createServerBlobs } from '@/lib/backend/serverBlobs';
 import { createServerLicence } from '@/lib/backend/serverLicence';
 import type { BlobStore } from '@/lib/blobs/BlobStore';
+import type { OnProgress } from '@/lib/pause';
 import type { Services } from '@/lib/services';
 import { SyncLedger } from '@/lib/storage/SyncLedger';
 import type { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
@@ -56,8 +57,8 @@ export async function openSync(local: LocalParts, session: Session, { network, c
   };
   const runner = createRunner(() => exchange().catch(recover).then(report, report), network);
 
-  async function enqueue(changes: readonly Change[]) {
-    await replica.enqueue(changes);
+  async function enqueue(changes: readonly Change[], onProgress: OnProgress) {
+    await replica.enqueue(changes, onProgress);
     const { drafts, keep } = local.drafts.getState();
     for (const change of changes) {
       const key = draftKey(change.kind, change.after.id);

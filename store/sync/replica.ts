@@ -7,6 +7,7 @@ import { entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import { type Copy, edited, syncStateOf } from '@/domain/sync/copy';
 import type { Cursor } from '@/domain/sync/cursor';
 import type { Change } from '@/domain/writing/edit';
+import type { OnProgress } from '@/lib/pause';
 import type { SyncLedger } from '@/lib/storage/SyncLedger';
 import type { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';
 
@@ -59,10 +60,11 @@ export function createReplica({ storage, ledger, isms, status, inTurn }: Replica
     status.setState({ ...ids, pending, complete: ledger.position.cursor.complete === true });
   }
 
-  async function store({ copies, removed = [], cursor }: Update) {
+  async function store({ copies, removed = [], cursor }: Update, onProgress?: OnProgress) {
     const entries = copies.filter(({ kind, record }) => record !== table(kind).get(record.id)).map(entryFor);
     const removedIds = removed.map(({ record }) => record.id);
-    await storage.save(entries, [], ledger.stage(copies, removedIds, cursor), removed.map(entryFor));
+    const alongside = ledger.stage(copies, removedIds, cursor);
+    await storage.save(entries, [], { alongside, removed: removed.map(entryFor), onProgress });
     return entries;
   }
 
@@ -79,8 +81,9 @@ export function createReplica({ storage, ledger, isms, status, inTurn }: Replica
     stateOf: (id: string) => syncStateOf(ledger.queue.get(id)?.queued),
 
     /** Stores and queues the changes of a write, within that write's turn. */
-    async enqueue(changes: readonly Change[]) {
-      await store({ copies: changes.map((change) => edited(copyOf(change.kind, change.after.id), change)) });
+    async enqueue(changes: readonly Change[], onProgress: OnProgress) {
+      const copies = changes.map((change) => edited(copyOf(change.kind, change.after.id), change));
+      await store({ copies }, onProgress);
       publish();
     },
 

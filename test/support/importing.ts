@@ -45,7 +45,7 @@ export function importInto(
   const source = typeof content === 'string' ? readText('file', content) : content;
   const request = { ...proposeImport(kind, source, scenario.records), ...choices };
   const preview = atOnce(previewImport(request, scenario.context, wording));
-  const changes = scenario.write(preview.edits);
+  const changes = scenario.write(preview.plan.edits);
   return {
     ...preview,
     scenario,

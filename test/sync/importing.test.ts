@@ -9,11 +9,10 @@ import { readText } from '@/lib/spreadsheet/readText';
 import type { Device } from '../support/Device';
 import { team } from './team';
 
-const importOn = (device: Device, kind: Kind, text: string) =>
-  device.workspace.writer.write((context) => {
-    const request = proposeImport(kind, readText('file', text), context.records);
-    return atOnce(previewImport(request, context, wordingFor('en'))).edits;
-  });
+function importOn({ workspace: { writer }, records }: Device, kind: Kind, text: string) {
+  const request = proposeImport(kind, readText('file', text), records);
+  return writer.write(atOnce(previewImport(request, writer.context(), wordingFor('en'))).plan);
+}
 
 const risks = Array.from(
   { length: 1_200 },

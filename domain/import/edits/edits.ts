@@ -1,16 +1,18 @@
 import { addToGroup, present } from '@/domain/collections';
 import { type AnyValues, valueAt } from '@/domain/records/types';
 import { idsIn } from '@/domain/records/values';
+import { inSteps, type Steps } from '@/domain/steps';
 import { problemInWords } from '@/domain/wording/errors';
 import { type Edit, edit, type RecordProblem, Refusal } from '@/domain/writing/edit';
 
 import { type Item, type Job, leaveOut, remaining } from '../job';
 import { awaitedEdits } from '../links/awaited';
 import { isBare } from '../links/placeholders';
-import { targetsOf } from '../targets';
+import { linkTargetsOf, targetsOf } from '../targets';
 
-const linkedIds = ({ values }: Item, { kind }: Job) =>
-  targetsOf(kind).flatMap(({ name, field }) => ('targets' in field ? idsIn(values[name]) : []));
+function forEachLink({ values }: Item, { kind }: Job, visit: (id: string) => void): void {
+  for (const { name } of linkTargetsOf(kind)) idsIn(values[name]).forEach(visit);
+}
 
 const arrives = ({ existing }: Item, { kind }: Job) =>
   existing && (existing.deleted || isBare(kind, existing));
@@ -34,16 +36,17 @@ function backlinkEdits(items: readonly Item[], { kind, records }: Job, linking: 
 }
 
 /** The write for the rows that are still in, with only the placeholders that those rows need. */
-export function editsFor(
+export function* editsFor(
   changes: ReadonlyMap<Item, AnyValues>,
   placeholders: ReadonlyMap<string, Edit>,
   job: Job,
-) {
+): Steps<{ edits: Edit[]; writing: Set<Item> }> {
   const items = remaining([...changes.keys()]);
   const writing = new Set(
     items.filter((item) => !item.existing || Object.keys(changes.get(item) ?? {}).length > 0),
   );
-  const needed = new Set(placeholders.size > 0 ? items.flatMap((item) => linkedIds(item, job)) : []);
+  const needed = new Set<string>();
+  yield* inSteps(items, [0, 1], (item) => forEachLink(item, job, (id) => needed.add(id)));
   const edits = [
     ...[...placeholders.values()].filter(({ id }) => needed.has(id)),
     ...awaitedEdits(
@@ -56,6 +59,7 @@ export function editsFor(
     })),
     ...backlinkEdits(items, job, writing),
   ];
+  yield 1;
   return { edits, writing };
 }
 
@@ -64,7 +68,7 @@ export function refuseRows(items: readonly Item[], problems: readonly RecordProb
   const { wording } = job;
   const byId = new Map(items.map((item) => [item.id, item]));
   const linkers = new Map<string, Item[]>();
-  for (const item of items) for (const id of linkedIds(item, job)) addToGroup(linkers, id, item);
+  for (const item of items) forEachLink(item, job, (id) => addToGroup(linkers, id, item));
 
   const refused = new Set<Item>();
   for (const problem of problems) {

@@ -53,6 +53,7 @@ export class Directory {
       this.byName.get(titleKey(kind, name)) ??
       this.withRef(splitLabel(name)?.ref ?? '') ??
       [];
+    if (found.length < 2) return found;
     const likelier = found.filter((record) =>
       kind === 'controls' ? mayBeAnnexA(textIn(record, 'catalogue')) : labelOf(kind, record) === name,
     );

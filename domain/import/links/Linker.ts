@@ -16,12 +16,22 @@ import { canStandIn, madeUpDates, placeholderFor, revival } from './placeholders
 /** Null where nothing is linked, and undefined while a question is open. */
 type Link = { name: string; id: string | null | undefined };
 
+type Found = { kind: Kind; record: { id: string } };
+
+const optionFor = ({ kind, record }: Found) => ({
+  value: record.id,
+  label: present([labelOf(kind, record), textIn(record, 'catalogue'), textIn(record, 'function')]).join(
+    ' · ',
+  ),
+});
+
 /** Turns the names in cells into links, and makes placeholders for records that do not exist yet. */
 export class Linker {
   readonly placeholders = new Map<string, Edit>();
   private readonly directories = new Map<Kind, Directory>();
-  private readonly cells = new Map<string, Link[]>();
-  private readonly names = new Map<string, Link>();
+  private readonly readers = new Map<Target, (text: string) => Link[]>();
+  /** By the kinds that they can lead to, and then by name. */
+  private readonly resolved = new Map<string, Map<string, Link>>();
 
   constructor(private readonly job: Job) {}
 
@@ -37,24 +47,18 @@ export class Linker {
   }
 
   link(item: Item, target: Target): void {
-    const { kind, wording } = this.job;
     const text = textIn(item.cells, target.name);
     if (!text) return;
-    const links = cached(this.cells, `${target.name}\n${text}`, () => this.linksIn(text, target));
+    const links = cached(this.readers, target, () => this.readerFor(target))(text);
     if (links.some(({ id }) => id === undefined)) return leaveUnanswered(item, target, this.job);
+    if (links.some(({ id }) => id === null)) this.noteUnlinked(item, target, links);
 
-    const unlinked = links.flatMap(({ name, id }) => (id ? [] : name));
-    for (const [reason, names] of groupBy(unlinked, (name) => this.whyUnlinked(name, target))) {
-      if (reason === 'awaited') item.values.awaitedLinks = names.join('\n');
-      item.remarks.push(
-        wording.t(`importing.remarks.${reason}`, { field: target.label(wording), names: names.join(', ') }),
-      );
-    }
-
-    const ids = unique(present(links.map(({ id }) => id)));
-    const list = target.field.type === 'links' ? target.name : overflowOf(kind, target.name);
-    if (list !== target.name && ids.length > 0) item.values[target.name] = ids.shift();
-    if (list && ids.length > 0) item.values[list] = unique([...idsIn(item.values[list]), ...ids]);
+    const ids = present(links.map(({ id }) => id));
+    const list = target.field.type === 'links' ? target.name : overflowOf(this.job.kind, target.name);
+    const single = list === target.name ? undefined : ids[0];
+    const listed = ids.filter((id) => id !== single);
+    if (single) item.values[target.name] = single;
+    if (list && listed.length > 0) item.values[list] = unique([...idsIn(item.values[list]), ...listed]);
   }
 
   /** The findings of one audit have no column for it, so the user names it once for all new rows. */
@@ -79,57 +83,69 @@ export class Linker {
     }
   }
 
+  private noteUnlinked(item: Item, target: Target, links: readonly Link[]): void {
+    const { wording } = this.job;
+    const unlinked = links.flatMap(({ name, id }) => (id ? [] : name));
+    for (const [reason, names] of groupBy(unlinked, (name) => this.whyUnlinked(name, target))) {
+      if (reason === 'awaited') item.values.awaitedLinks = names.join('\n');
+      item.remarks.push(
+        wording.t(`importing.remarks.${reason}`, { field: target.label(wording), names: names.join(', ') }),
+      );
+    }
+  }
+
   private whyUnlinked(name: string, target: Target) {
     const linked = kindsLinkedBy(target);
     const canWait = linked.length > 1 && hasField(this.job.kind, 'awaitedLinks');
     return canWait && this.find(linked, name).length === 0 ? 'awaited' : 'unlinked';
   }
 
-  private linksIn(text: string, target: Target): Link[] {
+  /** A column repeats its cells, their lines and their names, so each is worked out once. */
+  private readerFor(target: Target): (text: string) => Link[] {
     const linked = kindsLinkedBy(target);
     const [takesList, arePeople] = [isList(this.job.kind, target), linked.join() === 'users'];
     const isKnown = (name: string) => this.find(linked, name).length > 0;
-    const names = namesIn(text, {
-      isKnown,
-      // "Beck, Anna" is one person, and "Plan, test and record" one measure.
-      standsAlone: (part) =>
-        takesList && (arePeople ? part.includes(' ') : /^[^\s()]+( [^\s()]+)?$/.test(part)),
-    });
-    const resolve = (name: string) =>
-      cached(this.names, `${linked.join()}\n${name}`, () => ({ name, id: this.idFor(name, target) }));
-    if (takesList || names.length < 2) return names.map(resolve);
-    if (!arePeople && !names.every((name) => isRefLike(name) || isKnown(name)))
-      return [resolve(oneLine(text))];
-    return names.map((name, index) => (index === 0 ? resolve(name) : { name, id: null }));
+    // "Beck, Anna" is one person, and "Plan, test and record" one measure.
+    const standsAlone = (part: string) =>
+      takesList && (arePeople ? part.includes(' ') : /^[^\s()]+( [^\s()]+)?$/.test(part));
+    const resolved = cached(this.resolved, linked.join(), () => new Map<string, Link>());
+    const resolve = (name: string) => cached(resolved, name, () => ({ name, id: this.idFor(name, target) }));
+
+    function linksIn(text: string): Link[] {
+      const names = namesIn(text, { isKnown, standsAlone });
+      if (takesList || names.length < 2) return names.map(resolve);
+      if (!arePeople && !names.every((name) => isRefLike(name) || isKnown(name)))
+        return [resolve(oneLine(text))];
+      return names.map((name, index) => (index === 0 ? resolve(name) : { name, id: null }));
+    }
+    const known = new Map<string, Link[]>();
+    const read = (text: string) => cached(known, text, linksIn);
+    return (text) => (takesList && text.includes('\n') ? text.split('\n').flatMap(read) : read(text));
   }
 
   private idFor(name: string, target: Target): Link['id'] {
     const { inquiry, wording } = this.job;
     const [kind, ...others] = kindsLinkedBy(target);
     const found = this.find(kindsLinkedBy(target), name);
-    if (found.length === 1) return found[0]?.value;
+    if (found.length === 1) return found[0]?.record.id;
     if (found.length === 0)
       return kind && others.length === 0 && canStandIn(kind) && inquiry.creates(kind, name)
         ? this.create(kind, name)
         : null;
     return inquiry.ask(`${kind}=${name}`, () => ({
       text: wording.t('importing.questions.which', { field: target.label(wording), value: name }),
-      options: [...found.slice(0, 50), { value: null, label: wording.t('importing.leaveEmpty') }],
+      options: [
+        ...found.slice(0, 50).map(optionFor),
+        { value: null, label: wording.t('importing.leaveEmpty') },
+      ],
     })) as Link['id'];
   }
 
-  private find(linked: readonly Kind[], name: string) {
+  private find(linked: readonly Kind[], name: string): Found[] {
     return linked.flatMap((kind) =>
       this.directoryOf(kind)
         .find(name)
-        .map((record) => ({
-          value: record.id,
-          label: present([
-            labelOf(kind, record),
-            textIn(record, 'catalogue'),
-            textIn(record, 'function'),
-          ]).join(' · '),
-        })),
+        .map((record) => ({ kind, record })),
     );
   }
 

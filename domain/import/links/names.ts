@@ -1,4 +1,4 @@
-import { present } from '@/domain/collections';
+import { present, unique } from '@/domain/collections';
 
 import { isRefLike, splitLabel } from '../identifiers';
 import { saysNothing } from '../vocabulary/values';
@@ -15,6 +15,8 @@ export const asListEntry = (name: string): string =>
 const partsOf = (text: string, separator: RegExp | string) =>
   present(text.split(separator).map((part) => oneLine(part.trim())));
 
+const seriesOf = (ref: string) => ref.replace(/\d[^]*/, '');
+
 interface Knowledge {
   /** Whether a record has exactly this name or number. */
   isKnown(name: string): boolean;
@@ -28,8 +30,8 @@ export function namesIn(text: string, { isKnown, standsAlone }: Knowledge): stri
 
   function split(entry: string): string[] {
     const refs = partsOf(entry, /[\s,/&+]+|\b(?:and|und)\b/);
-    const series = new Set(refs.map((ref) => ref.replace(/\d[^]*/, '')));
-    if (refs.length > 1 && refs.every(isRefLike) && series.size === 1) return refs;
+    if (refs.length > 1 && refs.every(isRefLike) && unique(refs.map(seriesOf)).length === 1) return refs;
+    if (!separators.test(entry)) return [entry];
     const parts = partsOf(entry, /,| \/ /);
     if (parts.length > 1 && parts.every(isName)) return parts;
     if (isName(entry)) return [entry];

@@ -23,7 +23,7 @@ export class Pairing {
     candidates: readonly Candidate[],
     { key, recordKey = key, fits }: Pass<Candidate>,
   ): void {
-    const open = this.items.filter((item) => !item.existing);
+    const open = candidates.length > 0 ? this.items.filter((item) => !item.existing) : [];
     const groups = groupBy(open.length > 0 ? candidates.filter(this.isFree) : [], recordKey);
     groups.delete('');
     for (const item of groups.size > 0 ? open : []) {

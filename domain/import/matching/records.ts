@@ -29,7 +29,7 @@ function areStrangers({ values }: Item, record: RecordOf, job: Job): boolean {
 function settleSharedNumbers(items: readonly Item[], job: Job): void {
   const { kind, records, inquiry, wording } = job;
   const holders = new Map(records.all(kind).map((record) => [refKey(refOf(record)), record]));
-  const retitled = items.flatMap((item) => {
+  const retitled = (holders.size > 0 ? items : []).flatMap((item) => {
     const record = refOf(item.values) ? holders.get(refKey(refOf(item.values))) : undefined;
     const [held, given] = [record && titleFor(record, job), titleFor(item.values, job)];
     return record && held && given && held !== given && !isPlaceholder(kind, record)
@@ -55,7 +55,8 @@ function settleSharedNumbers(items: readonly Item[], job: Job): void {
 /** A record without a number gets the next free one when it is written. */
 function freeNumbers(holders: readonly RecordOf[], items: readonly Item[], job: Job): Edit[] {
   const { kind, wording } = job;
-  const wanted = new Map(describe(kind).numbering ? items.map((item) => [refOf(item.values), item]) : []);
+  if (holders.length === 0 || !describe(kind).numbering) return [];
+  const wanted = new Map(items.map((item) => [refOf(item.values), item]));
   return holders.flatMap((holder) => {
     const item = wanted.get(refOf(holder));
     if (!holder.deleted)

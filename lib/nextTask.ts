@@ -1,0 +1,1 @@
+export const inNextTask = (run: () => void): void => void setTimeout(run, 0);
