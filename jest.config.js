@@ -5,6 +5,8 @@ module.exports = {
   preset: 'jest-expo/ios',
   roots: ['<rootDir>/test/native'],
   testTimeout: 120_000,
+  // A worker that has loaded the whole app can take longer to exit than the half second that Jest allows it.
+  maxWorkers: 1,
   setupFiles: [
     ...preset.setupFiles,
     'react-native-gesture-handler/jestSetup',
