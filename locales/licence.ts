@@ -28,8 +28,8 @@ export const licence = {
     trialOver: ['Your trial has ended.', 'Ihre Testphase ist beendet.'],
     expired: ['Your licence ended on {{until}}.', 'Ihre Lizenz ist am {{until}} abgelaufen.'],
     unconfirmed: [
-      'The server has not confirmed the licence for more than 14 days.',
-      'Der Server hat die Lizenz seit mehr als 14 Tagen nicht bestätigt.',
+      'The server has not confirmed the licence for more than 14 days. Connect to it to go on editing.',
+      'Der Server hat die Lizenz seit mehr als 14 Tagen nicht bestätigt. Verbinden Sie sich mit ihm, um weiterzuarbeiten.',
     ],
     revoked: ['Your licence has been revoked.', 'Ihre Lizenz wurde widerrufen.'],
   },

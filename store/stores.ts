@@ -14,16 +14,13 @@ export function createStores(services: Services) {
   const device = services.openDatabase('bergfried');
   const preferences = createPreferencesStore(device, services.systemLanguage);
   const launch = createLaunchStore(device, services);
-  const licence = createLicenceStore(services.clock);
+  const licence = createLicenceStore(services);
 
   let stopGoverning: (() => void) | undefined;
   launch.subscribe(({ stage }, previous) => {
     if (stage === previous.stage) return;
     stopGoverning?.();
-    stopGoverning =
-      stage.name === 'open'
-        ? licence.getState().govern(stage.workspace.actor, stage.workspace.sync?.licence ?? services.licence)
-        : undefined;
+    stopGoverning = stage.name === 'open' ? licence.getState().govern(stage.workspace) : undefined;
   });
 
   return {

@@ -21,11 +21,13 @@ export function LicenceNotice() {
       icon={standing.readOnly ? 'lock-closed-outline' : 'hourglass-outline'}
       text={standing.text}
       action={
-        <Button
-          variant="link"
-          label={t('licence.enter')}
-          onPress={() => open.screen('settings', { focus: 'licence' })}
-        />
+        standing.name !== 'unconfirmed' && (
+          <Button
+            variant="link"
+            label={t('licence.enter')}
+            onPress={() => open.screen('settings', { focus: 'licence' })}
+          />
+        )
       }
     />
   );
