@@ -83,6 +83,10 @@ export const errors = {
     'This workspace was stored by a newer version of Bergfried. Update the app to open it.',
     'Dieser Arbeitsbereich wurde mit einer neueren Version von Bergfried gespeichert. Aktualisieren Sie die App, um ihn zu öffnen.',
   ],
+  storageUnreadable: [
+    'What is stored here cannot be read. This happens on a device that was set up from another one, since the key stays behind. Import a backup to go on.',
+    'Die gespeicherten Daten sind nicht lesbar. Das passiert, wenn ein Gerät von einem anderen übernommen wurde, denn der Schlüssel bleibt dort. Importieren Sie eine Sicherung, um weiterzuarbeiten.',
+  ],
   fileUnreadable: [
     '“{{name}}” could not be read. It may have been moved, or access was denied.',
     '„{{name}}“ konnte nicht gelesen werden. Die Datei wurde verschoben oder der Zugriff verweigert.',

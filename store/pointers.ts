@@ -1,3 +1,4 @@
+import { Failure } from '@/domain/failure';
 import type { Network } from '@/lib/backend/Backend';
 import type { SignIn } from '@/lib/backend/signIn';
 import type { Database } from '@/lib/storage/Database';
@@ -8,7 +9,11 @@ import type { WorkspaceInfo } from './openWorkspace';
 export function createPointers(device: Database, network: Network) {
   async function read<Value>(key: string) {
     const text = await device.getItem(key);
-    return text ? (JSON.parse(text) as Value) : undefined;
+    try {
+      return text ? (JSON.parse(text) as Value) : undefined;
+    } catch (cause) {
+      throw new Failure('errors.storageUnreadable', undefined, { cause });
+    }
   }
   const write = (key: string, value: object | undefined) =>
     value ? device.setItem(key, JSON.stringify(value)) : device.removeItem(key);

@@ -2,15 +2,18 @@ import { readFileSync } from 'node:fs';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { memoryStorage } from '@/dev/memoryStorage';
 import { runSql, scratchSchema } from '@/dev/server/scratchSchema';
 import { soaSubject } from '@/domain/approvals/approval';
 import { standingApproval } from '@/domain/approvals/standing';
 import { stateOf } from '@/domain/risks/state';
+import { encryptedDatabase } from '@/lib/storage/encryptedDatabase';
 import { createContext } from '@/server/context';
 import { openPostgres } from '@/server/storage/postgres/openPostgres';
 import { approvedRecords } from '@/store/approvals';
 import { type Transport, withoutHttp } from '@/test/support/apiClient';
 import { collect } from '@/test/support/backups';
+import { nodeCipher } from '@/test/support/cipher';
 import { Device, lost } from '@/test/support/Device';
 import { pickedFile } from '@/test/support/files';
 import { databaseUrl, testParts } from '@/test/support/server';
@@ -35,8 +38,7 @@ async function deviceHolding(name: string, transport: Transport = lost) {
   return device.restart();
 }
 
-async function deviceRestoredFrom(name: string, passphrase?: string) {
-  const device = new Device(lost);
+async function deviceRestoredFrom(name: string, passphrase?: string, device = new Device(lost)) {
   await device.launch.start();
   const { prepareRestore } = device.stores.backups.getState();
   const restore = await prepareRestore(pickedFile(name, fixture(name)), { passphrase });
@@ -95,6 +97,20 @@ test("a device's copy of a server opens whole while offline, and keeps its pendi
   await expectWhole(device);
   expect(device.status.pending).toBe(1);
   expect(device.get('threats', 'threat').description).toBe('Typed while offline');
+});
+
+test('on a device that lacks the key the cause is named, and a backup can be restored', async () => {
+  const [disk, cipher] = [memoryStorage(), await nodeCipher(Buffer.alloc(32))];
+  const { databases } = JSON.parse(fixture('storage-1-encrypted.json').toString());
+  for (const [name, items] of Object.entries(databases)) await disk.openDatabase(name).setMany(items);
+  const device = new Device(lost, {
+    openDatabase: (name) => encryptedDatabase(disk.openDatabase(name), async () => cipher),
+  });
+
+  await expect(device.restart()).rejects.toMatchObject({
+    cause: { error: { key: 'errors.storageUnreadable' } },
+  });
+  await expectWhole(await deviceRestoredFrom('backup-1.json', undefined, device));
 });
 
 test('a backup of the first release is restored whole', async () => {
