@@ -25,6 +25,8 @@ export const memoryBlobStore = (blobs = new Map<string, Bytes>()): BlobStore => 
   },
   get: async (hash) => blobs.get(hash),
   has: async (hash) => blobs.has(hash),
+  hashes: async () => [...blobs.keys()],
+  remove: async (hashes) => hashes.forEach((hash) => blobs.delete(hash)),
   clear: async () => blobs.clear(),
 });
 

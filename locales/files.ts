@@ -35,4 +35,28 @@ export const files = {
     'Bergfried may not use the camera. Allow it in the settings of your device.',
     'Bergfried darf die Kamera nicht verwenden. Erlauben Sie es in den Einstellungen Ihres Geräts.',
   ],
+  removed: {
+    title: ['Erase removed files', 'Entfernte Dateien löschen'],
+    warning: [
+      'A file that you remove from a record is kept, so that its history can still open it. Erasing cannot be undone.',
+      'Eine aus einem Eintrag entfernte Datei bleibt erhalten, damit sie sich im Verlauf noch öffnen lässt. Das Löschen lässt sich nicht rückgängig machen.',
+    ],
+    none: ['There are no removed files.', 'Es gibt keine entfernten Dateien.'],
+    neverSaved_one: [
+      '1 file that was added and never saved',
+      '1 Datei, die hinzugefügt und nie gespeichert wurde',
+    ],
+    neverSaved_other: [
+      '{{count, number}} files that were added and never saved',
+      '{{count, number}} Dateien, die hinzugefügt und nie gespeichert wurden',
+    ],
+    damaged: [
+      'No file is erased while the storage is damaged, since an unreadable record may still need it.',
+      'Solange der Speicher beschädigt ist, wird keine Datei gelöscht, weil ein unlesbarer Eintrag sie noch brauchen könnte.',
+    ],
+    erase: ['Erase for good', 'Endgültig löschen'],
+    erased_one: ['1 file erased', '1 Datei gelöscht'],
+    erased_other: ['{{count, number}} files erased', '{{count, number}} Dateien gelöscht'],
+    notErased: ['Not erased', 'Nicht gelöscht'],
+  },
 } satisfies Texts;

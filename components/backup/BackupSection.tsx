@@ -11,6 +11,7 @@ import { useIsms } from '@/hooks/useIsms';
 import { DamageNotice } from './DamageNotice';
 import { ExportSheet } from './ExportSheet';
 import { LastBackup } from './LastBackup';
+import { RemovedFilesDialog } from './RemovedFilesDialog';
 import { ResetDialog } from './ResetDialog';
 import { RestoreButton } from './RestoreButton';
 
@@ -33,12 +34,19 @@ export function BackupSection() {
         />
         <RestoreButton current={records} disabled={obstacle !== undefined} />
         {actor.mode === 'standalone' && (
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label={t('backup.reset')}
-            onPress={() => showDialog((close) => <ResetDialog onClose={close} />)}
-          />
+          <>
+            <Button
+              icon="document-outline"
+              label={t('files.removed.title')}
+              onPress={() => showDialog((close) => <RemovedFilesDialog onClose={close} />)}
+            />
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('backup.reset')}
+              onPress={() => showDialog((close) => <ResetDialog onClose={close} />)}
+            />
+          </>
         )}
       </ButtonRow>
       {obstacle && <Text variant="caption">{t(`backup.obstacles.${obstacle}`)}</Text>}

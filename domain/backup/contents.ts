@@ -1,6 +1,7 @@
-import { describe, fieldsOf, kinds } from '@/domain/records/descriptions';
-import type { StoredFile } from '@/domain/records/files';
-import { filesOf } from '@/domain/records/links';
+import type { HistoryEntry } from '@/domain/history/entry';
+import { describe, kinds } from '@/domain/records/descriptions';
+import { eachFileOnce, type StoredFile } from '@/domain/records/files';
+import { fileFieldsOf, filesOf } from '@/domain/records/links';
 import type { Records } from '@/domain/records/Records';
 import { refOf } from '@/domain/records/titles';
 import { type Entry, entryOf } from '@/domain/records/types';
@@ -19,17 +20,18 @@ export const hasGaps = ({ missingFiles, unreadable, serverOutOfReach = false }: 
 
 const holdersOfFiles = (records: Records): Entry[] =>
   kinds
-    .filter((kind) => fieldsOf(kind).some(({ type }) => type === 'files'))
+    .filter((kind) => fileFieldsOf(kind).length > 0)
     .flatMap((kind) => records.stored(kind).stored.map((record) => entryOf(kind, record)));
 
-/** Each file once. Those of deleted records count, since deleting can be undone. */
-export const filesIn = (records: Records): StoredFile[] => [
-  ...new Map(
-    holdersOfFiles(records)
-      .flatMap(filesOf)
-      .map((file) => [file.hash, file]),
-  ).values(),
-];
+/** What earlier states of records held, and still open. */
+export const filesInHistory = (history: readonly HistoryEntry[]): StoredFile[] =>
+  history.flatMap(({ kind, fields }) =>
+    fileFieldsOf(kind).flatMap((name) => (fields[name]?.[0] ?? []) as StoredFile[]),
+  );
+
+/** Each file once, the `former` ones too. Those of deleted records count, since deleting can be undone. */
+export const filesIn = (records: Records, former: readonly StoredFile[] = []): StoredFile[] =>
+  eachFileOnce([...former, ...holdersOfFiles(records).flatMap(filesOf)]);
 
 /** Such as "Policy.pdf (D-004)", for each attachment that a user can see and whose bytes are not there. */
 export const missingFileNames = (records: Records, present: ReadonlySet<string>): string[] =>

@@ -52,7 +52,10 @@ export function ownerIdOf({ kind, record }: Entry): string | undefined {
   return ownerField && idsIn(valueAt(record, ownerField))[0];
 }
 
+const fileFields = new Map<Kind, string[]>();
+
+export const fileFieldsOf = (kind: Kind): string[] =>
+  cached(fileFields, kind, () => fieldsOf(kind).flatMap(({ type, name }) => (type === 'files' ? name : [])));
+
 export const filesOf = ({ kind, record }: Entry): StoredFile[] =>
-  fieldsOf(kind).flatMap(({ type, name }) =>
-    type === 'files' ? (valueAt(record, name) as StoredFile[]) : [],
-  );
+  fileFieldsOf(kind).flatMap((name) => valueAt(record, name) as StoredFile[]);

@@ -1,10 +1,11 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { filesIn, type Gaps, missingFileNames } from '@/domain/backup/contents';
+import { filesIn, filesInHistory, type Gaps, missingFileNames } from '@/domain/backup/contents';
 import { type Origin, partBytes, withoutEmptyFields } from '@/domain/backup/format';
 import { isHistoryEntry } from '@/domain/backup/history';
 import type { HistoryEntry } from '@/domain/history/entry';
 import { kinds } from '@/domain/records/descriptions';
+import type { StoredFile } from '@/domain/records/files';
 import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 import { parseRecord } from '@/domain/records/validation';
@@ -34,9 +35,11 @@ export function writeBackup(
   { origin, records, history, blobs }: BackupSource,
   { onProgress, onGaps }: Listeners = {},
 ): AsyncGenerator<Bytes> {
-  const files = filesIn(records);
+  // Files that only the history names are not known yet, and so weigh nothing.
+  const sizes = new Map(filesIn(records).map(({ hash, size }) => [hash, size]));
+  const formerFiles: StoredFile[] = [];
   const weightOf = (kind: Kind) => records.stored(kind).stored.length * recordBytes;
-  const weights = [...kinds.map(weightOf), ...files.map(({ size }) => size)];
+  const weights = [...kinds.map(weightOf), ...sizes.values()];
   const total = weights.reduce((sum, weight) => sum + weight, 1);
   let done = 0;
   const advance = (weight: number) => onProgress?.((done += weight) / total);
@@ -54,19 +57,22 @@ export function writeBackup(
   }
 
   async function* historyEntries() {
-    for await (const batch of history)
-      yield batch.filter((entry) => isHistoryEntry(entry) || setAside(entry));
+    for await (const batch of history) {
+      const entries = batch.filter((entry) => isHistoryEntry(entry) || setAside(entry));
+      formerFiles.push(...filesInHistory(entries));
+      yield entries;
+    }
   }
 
   async function* fileParts() {
     const written = new Set<string>();
-    for (const { hash, size } of files) {
+    for (const { hash } of filesIn(records, formerFiles)) {
       // A failing disk or server is when a backup is needed most, so such a file is named and passed over.
       const bytes = await blobs.get(hash).catch(() => undefined);
       for (let start = 0; bytes && start < bytes.length; start += partBytes)
         yield [{ hash, size: bytes.length, start, data: toBase64(bytes.subarray(start, start + partBytes)) }];
       if (bytes) written.add(hash);
-      advance(size);
+      advance(sizes.get(hash) ?? 0);
     }
     onGaps?.({ missingFiles: missingFileNames(records, written), unreadable: unreadable.length });
   }

@@ -6,6 +6,9 @@ export interface BlobStore {
   put(bytes: Bytes): Promise<string>;
   get(hash: string): Promise<Bytes | undefined>;
   has(hash: string): Promise<boolean>;
+  /** Of all that the device holds. */
+  hashes(): Promise<string[]>;
+  remove(hashes: string[]): Promise<void>;
   clear(): Promise<void>;
 }
 

@@ -23,6 +23,8 @@ export const openBlobStore: OpenBlobStore = (name) => {
       return file.exists ? (await keystoreCipher()).open(await file.bytes(), hash) : undefined;
     },
     has: async (hash) => new File(folder, hash).exists,
+    hashes: async () => (folder.exists ? folder.list().map((file) => file.name) : []),
+    remove: async (hashes) => hashes.forEach((hash) => new File(folder, hash).delete()),
     async clear() {
       if (folder.exists) folder.delete();
     },

@@ -1,4 +1,4 @@
-import { clear, createStore, get, promisifyRequest, set } from 'idb-keyval';
+import { clear, createStore, delMany, get, keys, promisifyRequest, set } from 'idb-keyval';
 
 import type { Bytes, OpenBlobStore } from './BlobStore';
 import { sha256 } from './sha256';
@@ -13,6 +13,8 @@ export const openBlobStore: OpenBlobStore = (name) => {
     },
     get: (hash) => get<Bytes>(hash, store),
     has: async (hash) => (await store('readonly', (blobs) => promisifyRequest(blobs.count(hash)))) > 0,
+    hashes: () => keys<string>(store),
+    remove: (hashes) => delMany(hashes, store),
     clear: () => clear(store),
   };
 };

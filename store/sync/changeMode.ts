@@ -1,4 +1,5 @@
-import { filesIn } from '@/domain/backup/contents';
+import { filesIn, filesInHistory } from '@/domain/backup/contents';
+import type { StoredFile } from '@/domain/records/files';
 import type { OnProgress } from '@/lib/backend/Backend';
 import type { Services } from '@/lib/services';
 import type { Database } from '@/lib/storage/Database';
@@ -24,9 +25,13 @@ export function createModeChanges(device: Database, launch: Launch, services: Se
     const { records } = isms.getState();
     const storage = await WorkspaceStorage.open(services.openDatabase(database));
     await storage.save(storedEntries(records), []);
-    for await (const entries of history.all()) await storage.save([], entries);
+    const formerFiles: StoredFile[] = [];
+    for await (const entries of history.all()) {
+      await storage.save([], entries);
+      formerFiles.push(...filesInHistory(entries));
+    }
 
-    const [files, target] = [filesIn(records), services.openBlobStore(database)];
+    const [files, target] = [filesIn(records, formerFiles), services.openBlobStore(database)];
     for (const [index, { hash }] of files.entries()) {
       onProgress?.((index + 1) / (files.length + 1));
       const bytes = await blobs.get(hash);

@@ -1,6 +1,6 @@
 import type { MovePart } from '@/domain/api/move';
 import { pushLimits } from '@/domain/api/sync';
-import { filesIn } from '@/domain/backup/contents';
+import { filesIn, filesInHistory } from '@/domain/backup/contents';
 import { Failure } from '@/domain/failure';
 import type { HistoryEntry } from '@/domain/history/entry';
 import { kinds } from '@/domain/records/descriptions';
@@ -46,7 +46,8 @@ export async function moveIn(
   const { records } = source.isms.getState();
   const pages = [];
   for await (const page of source.history.all()) pages.push(page);
-  const [files, entries, history] = [filesIn(records), storedEntries(records), pages.flat()];
+  const [entries, history] = [storedEntries(records), pages.flat()];
+  const files = filesIn(records, filesInHistory(history));
   const total = files.length * fileWeight + entries.length + history.length + 1;
   let done = 0;
   const advance = (by: number) => onProgress?.((done += by) / total);

@@ -40,6 +40,14 @@ test('attachments are encrypted on disk, under one key that goes into the keysto
   expect(await blobs.get(hash)).toHaveLength(100);
 });
 
+test('attachments are listed by their hashes, and removed one by one', async () => {
+  const blobs = openBlobStore('another');
+  expect(await blobs.hashes()).toEqual([]);
+  const [kept, removed] = [await blobs.put(bytes), await blobs.put(pdfOf(50))];
+  await blobs.remove([removed]);
+  expect(await blobs.hashes()).toEqual([kept]);
+});
+
 test('a shared or viewed copy is whole, and is removed afterwards', async () => {
   jest.useFakeTimers();
   await deviceFiles.save(outgoing);

@@ -3,12 +3,10 @@ import { Card } from '@/components/ui/Card';
 import { FieldError, type InputProps } from '@/components/ui/Labelled';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
-import type { StoredFile } from '@/domain/records/files';
+import { eachFileOnce, type StoredFile } from '@/domain/records/files';
 
 import { AttachButtons } from './AttachButtons';
 import { FileList } from './FileList';
-
-const eachOnce = (files: StoredFile[]) => [...new Map(files.map((file) => [file.hash, file])).values()];
 
 export function FilesInput({ label, value, onChange, error, readOnly }: InputProps<readonly StoredFile[]>) {
   const { t } = useWording();
@@ -22,7 +20,10 @@ export function FilesInput({ label, value, onChange, error, readOnly }: InputPro
       )}
       <FieldError error={error} />
       <ButtonRow>
-        <AttachButtons disabled={readOnly} onStored={(added) => onChange(eachOnce([...value, ...added]))} />
+        <AttachButtons
+          disabled={readOnly}
+          onStored={(added) => onChange(eachFileOnce([...value, ...added]))}
+        />
       </ButtonRow>
     </Card>
   );
