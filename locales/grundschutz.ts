@@ -118,7 +118,7 @@ export const grundschutz = {
       'Was nach Check und Risikoanalyse noch zu tun ist, von wem und bis wann.',
     ],
     gaps: ['Requirements not fully met', 'Nicht voll erfüllte Anforderungen'],
-    unplanned: ['No measure', 'Keine Maßnahme'],
+    unplanned: ['Of those, without a measure', 'Davon ohne Maßnahme'],
     fromRisks: ['Open measures from the risk analysis', 'Offene Maßnahmen aus der Risikoanalyse'],
   },
 } satisfies Texts;

@@ -13,8 +13,8 @@ export const reports = {
   draft: ['Draft', 'Entwurf'],
   drafts: {
     extract: [
-      'Not applicable to an extract from the live records',
-      'Entfällt bei einem Auszug aus den laufenden Aufzeichnungen',
+      'Extract from the live records, which has no version number',
+      'Auszug aus den laufenden Aufzeichnungen, ohne Versionsnummer',
     ],
     unapproved: ['Not approved yet', 'Noch nicht freigegeben'],
     changed: [

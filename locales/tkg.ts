@@ -57,8 +57,8 @@ export const tkg = {
     components: ['Critical components', 'Kritische Komponenten'],
     threats: ['3 Assumed threats', '3 Angenommene Gefährdungen'],
     threatsLegend: [
-      'Risks that are not closed and either carry a concern under the TKG or affect a critical component.',
-      'Nicht geschlossene Risiken, die ein Merkmal nach TKG tragen oder eine kritische Komponente betreffen.',
+      'Open risks to the secrecy of telecommunications, personal data, undisturbed operation or a critical component.',
+      'Offene Risiken für das Fernmeldegeheimnis, personenbezogene Daten, den ungestörten Betrieb oder eine kritische Komponente.',
     ],
     requirements: ['4 Requirements of the catalogue', '4 Anforderungen des Katalogs'],
     measures: ['5 Measures taken and planned', '5 Getroffene und geplante Maßnahmen'],

@@ -28,7 +28,7 @@ test('a released SoA prints as it was approved until its table changes, and then
   await approveAsManagement(soaSubject);
   const released = await exportSoa('pdf');
   expect(released.name).toBe('Statement of applicability Version 1 2027-01-08.pdf');
-  expect(String(released.file)).toContain('["Approved by","Erika Example (Management)"]');
+  expect(String(released.file)).toContain('["Approved by","Erika Example, Management"]');
 
   scenario.on('2027-03-01').set('measures', measure.id, { title: 'Renamed later' });
   expect(await exportSoa('pdf')).toEqual(released);
@@ -73,7 +73,7 @@ test('a workbook names the report above its table, and keeps a formula as text',
   const [sheet] = await readXlsx((await exportSoa('xlsx')).file);
   expect(sheet?.data.map((row) => row.slice(0, 2))).toEqual([
     ['Example Utilities · Statement of applicability', null],
-    ['As of: 8 Jan 2027 · Version: Draft · Approval: Not approved yet', null],
+    ['As of: 8 Jan 2027 · Version: Draft · Status: Not approved yet', null],
     ['Identifier', 'Title'],
     ['A.8.13', '=1+1'],
   ]);

@@ -69,11 +69,11 @@ function approvalFacts(definition: ReportDefinition, source: ReportSource): Fact
   if (!approval)
     return [
       [t('fields.version'), t('reports.draft')],
-      [t('approvals.one'), whyDraft(definition, source)],
+      [t('fields.status'), whyDraft(definition, source)],
     ];
   return present<Fact>([
     [t('fields.version'), String(approval.version)],
-    [t('reports.approvedBy'), `${approval.signerName} (${t(`users.roles.${approval.signerRole}`)})`],
+    [t('reports.approvedBy'), `${approval.signerName}, ${t(`users.roles.${approval.signerRole}`)}`],
     approval.approvedAt !== null && [t('reports.approvedAt'), instant(approval.approvedAt)],
     approval.note !== '' && [t('fields.note'), approval.note],
   ]);

@@ -56,9 +56,8 @@ describe.each([...reportCatalogue(withAllFrameworks().records), changesReport])(
 
 test('a draft’s cover says why it is one', () => {
   const { scenario, control } = reportScenario();
-  const reason = (definition: ReportDefinition) =>
-    new Map(compose(definition, scenario).about).get('Approval');
-  expect(reason(riskRegisterReport)).toBe('Not applicable to an extract from the live records');
+  const reason = (definition: ReportDefinition) => new Map(compose(definition, scenario).about).get('Status');
+  expect(reason(riskRegisterReport)).toBe('Extract from the live records, which has no version number');
   expect(reason(soaReport)).toBe('Not approved yet');
   scenario.as({ role: 'management' }).approve(soaSubject);
   expect(reason(soaReport)).toBe('Version 1 stands, but could not be read on this device');

@@ -109,6 +109,14 @@ describe('in a browser', () => {
     }
   });
 
+  test('a short table is not split', async () => {
+    const sections = Array.from({ length: 8 }, () => [
+      heading('Eingabe'),
+      narrowTable(Array(6).fill('Zeile')),
+    ]);
+    expect((await drawn(...sections.flat())).join(' ')).not.toContain('Fortsetzung');
+  });
+
   test('what a group of rows has in common prints once on each page', async () => {
     const steps = table(
       'Plan',

@@ -55,6 +55,6 @@ test('release 1 of the SoA still prints as it was approved after more edits', as
 
   const { bytes } = await downloadFrom(app, /^Version 1.*PDF/);
   const printed = (await pagesOf(bytes)).join(' ');
-  expect(printed).toMatch(/Erika Example \(Management\).*Data must survive/);
+  expect(printed).toMatch(/Erika Example, Management.*Data must survive/);
   expect(printed).not.toContain('insurer');
 });

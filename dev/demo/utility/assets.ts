@@ -80,7 +80,7 @@ export function assets(year: Year) {
   year.set(-168, 'officer', 'assets', 'serverRoom', {
     aOverride: 4,
     aOverrideReason: 'cumulation',
-    rationale: 'The fibre core and all office servers would fail together.',
+    aRationale: 'The fibre core and all office servers would fail together.',
   });
 
   for (const key of ['controlSystem', 'fileServer', 'laptops']) year.adopt(-344, 'assetTemplates', key);

@@ -16,7 +16,7 @@ export const heightOf = (stacks: readonly Stack[]): number =>
   Math.max(...stacks.map(({ lines }) => lines.reduce((sum, line) => sum + line.height, 0)));
 
 /** Rows up to this height move to the next page whole. Taller ones are split. */
-const keptTogether = 130;
+export const keptTogether = 130;
 const belowHeading = 3;
 
 /** Fills pages from top to bottom. */

@@ -25,8 +25,8 @@ const has = (font: PDFFont, letter: string) => codePointsOf(font).has(letter.cod
 
 const lineBreak = /\r\n|[\n\r\v\f\u2028\u2029]/;
 const invisible = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
-/** A line may end after spaces, a hyphen or a slash, but not before a dash or inside a number such as R-012. */
-const unbreakable = /[ \t]+|(?:[^ \t/-]|-(?=\d)| (?=[–·] ))+[/-]*|[/-]+/g;
+/** A line may end after spaces, a hyphen or a slash, but not before a dash or inside R-012 or § 166 TKG. */
+const unbreakable = /[ \t]+|(?:§ (?:\d\w* (?=[A-Z]))?|[^ \t/-]|-(?=\d)| (?=[–·] ))+[/-]*|[/-]+/g;
 
 /**
  * Sets text glyph by glyph and without ligatures, so that it prints and copies as it was typed.

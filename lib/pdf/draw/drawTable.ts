@@ -1,4 +1,4 @@
-import { dequal } from 'dequal';
+import { dequal } from 'dequal/lite';
 
 import type { Cell, Table } from '@/domain/reports/model';
 import { printedTable } from '@/domain/reports/printed';
@@ -6,9 +6,11 @@ import type { Wording } from '@/domain/wording/wording';
 
 import { cellPadding, colors } from '../theme';
 import { placeColumns } from './columns';
-import { type Flow, heightOf } from './Flow';
+import { type Flow, heightOf, keptTogether } from './Flow';
 
 const rowsBetweenPauses = 250;
+/** No more rows than this fit in the height that is kept together. */
+const rowsOfShortTable = 6;
 
 export async function drawTable(flow: Flow, table: Table, wording: Wording): Promise<void> {
   const { rows, groupColumns = 0 } = table;
@@ -26,8 +28,8 @@ export async function drawTable(flow: Flow, table: Table, wording: Wording): Pro
       lines: cells[at]?.flatMap(({ text, style, tone }) => flow.lines(text, style, room, tone)) ?? [],
     }));
   };
-  const heightOfPair = (index: number) =>
-    rows.slice(index, index + 2).reduce((sum, row) => sum + flow.startOf(stacksOf(row), cellPadding.y), 0);
+  const heightOfRows = (some: typeof rows) =>
+    some.reduce((sum, row) => sum + flow.startOf(stacksOf(row), cellPadding.y), 0);
   const groupOf = (index: number) => rows[index]?.slice(0, groupColumns);
   const columnsRepeatedIn = (index: number) =>
     dequal(groupOf(index), groupOf(index - 1)) ? groupColumns : 0;
@@ -49,12 +51,13 @@ export async function drawTable(flow: Flow, table: Table, wording: Wording): Pro
     drawHeader();
   }
 
-  // Neither the first row nor the last stands alone on its page.
-  flow.reserve(headerHeight + heightOfPair(0));
+  // A short table stays whole. In a longer one, neither the first row nor the last stands alone on its page.
+  const isShort = rows.length <= rowsOfShortTable && heightOfRows(rows) <= keptTogether;
+  flow.reserve(headerHeight + heightOfRows(isShort ? rows : rows.slice(0, 2)));
   drawHeader();
   for (const [index, row] of rows.entries()) {
     const page = flow.canvas;
-    if (index > 1 && index === rows.length - 2) flow.reserve(heightOfPair(index), carryOn);
+    if (index > 1 && index === rows.length - 2) flow.reserve(heightOfRows(rows.slice(index)), carryOn);
     const stacks = stacksOf(row, columnsRepeatedIn(index));
     flow.reserve(flow.startOf(stacks, cellPadding.y), carryOn);
     const namesGroupAgain = flow.canvas !== page && stacks.length < columns.length;
