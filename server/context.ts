@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type { LimitFunction } from 'p-limit';
+
 import type { Day } from '@/domain/calendar';
 import type { KeyVerdict } from '@/domain/licence/licence';
 
 import type { Store } from './storage/Store';
 import { Ledgers } from './sync/Ledgers';
+import type { PushGroup } from './sync/push';
 
 /** What is handed in to the server. */
 export interface Parts {
@@ -21,6 +24,10 @@ export interface Parts {
 
 export interface Context extends Required<Parts> {
   ledgers: Ledgers;
+  /** The queue of each organisation's writers. */
+  writers: Map<string, LimitFunction>;
+  /** By organisation, the group that a push can still join. */
+  pushGroups: Map<string, PushGroup>;
 }
 
 export const createContext = ({
@@ -38,4 +45,6 @@ export const createContext = ({
   hashing,
   secondFactorKeys,
   ledgers: new Ledgers({ now, newId }),
+  writers: new Map(),
+  pushGroups: new Map(),
 });

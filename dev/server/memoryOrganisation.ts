@@ -1,5 +1,13 @@
 import { present } from '@/domain/collections';
-import type { Account, LoggedEvent, Organisation, Rejection, Stretch, Version } from '@/server/storage/model';
+import type {
+  Account,
+  Bearings,
+  LoggedEvent,
+  Organisation,
+  Rejection,
+  Stretch,
+  Version,
+} from '@/server/storage/model';
 import type { OrganisationTables, Range } from '@/server/storage/Store';
 
 export interface Holdings {
@@ -19,7 +27,10 @@ export const nothing: Holdings = {
   events: [],
 };
 
-const tipOf = (log: readonly Version[]) => log.at(-1) ?? null;
+const bearingsIn = (log: readonly Version[], anchors: readonly string[]): Bearings => ({
+  isAnchored: anchors.every((anchor) => log.some(({ rev }) => rev === anchor)),
+  newest: log.at(-1) ?? null,
+});
 
 function stretchOf(
   log: readonly Version[],
@@ -39,8 +50,7 @@ function stretchOf(
     items: present(shown.map(({ row, history }) => (column === 'row' ? row : history.slice(1, -1)))).join(),
     next: (shown.at(-1) ?? taken.at(-1))?.stamp ?? null,
     more: taken.length >= rows || total >= bytes,
-    isAnchored: !anchor || log.some(({ rev }) => rev === anchor),
-    newest: tipOf(log),
+    ...bearingsIn(log, present([anchor])),
   };
 }
 
@@ -75,9 +85,8 @@ export function organisationTables(
       history: async (range, recordId) =>
         stretchOf(held().versions, 'history', range, { chosen: versionsOf(recordId) }),
       current: async (recordId) => versionsOf(recordId).at(-1)?.row,
-      has: async (rev) => held().versions.some((version) => version.rev === rev),
       reject: (rejections) => hold({ rejections: held().rejections.concat(rejections) }),
-      async recall(changeIds) {
+      async recall(changeIds, anchors) {
         const wanted = new Set(changeIds);
         const known = [...held().versions, ...held().rejections].flatMap((each) =>
           each.changeId && wanted.has(each.changeId)
@@ -88,7 +97,7 @@ export function organisationTables(
               }
             : [],
         );
-        return { known, newest: tipOf(held().versions) };
+        return { known, ...bearingsIn(held().versions, anchors) };
       },
     },
     attachments: {

@@ -41,6 +41,18 @@ export type PushResult = { changeId: string } & (
   | { outcome: 'refused'; reason: Problem }
 );
 
+/** Stands for the row of a change that was stored just as it was sent: all that the server has added to it. */
+export type Receipt = { changeId: string; outcome: 'applied'; rev: string } & Pick<
+  RecordOf,
+  'updatedAt' | 'updatedBy'
+>;
+
+export function resultOf({ collection, id, data }: PushedChange, answer: PushResult | Receipt): PushResult {
+  if (!('rev' in answer)) return answer;
+  const { changeId, outcome, rev, updatedAt, updatedBy } = answer;
+  return { changeId, outcome, row: { collection, id, rev, data: { ...data, updatedAt, updatedBy } } };
+}
+
 const hasChangeId = (change: unknown) =>
   typeof change === 'object' && change !== null && isId(valueAt(change, 'changeId'));
 
@@ -48,6 +60,8 @@ const hasChangeId = (change: unknown) =>
 export const pushRequest = yup.object({
   protocol: yup.number().defined().oneOf([protocol], 'unsupportedProtocol'),
   anchor: id(),
+  /** The sender takes a `Receipt` in place of a row that it already has. */
+  receipts: yup.boolean(),
   changes: yup
     .array<object, PushedChange>()
     .defined()
@@ -71,7 +85,7 @@ export type HistoryQuery = yup.InferType<typeof historyQuery>;
 
 /** In the order of the changes. The status is 409 if any of them is a conflict. */
 export interface PushReply {
-  results: PushResult[];
+  results: (PushResult | Receipt)[];
 }
 
 export interface Page {

@@ -27,13 +27,17 @@ function idVerdict<K extends Kind>({ kind, after }: Change<K>): Verdict {
   return after.id !== (describe(kind).idOf?.(after) ?? after.id) && { code: 'invalid' };
 }
 
-/** The one check that the app and the server both run on every change. `records` already holds the change. */
-export function checkChange<K extends Kind>(change: Change<K>, records: Records, actor: Actor): Problem[] {
-  const malformed = fieldProblems(change.kind, change.after, change.before);
-  // The rules below may rely on types, but an empty field should not hide their messages from the form.
-  if (malformed.some(({ code }) => code !== 'required')) return malformed;
+/** For a change whose fields have each been checked, as `parseRecord` does. `records` already holds the change. */
+export function checkRules<K extends Kind>(change: Change<K>, records: Records, actor: Actor): Problem[] {
   const refusal =
     idVerdict(change) || lifetimeVerdict(change, records) || permissionProblem(change, records, actor);
-  if (refusal) return [...malformed, refusal];
-  return [...malformed, ...present(describe(change.kind).rules?.(change, records) ?? [])];
+  return refusal ? [refusal] : present(describe(change.kind).rules?.(change, records) ?? []);
+}
+
+/** All that the app and the server both check of every change. */
+export function checkChange<K extends Kind>(change: Change<K>, records: Records, actor: Actor): Problem[] {
+  const malformed = fieldProblems(change.kind, change.after, change.before);
+  // The rules may rely on types, but an empty field should not hide their messages from the form.
+  if (malformed.some(({ code }) => code !== 'required')) return malformed;
+  return [...malformed, ...checkRules(change, records, actor)];
 }

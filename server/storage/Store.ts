@@ -30,9 +30,8 @@ export interface Log {
   rows(range: Range, which: 'all' | 'current'): Promise<Stretch>;
   history(range: Range, recordId?: string): Promise<Stretch>;
   current(recordId: string): Promise<string | undefined>;
-  has(rev: string): Promise<boolean>;
   reject(rejections: readonly Rejection[]): Promise<unknown>;
-  recall(changeIds: readonly string[]): Promise<Recollection>;
+  recall(changeIds: readonly string[], anchors: readonly string[]): Promise<Recollection>;
 }
 
 /** What one organisation holds. Nothing here can reach another's. */

@@ -71,16 +71,20 @@ export interface Version {
 
 export type Tip = Pick<Version, 'stamp' | 'rev'>;
 
-/** A part of the log, and what else was true of the log at the moment it was read. */
-export interface Stretch {
+/** What was true of the log at the moment that something was read from it. */
+export interface Bearings {
+  /** The log holds every anchor that was given. */
+  isAnchored: boolean;
+  newest: Tip | null;
+}
+
+/** A part of the log. */
+export interface Stretch extends Bearings {
   /** Its rows or history entries as JSON, oldest first and separated by commas. */
   items: string;
   /** The stamp after which to go on. Null if there was no version to read. */
   next: number | null;
   more: boolean;
-  /** The log holds the range's anchor, or none was given. */
-  isAnchored: boolean;
-  newest: Tip | null;
 }
 
 /** The answer, as JSON, to a change that was not applied. */
@@ -97,9 +101,8 @@ export interface KnownChange {
 }
 
 /** What a push has to know of the log, read in one go. */
-export interface Recollection {
+export interface Recollection extends Bearings {
   known: KnownChange[];
-  newest: Tip | null;
 }
 
 export interface Revocation {

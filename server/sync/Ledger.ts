@@ -33,7 +33,6 @@ export class Ledger {
   private readonly unsaved: Version[] = [];
   private readonly tables = new Map<Kind, WorkingTable>();
   private readonly revs = new Map<string, string>();
-  private readonly seen = new Set<string>();
 
   constructor(private readonly sources: Sources) {}
 
@@ -72,11 +71,6 @@ export class Ledger {
       results.push(work(item));
     }
     return results;
-  }
-
-  /** The log may hold more: versions that were superseded before the ledger first read it. */
-  hasSeen(rev: string): boolean {
-    return this.seen.has(rev);
   }
 
   rowOf(id: string): Row | undefined {
@@ -129,7 +123,6 @@ export class Ledger {
 
   private advance({ id, rev, data }: Row): Tip {
     this.revs.set(id, rev);
-    this.seen.add(rev);
     return (this.tip = { stamp: Date.parse(data.updatedAt), rev });
   }
 }

@@ -1,9 +1,12 @@
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 
 import { pageLimits } from '@/domain/api/sync';
 
+import type { Caller } from '../access';
 import type { Organisation } from '../storage/model';
 import type { Log, OrganisationTables } from '../storage/Store';
+import { writeFor } from '../transactions';
 import { Ledger, type Sources } from './Ledger';
 
 const cacheSize = 200_000_000;
@@ -17,8 +20,24 @@ export class Ledgers {
     maxSize: cacheSize,
     sizeCalculation: (ledger) => ledger.size,
   });
+  private readonly expected = new Set<string>();
+  private readonly oneAtATime = pLimit(1);
 
   constructor(private readonly sources: Sources) {}
+
+  /**
+   * Reads the records of the caller's organisation in the background, so that its first push need not.
+   * That happens once, and never crowds out others. Should it fail, the push reads them.
+   */
+  expectPush(caller: Caller): void {
+    const { organisationId } = caller.account;
+    if (this.expected.has(organisationId)) return;
+    this.expected.add(organisationId);
+    this.oneAtATime(async () => {
+      if (this.cache.has(organisationId) || this.cache.calculatedSize > cacheSize / 2) return;
+      await writeFor(caller, (locked) => this.open(locked, () => undefined));
+    }).catch(() => undefined);
+  }
 
   /**
    * Needs the organisation's lock. Appends to the log what `work` added to the ledger.

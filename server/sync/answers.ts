@@ -1,4 +1,4 @@
-import type { PushResult } from '@/domain/api/sync';
+import type { PushResult, Receipt } from '@/domain/api/sync';
 import { unique } from '@/domain/collections';
 
 import type { KnownChange } from '../storage/model';
@@ -13,14 +13,14 @@ export const applied = (changeId: string, row: string): Answer => ({
   result: `{"changeId":${JSON.stringify(changeId)},"outcome":"applied","row":${row}}`,
 });
 
-export const rejected = (result: PushResult): Answer => ({
+export const answerOf = (result: PushResult | Receipt): Answer => ({
   changeId: result.changeId,
   outcome: result.outcome,
   result: JSON.stringify(result),
 });
 
 export const firstAnswer = ({ changeId, isApplied, json }: KnownChange): Answer =>
-  isApplied ? applied(changeId, json) : rejected(JSON.parse(json) as PushResult);
+  isApplied ? applied(changeId, json) : answerOf(JSON.parse(json) as PushResult);
 
 /** Each code once. */
 export const refusalsIn = (answers: readonly Answer[]): string[] =>

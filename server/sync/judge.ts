@@ -1,15 +1,15 @@
-import type { PushedChange } from '@/domain/api/sync';
+import type { PushedChange, PushRequest } from '@/domain/api/sync';
 import { historyEntry } from '@/domain/history/entry';
 import type { Actor } from '@/domain/permissions/actor';
 import { isKind } from '@/domain/records/descriptions';
 import { isId } from '@/domain/records/fields';
 import type { Problem, Verdict } from '@/domain/records/problem';
-import { entryOf, valueAt } from '@/domain/records/types';
+import { entryOf, type RecordOf, valueAt } from '@/domain/records/types';
 import { parseRecord } from '@/domain/records/validation';
-import { checkChange } from '@/domain/writing/check';
+import { checkRules } from '@/domain/writing/check';
 import type { Change } from '@/domain/writing/edit';
 
-import { type Answer, applied, rejected } from './answers';
+import { type Answer, answerOf, applied } from './answers';
 import { createRenumberer, isReservedId } from './identity';
 import type { Ledger } from './Ledger';
 
@@ -24,8 +24,18 @@ function malformedPart({ collection, id, baseRev, data }: PushedChange): string 
 
 const isMarked = (record?: object) => record !== undefined && valueAt(record, 'recordedBeforeMove') === true;
 
+/** Parsing hands each value on as it is, so one that is not the very same was filled in or replaced. */
+function isAsSent(stored: RecordOf, sent: RecordOf): boolean {
+  const names = Object.keys(stored);
+  const isKept = (name: string) =>
+    name === 'updatedAt' || name === 'updatedBy'
+      ? name in sent
+      : valueAt(stored, name) === valueAt(sent, name);
+  return names.length === Object.keys(sent).length && names.every(isKept);
+}
+
 /** Takes the changes of one push in turn, and adds to the ledger those that pass. */
-export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>) {
+export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>, { receipts }: PushRequest) {
   const renumbered = createRenumberer(ledger.records);
 
   const serverVerdict = ({ before, after }: Change): Verdict =>
@@ -34,13 +44,13 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>)
 
   return (pushed: PushedChange, actor: Actor): Answer => {
     const { changeId, collection: kind, id, baseRev, data } = pushed;
-    const refused = (reason: Problem) => rejected({ changeId, outcome: 'refused', reason });
+    const refused = (reason: Problem) => answerOf({ changeId, outcome: 'refused', reason });
 
     const field = malformedPart(pushed);
     if (field) return refused({ field, code: 'invalid' });
     const stored = ledger.rowOf(id);
     if (stored && stored.collection !== kind) return refused({ field: 'id', code: 'invalid' });
-    if (stored && stored.rev !== baseRev) return rejected({ changeId, outcome: 'conflict', row: stored });
+    if (stored && stored.rev !== baseRev) return answerOf({ changeId, outcome: 'conflict', row: stored });
     if (!stored && baseRev !== null) return refused({ code: 'unknownRecord' });
 
     const stamp = { id, deleted: data.deleted ?? false, updatedAt: ledger.nextStamp(), updatedBy: actor.id };
@@ -51,12 +61,14 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>)
     const after = renumbered({ kind, before, after: parsed.record }, ledger.records);
     const change = { kind, before, after };
     ledger.put(kind, id, after);
-    const problem = checkChange(change, ledger.records, actor)[0] ?? serverVerdict(change);
+    const problem = checkRules(change, ledger.records, actor)[0] ?? serverVerdict(change);
     if (problem) {
       ledger.put(kind, id, before);
       return refused(problem);
     }
     const history = [JSON.stringify(historyEntry(change, actor.role))];
-    return applied(changeId, ledger.append(entryOf(kind, after), history, changeId).row);
+    const { row, rev } = ledger.append(entryOf(kind, after), history, changeId);
+    if (!receipts || !isAsSent(after, data)) return applied(changeId, row);
+    return answerOf({ changeId, outcome: 'applied', rev, updatedAt: after.updatedAt, updatedBy: actor.id });
   };
 }

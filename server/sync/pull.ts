@@ -18,10 +18,10 @@ async function readPage(
   { since, anchor }: PullQuery,
   read: (log: Log, range: Range) => Promise<Stretch>,
 ) {
-  const range = { ...pageLimits, since: since ? Date.parse(since) : 0, anchor };
-  const { isAnchored, next, ...rest } = await runAs(caller, ({ log }) => read(log, range));
-  if (!isAnchored) throw new ApiError('unknownAnchor');
-  return { ...rest, next: next === null ? (since ?? null) : new Date(next) };
+  const range = { since: since ? Date.parse(since) : 0, anchor, ...pageLimits };
+  const stretch = await runAs(caller, ({ log }) => read(log, range));
+  if (!stretch.isAnchored) throw new ApiError('unknownAnchor');
+  return { ...stretch, next: stretch.next === null ? (since ?? null) : new Date(stretch.next) };
 }
 
 const listing = <Reply>(name: string, items: string, rest: object) =>
@@ -30,6 +30,7 @@ const listing = <Reply>(name: string, items: string, rest: object) =>
 export async function pull(caller: Caller, query: PullQuery) {
   const which = query.history === 'true' ? 'all' : 'current';
   const { items, next, more, newest } = await readPage(caller, query, (log, range) => log.rows(range, which));
+  if (!more) caller.ledgers.expectPush(caller);
   const anchor = more && newest ? { rev: newest.rev, at: new Date(newest.stamp) } : undefined;
   return listing<PullReply>('rows', items, { next, more, anchor });
 }

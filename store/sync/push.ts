@@ -1,4 +1,4 @@
-import { protocol, type PushedChange, type PushResult } from '@/domain/api/sync';
+import { protocol, type PushedChange, type PushResult, resultOf } from '@/domain/api/sync';
 import { present } from '@/domain/collections';
 import type { Problem } from '@/domain/records/problem';
 import { inBatches } from '@/domain/sync/batches';
@@ -30,11 +30,13 @@ async function send(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anchor'
     const { results } = await parts.backend.call('POST /sync/push', {
       protocol,
       anchor: anchor?.rev,
+      receipts: true,
       changes,
     });
     return changes.map((change, index) => {
-      const result = results[index];
-      if (result?.changeId !== change.changeId) throw new ServerFailure('notBergfried');
+      const answer = results[index];
+      if (answer?.changeId !== change.changeId) throw new ServerFailure('notBergfried');
+      const result = resultOf(change, answer);
       return [change, 'row' in result ? { ...result, row: readable(result.row) } : result];
     });
   } catch (error) {

@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 
+import { resultOf } from '@/domain/api/sync';
+
 import { onBothStores, start } from './support/contract';
 import { adding, changing, verdictOf } from './support/syncing';
 
@@ -85,6 +87,47 @@ onBothStores((test) => {
       ['A', 'B', 'C'].map((title) => officer.verdicts(changing(base, { title }))),
     );
     expect(verdicts.flat().sort()).toEqual(['applied', 'conflict', 'conflict']);
+  });
+
+  test('pushes that arrive together keep their senders, and none fails for another', async ({
+    officer,
+    owner,
+  }) => {
+    const sending = (client, anchor?) =>
+      client.send('POST /sync/push', {
+        protocol: 1,
+        anchor,
+        changes: [adding('risks', {}), adding('users', { displayName: 'Nina New' })],
+      });
+    for (const strayAnchor of [undefined, 'lost']) {
+      const senders = [officer, owner, officer, owner, officer, owner];
+      const replies = senders.map((client) => sending(client));
+      expect((await sending(owner, strayAnchor)).status).toBe(strayAnchor ? 410 : 200);
+
+      for (const [index, { body }] of (await Promise.all(replies)).entries()) {
+        expect(body.results[0].row.data.updatedBy).toBe(senders[index].userId);
+        expect(verdictOf(body.results[1])).toBe(senders[index] === officer ? 'applied' : 'forbidden');
+      }
+    }
+    expect(await officer.all('risks')).toHaveLength(13);
+  });
+
+  test('a receipt stands for a row only if that was stored as it was sent', async ({ officer, owner }) => {
+    const { data } = await owner.save(adding('risks', { title: 'Flood' }));
+    const changes = [
+      { ref: 'R-002' },
+      { ref: 'R-002' },
+      { ref: 'R-009', title: undefined },
+      { ref: 'R-010', stray: 1 },
+    ].map((values, index) => adding('risks', { ...data, ...values, id: `copy-${index}` }, `copy-${index}`));
+    const push = () => officer.call('POST /sync/push', { protocol: 1, receipts: true, changes });
+    const [first, repeated] = [await push(), await push()];
+
+    expect(first.results.map((result) => 'row' in result)).toEqual([false, true, true, true]);
+    for (const { results } of [first, repeated])
+      expect(results.map((result, index) => resultOf(changes[index], result).row)).toEqual(
+        (await owner.all('risks')).slice(1),
+      );
   });
 
   test('an unknown anchor is a 410, and nothing is applied', async ({ officer, stranger }) => {

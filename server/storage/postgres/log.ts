@@ -1,3 +1,5 @@
+import { present, unique } from '@/domain/collections';
+
 import type { Recollection, Stretch } from '../model';
 import type { Log, Range } from '../Store';
 import type { Database } from './Schema';
@@ -13,9 +15,11 @@ const keyOf = (column: string) => `(${column} || '/' || organisation_id)`;
 const is = (column: string, value: string) => `${keyOf(column)} = ${value} || '/' || $1`;
 const isOurs = 'organisation_id = $1';
 const isCurrent = `not exists (select from versions where ${is('record_id', 'page.record_id')} and stamp > page.stamp)`;
-const newest = `(
-  select json_build_object('stamp', stamp, 'rev', rev) from versions where ${isOurs} order by stamp desc limit 1
-) as newest`;
+const keysIn = (organisationId: string, values: readonly string[]) =>
+  unique(values).map((value) => `${value}/${organisationId}`);
+const bearings = (anchorKeys: string) => `
+  (select count(*) from versions where ${keyOf('rev')} = any(${anchorKeys})) = cardinality(${anchorKeys}) as is_anchored,
+  (select json_build_object('stamp', stamp, 'rev', rev) from versions where ${isOurs} order by stamp desc limit 1) as newest`;
 
 /**
  * Its end is found first, from the stamps alone, so that no plan reads or sorts the rows beyond it. The limit is
@@ -28,8 +32,7 @@ function stretchOf(chosen: string, column: '"row"' | 'history', isShown = 'true'
       coalesce(string_agg(${items}, ',') filter (where is_shown), '') as items,
       coalesce(max(stamp) filter (where is_shown), max(stamp)) as next,
       count(*) >= $3 or coalesce(max(total), 0) >= $4 as more,
-      $5::text is null or exists (select from versions where ${is('rev', '$5')}) as is_anchored,
-      ${newest}
+      ${bearings('$5')}
     from (
       select stamp, text, total, ${isShown} as is_shown
       from (
@@ -45,7 +48,9 @@ function stretchOf(chosen: string, column: '"row"' | 'history', isShown = 'true'
       order by stamp
     ) stretch`);
   return (db: Database, organisationId: string, { since, rows, bytes, anchor }: Range, ...rest: string[]) =>
-    read(db, organisationId, since, rows, bytes, anchor, ...rest).then(only);
+    read(db, organisationId, since, rows, bytes, keysIn(organisationId, present([anchor])), ...rest).then(
+      only,
+    );
 }
 
 const rows = { all: stretchOf(isOurs, '"row"'), current: stretchOf(isOurs, '"row"', isCurrent) };
@@ -63,10 +68,8 @@ const current = statement<{ row: string }>(
   `select "row" from versions where ${is('record_id', '$2')} order by stamp desc limit 1`,
 );
 
-const withRev = statement(`select from versions where ${is('rev', '$2')}`);
-
 const recall = statement<Recollection>(`
-  select coalesce(json_agg(known), '[]') as known, ${newest}
+  select coalesce(json_agg(known), '[]') as known, ${bearings('$4')}
   from (
     select change_id as "changeId", true as "isApplied", "row" as json
     from versions where ${keyOf('change_id')} = any($3)
@@ -81,14 +84,17 @@ export const logTable = (db: Database, organisationId: string): Log => ({
   history: (range, recordId) =>
     recordId ? recordHistory(db, organisationId, range, recordId) : wholeHistory(db, organisationId, range),
   current: async (recordId) => first(await current(db, organisationId, recordId))?.row,
-  has: async (rev) => (await withRev(db, organisationId, rev)).length > 0,
   reject: (rejections) =>
     db
       .insertInto('rejections')
       .values(rejections.map((each) => ({ ...each, organisationId })))
       .execute(),
-  recall(changeIds) {
-    const keys = changeIds.map((id) => `${id}/${organisationId}`);
-    return recall(db, organisationId, changeIds, keys).then(only);
-  },
+  recall: (changeIds, anchors) =>
+    recall(
+      db,
+      organisationId,
+      changeIds,
+      keysIn(organisationId, changeIds),
+      keysIn(organisationId, anchors),
+    ).then(only),
 });
