@@ -103,3 +103,25 @@ test('a status with a remark is proposed, unless the remark is another status', 
     { answer: undefined },
   ]);
 });
+
+test.each([
+  ['Chance/Bedrohung', 'Bedrohung', 'Chance'],
+  ['Threat or opportunity', 'T', 'O'],
+])('a column that picks from its header “%s” names no records', (header, one, other) => {
+  const { ignored, scenario } = risksIn(`Risk;${header}`, `Flood;${one}`, `New site;${other}`);
+  expect(ignored).toEqual([header]);
+  expect(scenario.records.all('threats')).toEqual([]);
+});
+
+test.each(['Si;Pi;Sr;Pr', "Si;Pi;Si';Pi'", 'I;L;I_r;L_r', 'Schaden;EW;Schaden′;EW′'])(
+  '%s are the ratings before and after treatment',
+  (headers) => {
+    expect(risksIn(`Risk;Auswirkung;${headers}`, 'Flood;Archive is lost;4;3;2;1').records).toMatchObject([
+      { impact: 4, likelihood: 3, resImpact: 2, resLikelihood: 1 },
+    ]);
+  },
+);
+
+test('without a first rating of their letter, Sr and Pr are no ratings', () => {
+  expect(risksIn('Risk;Sr;Pr;Likelihood;Impact', 'Flood;1;2;3;4').ignored).toEqual(['Sr', 'Pr']);
+});

@@ -7,7 +7,7 @@ import { kindsLinkedBy, type Target, titleFieldOf } from '../targets';
 import { recogniserOf } from '../values/readers';
 import { isNumberWord, isTreatmentWord } from '../vocabulary/headers';
 import { isYesOrNo } from '../vocabulary/values';
-import { shareOf, wordsOf } from '../words';
+import { shareOf, wordKey, wordsOf } from '../words';
 import { isAboutAnotherKind } from './headerNames';
 import { type Header, matchColumn } from './headerRow';
 
@@ -33,6 +33,16 @@ function holdsAmounts({ sample, text: header }: Column, target: Target): boolean
   return sample.every((text) => amount.test(text)) && !wordsOf(header).some(isNumberWord);
 }
 
+/** "Threat / opportunity" over those two words, or their initials, sorts the rows and names nothing. */
+function picksFromHeader({ sample, text: header }: Column): boolean {
+  const words = wordsOf(header);
+  const isOption = (key: string) => words.some((word) => word.startsWith(key));
+  return (
+    words.length > 1 &&
+    shareOf(sample, (text) => text.length < header.length && isOption(wordKey(text))) > 0.6
+  );
+}
+
 /** How well the values suit the target, from 0 to 1. Any text suits a text field by half. */
 function fitOf(kind: Kind, target: Target, column: Column, records: Records): number {
   const { sample, fill } = column;
@@ -43,7 +53,8 @@ function fitOf(kind: Kind, target: Target, column: Column, records: Records): nu
     return fill * distinctness(column) * shareOf(sample, isCode);
   }
   const isTitle = target.name === titleFieldOf(kind);
-  if ((isTitle || 'targets' in target.field) && holdsAmounts(column, target)) return 0;
+  if ((isTitle || 'targets' in target.field) && (holdsAmounts(column, target) || picksFromHeader(column)))
+    return 0;
   if (kindsLinkedBy(target).join() === 'users' && isProse(column)) return 0.25;
   return isTitle ? Math.min(0.5, distinctness(column) * 0.7) : 0.5;
 }
