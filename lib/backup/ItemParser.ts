@@ -10,15 +10,27 @@ import { damagedAt, type Item, type Place } from './item';
 const limits = { lineBytes: 4 * partBytes, itemBytes: 64 * partBytes, itemTokens: 200_000 };
 
 const [newline, openingBrace, closingBrace] = [0x0a, 0x7b, 0x7d];
-const emptyObject = Uint8Array.of(openingBrace, closingBrace);
+const runBytes = 32 * 1024;
 const decoder = new TextDecoder('utf-8', { fatal: true });
 
-/** The object that fills a line, and what follows it there. */
-function objectIn(line: Uint8Array): { value: unknown; ending: Uint8Array } | undefined {
-  if (line[0] !== openingBrace) return undefined;
+/** The end of the first line, or of a run of lines that each begin with an object. Zero if no line is complete. */
+function endOfRun(bytes: Uint8Array): number {
+  let end = bytes.indexOf(newline) + 1;
+  while (bytes[0] === openingBrace && bytes[end] === openingBrace && end < runBytes) {
+    const next = bytes.indexOf(newline, end) + 1;
+    if (next === 0) break;
+    end = next;
+  }
+  return end;
+}
+
+/** The objects that fill some lines, and what follows the last. */
+function objectsIn(lines: Uint8Array): { values: unknown[]; ending: Uint8Array } | undefined {
+  if (lines[0] !== openingBrace) return undefined;
   try {
-    const end = line.lastIndexOf(closingBrace) + 1;
-    return { value: JSON.parse(decoder.decode(line.subarray(0, end))), ending: line.subarray(end) };
+    const end = lines.lastIndexOf(closingBrace) + 1;
+    const values = JSON.parse(`[${decoder.decode(lines.subarray(0, end))}]`) as unknown[];
+    return { values, ending: lines.subarray(end) };
   } catch {
     return undefined;
   }
@@ -52,8 +64,8 @@ export class ItemParser {
     let rest = concatBytes(this.openLine, bytes);
     this.sinceLast.bytes += bytes.length;
     try {
-      for (let end; (end = rest.indexOf(newline) + 1) > 0; rest = rest.subarray(end))
-        this.writeLine(rest.subarray(0, end));
+      for (let end; (end = endOfRun(rest)) > 0; rest = rest.subarray(end))
+        this.writeLines(rest.subarray(0, end));
       const mayWait = !isLast && this.isSupported && rest.length < limits.lineBytes;
       if (!mayWait) this.parser.write(rest);
       this.isInsideLine ||= !mayWait;
@@ -74,15 +86,17 @@ export class ItemParser {
   }
 
   /** An item usually fills a line. `JSON.parse` is several times quicker, so the stream only finds its place. */
-  private writeLine(line: Uint8Array): void {
-    const whole = this.isSupported && !this.isInsideLine && objectIn(line);
+  private writeLines(lines: Uint8Array): void {
+    const whole = this.isSupported && !this.isInsideLine && objectsIn(lines);
     this.isInsideLine = false;
-    if (!whole) return this.parser.write(line);
+    if (!whole) return this.parser.write(lines);
     const position = this.items.length;
-    this.parser.write(emptyObject);
-    const item = this.items[position];
-    if (!item) throw this.refusal();
-    item.value = whole.value;
+    this.parser.write(whole.values.map(() => '{}').join());
+    whole.values.forEach((value, index) => {
+      const item = this.items[position + index];
+      if (!item) throw this.refusal();
+      item.value = value;
+    });
     this.parser.write(whole.ending);
   }
 
