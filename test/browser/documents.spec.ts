@@ -36,6 +36,47 @@ test('a document is filed in a folder, and its attachments open after a restart'
   expect((await opening).url()).toMatch(/^blob:/);
 });
 
+test('a removed file is kept until it is erased, and the others stay', async ({ app }) => {
+  await app.start(new Scenario(), '/documents/new');
+  await app.fill('Title', 'Contract');
+  await pickFiles(app, 'Add file', {
+    'Kept.pdf': pdfOf(100),
+    'Wrong.pdf': pdfOf(200),
+    'Slip.pdf': pdfOf(300),
+  });
+  for (const name of ['Slip.pdf', 'Wrong.pdf']) {
+    await app.press(`Remove ${name}`);
+    await app.save();
+  }
+
+  await app.openModule('Settings');
+  await app.press('Erase removed files');
+  await expect(app.dialog).toContainText('1 file that was added and never saved');
+  expect((await downloadFrom(app, 'Save a copy of Wrong.pdf')).bytes).toHaveLength(200);
+  await app.press('Erase for good');
+  await expect(app.message('2 files erased')).toBeVisible();
+  await app.press('Erase removed files');
+  await expect(app.dialog).toContainText('There are no removed files.');
+
+  await app.goto('/documents');
+  await app.row('Contract').click();
+  expect((await downloadFrom(app, 'Save a copy of Kept.pdf')).bytes).toHaveLength(100);
+});
+
+test('markup stays text, and only a web address can be opened', async ({ app }) => {
+  const [scenario, title] = [new Scenario(), '<b>R&amp;D</b><img src=x>'];
+  scenario.add('documents', { title, address: 'https://intranet.example/plan' });
+  await app.start(scenario, '/documents');
+  await app.row(title).click();
+  await expect(app.detail.getByRole('heading', { name: title })).toBeVisible();
+
+  await expect(app.button('Open the address')).toBeVisible();
+  for (const address of ['javascript:void 0', 'data:text/html,https://', 'file:///plan.pdf']) {
+    await app.fill('External address', address);
+    await expect(app.button('Open the address')).toBeHidden();
+  }
+});
+
 test('another type, a larger file, denied access and a missing file each show an error and keep the record', async ({
   app,
 }) => {

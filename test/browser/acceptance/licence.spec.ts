@@ -79,6 +79,8 @@ test('a key from the licence tool unlocks the production build, and an altered, 
   await app.fill('Licence key', good);
   await app.press('Activate');
   await expect(app.main).toContainText('Licensed to Example Utilities until 31 Dec 2027');
+  // Standalone checks the key on the device, so no days of grace run out.
+  await app.page.clock.setSystemTime('2027-03-01T09:00');
   await app.goto('/risks/new');
   await app.fill('Title', 'Flood');
   await app.save();
