@@ -245,6 +245,10 @@ export const importing = {
       'Unpacked, the workbook is larger than {{limit}} MB. Save only the sheet that you need.',
       'Entpackt ist die Arbeitsmappe größer als {{limit}} MB. Speichern Sie nur das benötigte Blatt.',
     ],
+    tooManyParts: [
+      'The workbook holds too many sheets, pictures or other parts. Save only the sheet that you need.',
+      'Die Arbeitsmappe enthält zu viele Blätter, Bilder oder andere Teile. Speichern Sie nur das benötigte Blatt.',
+    ],
     tooManyRows: [
       'The table has more than {{limit, number}} rows. Split it up.',
       'Die Tabelle hat mehr als {{limit, number}} Zeilen. Teilen Sie sie auf.',

@@ -1,6 +1,12 @@
 import { Failure } from '@/domain/failure';
 
-export const importLimits = { megabytes: 50, unpackedMegabytes: 250, rows: 100_000, columns: 700 };
+export const importLimits = {
+  megabytes: 50,
+  unpackedMegabytes: 250,
+  parts: 20_000,
+  rows: 100_000,
+  columns: 700,
+};
 
 /** Room for titles and headers above a table of the greatest length. */
 export const maxLines = importLimits.rows + 100;

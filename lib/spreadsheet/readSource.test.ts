@@ -121,6 +121,19 @@ describe('a workbook', () => {
     await expect(sourceOf(bytes)).rejects.toThrow('tooLargeUnpacked');
   });
 
+  test('with too many parts is refused', async () => {
+    const parts = Array.from({ length: importLimits.parts + 1 }, (_, index) => [index, new Uint8Array()]);
+    await expect(sourceOf(zipSync(Object.fromEntries(parts), { level: 0 }))).rejects.toThrow('tooManyParts');
+  });
+
+  test('that declares an entity loads nothing from outside', async () => {
+    const files = unzipSync(await small());
+    const [path, bytes] = Object.entries(files).find(([, each]) => strFromU8(each).includes('>Fire<'))!;
+    const declaration = `<!DOCTYPE part [<!ENTITY outside SYSTEM "${import.meta.url}">]>`;
+    files[path] = strToU8(strFromU8(bytes).replace('?>', `?>${declaration}`).replace('Fire', '&outside;'));
+    expect((await sourceOf(zipSync(files))).tables[0]?.rows.at(-1)?.cells).toEqual(['&outside;']);
+  });
+
   test('that is cut off is called damaged', async () => {
     await expect(sourceOf((await small()).slice(0, 500))).rejects.toThrow('damaged');
   });

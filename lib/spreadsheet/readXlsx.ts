@@ -11,10 +11,11 @@ import { type Place, sheetLooks } from './workbookXml';
 const isXml = (name: string) => /\.(xml|rels)$/.test(name);
 
 function unpack(bytes: Bytes) {
-  let size = 0;
+  let [size, parts] = [0, 0];
   // A filter that takes nothing reads only the archive's table of contents.
   unzipSync(bytes, {
     filter({ name, originalSize }) {
+      if (++parts > importLimits.parts) throw new Failure('importing.errors.tooManyParts');
       if (isXml(name)) size += originalSize;
       return false;
     },
