@@ -8,8 +8,8 @@ import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { OutgoingFile, PickedFile } from './Files';
 import type { PickedAsset } from './PickedAsset';
 
-/** In the cache: our own, and those into which the two pickers copy. */
-const copyFolders = ['exports', 'DocumentPicker', 'ImagePicker'] as const;
+/** In the cache: our own, and those into which the two pickers and expo-print write. */
+const copyFolders = ['exports', 'DocumentPicker', 'ImagePicker', 'Print'] as const;
 
 /** The receiving app may open a file only after its sheet has closed. */
 const handOverMs = 5 * 60_000;
