@@ -8,6 +8,10 @@ export const shell = {
   chooseRole: ['Acting as', 'Handeln als'],
   loading: ['Opening your workspace', 'Ihr Arbeitsbereich wird geöffnet'],
   cannotOpen: ['The workspace could not be opened', 'Der Arbeitsbereich konnte nicht geöffnet werden'],
+  needsHttps: [
+    'This page came over plain HTTP. Open Bergfried at an https:// address, or at localhost.',
+    'Diese Seite wurde über unverschlüsseltes HTTP geladen. Öffnen Sie Bergfried über eine https://-Adresse oder über localhost.',
+  ],
   elsewhere: ['Bergfried is open in another tab', 'Bergfried ist in einem anderen Tab geöffnet'],
   elsewhereHint: [
     'Only one tab works on your records at a time, so that no edit overwrites another.',

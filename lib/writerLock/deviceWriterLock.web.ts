@@ -1,3 +1,5 @@
+import { Failure } from '@/domain/failure';
+
 import type { WriterLock } from './WriterLock';
 
 /** After a reload, the page that went before may hold the lock for a moment longer. */
@@ -8,6 +10,8 @@ let held = false;
 export const deviceWriterLock: WriterLock = {
   acquire: ({ takeOver, onLost }) =>
     new Promise((resolve) => {
+      // Over plain HTTP, a browser offers neither locks nor cryptography.
+      if (!isSecureContext) throw new Failure('shell.needsHttps');
       if (held) return resolve(true);
       const holdUntilTaken = () => {
         held = true;

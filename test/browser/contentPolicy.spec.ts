@@ -26,3 +26,13 @@ test('every screen and the PDF export run under the content policy, and a foreig
   await expect.poll(() => violations).toEqual(['script-src-elem inline']);
   expect(await page.evaluate('window.ran')).toBeUndefined();
 });
+
+test('a page that came over plain HTTP says that it needs HTTPS', async ({ page, origin }) => {
+  const plain = 'http://isms.test';
+  await page.route(`${plain}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch({ url: route.request().url().replace(plain, origin) }) }),
+  );
+  await page.goto(plain);
+  await expect(page.getByText('Open Bergfried at an https:// address')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+});
