@@ -35,6 +35,7 @@ export const auditPack = {
     'A report with a version number shows the records as they were approved. All others show them as of this pack’s date, and are marked “Draft”.',
     'Ein Bericht mit Versionsnummer zeigt den freigegebenen Stand. Alle anderen zeigen den Stand dieses Pakets und tragen den Vermerk „Entwurf“.',
   ],
+  keptElsewhere: ['Evidence kept elsewhere', 'Nachweise an anderer Stelle'],
   missing: ['missing', 'fehlt'],
   missingFiles: ['Missing from this pack', 'Fehlt in diesem Paket'],
 } satisfies Texts;

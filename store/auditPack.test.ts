@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 import { hashOf } from '@/dev/memoryStorage';
 import { soaSubject } from '@/domain/approvals/approval';
+import { keepOutside } from '@/domain/readiness/outsideAnswer';
 import { maxFileBytes } from '@/domain/records/files';
 import { wordingFor } from '@/domain/wording/wording';
 import type { Language } from '@/locales';
@@ -75,6 +76,12 @@ test('the index leads from clauses and controls to their evidence', async () => 
   expect(rowOf(index, '5.2')).toContain('href="Evidence/D-002%20policy.pdf"');
   expect(rowOf(index, '9.2')).toContain('Audit report AU-001 2027-01-08.pdf');
   expect(index).not.toContain('<i>');
+});
+
+test('the index says where evidence is kept outside the app', async () => {
+  const { scenario, pack } = setUp();
+  scenario.write([keepOutside('competenceShown', 'Personnel files')]);
+  expect((await pack()).index).toMatch(/Evidence kept elsewhere<\/h2>\n.*7\.2 Skills.*Personnel files/);
 });
 
 test('approved versions are packed as they were', async () => {

@@ -3,8 +3,10 @@ import { clauseNumbers } from '@/domain/audits/clauses';
 import { groupBy, present, unique } from '@/domain/collections';
 import { controlList } from '@/domain/controls/list';
 import type { Document } from '@/domain/documents/document';
+import { chosenFrameworks } from '@/domain/frameworks/frameworks';
 import { inNumberOrder } from '@/domain/lists/sorting';
 import { organisationName } from '@/domain/organisation/organisation';
+import { outsideAnswerTo } from '@/domain/readiness/outsideAnswer';
 import { evidenceOfControl } from '@/domain/reports/definitions/soa';
 import { listed } from '@/domain/reports/fromRecords';
 import { type Markup, markup, trusted } from '@/domain/reports/markup';
@@ -65,6 +67,12 @@ export function indexPage(
       ...shown.filter(({ clauses }) => clauses.includes(clause)).map(({ document }) => cited(document)),
     ]),
   );
+  const outsideRows = chosenFrameworks(records)
+    .flatMap(({ checks }) => checks)
+    .flatMap(({ id, clause, text }) => {
+      const answer = outsideAnswerTo(id, records);
+      return answer ? [row(t(clause), t(text), [markup`${answer.reference}`])] : [];
+    });
   const controlRows = listed(controlList, source).map((control) => {
     const applicable = `${t('controls.fields.applicable')}: ${t(`answers.${answerOf(control.applicable)}`)}`;
     const note = present([control.catalogue, applicable]).join(' · ');
@@ -81,6 +89,7 @@ export function indexPage(
   const sections = [
     { title: t('auditPack.missingFiles'), content: [...missing].map((path) => markup`<div>${path}</div>`) },
     { title: t('fields.clauses'), content: tableOf(clauseRows) },
+    { title: t('auditPack.keptElsewhere'), content: tableOf(outsideRows) },
     { title: t('controls.many'), content: tableOf(controlRows) },
     { title: t('auditPack.parts.reports'), content: reports.map(link) },
     { title: t('auditPack.parts.approved'), content: partOf('approved').map(link) },
