@@ -13,6 +13,9 @@ module.exports = {
   content: [path.join(__dirname, '{app,components,constants}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // React Native for Web resets its elements itself. Tailwind's rules for `*` would slow the styling of every one.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...fixedColors, ...mapEntries(palettes.light, ([name]) => [name, `var(--${name})`]) },
     fontFamily: mapEntries(fonts, ([name, family]) => [name, [family, 'sans-serif']]),
