@@ -7,12 +7,6 @@
   outline-offset: -2px;
 }
 
-/* Tailwind's reset would win over placeholderTextColor, with too little contrast. */
-input::placeholder,
-textarea::placeholder {
-  color: var(--faint);
-}
-
 /* In a low or much enlarged window, a head and a foot would leave no room between them. So they scroll along. */
 @media (max-height: 30rem) {
   body main,

@@ -4,7 +4,7 @@ import type { Steps } from '@/domain/steps';
 import { advance, inSlices, pause } from '@/lib/pause';
 
 /** Short, since nobody is waiting for this work. */
-const sliceMs = 8;
+const sliceMs = 5;
 
 /** The result of long work on the source. It follows the next paint, gives way to input, and ends with its source. */
 export function useInBackground<Source, Result>(
@@ -41,7 +41,7 @@ export function useInBackground<Source, Result>(
 }
 
 /** Drawing the screen a second time would take longer than this. */
-const worthWaitingMs = 20;
+const worthWaitingMs = 30;
 
 /** For work that is mostly remembered: its result at once if that is quick, and otherwise undefined until it is done. */
 export function useInSlices<Source, Result>(work: (source: Source) => Steps<Result>, source: Source) {

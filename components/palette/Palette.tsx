@@ -82,6 +82,7 @@ export function Palette({ only, onClose }: { only?: Command['group']; onClose: (
       </View>
       {matches.length > 0 ? (
         <CursorList
+          few
           items={matches}
           keyOf={keyOf}
           nameOf={(match) => ('run' in match ? match.label : label(match.kind, match.record, records))}

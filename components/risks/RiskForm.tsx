@@ -1,3 +1,4 @@
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { formFor } from '@/components/workbench/form/Field';
@@ -52,16 +53,18 @@ export function RiskForm({ record }: Partial<RecordProps<'risks'>>) {
       <Ratings />
       <Field name="treatment" />
       <Field name="measureIds" />
-      {record && <AcceptanceList record={record} />}
-      <More>
-        <Field name="description" />
-        <Field name="existingControls" />
-        <Field name="furtherAssetIds" />
-        <Columns>
-          <Field name="assessedOn" />
-          <Field name="ref" />
-        </Columns>
-      </More>
+      <AfterPaint>
+        {record && <AcceptanceList record={record} />}
+        <More>
+          <Field name="description" />
+          <Field name="existingControls" />
+          <Field name="furtherAssetIds" />
+          <Columns>
+            <Field name="assessedOn" />
+            <Field name="ref" />
+          </Columns>
+        </More>
+      </AfterPaint>
     </>
   );
 }

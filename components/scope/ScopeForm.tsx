@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -58,12 +59,14 @@ export function ScopeForm() {
         </Columns>
         <Field name="climateRelevant" />
       </Part>
-      <Part name="parties">
-        <Field name="parties" />
-      </Part>
-      <Part name="frameworks">
-        <Field name="frameworks" />
-      </Part>
+      <AfterPaint>
+        <Part name="parties">
+          <Field name="parties" />
+        </Part>
+        <Part name="frameworks">
+          <Field name="frameworks" />
+        </Part>
+      </AfterPaint>
     </>
   );
 }

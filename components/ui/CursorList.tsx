@@ -4,6 +4,7 @@ import type { PressableProps } from 'react-native';
 
 import { useShortcut } from '@/hooks/useShortcut';
 
+import { PlainList } from './PlainList';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { VirtualList, type VirtualListRef } from './VirtualList';
@@ -18,10 +19,12 @@ interface Props<Item> {
   query: string;
   cursor: number;
   onMove: (cursor: number) => void;
+  /** There are never more than a few dozen. */
+  few?: boolean;
 }
 
 /** The matches below a search field. The arrow keys move a mark through them while the typing goes on. */
-export function CursorList<Item>({ items, keyOf, nameOf, rowOf, query, cursor, onMove }: Props<Item>) {
+export function CursorList<Item>({ items, keyOf, nameOf, rowOf, query, cursor, onMove, few }: Props<Item>) {
   const list = useRef<VirtualListRef>(null);
 
   function moveTo(index: number) {
@@ -44,19 +47,17 @@ export function CursorList<Item>({ items, keyOf, nameOf, rowOf, query, cursor, o
       )}
     />
   );
+  const rows = { items, renderItem, rowHeight: 56, endSpace: 12 };
   return (
     <>
       <Text aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">
         {items[cursor] !== undefined && nameOf(items[cursor])}
       </Text>
-      <VirtualList
-        ref={list}
-        items={items}
-        keyOf={keyOf}
-        renderItem={renderItem}
-        rowHeight={56}
-        endSpace={12}
-      />
+      {few ? (
+        <PlainList {...rows} cursor={cursor} query={query} />
+      ) : (
+        <VirtualList {...rows} ref={list} keyOf={keyOf} />
+      )}
     </>
   );
 }

@@ -1,25 +1,21 @@
-import { type RefObject, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, type ScrollViewProps, TextInput } from 'react-native';
+
+import { useReveal } from './useReveal';
 
 /** Room for the field's error below it. */
 const margin = 40;
 
 /** The on-screen keyboard shrinks the page. This then scrolls the focused field back into what is left. */
 export function FormScroll(props: ScrollViewProps) {
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null) as RefObject<View>;
+  const [refs, reveal] = useReveal();
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const field = TextInput.State.currentlyFocusedInput();
-      const frame = scroll.current?.getNativeScrollRef()?.getBoundingClientRect();
-      if (!field || !frame || !content.current.contains(field)) return;
-      const covered = field.getBoundingClientRect().bottom + margin - frame.bottom;
-      const scrolled = frame.top - content.current.getBoundingClientRect().top;
-      if (covered > 0) scroll.current?.scrollTo({ y: scrolled + covered });
-    });
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      reveal(TextInput.State.currentlyFocusedInput(), margin),
+    );
     return () => subscription.remove();
-  }, [content]);
+  }, [reveal]);
 
-  return <ScrollView ref={scroll} innerViewRef={content} keyboardShouldPersistTaps="handled" {...props} />;
+  return <ScrollView {...refs} keyboardShouldPersistTaps="handled" {...props} />;
 }

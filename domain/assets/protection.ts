@@ -51,5 +51,9 @@ export const effectiveNeeds = (asset: Values<'assets'>, records: Records): Recor
   a: needOf(asset, 'a', records).value,
 });
 
+const highestNeeds = derived((_assets: Table<Asset>) => new WeakMap<object, number>());
+
 export const highestNeed = (asset: Values<'assets'>, records: Records): number =>
-  Math.max(...Object.values(effectiveNeeds(asset, records)));
+  cached(highestNeeds(records.stored('assets')), asset, () =>
+    Math.max(...Object.values(effectiveNeeds(asset, records))),
+  );

@@ -1,7 +1,7 @@
 import { actionList } from '@/domain/actions/list';
 import { assetList } from '@/domain/assets/list';
 import { auditList, findingList } from '@/domain/audits/list';
-import { cached, derived } from '@/domain/collections';
+import { mapValues } from '@/domain/collections';
 import { controlList } from '@/domain/controls/list';
 import { documentsPastReview } from '@/domain/documents/list';
 import { incidentList } from '@/domain/incidents/list';
@@ -10,6 +10,7 @@ import { count } from '@/domain/lists/select';
 import { measureList } from '@/domain/measures/list';
 import { objectiveList } from '@/domain/objectives/list';
 import type { Isms } from '@/domain/records/Records';
+import { remembered } from '@/domain/records/remembered';
 import { reviewList } from '@/domain/reviews/list';
 import { riskList } from '@/domain/risks/list';
 
@@ -48,10 +49,9 @@ export const openByPhase = {
 
 export type Phase = keyof typeof openByPhase;
 
-const counted = derived((_isms: Isms) => new Map<Selection, number>());
+const counters = mapValues(figures, (each: Selection) => remembered((isms: Isms) => count(each, isms)));
 
-export const countOf = (figure: Figure, isms: Isms): number =>
-  cached(counted(isms), figures[figure], (each) => count(each, isms));
+export const countOf = (figure: Figure, isms: Isms): number => counters[figure](isms);
 
 export const totalOf = (parts: readonly Figure[], isms: Isms): number =>
   parts.reduce((sum, part) => sum + countOf(part, isms), 0);

@@ -49,6 +49,7 @@ interface Cells<Value> {
   rows: readonly RecordOf[];
   /** Filled from the start, and perhaps not yet to the end. */
   values: Value[];
+  haveChanged?: boolean;
 }
 
 /**
@@ -73,15 +74,20 @@ export function perRecord<K extends Kind, From extends Source, Value>(
     const isDone = last.rows === rows && last.values.length === rows.length;
     if (isDone) return last.values;
 
-    const { values } = (state.unfinished ??= { rows, values: [] });
+    const cells = (state.unfinished ??= { rows, values: [] });
+    const { values } = cells;
     while (values.length < rows.length) {
       const at = values.length;
-      const row = rows[at] as RecordOf<K>;
-      const isKnown = last.rows[at] === row && at < last.values.length;
-      values.push(isKnown ? (last.values[at] as Value) : compute(row, watched));
-      if (!isKnown && values.length % itemsPerStep === 0) yield at / rows.length;
+      // Unlike `===`, this compares two records without fetching them from memory.
+      if (Object.is(last.rows[at], rows[at]) && at < last.values.length) {
+        values.push(last.values[at] as Value);
+        continue;
+      }
+      values.push(compute(rows[at] as RecordOf<K>, watched));
+      cells.haveChanged ||= values[at] !== last.values[at];
+      if (values.length % itemsPerStep === 0) yield at / rows.length;
     }
-    const isSame = last.rows.length === rows.length && haveSameItems(values, last.values);
+    const isSame = !cells.haveChanged && values.length === last.values.length;
     state.last = { rows, values: isSame ? last.values : values };
     state.unfinished = undefined;
     return state.last.values;
@@ -89,9 +95,6 @@ export function perRecord<K extends Kind, From extends Source, Value>(
 
   return Object.assign((source: From) => atOnce(inSteps(source)), { inSteps });
 }
-
-const haveSameItems = (one: readonly unknown[], other: readonly unknown[]) =>
-  one.length === other.length && one.every((item, at) => item === other[at]);
 
 /** The same for any kind, from work that needs no day. */
 export function perRecordOfAnyKind<Value>(

@@ -1,5 +1,5 @@
-import { searchPatterns } from '@/domain/lists/search';
 import { sortedBy } from '@/domain/lists/sorting';
+import { holdsAll, searchPatterns } from '@/domain/lists/words';
 import type { Wording } from '@/domain/wording/wording';
 import type { Edit } from '@/domain/writing/edit';
 
@@ -50,7 +50,7 @@ export function starterLines(
 ): StarterLine[] {
   const patterns = searchPatterns(query);
   return allLines(kind, offers, wording).filter(({ title, facts }) =>
-    patterns.every((pattern) => [title, ...facts].some((text) => pattern.test(text))),
+    holdsAll(patterns, [title, ...facts].join(' ')),
   );
 }
 

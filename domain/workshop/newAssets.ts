@@ -2,8 +2,9 @@ import { type Asset, maxPrimaryLinks } from '@/domain/assets/asset';
 import { templateValues } from '@/domain/assets/assetTemplate';
 import { effectiveNeeds, primariesOf } from '@/domain/assets/protection';
 import { present } from '@/domain/collections';
-import { findIn, searchPatterns } from '@/domain/lists/search';
+import { findIn } from '@/domain/lists/search';
 import { inNumberOrder } from '@/domain/lists/sorting';
+import { holdsAll, searchPatterns } from '@/domain/lists/words';
 import { blankValues } from '@/domain/records/descriptions';
 import { entryOf, type Values } from '@/domain/records/types';
 import { adopt, type Offer, offerOf, type StarterOffers } from '@/domain/starter/offers';
@@ -37,7 +38,7 @@ export function assetLines(query: string, offers: StarterOffers): AssetLine[] {
   const { records } = offers;
   const patterns = searchPatterns(query);
   const templates = unusedTemplates(offers)
-    .filter(({ values }) => patterns.every((pattern) => pattern.test(`${values.name} ${values.type}`)))
+    .filter(({ values }) => holdsAll(patterns, `${values.name} ${values.type}`))
     .map(({ id, values }) => ({ ...blankValues('assets'), ...templateValues(values), id }));
   const under = (id: 'existing' | 'templates', lines: readonly AssetLine[]) =>
     lines.length > 0 ? [{ id }, ...lines] : [];

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Scroll, useGutter } from '@/components/ui/Page';
 import { Tabs } from '@/components/ui/Tabs';
 import { useWording } from '@/context/appearance';
@@ -78,9 +79,11 @@ export function RecordDetail<K extends Kind>({
         <RecordForm key={record?.id} kind={kind} record={record} onCreated={onCreated}>
           <Scroll>
             {children}
-            {formSections.map((Section, index) => (
-              <Section key={index} />
-            ))}
+            <AfterPaint>
+              {formSections.map((Section, index) => (
+                <Section key={index} />
+              ))}
+            </AfterPaint>
           </Scroll>
           <SaveBar>{actions}</SaveBar>
         </RecordForm>

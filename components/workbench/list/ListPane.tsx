@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { useWidth, useWording } from '@/context/appearance';
 import { mapValues } from '@/domain/collections';
-import { readTextsAhead } from '@/domain/lists/search';
+import { searchTexts } from '@/domain/lists/search';
 import { select } from '@/domain/lists/select';
 import { mayAdd } from '@/domain/permissions/grants';
 import type { Records } from '@/domain/records/Records';
@@ -41,7 +41,7 @@ export function ListPane<K extends RegisterKind>({
   const shown = useMemo(() => select(selection, isms), [selection, isms]);
   const hasRecords = isms.records.all(kind).length > 0;
   // So that the first letter of a search is answered as quickly as the next.
-  const readTexts = useCallback((records: Records) => readTextsAhead([kind], records), [kind]);
+  const readTexts = useCallback((records: Records) => searchTexts.readAhead(kind, records), [kind]);
   useInBackground(readTexts, isms.records);
 
   const { BulkBar } = useFrame();

@@ -1,8 +1,8 @@
 import type { Asset } from '@/domain/assets/asset';
 import { derived, groupBy, pick, unique } from '@/domain/collections';
 import type { Control } from '@/domain/controls/control';
-import { searchPatterns } from '@/domain/lists/search';
 import { inNumberOrder, sortedBy } from '@/domain/lists/sorting';
+import { holdsAll, searchPatterns } from '@/domain/lists/words';
 import type { Records } from '@/domain/records/Records';
 
 export type ModuleName = Asset['modules'][number];
@@ -32,7 +32,7 @@ export function findModules(query: string, records: Records): Module[] {
   const patterns = searchPatterns(query);
   return [...bySection(records).values()]
     .flat()
-    .filter(({ section, catalogue }) => patterns.every((word) => word.test(`${section} ${catalogue}`)));
+    .filter(({ section, catalogue }) => holdsAll(patterns, `${section} ${catalogue}`));
 }
 
 /** A name without a catalogue, as a spreadsheet gives it, means the first module of that name. */

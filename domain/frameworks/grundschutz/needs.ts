@@ -1,11 +1,11 @@
 import type { Asset, Goal } from '@/domain/assets/asset';
 import { needOf, secondariesOf } from '@/domain/assets/protection';
-import { derived, unique } from '@/domain/collections';
+import { unique } from '@/domain/collections';
+import { concernedBy } from '@/domain/readiness/rules/risks';
 import type { Records } from '@/domain/records/Records';
 import { isEmpty } from '@/domain/records/values';
 import { scoreOf } from '@/domain/risks/rating';
 import type { Risk } from '@/domain/risks/risk';
-import { isClosed } from '@/domain/risks/state';
 
 import { openRisksOf } from '../risks';
 
@@ -28,10 +28,7 @@ const isRated = (risk: Risk) => scoreOf(risk) !== null;
 export const analysisOf = (asset: Asset, records: Records): Risk[] =>
   unique(analysedThrough(asset, records).flatMap((each) => openRisksOf(each, records))).filter(isRated);
 
-const ratedAssetIds = derived((risks: readonly Risk[]) => {
-  const rated = risks.filter((risk) => isRated(risk) && !isClosed(risk));
-  return new Set([...rated.map((risk) => risk.assetId), ...rated.flatMap((risk) => risk.furtherAssetIds)]);
-});
+const hasRatedRisk = concernedBy(isRated);
 
 export const isAnalysed = (asset: Asset, records: Records): boolean =>
-  analysedThrough(asset, records).some(({ id }) => ratedAssetIds(records.all('risks')).has(id));
+  analysedThrough(asset, records).some((each) => hasRatedRisk(each, { records }));

@@ -2,25 +2,30 @@ import { criteriaSubject } from '@/domain/approvals/approval';
 import { approvalStanding } from '@/domain/approvals/standing';
 import type { Asset } from '@/domain/assets/asset';
 import { highestNeed, primariesOf, secondariesOf } from '@/domain/assets/protection';
-import { derived } from '@/domain/collections';
+import { derived, unique } from '@/domain/collections';
 import { among, rule, stateFor } from '@/domain/readiness/rule';
-import type { Isms } from '@/domain/records/Records';
+import type { Isms, Records } from '@/domain/records/Records';
+import { perRecord } from '@/domain/records/remembered';
 import { isCurrent } from '@/domain/risks/criteria';
 import { scoreOf } from '@/domain/risks/rating';
+import type { Risk } from '@/domain/risks/risk';
 import { isClosed } from '@/domain/risks/state';
 
 export const liveRisks = among('risks', (risk) => !isClosed(risk));
 
-const assetIdsAtRisk = derived((isms: Isms) => {
-  const ids = new Set<string | null>();
-  for (const { assetId, furtherAssetIds } of liveRisks.members(isms)) {
-    ids.add(assetId);
-    for (const id of furtherAssetIds) ids.add(id);
-  }
-  return ids;
-});
+const idsAmong = derived((lists: readonly string[]) => new Set(unique(lists).join().split(',')));
 
-export const hasRisk = (asset: Asset, isms: Isms): boolean => assetIdsAtRisk(isms).has(asset.id);
+/** Tells whether an asset has an open risk of some sort. */
+export function concernedBy(isOfSort: (risk: Risk) => boolean) {
+  // As text, which stays equal through a save that leaves the assets alone.
+  const assetIds = perRecord('risks', (risk) =>
+    !isClosed(risk) && isOfSort(risk) ? [risk.assetId, ...risk.furtherAssetIds].join() : '',
+  );
+  const concerned = derived((records: Records) => idsAmong(assetIds({ records })));
+  return ({ id }: Asset, { records }: Pick<Isms, 'records'>) => concerned(records).has(id);
+}
+
+export const hasRisk = concernedBy(() => true);
 
 const linkedAssets = (asset: Asset, { records }: Isms) =>
   asset.kind === 'primary' ? secondariesOf(asset, records) : primariesOf(asset, records);

@@ -1,0 +1,65 @@
+import type { Records } from '@/domain/records/Records';
+import { perRecordOfAnyKind } from '@/domain/records/remembered';
+import type { Kind, RecordOf } from '@/domain/records/types';
+import type { Steps } from '@/domain/steps';
+
+import { holdsAll } from './words';
+
+const textsPerBlock = 500;
+
+/** Many texts in one, since a pattern runs through that several times quicker than through each of them. */
+class Block {
+  private readonly joined: string;
+  private readonly ends: readonly number[];
+
+  constructor(private readonly texts: readonly string[]) {
+    let end = -1;
+    this.joined = texts.join('\n');
+    this.ends = texts.map(({ length }) => (end += length + 1));
+  }
+
+  isMadeOf(texts: readonly string[]): boolean {
+    return texts.length === this.texts.length && texts.every((text, at) => Object.is(text, this.texts[at]));
+  }
+
+  holding(scanner: RegExp, otherWords: readonly RegExp[], onFound: (at: number) => void): void {
+    const endOf = (at: number) => this.ends[at] ?? Infinity;
+    for (let at = 0; scanner.test(this.joined); scanner.lastIndex = endOf(at) + 1) {
+      while (endOf(at) < scanner.lastIndex) at++;
+      if (holdsAll(otherWords, this.texts[at] ?? '')) onFound(at);
+    }
+  }
+}
+
+/** Makes one text of each record searchable. A save renews only the block that it touches. */
+export function textIndex(textOf: (kind: Kind, record: RecordOf, records: Records) => string) {
+  const textsOf = perRecordOfAnyKind(textOf);
+  const byFirstRecord = new WeakMap<object, Block>();
+
+  function* blocksOf(kind: Kind, records: Records): Generator<[start: number, Block]> {
+    const [all, texts] = [records.all(kind), textsOf(kind, records)];
+    for (let start = 0; start < all.length; start += textsPerBlock) {
+      const [first, part] = [all[start] as RecordOf, texts.slice(start, start + textsPerBlock)];
+      const known = byFirstRecord.get(first);
+      const block = known?.isMadeOf(part) ? known : new Block(part);
+      byFirstRecord.set(first, block);
+      yield [start, block];
+    }
+  }
+
+  return {
+    textsOf,
+    *readAhead(kind: Kind, records: Records): Steps<void> {
+      const { length } = yield* textsOf.inSteps(kind, records);
+      for (const [start] of blocksOf(kind, records)) yield start / length;
+    },
+    /** The positions in `records.all` of those whose text holds every word. */
+    holding([first = /^/, ...others]: readonly RegExp[], kind: Kind, records: Records): number[] {
+      const scanner = new RegExp(first.source, 'gim');
+      const found: number[] = [];
+      for (const [start, block] of blocksOf(kind, records))
+        block.holding(scanner, others, (at) => found.push(start + at));
+      return found;
+    },
+  };
+}
