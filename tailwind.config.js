@@ -8,14 +8,28 @@ const variables = (palette) => mapEntries(palette, ([name, value]) => [`--${name
 /** Named in points and set in rem, so that text follows the browser's font size. */
 const inRem = (sizes) => Object.fromEntries(sizes.map((size) => [size, `${size / 16}rem`]));
 
+/** These set rules on `*`, used or not, which slows all styling. React Native for Web has a reset of its own. */
+const touchingEveryElement = [
+  'preflight',
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: [path.join(__dirname, '{app,components,constants}/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // React Native for Web resets its elements itself. Tailwind's rules for `*` would slow the styling of every one.
-  corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(touchingEveryElement.map((name) => [name, false])),
   theme: {
     colors: { ...fixedColors, ...mapEntries(palettes.light, ([name]) => [name, `var(--${name})`]) },
     fontFamily: mapEntries(fonts, ([name, family]) => [name, [family, 'sans-serif']]),

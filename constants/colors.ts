@@ -68,3 +68,6 @@ export const fixedColors = {
 export const gradient = ['#5B4CCC', '#6347C2', '#8056D1'] as const;
 
 export type ColorName = keyof typeof light | keyof typeof fixedColors;
+
+/** The style of what floats above the page. Nothing else casts a shadow. */
+export const floating = { boxShadow: `0 4px 14px ${fixedColors.shadow}` };

@@ -1,5 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
+import { floating } from '@/constants/colors';
+
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -21,7 +23,8 @@ export function FloatingButton({
         void impactAsync(ImpactFeedbackStyle.Light);
         onPress();
       }}
-      className="absolute bottom-6 right-5 h-14 w-14 items-center justify-center overflow-hidden rounded-full bg-brand shadow-lg web:!outline-offset-2"
+      className="absolute bottom-6 right-5 h-14 w-14 items-center justify-center overflow-hidden rounded-full bg-brand web:!outline-offset-2"
+      style={floating}
     >
       <Gradient />
       <Icon name="add" size={28} color="white" />

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { floating } from '@/constants/colors';
 import { useTextScale, useWidth } from '@/context/appearance';
 
 import { Icon, type IconName } from './Icon';
@@ -27,8 +28,8 @@ function Popover({ anchor, children }: { anchor: LayoutRectangle; children: Reac
       : { bottom: screen.height - anchor.y + 4, maxHeight: anchor.y - 4 * margin };
   return (
     <View
-      className="absolute overflow-hidden rounded-2xl border border-line bg-surface shadow-lg"
-      style={{ left, width, ...place }}
+      className="absolute overflow-hidden rounded-2xl border border-line bg-surface"
+      style={{ left, width, ...place, ...floating }}
     >
       <ScrollView role="toolbar" aria-orientation="vertical" contentContainerClassName="p-1.5">
         {children}

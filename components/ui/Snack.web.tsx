@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { floating } from '@/constants/colors';
+
 import type { SnackProps } from './Snack';
 
 /** Paper's snackbar asks for a native animation driver, and would leave from under the pointer or the focus. */
@@ -20,8 +22,8 @@ export function Snack({ color, bottom, durationMs, onDismiss, children }: SnackP
         onPointerLeave={() => setHeld(false)}
         onFocus={() => setHeld(true)}
         onBlur={() => setHeld(false)}
-        className="w-full max-w-[27.5rem] rounded-2xl p-2.5 shadow-lg motion-safe:animate-rise"
-        style={{ backgroundColor: color }}
+        className="w-full max-w-[27.5rem] rounded-2xl p-2.5 motion-safe:animate-rise"
+        style={{ backgroundColor: color, ...floating }}
       >
         {children}
       </View>

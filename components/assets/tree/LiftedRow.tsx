@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
+import { floating } from '@/constants/colors';
 import { useWording } from '@/context/appearance';
 import type { Asset } from '@/domain/assets/asset';
 import type { Drop } from '@/domain/assets/drop';
@@ -37,7 +38,10 @@ export function LiftedRow({ drag, asset, height, drop }: Props) {
       className="absolute right-2 top-0 w-3/5 py-1.5"
       style={{ height, transform: [{ translateY: top }] }}
     >
-      <View className="grow justify-center rounded-2xl border border-line bg-surface px-3 shadow-lg dark:bg-field">
+      <View
+        className="grow justify-center rounded-2xl border border-line bg-surface px-3 dark:bg-field"
+        style={floating}
+      >
         <View className="flex-row items-center gap-2">
           <TypeIcon asset={asset} />
           <Text variant="strong" numberOfLines={1} className="flex-1">

@@ -36,7 +36,7 @@ function Grip() {
   const mayDrag = mayAdd(useActor(), 'assets');
   return (
     <View
-      className="items-center justify-center self-stretch web:cursor-grab web:touch-none"
+      className="items-center justify-center self-stretch web:cursor-grab web:[touch-action:none]"
       style={{ width: gripWidth }}
     >
       {mayDrag && <Icon name="reorder-two-outline" color="faint" />}
