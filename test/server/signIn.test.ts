@@ -12,8 +12,14 @@ onBothStores((test) => {
   test('signing in gives a token and says who one is', async ({ organisation }) => {
     const { username, password, userId } = organisation.logins.auditor;
     expect(
-      await signIn(organisation.transport, { username: ` ${username.toUpperCase()}`, password }),
-    ).toMatchObject({
+      await organisation.anonymous.call('POST /auth/login', {
+        username: ` ${username.toUpperCase()}`,
+        password,
+      }),
+    ).toEqual({
+      username,
+      hasSecondFactor: false,
+      recoveryCodesLeft: 0,
       token: expect.stringMatching(/^[\w-]{43}$/),
       userId,
       displayName: 'Anna Auditor',
