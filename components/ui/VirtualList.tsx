@@ -25,7 +25,7 @@ interface Props<Item> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'
  * Legend List places every row that it is given, after each change of order or height.
  * So while the list is near its top, it gets only these, and empty room stands for the rest.
  */
-const firstRows = 1_000;
+const firstRows = 200;
 const topRows = firstRows / 2;
 
 const itself = (key: string) => key;
@@ -36,7 +36,7 @@ export function VirtualList<Item>({
   keyOf,
   renderItem,
   rowHeight,
-  initialIndex,
+  initialIndex = 0,
   targetIndex = 0,
   onScroll,
   endSpace = 0,
@@ -46,7 +46,7 @@ export function VirtualList<Item>({
   const [hasLeftTop, setHasLeftTop] = useState(false);
   // With too little room, a jump to the end would stop short of the last row.
   const [tallest, setTallest] = useState(rowHeight);
-  const isWhole = hasLeftTop || targetIndex > topRows || initialIndex !== undefined;
+  const isWhole = hasLeftTop || targetIndex > topRows || initialIndex > 0;
   // Given keys instead of items, it keeps those places when a save changes a row but not the order.
   const keys = useMemo(
     () => (isWhole ? items : items.slice(0, firstRows)).map(keyOf),
@@ -79,7 +79,7 @@ export function VirtualList<Item>({
           onScroll?.(event);
         }}
         estimatedItemSize={rowHeight}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={initialIndex || undefined}
         drawDistance={rowHeight}
         recycleItems
         keyboardShouldPersistTaps="handled"

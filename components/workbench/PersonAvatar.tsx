@@ -1,8 +1,8 @@
 import { Avatar, type AvatarLook } from '@/components/ui/Avatar';
 import { nameOf } from '@/domain/organisation/user';
-import { useIsms } from '@/hooks/useIsms';
+import { useFromRecords } from '@/hooks/useIsms';
 
 export function PersonAvatar({ id, ...look }: AvatarLook & { id: string | null | undefined }) {
-  const name = nameOf(id, useIsms().records);
+  const name = useFromRecords((records) => nameOf(id, records));
   return name ? <Avatar name={name} {...look} /> : null;
 }

@@ -10,6 +10,7 @@ import { Scroll } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { LinkPicker } from '@/components/workbench/links/LinkPicker';
 import { useWidth, useWording } from '@/context/appearance';
+import { criteriaOf } from '@/domain/risks/criteria';
 import { ratingSteps, scoreOf } from '@/domain/risks/rating';
 import type { Risk } from '@/domain/risks/risk';
 import { stepMeaning } from '@/domain/wording/values';
@@ -75,7 +76,7 @@ export function RiskRating({ starter, risk, place }: { starter: Starter; risk: R
             role="radio"
             hasKeys={hasKeys && part === index}
             choices={ratingSteps.map((step) => {
-              const { label, definition } = stepMeaning(scale, step, wording, offers.records);
+              const { label, definition } = stepMeaning(scale, step, wording, criteriaOf(offers.records));
               function choose() {
                 setPart(index + 1);
                 void write(() => [edit('risks', risk.id, { [scale]: step })]);

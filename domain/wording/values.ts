@@ -19,9 +19,8 @@ export function builtInStep(scale: Scale, step: number, { option }: Wording): St
 }
 
 /** What a step of a scale means: in the organisation's own words, or else in the built-in ones. */
-export function stepMeaning(scale: Scale, step: number, wording: Wording, records: Records): Step {
-  const own =
-    scale === 'need' ? undefined : (valueAt(criteriaOf(records)[scale], `step${step}`) as Step | undefined);
+export function stepMeaning(scale: Scale, step: number, wording: Wording, criteria: Criteria): Step {
+  const own = scale === 'need' ? undefined : (valueAt(criteria[scale], `step${step}`) as Step | undefined);
   const builtIn = builtInStep(scale, step, wording);
   return { label: own?.label || builtIn.label, definition: own?.definition || builtIn.definition };
 }
@@ -48,7 +47,7 @@ export function valueInWords(field: Field, value: unknown, wording: Wording, rec
     case 'number':
       return wording.number(value as number);
     case 'rating':
-      return `${value as number} ${stepMeaning(field.scale, value as number, wording, records).label}`;
+      return `${value as number} ${stepMeaning(field.scale, value as number, wording, criteriaOf(records)).label}`;
     case 'choice':
     case 'choices':
       return idsIn(value)

@@ -7,8 +7,9 @@ import { digitKeys } from '@/constants/shortcuts';
 import { useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import type { Scale } from '@/domain/records/fields';
+import { criteriaOf } from '@/domain/risks/criteria';
 import { stepMeaning } from '@/domain/wording/values';
-import { useIsms } from '@/hooks/useIsms';
+import { useFromRecords } from '@/hooks/useIsms';
 
 interface Props extends InputProps<number | null> {
   scale: Scale;
@@ -19,9 +20,9 @@ interface Props extends InputProps<number | null> {
 
 export function RatingInput({ scale, steps, clearable, ...input }: Props) {
   const wording = useWording();
-  const { records } = useIsms();
+  const criteria = useFromRecords(criteriaOf);
   const meanings = Array.from({ length: steps }, (_, index) =>
-    stepMeaning(scale, index + 1, wording, records),
+    stepMeaning(scale, index + 1, wording, criteria),
   );
   const chosen = meanings[(input.value ?? 0) - 1];
   // iOS reports no focus. There a press takes the digits, and binding them anew puts this rating ahead of the others.

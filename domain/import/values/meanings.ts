@@ -1,5 +1,6 @@
 import type { Field, Scale } from '@/domain/records/fields';
 import type { Records } from '@/domain/records/Records';
+import { criteriaOf } from '@/domain/risks/criteria';
 import { builtInStep, stepMeaning } from '@/domain/wording/values';
 import { wordingFor } from '@/domain/wording/wording';
 import { languages } from '@/locales';
@@ -42,7 +43,9 @@ export const stepsOf = (count: number): number[] => Array.from({ length: count }
 export function ratingLookUp({ scale, steps }: { scale: Scale; steps: number }, records: Records) {
   const byStep = (words: (step: number) => string[]) =>
     lookUp(stepsOf(steps).map((step) => [step, words(step)]));
-  const own = byStep((step) => wordings().map((wording) => stepMeaning(scale, step, wording, records).label));
+  const own = byStep((step) =>
+    wordings().map((wording) => stepMeaning(scale, step, wording, criteriaOf(records)).label),
+  );
   const foreign = byStep((step) => [
     ...wordings().map((wording) => builtInStep(scale, step, wording).label),
     ...phrases(stepWords[scale][step - 1]),

@@ -31,8 +31,12 @@ export const riskMethodReport: ReportDefinition = {
         heading(t(`criteria.fields.${scale}`)),
         table(t(`criteria.fields.${scale}`), ratingSteps, [
           [t('reports.method.step'), 0, (step) => step],
-          [t('fields.name'), 1, (step) => stepMeaning(scale, step, wording, records).label],
-          [t('reports.method.meaning'), 5, (step) => stepMeaning(scale, step, wording, records).definition],
+          [t('fields.name'), 1, (step) => stepMeaning(scale, step, wording, criteriaOf(records)).label],
+          [
+            t('reports.method.meaning'),
+            5,
+            (step) => stepMeaning(scale, step, wording, criteriaOf(records)).definition,
+          ],
         ]),
       ]),
       ...frameworkFacts('criteria', criteriaOf(records), source),
