@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { deviceNetwork } from './backend/deviceNetwork';
@@ -8,6 +7,7 @@ import { createCipher } from './crypto/createCipher';
 import { deviceFiles } from './files/deviceFiles';
 import { hardwareKeyboard } from './keyboard/hardwareKeyboard';
 import { createDeviceLicence, judgeSignedKey } from './licence/deviceLicence';
+import { newId } from './newId';
 import { devicePdf } from './pdf/devicePdf';
 import type { Services } from './services';
 import { openDatabase } from './storage/openDatabase';
@@ -25,7 +25,7 @@ export const createDeviceServices = (): Services => ({
     judgeSignedKey(process.env.EXPO_PUBLIC_LICENCE_PUBLIC_KEY),
   ),
   network: deviceNetwork,
-  newId: randomUUID,
+  newId,
   keyboard: hardwareKeyboard,
   writerLock: deviceWriterLock,
   systemLanguage: getLocales()[0].languageCode,
