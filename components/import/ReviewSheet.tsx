@@ -35,7 +35,7 @@ export function ReviewSheet({ title, request, onChange, onBack, onClose }: Props
   const [tab, setTab] = useState<(typeof tabs)[number]>('preview');
   const [progress] = useState(createProgress);
   const [isSaving, setSaving] = useState(false);
-  const { preview, error, isCurrent } = usePreview(request, progress.setState);
+  const { preview, error, isCurrent } = usePreview(request, progress.setState, isSaving);
   const { kind, source, layout } = request;
   const written = preview ? preview.rows.new.length + preview.rows.changed.length : 0;
   const open = preview?.questions.filter(({ answer }) => answer === undefined).length ?? 0;

@@ -15,13 +15,14 @@ interface Result {
 }
 
 /** Works the preview out in slices, anew whenever a choice or a record changes. The last one stays meanwhile. */
-export function usePreview(request: ImportRequest, setProgress: OnProgress) {
+export function usePreview(request: ImportRequest, setProgress: OnProgress, isSaving: boolean) {
   const { writer } = useWorkspace();
   const { records } = useIsms();
   const wording = useWording();
   const [result, setResult] = useState<Result>();
 
   useEffect(() => {
+    if (isSaving) return;
     let isWanted = true;
     function onProgress(share: number) {
       if (!isWanted) throw new Error('A newer preview is wanted');
@@ -33,7 +34,6 @@ export function usePreview(request: ImportRequest, setProgress: OnProgress) {
       setResult({ request, records, ...outcome });
     }
     pause()
-      .then(() => onProgress(0))
       .then(() => inSlices(previewImport(request, { ...writer.context(), records }, wording), onProgress))
       .then(
         (preview) => finish({ preview }),
@@ -42,7 +42,7 @@ export function usePreview(request: ImportRequest, setProgress: OnProgress) {
     return () => {
       isWanted = false;
     };
-  }, [request, records, writer, wording, setProgress]);
+  }, [request, records, writer, wording, setProgress, isSaving]);
 
   return { ...result, isCurrent: result?.request === request && result.records === records };
 }

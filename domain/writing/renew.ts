@@ -25,6 +25,8 @@ export function* renewPlan(plan: Plan, context: WriteContext): Steps<Plan> {
   const { records, today, actor, now } = plan.context;
   if (records !== context.records || today !== context.today || !dequal(actor, context.actor))
     return yield* planInSteps(plan.edits, context);
-  const changes = yield* inSteps(plan.changes, [0, 1], (change) => restamped(change, now, context.now));
-  return { ...plan, context, changes, records: applied(records, changes) };
+  const changes = yield* inSteps(plan.changes, [0, 0.7], (change) => restamped(change, now, context.now));
+  const renewed = { ...plan, context, changes, records: applied(records, changes) };
+  yield 1;
+  return renewed;
 }

@@ -1,4 +1,4 @@
-import { present } from '@/domain/collections';
+import { derived, present } from '@/domain/collections';
 import type { Kind } from '@/domain/records/types';
 
 import { isRefLike, splitLabel } from '../identifiers';
@@ -18,7 +18,9 @@ export interface Header {
   group: string;
 }
 
-const widthOf = (rows: readonly Row[]) => rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
+const widthOf = derived((rows: readonly Row[]) =>
+  rows.reduce((most, row) => Math.max(most, row.cells.length), 0),
+);
 
 /** How many cells an ordinary row fills. */
 export function usualFill(rows: readonly Row[]): number {
