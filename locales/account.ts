@@ -105,6 +105,10 @@ export const secondFactor = {
   setUp: ['Set up second factor', 'Zweiten Faktor einrichten'],
   replace: ['Replace second factor', 'Zweiten Faktor ersetzen'],
   remove: ['Remove second factor', 'Zweiten Faktor entfernen'],
+  replaceHint: [
+    'Your present second factor and its recovery codes hold until you have confirmed the new one.',
+    'Ihr bisheriger zweiter Faktor und seine Wiederherstellungscodes gelten, bis Sie den neuen bestätigt haben.',
+  ],
   removeHint: [
     'Your password alone then opens your account.',
     'Ihr Konto ist dann nur noch durch das Passwort geschützt.',

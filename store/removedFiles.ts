@@ -4,7 +4,7 @@ import { eachFileOnce, type StoredFile } from '@/domain/records/files';
 
 import type { Workspace } from './openWorkspace';
 
-export interface RemovedFiles {
+interface RemovedFiles {
   hashes: string[];
   /** Those that the history names. The others were picked and never saved. */
   named: StoredFile[];

@@ -23,9 +23,9 @@ export function RecoveryCodes({ codes, onKept }: { codes: readonly string[]; onK
   return (
     <>
       <Text color="muted">{t('secondFactor.recoveryHint')}</Text>
-      <View role="list" aria-label={title} className="flex-row flex-wrap gap-2 rounded-2xl bg-field p-4">
+      <View role="list" aria-label={title} className="gap-2 rounded-2xl bg-field p-4">
         {codes.map((code) => (
-          <Text key={code} role="listitem" variant="label" selectable className="grow basis-40 text-center">
+          <Text key={code} role="listitem" variant="label" selectable className="text-center">
             {code}
           </Text>
         ))}

@@ -69,6 +69,7 @@ function Pairing({
 /** The factors that the account has, then the QR code, then the recovery codes. */
 export function SecondFactorSetup({ session, onDone }: StepProps) {
   const { backend } = session;
+  const { hasSecondFactor } = useStore(session.profile);
   const { t } = useWording();
   const [offer, setOffer] = useState<SecondFactorOffer>();
   const [reply, setReply] = useState<SecondFactorReply>();
@@ -85,7 +86,7 @@ export function SecondFactorSetup({ session, onDone }: StepProps) {
   ) : (
     <AskFactors
       session={session}
-      hint={t('secondFactor.hint')}
+      hint={t(hasSecondFactor ? 'secondFactor.replaceHint' : 'secondFactor.hint')}
       label={t('common.continue')}
       send={(request) => backend.call('POST /auth/second-factor', request).then(setOffer)}
     />

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import type { AccountChangeRequest } from '@/domain/api/accounts';
+import { firstPasswordDays } from '@/domain/api/schemas';
 import { roles } from '@/domain/permissions/actor';
 import { edit } from '@/domain/writing/edit';
 
@@ -22,7 +23,7 @@ const usage = `Usage:
   npm run admin -- reactivate --username USERNAME
 
 Roles: ${roles.join(', ')}.
-A password is read from standard input or a prompt, and has to be changed at the first sign-in.
+A password is read from standard input or a prompt, and has to be changed at the first sign-in, within ${firstPasswordDays} days.
 Add --own-password where the account's holder types it.`;
 
 const text = { type: 'string' } as const;
