@@ -7,6 +7,11 @@
   outline-offset: -2px;
 }
 
+/* As on a device, a word that is too long for its place breaks, and pushes nothing out of view. */
+div {
+  min-width: 0;
+}
+
 /* In a low or much enlarged window, a head and a foot would leave no room between them. So they scroll along. */
 @media (max-height: 30rem) {
   body main,

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { fixedColors, palettes } from '@/constants/colors';
-import { fonts } from '@/constants/fonts';
+import { fonts, largestTextScale } from '@/constants/fonts';
 import { useStores } from '@/context/app';
 import {
   ColorsContext,
@@ -63,7 +63,7 @@ const remScale =
 export function Appearance({ children }: { children: ReactNode }) {
   const { language, theme } = useStore(useStores().preferences);
   const { width, fontScale } = useWindowDimensions();
-  const textScale = Math.max(1, fontScale, remScale);
+  const textScale = Math.max(1, Math.min(fontScale, largestTextScale), remScale);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   // In a browser NativeWind sets its class only for a named scheme; on a device, naming one hides the system's.

@@ -21,7 +21,7 @@ export function BulkBar({ kind, shown, ticks: { ids, set } }: BulkBarProps) {
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-1 border-b border-line bg-drawer py-1.5 pl-3 pr-2">
-      <View className="shrink grow basis-28">
+      <View className="shrink grow basis-20">
         <Checkbox
           label={t('bulk.all', { count: shown.length })}
           value={count > 0 && count === shown.length}

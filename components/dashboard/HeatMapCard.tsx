@@ -24,7 +24,11 @@ export function HeatMapCard() {
       title={t('dashboard.heatMap')}
       className="grow"
       aside={
-        <View role="radiogroup" aria-label={t('dashboard.heatMap')} className="flex-row gap-1.5">
+        <View
+          role="radiogroup"
+          aria-label={t('dashboard.heatMap')}
+          className="shrink flex-row flex-wrap gap-x-1.5"
+        >
           {keysOf(heatMaps).map((rating) => (
             <Chip
               key={rating}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ScoreTag } from '@/components/risks/RiskTags';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
@@ -31,19 +32,19 @@ function RiskStanding({ risk, moment, history }: Past & { risk: Risk }) {
   const { t, instant } = useWording();
   const acceptance = acceptanceAt(moment, risk, history, useIsms().records);
   const score = (label: string, value: number | null) => (
-    <View className="flex-1 items-start gap-1">
+    <View className="items-start gap-1">
       <Text variant="caption">{label}</Text>
       <ScoreTag score={value} />
     </View>
   );
   return (
     <Card>
-      <View className="flex-row gap-4">
+      <Columns minWidth={110}>
         {score(t('risks.firstRating'), scoreOf(risk))}
         {score(t('risks.residual'), residualScoreOf(risk))}
-      </View>
+      </Columns>
       {acceptance?.acceptedAt ? (
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
           <Signer signature={acceptance} when={instant(acceptance.acceptedAt)} />
           <Tag tone="success" label={t('risks.states.accepted')} />
         </View>

@@ -6,7 +6,7 @@ import { DueDate } from '@/components/ui/DueDate';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { PersonAvatar } from '@/components/workbench/PersonAvatar';
-import { useWording } from '@/context/appearance';
+import { useTextScale, useWording } from '@/context/appearance';
 import { taskCaption, taskTitle } from '@/domain/myWork/inWords';
 import type { Task } from '@/domain/myWork/task';
 import { residualScoreOf } from '@/domain/risks/rating';
@@ -25,6 +25,7 @@ function Urgency({ task }: { task: Task }) {
 export function TaskRow({ task }: { task: Task }) {
   const wording = useWording();
   const open = useOpen();
+  const textScale = useTextScale();
   const title = taskTitle(task, useIsms().records, wording);
 
   function show() {
@@ -33,14 +34,15 @@ export function TaskRow({ task }: { task: Task }) {
   }
 
   return (
-    <View className="mb-2 flex-row items-center rounded-2xl border border-line bg-surface pr-3">
+    <View className="mb-2 flex-row flex-wrap items-center justify-end rounded-2xl border border-line bg-surface pr-3">
       <Tap
         role="link"
         onPress={show}
-        className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 rounded-2xl py-3 pl-4 pr-3"
+        className="shrink grow flex-row flex-wrap items-center gap-x-3 gap-y-1 rounded-2xl py-3 pl-4 pr-3"
+        style={{ flexBasis: 180 * textScale }}
       >
         <View className="shrink grow basis-64">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="caption">{taskCaption(task, wording)}</Text>

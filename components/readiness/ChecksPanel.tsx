@@ -30,7 +30,7 @@ function Summary({ results }: { results: readonly CheckResult[] }) {
       title={t('readiness.summary', { met, total: results.length })}
       aside={
         outside > 0 && (
-          <View className="py-2">
+          <View className="shrink py-2">
             <Tag tone="info" label={t('readiness.ofThemOutside', { count: outside })} />
           </View>
         )

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Tag } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import type { CheckResult } from '@/domain/readiness/results';
 
@@ -19,6 +19,7 @@ interface Props {
 export function ClauseCard({ title, results, onOpen }: Props) {
   const { t } = useWording();
   const isWide = useWidth() !== 'phone';
+  const textScale = useTextScale();
   return (
     <View
       role="group"
@@ -39,11 +40,11 @@ export function ClauseCard({ title, results, onOpen }: Props) {
               key={check.id}
               onPress={() => onOpen(check.id)}
               className={clsx(
-                'min-h-12 flex-row items-center gap-3 py-2.5',
+                'min-h-12 content-center flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2.5',
                 index > 0 && 'border-t border-line',
               )}
             >
-              <View className="flex-1">
+              <View className="shrink grow" style={{ flexBasis: 170 * textScale }}>
                 <Text>{t(check.text)}</Text>
                 {notes.length > 0 && (
                   <Text variant="caption" numberOfLines={2}>

@@ -53,7 +53,7 @@ export function Button({
       disabled={disabled}
       onPress={() => press()}
       className={clsx(
-        'min-h-11 max-w-full flex-row items-center justify-center rounded-2xl',
+        'min-h-11 max-w-full flex-row items-center justify-center rounded-2xl py-1.5',
         label && (isLink ? 'gap-1' : 'gap-2'),
         box,
         className,

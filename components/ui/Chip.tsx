@@ -23,7 +23,7 @@ export function Chip({ label, onPress, selected = false, role = 'button', traili
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
-      className="min-h-11 max-w-full justify-center rounded-full"
+      className="min-h-11 max-w-full justify-center rounded-full py-1"
     >
       <View
         className={clsx(

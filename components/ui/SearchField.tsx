@@ -1,6 +1,7 @@
 import { type Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { largestTextScale } from '@/constants/fonts';
 import type { Shortcut } from '@/constants/shortcuts';
 import { useColors, useWording } from '@/context/appearance';
 
@@ -29,6 +30,7 @@ export function SearchField({ label, onChange, shortcut, ...input }: Props) {
         autoCorrect={false}
         blurOnSubmit={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={largestTextScale}
         onChangeText={onChange}
         className={`${filledBox()} px-11 font-body text-14 text-ink`}
         {...input}

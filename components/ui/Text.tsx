@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { largestTextScale } from '@/constants/fonts';
+
 const variants = {
   title: 'font-heading text-24 leading-30',
   heading: 'font-heading text-18 leading-24',
@@ -11,6 +13,9 @@ const variants = {
   caption: 'font-body text-12 leading-18',
   tag: 'font-label text-12 leading-18',
 };
+
+/** As in the systems' own apps, text that is large already grows less. */
+const largestScales: Partial<Record<keyof typeof variants, number>> = { title: 1.35, heading: 1.7 };
 
 const colors = {
   ink: 'text-ink',
@@ -41,6 +46,7 @@ export const Text = memo(function Text({
   return (
     <NativeText
       aria-level={props.role === 'heading' ? level : undefined}
+      maxFontSizeMultiplier={largestScales[variant] ?? largestTextScale}
       className={clsx(variants[variant], colors[color], className)}
       {...props}
     />

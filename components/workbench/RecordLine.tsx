@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useWording } from '@/context/appearance';
+import { useTextScale, useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import { refOf } from '@/domain/records/titles';
 import type { Entry } from '@/domain/records/types';
@@ -25,13 +25,14 @@ export function RecordSummary({ entry: { kind, record }, note }: Props) {
   const { title } = useWording();
   const { records } = useIsms();
   const register = useRegister(kind);
+  const textScale = useTextScale();
   const caption = present([refOf(record), note]).join(' · ');
   return (
     <View className="min-h-12 flex-1 flex-row items-center gap-2.5 py-2">
       <PersonAvatar id={record.id} besideName />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-        <View className="shrink grow basis-40">
-          <Text numberOfLines={2}>{title(kind, record, records)}</Text>
+        <View className="shrink grow" style={{ flexBasis: 160 * textScale }}>
+          <Text numberOfLines={3}>{title(kind, record, records)}</Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
         {register?.Status && <register.Status record={record} />}

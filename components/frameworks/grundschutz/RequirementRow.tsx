@@ -31,7 +31,11 @@ export interface RowProps extends Requirement {
 function Answers(row: RowProps) {
   const { t } = useWording();
   return (
-    <View role="radiogroup" aria-label={row.control.ref} className="grow flex-row rounded-2xl bg-field">
+    <View
+      role="radiogroup"
+      aria-label={row.control.ref}
+      className="shrink grow flex-row flex-wrap rounded-2xl bg-field"
+    >
       {checkStatuses.map((status) => {
         const checked = status === row.standing;
         return (
@@ -97,7 +101,7 @@ export const RequirementRow = memo(function RequirementRow(row: RowProps) {
           ) : null}
           {lack && <Tag tone="warning" label={t(`requirementChecks.lacks.${lack}`)} />}
         </View>
-        <View className="grow flex-row items-center">
+        <View className="shrink grow flex-row items-center">
           <Answers {...row} />
           <IconButton
             icon="chevron-forward"
