@@ -20,6 +20,7 @@ export const bulk = {
   ],
   nothingToChange: ['This would change nothing.', 'Das würde nichts ändern.'],
   change: {
+    confirm_zero: ['Change', 'Ändern'],
     confirm_one: ['Change 1 record', '1 Eintrag ändern'],
     confirm_other: ['Change {{count, number}} records', '{{count, number}} Einträge ändern'],
     done_one: ['1 record changed', '1 Eintrag geändert'],

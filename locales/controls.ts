@@ -15,8 +15,8 @@ export const controls = {
   search: ['Search controls', 'Controls durchsuchen'],
   empty: ['No controls yet', 'Noch keine Controls'],
   purpose: [
-    'The statement of applicability says which controls apply to you, why, and how far they are implemented. Annex A of ISO/IEC 27001 lists 93.',
-    'Die Erklärung zur Anwendbarkeit hält fest, welche Controls für Sie gelten, warum, und wie weit sie umgesetzt sind. Anhang A der ISO/IEC 27001 nennt 93.',
+    'The statement of applicability says which controls apply to you, why, and how far they are implemented. Annex A of ISO/IEC 27001 lists 93 controls.',
+    'Die Erklärung zur Anwendbarkeit hält fest, welche Controls für Sie gelten, warum, und wie weit sie umgesetzt sind. Anhang A der ISO/IEC 27001 nennt 93 Controls.',
   ],
   title: ['Statement of applicability', 'Erklärung zur Anwendbarkeit'],
   fields: {

@@ -65,7 +65,7 @@ export const scales = {
     3: { label: ['Moderate', 'Spürbar'], definition: ['customers notice', 'Kunden sind betroffen'] },
     4: {
       label: ['Major', 'Beträchtlich'],
-      definition: ['lasting harm or breach of law', 'bleibender Schaden oder Rechtsverstoß'],
+      definition: ['lasting harm or breach of law', 'Dauerschaden, Rechtsverstoß'],
     },
     5: {
       label: ['Severe', 'Existenzbedrohend'],

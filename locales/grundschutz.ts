@@ -162,8 +162,8 @@ export const requirementChecks = {
     'Ordnen Sie ihm Bausteine zu und beantworten Sie deren Anforderungen der Reihe nach.',
   ],
   keys: [
-    '1 to 4 answer and move on · ↑ ↓ move · → opens the details',
-    '1 bis 4 antworten und gehen weiter · ↑ ↓ blättern · → öffnet die Details',
+    'Keys 1–4: answer and move on · ↑ ↓: move · →: details',
+    'Tasten 1–4: antworten und weiter · ↑ ↓: blättern · →: Details',
   ],
   details: ['Details of {{ref}}', 'Details zu {{ref}}'],
   answerRest: ['Answer the rest of this list', 'Rest dieser Liste beantworten'],

@@ -25,6 +25,10 @@ export const measures = {
     done: ['Done', 'Erledigt'],
     overdue: ['Overdue', 'Überfällig'],
   },
+  recurrenceNote: [
+    'Finishing one round plans the next.',
+    'Ist eine Runde erledigt, wird die nächste geplant.',
+  ],
   recurrences: {
     monthly: ['Monthly', 'Monatlich'],
     quarterly: ['Quarterly', 'Vierteljährlich'],

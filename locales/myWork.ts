@@ -42,6 +42,7 @@ export const myWork = {
   },
   finish: ['Mark as done', 'Als erledigt markieren'],
   finished: ['Marked as done', 'Als erledigt markiert'],
+  finishedRound: ['Done, next round planned', 'Erledigt, nächste Runde geplant'],
   nextReview: ['Next review on {{date}}', 'Nächste Überprüfung am {{date}}'],
   effective: ['Effective', 'Wirksam'],
   ineffective: ['Not effective', 'Nicht wirksam'],

@@ -23,7 +23,7 @@ export const objectives = {
   },
   directions: { atLeast: ['At least', 'Mindestens'], atMost: ['At most', 'Höchstens'] },
   progress: ['Progress', 'Fortschritt'],
-  percent: ['{{percent}} %', '{{percent}} %'],
+  percent: ['{{percent}} % reached', '{{percent}} % erreicht'],
   states: {
     met: ['Met', 'Erreicht'],
     notMet: ['Not met', 'Nicht erreicht'],

@@ -2,10 +2,10 @@ import type { Texts } from './pair';
 
 export const starter = {
   offer: {
-    threats: ['Add typical threats', 'Typische Bedrohungen übernehmen'],
-    vulnerabilities: ['Add typical vulnerabilities', 'Typische Schwachstellen übernehmen'],
-    measures: ['Add typical measures', 'Typische Maßnahmen übernehmen'],
-    assetTemplates: ['Add typical templates', 'Typische Vorlagen übernehmen'],
+    threats: ['Add typical threats', 'Typische Bedrohungen wählen'],
+    vulnerabilities: ['Add typical vulnerabilities', 'Typische Schwachstellen wählen'],
+    measures: ['Add typical measures', 'Typische Maßnahmen wählen'],
+    assetTemplates: ['Add typical templates', 'Typische Vorlagen wählen'],
   },
   origin: [
     'These suggestions were written by a language model. Check that they fit your organisation.',

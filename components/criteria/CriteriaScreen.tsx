@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { SettingsHeader } from '@/components/settings/SettingsScreen';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
-import { Text } from '@/components/ui/Text';
 import { RecordDetail } from '@/components/workbench/detail/RecordDetail';
 import { formFor } from '@/components/workbench/form/Field';
 import { useWording } from '@/context/appearance';
@@ -20,15 +19,9 @@ function Acceptance() {
   return (
     <Card title={t('criteria.acceptance')}>
       <Columns minWidth={280}>
-        <View className="gap-1.5">
-          <Field name="acceptThreshold" />
-          <Text variant="caption" className="mb-2.5 px-1">
-            {t('criteria.thresholdNote')}
-          </Text>
-          <Field name="reviewMonths" />
-          <Text variant="caption" className="px-1">
-            {t('criteria.intervalNote')}
-          </Text>
+        <View className="gap-4">
+          <Field name="acceptThreshold" note={t('criteria.thresholdNote')} />
+          <Field name="reviewMonths" note={t('criteria.intervalNote')} />
         </View>
         <ThresholdMatrix threshold={acceptThreshold} />
       </Columns>

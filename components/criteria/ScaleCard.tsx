@@ -24,7 +24,7 @@ export function ScaleCard({ scale }: { scale: 'likelihood' | 'impact' }) {
       {ratingSteps.map((step) => {
         const name = `step${step}` as const;
         return (
-          <View key={step} className="flex-row items-start gap-3">
+          <View key={step} className="flex-row items-start gap-3 border-t border-line pb-1 pt-3">
             <View className="mt-7 min-h-10 min-w-10 items-center justify-center rounded-xl bg-accent-tint">
               <Text variant="heading" color="accent">
                 {step}

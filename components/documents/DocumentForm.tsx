@@ -51,10 +51,12 @@ export function DocumentForm() {
         <FolderField />
         <Field name="kind" />
       </Columns>
-      <Columns minWidth={190}>
-        <Field name="version" />
+      <Columns>
         <Field name="ownerId" />
-        <Field name="reviewDate" />
+        <Columns minWidth={155}>
+          <Field name="version" />
+          <Field name="reviewDate" />
+        </Columns>
       </Columns>
       <Field name="attachments" />
       <AddressField />

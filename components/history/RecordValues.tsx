@@ -2,9 +2,10 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { FileList } from '@/components/workbench/files/FileList';
-import { useWording } from '@/context/appearance';
+import { useTextScale, useWording } from '@/context/appearance';
 import { shownFieldsOf } from '@/domain/frameworks/chosen';
 import { pastValueInWords } from '@/domain/history/differences';
+import type { NamedField } from '@/domain/records/descriptions';
 import type { StoredFile } from '@/domain/records/files';
 import { type Kind, valueAt } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
@@ -16,6 +17,9 @@ const shortValue = 40;
 export function RecordValues({ kind, values }: { kind: Kind; values: object }) {
   const wording = useWording();
   const { records } = useIsms();
+  const textScale = useTextScale();
+  const asBullets = (field: NamedField, rows: object[]) =>
+    rows.map((row) => `• ${pastValueInWords(field, [row], wording, records)}`).join('\n');
   return (
     <View className="flex-row flex-wrap gap-4">
       {shownFieldsOf(kind, records).map((field) => {
@@ -30,6 +34,7 @@ export function RecordValues({ kind, values }: { kind: Kind; values: object }) {
             role="group"
             aria-label={label}
             className={isShort ? 'shrink grow basis-[45%] gap-0.5' : 'w-full gap-0.5'}
+            style={isShort && { minWidth: 160 * textScale }}
           >
             <Text variant="caption">{label}</Text>
             {field.type === 'files' ? (
@@ -37,7 +42,7 @@ export function RecordValues({ kind, values }: { kind: Kind; values: object }) {
                 <FileList files={value as StoredFile[]} />
               </View>
             ) : (
-              <Text selectable>{words}</Text>
+              <Text selectable>{field.type === 'rows' ? asBullets(field, value as object[]) : words}</Text>
             )}
           </View>
         );

@@ -79,12 +79,10 @@ export function Reporting() {
 
   return (
     <>
-      <View className="gap-1">
-        <Field name="regimes" />
-        <Text variant="caption" className="px-1">
-          {t('incidents.statutes', { date: date(statutesAsOf) })} {t('incidents.recordsOnly')}
-        </Text>
-      </View>
+      <Field
+        name="regimes"
+        note={`${t('incidents.statutes', { date: date(statutesAsOf) })} ${t('incidents.recordsOnly')}`}
+      />
       {personalData === true && !regimes.some((regime) => personalDataRegimes.includes(regime)) && (
         <Notice text={t('incidents.considerDataProtection')} />
       )}

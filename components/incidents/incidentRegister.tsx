@@ -17,14 +17,20 @@ import { Reporting } from './Reporting';
 
 const { Field } = formFor('incidents');
 
-function IncidentStatus({ record: { status } }: RecordProps<'incidents'>) {
+function IncidentStatus({ record }: RecordProps<'incidents'>) {
   const { t } = useWording();
-  return <Tag tone={status === 'open' ? 'info' : 'success'} label={t(`incidents.statuses.${status}`)} />;
+  const { status } = record;
+  const [next] = outstandingOf(record);
+  return (
+    <>
+      <Tag tone={status === 'open' ? 'info' : 'success'} label={t(`incidents.statuses.${status}`)} />
+      {next && <Countdown deadline={next} />}
+    </>
+  );
 }
 
 function IncidentRow({ record }: RecordProps<'incidents'>) {
   const { instant } = useWording();
-  const [next] = outstandingOf(record);
   return (
     <RowText
       title={record.title}
@@ -32,7 +38,6 @@ function IncidentRow({ record }: RecordProps<'incidents'>) {
       personId={record.ownerId}
     >
       <IncidentStatus record={record} />
-      {next && <Countdown deadline={next} />}
     </RowText>
   );
 }

@@ -40,7 +40,9 @@ function MeasureRow({ record }: RecordProps<'measures'>) {
   );
 }
 
-function MeasureForm() {
+function MeasureForm({ record }: Partial<RecordProps<'measures'>>) {
+  const { t } = useWording();
+  const recurrence = <Field name="recurrence" note={t('measures.recurrenceNote')} />;
   const { status } = useValues('status');
   return (
     <>
@@ -53,11 +55,12 @@ function MeasureForm() {
         <Field name="status" />
         {status === 'done' && <Field name="completedOn" />}
       </Columns>
+      {record?.recurrence ? recurrence : null}
       <Backlinks kind="risks" field="measureIds" />
       <Field name="controlIds" />
       <Field name="description" />
       <More>
-        <Field name="recurrence" />
+        {!record?.recurrence && recurrence}
         <Field name="ref" />
       </More>
     </>

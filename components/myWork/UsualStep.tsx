@@ -6,7 +6,7 @@ import { SignatureSheet } from '@/components/risks/SignatureSheet';
 import { Button } from '@/components/ui/Button';
 import { useShowDialog } from '@/components/ui/DialogHost';
 import { Icon } from '@/components/ui/Icon';
-import { useTextScale, useWidth, useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { monthsLater } from '@/domain/calendar';
 import type { Task } from '@/domain/myWork/task';
 import { mayAdd, mayEdit } from '@/domain/permissions/grants';
@@ -31,7 +31,6 @@ export function UsualStep({ task, title }: { task: Task; title: string }) {
   const write = useWrite();
   const showDialog = useShowDialog();
   const isDesk = useWidth() === 'desk';
-  const textScale = useTextScale();
   const mayChange = task.entry !== undefined && mayEdit(actor, task.entry, records);
 
   const button = (label: TextKey, onPress: () => unknown, isAllowed = mayChange) => (
@@ -40,19 +39,21 @@ export function UsualStep({ task, title }: { task: Task; title: string }) {
       name={`${t(label)}: ${title}`}
       disabled={!isAllowed}
       onPress={onPress}
-      className={clsx(isDesk ? 'min-w-[7.5rem]' : textScale === 1 && '!max-w-32')}
+      className={clsx('my-3', isDesk && 'min-w-[7.5rem]')}
     />
   );
   const sheetButton = (label: TextKey, sheet: Parameters<typeof showDialog>[0], isAllowed?: boolean) =>
     button(label, () => showDialog(sheet), isAllowed);
   const writeButton = (label: TextKey, change: Edit, done: string) =>
     button(label, () => doubleTapTime().then(() => write([change], done, title)));
-  const doneButton = (kind: 'measures' | 'actions', id: string) =>
-    writeButton('myWork.steps.done', edit(kind, id, { status: 'done' }), t('myWork.finished'));
+  const doneButton = (kind: 'measures' | 'actions', id: string, done: TextKey = 'myWork.finished') =>
+    writeButton('myWork.steps.done', edit(kind, id, { status: 'done' }), t(done));
 
   switch (task.type) {
-    case 'measure':
-      return doneButton('measures', task.entry.record.id);
+    case 'measure': {
+      const { id, recurrence } = task.entry.record;
+      return doneButton('measures', id, recurrence ? 'myWork.finishedRound' : undefined);
+    }
     case 'action': {
       const action = task.entry.record;
       return action.kind === 'corrective' && isEmpty(action.rootCause)

@@ -38,8 +38,8 @@ export function ObjectiveLine({ record }: RecordProps<'objectives'>) {
       onPress={() => open.record({ kind: 'objectives', record })}
       className="gap-2 rounded-lg py-3"
     >
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-44">
           <Text variant="strong" numberOfLines={2}>
             {record.text}
           </Text>

@@ -50,10 +50,12 @@ function ObjectiveForm({ record }: Partial<RecordProps<'objectives'>>) {
           <Field name="unit" />
         </Columns>
       </Columns>
-      <Columns minWidth={170}>
-        <Field name="baseline" />
-        <Field name="due" />
+      <Columns>
         <Field name="ownerId" />
+        <Columns minWidth={155}>
+          <Field name="baseline" />
+          <Field name="due" />
+        </Columns>
       </Columns>
       {record && <Measurements record={record} />}
       <Field name="plan" />

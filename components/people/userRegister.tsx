@@ -47,10 +47,7 @@ function UserForm({ record }: Partial<RecordProps<'users'>>) {
     <>
       <Field name="displayName" />
       <Field name="function" />
-      <Field name="role" />
-      <Text variant="caption" className="-mt-2 px-1">
-        {t('users.roleNote')}
-      </Text>
+      <Field name="role" note={t('users.roleNote')} />
       {record && (
         <>
           <Field name="active" />

@@ -15,9 +15,11 @@ function RiskRow({ record }: RecordProps<'risks'>) {
   const { t, title } = useWording();
   const isms = useIsms();
   const asset = isms.records.get('assets', record.assetId);
+  // A risk without a title of its own goes by threat and asset, and the asset stands below.
+  const threat = record.title ? undefined : isms.records.get('threats', record.threatId);
   return (
     <RowText
-      title={title('risks', record, isms.records)}
+      title={threat?.title ?? title('risks', record, isms.records)}
       caption={[record.ref, asset?.name]}
       personId={record.ownerId}
     >

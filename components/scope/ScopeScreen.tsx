@@ -71,12 +71,16 @@ export function ScopeScreen() {
         aria-label={t('scope.many')}
         className={clsx(
           'border-line bg-surface dark:bg-canvas',
-          showsDetail ? ['w-[42%] border-r', isPhone && 'hidden'] : 'flex-1',
+          showsDetail ? ['w-[45%] border-r', isPhone && 'hidden'] : 'flex-1',
         )}
         style={showsDetail && { maxWidth: 372 * textScale }}
       >
         <View className="border-b border-line px-4 pb-2 pt-4">
-          <PageHeader title={t('scope.many')} subtitle={t('scope.versions', { count: versions.length })} />
+          <PageHeader
+            inListPane
+            title={t('scope.many')}
+            subtitle={t('scope.versions', { count: versions.length })}
+          />
           {scope && <ApprovalLine subject={scopeSubject} />}
         </View>
         {isBegun ? (

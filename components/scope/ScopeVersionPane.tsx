@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Differences } from '@/components/history/Differences';
 import { RecordValues } from '@/components/history/RecordValues';
+import { BackButton } from '@/components/ui/BackButton';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { Scroll, useGutter } from '@/components/ui/Page';
 import { Select } from '@/components/ui/Select';
 import { Tabs } from '@/components/ui/Tabs';
@@ -49,7 +49,7 @@ function Comparison({ version, others }: { version: ScopeVersion; others: readon
 
 export function ScopeVersionPane({ version, onClose }: { version: ScopeVersion; onClose: () => void }) {
   const { t } = useWording();
-  const isPhone = useWidth() === 'phone';
+  const width = useWidth();
   const [tab, setTab] = useState<'read' | 'compare'>('read');
   const { title, saved, by } = useVersionWords()(version);
   const others = scopeVersionsOf(useIsms().records).filter(({ id }) => id !== version.id);
@@ -59,10 +59,10 @@ export function ScopeVersionPane({ version, onClose }: { version: ScopeVersion; 
     <View role="region" aria-label={title} className="flex-1">
       <View className={clsx('gap-1 pt-4', useGutter())}>
         <View className="min-h-[52px] flex-row items-center gap-1">
-          {isPhone && <IconButton icon="arrow-back" color="ink" label={t('common.back')} onPress={onClose} />}
+          {width === 'phone' && <BackButton onPress={onClose} />}
           <View className="flex-1">
             <Text variant="caption">{`${saved} · ${by}`}</Text>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={width === 'desk' ? 'title' : 'heading'}>
               {title}
             </Text>
           </View>

@@ -25,10 +25,17 @@ function SaveWhenChanged() {
   );
 }
 
-function Setting<K extends 'organisation' | 'criteria'>({ kind, name }: { kind: K; name: FieldName<K> }) {
+function Setting<K extends 'organisation' | 'criteria'>({
+  kind,
+  ...field
+}: {
+  kind: K;
+  name: FieldName<K>;
+  note?: string;
+}) {
   return (
     <RecordForm kind={kind} record={useIsms().records.get(kind, kind)}>
-      <AnyField name={name} />
+      <AnyField {...field} />
       <SaveWhenChanged />
     </RecordForm>
   );
@@ -40,7 +47,7 @@ export function OrganisationSection() {
     <Card large title={t('organisation.one')}>
       <Columns>
         <Setting kind="organisation" name="name" />
-        <Setting kind="criteria" name="acceptThreshold" />
+        <Setting kind="criteria" name="acceptThreshold" note={t('criteria.thresholdNote')} />
       </Columns>
     </Card>
   );

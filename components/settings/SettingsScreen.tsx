@@ -24,7 +24,7 @@ export function SettingsScreen({ sections }: { sections: readonly ComponentType[
   return (
     <View className="flex-1 bg-canvas">
       <SettingsHeader current="settings" />
-      <Scroll className="w-full max-w-[51.25rem] !px-4">
+      <Scroll className="w-full max-w-4xl !px-4">
         {sections.map((Section, index) => (
           <Section key={index} />
         ))}

@@ -49,7 +49,7 @@ function Cells(cells: Record<Column, ReactNode>) {
       </View>
       <View className="flex-[1.6] pr-1">{cells.title}</View>
       <View style={{ width: 86 * textScale }}>{cells.applicable}</View>
-      {cells.justification && <View className="flex-1 pr-2">{cells.justification}</View>}
+      {cells.justification && <View className="flex-[1.6] pr-2">{cells.justification}</View>}
       <View className="items-start" style={{ width: 130 * textScale }}>
         {cells.status}
       </View>
@@ -64,6 +64,7 @@ function TableRow({ record, isWide }: RecordProps<'controls'> & { isWide?: boole
   const { t, number } = useWording();
   const { records } = useIsms();
   const count = records.where('measures', 'controlIds', record.id).length;
+  const answer = t(`answers.${answerOf(record.applicable)}`);
   const caption = present([
     cataloguesOf(records).length > 1 && record.catalogue,
     lacksInclusionReason(record) && t('controls.flags.noReason'),
@@ -85,8 +86,11 @@ function TableRow({ record, isWide }: RecordProps<'controls'> & { isWide?: boole
           </>
         }
         applicable={
-          <Text color={record.applicable === null ? 'accent' : 'ink'}>
-            {t(`answers.${answerOf(record.applicable)}`)}
+          <Text
+            aria-label={`${t('controls.fields.applicable')}: ${answer}`}
+            color={record.applicable === null ? 'accent' : 'ink'}
+          >
+            {answer}
           </Text>
         }
         justification={
@@ -102,7 +106,7 @@ function TableRow({ record, isWide }: RecordProps<'controls'> & { isWide?: boole
           lacksMeasure(record, records) ? (
             <Tag tone="danger" label={t('controls.table.none')} />
           ) : (
-            <Text>{count > 0 ? number(count) : '–'}</Text>
+            <Text aria-label={t('measures.count', { count })}>{count > 0 ? number(count) : '–'}</Text>
           )
         }
       />

@@ -26,13 +26,7 @@ interface OpenerProps {
 
 function Opener({ Dialog, ...button }: OpenerProps) {
   const showDialog = useShowDialog();
-  return (
-    <Button
-      {...button}
-      className="self-start"
-      onPress={() => showDialog((close) => <Dialog onClose={close} />)}
-    />
-  );
+  return <Button {...button} onPress={() => showDialog((close) => <Dialog onClose={close} />)} />;
 }
 
 function ServerMode({ sync }: { sync: Sync }) {
@@ -69,7 +63,9 @@ export function ModeSection() {
       ) : (
         <>
           <Text color="muted">{t('mode.standaloneHint')}</Text>
-          <Opener icon="cloud-outline" label={t('mode.connect')} Dialog={ConnectSheet} />
+          <ButtonRow>
+            <Opener icon="cloud-outline" label={t('mode.connect')} Dialog={ConnectSheet} />
+          </ButtonRow>
         </>
       )}
     </Card>

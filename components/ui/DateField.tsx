@@ -6,10 +6,11 @@ import { type Day, isDay } from '@/domain/calendar';
 import { IconButton } from './IconButton';
 import type { InputProps } from './Labelled';
 import { ParsedField } from './ParsedField';
+import type { TextFieldProps } from './TextField';
 
 const CalendarSheet = lazy(() => import('./CalendarSheet'));
 
-export function DateField(props: InputProps<Day | null>) {
+export function DateField(props: InputProps<Day | null> & Pick<TextFieldProps, 'ref'>) {
   const { t, date, readDate } = useWording();
   const [picking, setPicking] = useState(false);
   const day = props.value !== null && isDay(props.value) ? props.value : undefined;

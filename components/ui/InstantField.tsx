@@ -9,6 +9,7 @@ import { DateField } from './DateField';
 import { IconButton } from './IconButton';
 import { FieldError, type InputProps } from './Labelled';
 import { ParsedField } from './ParsedField';
+import type { TextFieldProps } from './TextField';
 
 /** Joins a date and a time that make no instant yet, so the form shows its error and loses neither. */
 const separator = '\t';
@@ -17,7 +18,14 @@ const partsOf = (value: string) =>
   isInstant(value) ? [dayOf(value), timeOf(value)] : value.split(separator);
 
 /** A date and a time of day, in local time. */
-export function InstantField({ label, value, onChange, error, readOnly }: InputProps<Instant | null>) {
+export function InstantField({
+  label,
+  value,
+  onChange,
+  error,
+  readOnly,
+  ref,
+}: InputProps<Instant | null> & Pick<TextFieldProps, 'ref'>) {
   const { t } = useWording();
   const { clock } = useServices();
   const textScale = useTextScale();
@@ -36,6 +44,7 @@ export function InstantField({ label, value, onChange, error, readOnly }: InputP
       <View className="flex-row flex-wrap items-end gap-2">
         <View className="shrink grow" style={{ flexBasis: 160 * textScale }}>
           <DateField
+            ref={ref}
             {...description}
             label={label}
             value={day || null}

@@ -12,6 +12,8 @@ export interface InputProps<Value> {
   label: string;
   value: Value;
   onChange: (value: Value) => void;
+  /** A line of help, or what the chosen value means. */
+  note?: string;
   error?: string;
   placeholder?: string;
   readOnly?: boolean;
@@ -40,11 +42,7 @@ export interface Description {
   accessibilityHint?: string;
 }
 
-interface Props {
-  label: string;
-  /** A line of help, or what the chosen value means. */
-  note?: string;
-  error?: string;
+interface Props extends Pick<InputProps<never>, 'label' | 'note' | 'error'> {
   children: ReactNode | ((description: Description) => ReactNode);
 }
 

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import { createContext, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
-import { useWidth, useWording } from '@/context/appearance';
+import { useWidth, useWording, type Width } from '@/context/appearance';
 import { useNavigator } from '@/context/navigator';
 import { startFocusAt } from '@/lib/keyboard/focus';
 
@@ -18,10 +18,16 @@ interface HeaderProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  inListPane?: boolean;
+}
+
+function fitsLarge(title: string, width: Width, inListPane?: boolean): boolean {
+  if (width === 'phone') return title.length <= 20;
+  return !inListPane || (width === 'desk' && title.length <= 15);
 }
 
 /** A screen's title, with the button for the drawer where that slides over. */
-export function PageHeader({ title, subtitle, actions }: HeaderProps) {
+export function PageHeader({ title, subtitle, actions, inListPane }: HeaderProps) {
   const { t } = useWording();
   const navigator = useNavigator();
   const width = useWidth();
@@ -40,7 +46,11 @@ export function PageHeader({ title, subtitle, actions }: HeaderProps) {
           </View>
         )}
         <View ref={startFocusAt} accessible className="flex-1">
-          <Text role="heading" aria-level={1} variant={/\S{12}/.test(title) ? 'heading' : 'title'}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={fitsLarge(title, width, inListPane) ? 'title' : 'heading'}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -11,7 +11,7 @@ export interface Option<Value> {
   name?: string;
 }
 
-export type ChoiceProps<Value> = InputProps<Value> & { options: readonly Option<Value>[]; note?: string };
+export type ChoiceProps<Value> = InputProps<Value> & { options: readonly Option<Value>[] };
 
 /** A row of options of which one is chosen. */
 export function Segments<Value>({

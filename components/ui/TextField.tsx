@@ -2,13 +2,13 @@ import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { largestTextScale } from '@/constants/fonts';
 import { useColors } from '@/context/appearance';
 
 import { filledBox, type InputProps, Labelled } from './Labelled';
 
 export type TextFieldProps = InputProps<string> &
   Omit<TextInputProps, 'onChange' | 'value'> & {
-    note?: string;
     /** An icon button inside the field's end. */
     trailing?: ReactNode;
     ref?: Ref<TextInput>;
@@ -25,6 +25,7 @@ export function TextField({ label, note, error, onChange, trailing, ...input }: 
             aria-invalid={error !== undefined}
             placeholderTextColor={colors.faint}
             textAlignVertical={input.multiline ? 'top' : 'center'}
+            maxFontSizeMultiplier={largestTextScale}
             onChangeText={onChange}
             className={clsx(
               filledBox(error),

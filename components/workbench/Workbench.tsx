@@ -28,7 +28,7 @@ export function Workbench<K extends RegisterKind>({ register }: { register: Regi
       <View
         className={clsx(
           'border-line bg-surface dark:bg-canvas',
-          listLeads ? 'flex-1' : 'w-[42%]',
+          listLeads ? 'flex-1' : 'w-[45%]',
           showsDetail && (isPhone ? 'hidden' : 'border-r'),
         )}
         style={!listLeads && { maxWidth: 372 * textScale }}

@@ -33,7 +33,7 @@ function GapLine({ gap, onShow }: { gap: Gap } & Pick<Props, 'onShow'>) {
   }
 
   return (
-    <Tap onPress={seeTo} className="min-h-11 flex-row items-center gap-2.5 rounded-xl px-3 py-1">
+    <Tap onPress={seeTo} className="min-h-11 flex-row items-center gap-2.5 rounded-xl px-3 py-2">
       <Icon name="ellipse-outline" size={16} color="faint" />
       <Text variant="label" className="flex-1">
         {t(`workflow.needs.${gap.name}`)}

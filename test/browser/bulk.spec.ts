@@ -16,7 +16,7 @@ test('93 controls are decided in one step, with one justification, and that can 
   await app.press('Applicable', app.dialog);
   await app.choose('Applicable', 'No');
   await expect(app.dialog).toContainText('93 records will be left as they are');
-  await expect(app.button('Change 0 records')).toBeDisabled();
+  await expect(app.button('Change')).toBeDisabled();
 
   await app.fill('Justification', 'We build no software');
   await app.press('Change 93 records');

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
+import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -60,7 +61,7 @@ export function Checklist({ asset, onClose }: { asset: Asset; onClose: () => voi
     <View role="region" aria-label={t('frameworks.grundschutz.requirements')} className="flex-1">
       <View className="gap-2 border-b border-line px-4 pb-2 pt-4">
         <View className="min-h-[52px] flex-row items-center gap-1">
-          {isPhone && <IconButton icon="arrow-back" color="ink" label={t('common.back')} onPress={onClose} />}
+          {isPhone && <BackButton onPress={onClose} />}
           <View className="flex-1">
             <Text role="heading" variant="heading" numberOfLines={2}>
               {asset.name}

@@ -49,7 +49,11 @@ export function TargetList({
   return (
     <View role="region" aria-label={t('frameworks.grundschutz.targets')} className="flex-1">
       <View className="gap-2 border-b border-line px-4 pb-2 pt-4">
-        <PageHeader title={t('requirementChecks.many')} />
+        <PageHeader
+          inListPane
+          title={t('requirementChecks.many')}
+          subtitle={t('assets.count', { count: assets.length })}
+        />
         <SearchField label={t('assets.search')} value={query} onChange={setQuery} />
       </View>
       {assets.length > 0 ? (

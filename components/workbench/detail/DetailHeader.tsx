@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { BackButton } from '@/components/ui/BackButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useWidth, useWording } from '@/context/appearance';
@@ -59,11 +60,7 @@ export function DetailHeader({ entry, newTitle, closable, onClose }: DetailHeade
   useShortcut(onClose && 'Escape', () => onClose?.());
   return (
     <View className="min-h-[52px] flex-row items-center gap-1">
-      {onClose && isPhone && (
-        <View className="-ml-2">
-          <IconButton icon="arrow-back" color="ink" label={t('common.back')} onPress={onClose} />
-        </View>
-      )}
+      {onClose && isPhone && <BackButton onPress={onClose} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         {entry ? (
           <RecordHeading entry={entry} isSidePane={closable} />

@@ -29,10 +29,11 @@ export function useField(name: string) {
 interface Props<Name> extends PickerOptions {
   name: Name;
   label?: string;
+  note?: string;
 }
 
 /** One field of the form's record, drawn as its description says. */
-export const AnyField = memo(function AnyField({ name, label, ...picker }: Props<string>) {
+export const AnyField = memo(function AnyField({ name, label, note, ...picker }: Props<string>) {
   const { kind } = useEditor();
   const input = useField(name);
   return (
@@ -42,6 +43,7 @@ export const AnyField = memo(function AnyField({ name, label, ...picker }: Props
       picker={picker}
       {...input}
       label={label ?? input.label}
+      note={note}
     />
   );
 });

@@ -4,12 +4,14 @@ import { Chip } from '@/components/ui/Chip';
 import { type InputProps, Labelled } from '@/components/ui/Labelled';
 import { Segments } from '@/components/ui/Segments';
 import { Select } from '@/components/ui/Select';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { toggled } from '@/domain/collections';
 import type { Field } from '@/domain/records/fields';
 import { answerOf } from '@/domain/wording/values';
 
 const mostSegments = 4;
+/** As many as stand in one row on a phone. */
+const mostLetters = 36;
 
 type Props<Value> = InputProps<Value> & { field: Extract<Field, { options: unknown }> };
 
@@ -17,7 +19,8 @@ export function ChoiceInput({ field, ...input }: Props<string | null>) {
   const { t, option } = useWording();
   const options = field.options.map((value) => ({ value, label: option(field.labels, value) }));
   const clearable = field.blank === null;
-  if (options.length > mostSegments) {
+  const wouldWrap = useWidth() !== 'desk' && options.map(({ label }) => label).join('').length > mostLetters;
+  if (options.length > mostSegments || wouldWrap) {
     return (
       <Select
         {...input}
@@ -34,12 +37,20 @@ export function ChoiceInput({ field, ...input }: Props<string | null>) {
   );
 }
 
-export function ChoicesInput({ field, label, error, value, onChange, readOnly }: Props<readonly string[]>) {
+export function ChoicesInput({
+  field,
+  label,
+  note,
+  error,
+  value,
+  onChange,
+  readOnly,
+}: Props<readonly string[]>) {
   const { option } = useWording();
   const toggle = (chosen: string) =>
     onChange(field.options.filter((each) => toggled(value, chosen).includes(each)));
   return (
-    <Labelled label={label} error={error}>
+    <Labelled label={label} note={note} error={error}>
       {(description) => (
         <View role="group" aria-label={label} {...description} className="flex-row flex-wrap gap-x-1.5">
           {field.options.map((each) => (

@@ -53,11 +53,11 @@ export function FieldInput({ kind, field, picker, inputRef, ...untyped }: Props)
     case 'text':
       return <TextField {...input} ref={inputRef} multiline={field.type === 'text'} />;
     case 'number':
-      return <NumberField {...input} />;
+      return <NumberField {...input} ref={inputRef} />;
     case 'date':
-      return <DateField {...input} />;
+      return <DateField {...input} ref={inputRef} />;
     case 'instant':
-      return <InstantField {...input} />;
+      return <InstantField {...input} ref={inputRef} />;
     case 'flag':
       return <Checkbox {...input} />;
     case 'answer':

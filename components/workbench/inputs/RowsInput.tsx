@@ -43,7 +43,12 @@ export function RowsInput({
     >
       {rows.length === 0 && placeholder ? <Text variant="caption">{placeholder}</Text> : null}
       {rows.map((row, index) => (
-        <View key={index} role="group" aria-label={rowName(index)} className="flex-row items-start gap-1">
+        <View
+          key={index}
+          role="group"
+          aria-label={rowName(index)}
+          className="flex-row items-start gap-1 border-t border-line pb-1 pt-3"
+        >
           <View className="flex-1">
             <Columns minWidth={180}>
               {renderRow(row, (changed) =>

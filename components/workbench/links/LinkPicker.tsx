@@ -58,13 +58,14 @@ export function LinkPicker({
   const [cursor, setCursor] = useState(0);
 
   const found = useMemo(() => linkCandidates(targets, query, records), [targets, query, records]);
-  // The present choice leads the list, or the cursor would make another record look chosen.
-  const leadingId = multiple || query ? undefined : chosen[0];
+  // What was chosen on opening leads the list. Later picks keep their place, so that no row moves under the finger.
+  const [leadingIds] = useState(() => new Set(chosen));
   const shown = useMemo(() => {
     const offered = offers ? found.filter(offers) : found;
-    const leading = offered.find((entry) => keyOf(entry) === leadingId);
-    return leading ? [leading, ...offered.filter((entry) => entry !== leading)] : offered;
-  }, [found, offers, leadingId]);
+    if (query || leadingIds.size === 0) return offered;
+    const leads = (entry: Entry) => leadingIds.has(keyOf(entry));
+    return [...offered.filter(leads), ...offered.filter((entry) => !leads(entry))];
+  }, [found, offers, query, leadingIds]);
   const onlyKind = targets !== 'any' && targets.length === 1 ? targets[0] : undefined;
   const typed = query.trim();
   const exists = shown

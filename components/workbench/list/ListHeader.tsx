@@ -36,6 +36,7 @@ export function ListHeader<K extends RegisterKind>({
 
   return (
     <PageHeader
+      inListPane={isNarrow || !register.wide}
       title={t(register.title ?? `${kind}.many`)}
       subtitle={present([
         shownCount === total
