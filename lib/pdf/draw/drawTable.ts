@@ -1,10 +1,12 @@
 import { dequal } from 'dequal/lite';
 
+import { cached } from '@/domain/collections';
 import type { Cell, Table } from '@/domain/reports/model';
-import { printedTable } from '@/domain/reports/printed';
+import { printedTable, type Run } from '@/domain/reports/printed';
 import type { Wording } from '@/domain/wording/wording';
 
 import { cellPadding, colors } from '../theme';
+import type { Line } from './Canvas';
 import { placeColumns } from './columns';
 import { type Flow, heightOf, keptTogether } from './Flow';
 
@@ -12,21 +14,28 @@ const rowsBetweenPauses = 250;
 /** No more rows than this fit in the height that is kept together. */
 const rowsOfShortTable = 6;
 
+/** Names, dates and statuses recur down a column, so each is set once. */
+function setterFor(flow: Flow, room: number) {
+  const known = new Map<string, Line[]>();
+  return ({ text, style, tone }: Run) =>
+    cached(known, `${style} ${tone} ${text}`, () => flow.lines(text, style, room, tone));
+}
+
 export async function drawTable(flow: Flow, table: Table, wording: Wording): Promise<void> {
   const { rows, groupColumns = 0 } = table;
   if (rows.length === 0) return flow.write(wording.t('reports.noEntries'), 'label');
   const printed = printedTable(table, wording);
-  const columns = placeColumns(flow, printed, table);
+  const columns = placeColumns(flow, printed, table).map((column) => ({
+    ...column,
+    set: setterFor(flow, column.room),
+  }));
   const header = columns.map(({ label, x, room }) => ({ x, lines: flow.lines(label, 'header', room) }));
   const headerHeight = heightOf(header) + 2 * cellPadding.y;
   const continued = flow.section && wording.t('reports.continued', { section: flow.section });
 
   const stacksOf = (row: readonly Cell[], from = 0) => {
     const cells = printed.cellsOf(row).slice(from);
-    return columns.slice(from).map(({ x, room }, at) => ({
-      x,
-      lines: cells[at]?.flatMap(({ text, style, tone }) => flow.lines(text, style, room, tone)) ?? [],
-    }));
+    return columns.slice(from).map(({ x, set }, at) => ({ x, lines: cells[at]?.flatMap(set) ?? [] }));
   };
   const heightOfRows = (some: typeof rows) =>
     some.reduce((sum, row) => sum + flow.startOf(stacksOf(row), cellPadding.y), 0);
