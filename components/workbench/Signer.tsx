@@ -18,7 +18,7 @@ export function Signer({ signature, when }: { signature: Signature; when: string
         <Text variant="caption">
           {present([
             t(`users.roles.${signerRole}`),
-            when.replaceAll(' ', '\u00A0'),
+            when,
             recordedBeforeMove && t('fields.recordedBeforeMove'),
           ]).join(' · ')}
         </Text>

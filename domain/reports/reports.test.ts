@@ -163,7 +163,7 @@ test('an objective shows its progress and trend', () => {
       'Target value': 5,
       'Latest value': 10,
       Unit: '%',
-      Progress: '67 %',
+      Progress: '67 % reached',
       Trend: 'Improving',
     },
   ]);
