@@ -103,3 +103,27 @@ test('a closed drawer is out of reach, and an open one works by key', async ({ a
   for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Guided workflow');
 });
+
+test('the search of everything shows its later matches to the arrows and to scrolling', async ({
+  app,
+  page,
+}) => {
+  const scenario = new Scenario();
+  for (let number = 10; number < 50; number++) scenario.add('threats', { title: `Flood ${number}` });
+  const match = (number: number) => app.dialog.getByRole('button', { name: `Flood ${number}` });
+  await app.start(scenario);
+  await page.keyboard.press('Control+k');
+  await app.dialog.getByRole('searchbox').fill('floo');
+  await match(12).hover();
+  await page.mouse.wheel(0, 5_000);
+  await expect(match(48)).toBeInViewport();
+
+  await page.keyboard.type('d');
+  await expect(match(10)).toBeInViewport();
+  for (let step = 0; step < 25; step++) await page.keyboard.press('ArrowDown');
+  await expect(match(35)).toBeInViewport({ ratio: 1 });
+  for (let step = 0; step < 20; step++) await page.keyboard.press('ArrowUp');
+  await expect(match(15)).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Enter');
+  await expect(app.field('Title')).toHaveValue('Flood 15');
+});
