@@ -8,7 +8,7 @@ const margin = 40;
 
 /** The on-screen keyboard shrinks the page. This then scrolls the focused field back into what is left. */
 export function FormScroll(props: ScrollViewProps) {
-  const [refs, reveal] = useReveal();
+  const { scroll, content, reveal } = useReveal();
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
@@ -17,5 +17,5 @@ export function FormScroll(props: ScrollViewProps) {
     return () => subscription.remove();
   }, [reveal]);
 
-  return <ScrollView {...refs} keyboardShouldPersistTaps="handled" {...props} />;
+  return <ScrollView ref={scroll} innerViewRef={content} keyboardShouldPersistTaps="handled" {...props} />;
 }

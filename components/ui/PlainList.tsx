@@ -20,7 +20,7 @@ const firstRows = 11;
 
 /** For a few dozen rows in a sheet, where it is twice as quick as a `VirtualList`. Scrolling draws the rest. */
 export function PlainList<Item>({ items, renderItem, rowHeight, endSpace, cursor, query }: Props<Item>) {
-  const [{ ref, innerViewRef }, reveal] = useReveal();
+  const { scroll, content, reveal } = useReveal();
   const marked = useRef<View>(null);
   const isScrolled = useRef(false);
   const [wholeFor, setWholeFor] = useState<string>();
@@ -28,13 +28,12 @@ export function PlainList<Item>({ items, renderItem, rowHeight, endSpace, cursor
 
   useEffect(() => {
     if (cursor > 0) reveal(marked.current, endSpace);
-    else if (isScrolled.current) ref.current?.scrollTo({ y: 0, animated: false });
-  }, [cursor, query, endSpace, ref, reveal]);
+    else if (isScrolled.current) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [cursor, query, endSpace, scroll, reveal]);
 
   return (
     <ScrollView
-      ref={ref}
-      innerViewRef={innerViewRef}
+      ref={scroll}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
@@ -42,7 +41,11 @@ export function PlainList<Item>({ items, renderItem, rowHeight, endSpace, cursor
         if (isScrolled.current) setWholeFor(query);
       }}
     >
-      <View role="list" style={{ paddingBottom: (items.length - shown.length) * rowHeight + endSpace }}>
+      <View
+        ref={content}
+        role="list"
+        style={{ paddingBottom: (items.length - shown.length) * rowHeight + endSpace }}
+      >
         {shown.map((item, index) => (
           <View
             key={index}

@@ -1,19 +1,19 @@
 import { type RefObject, useCallback, useRef } from 'react';
 import type { HostInstance, ScrollView, View } from 'react-native';
 
-/** The refs for a `ScrollView`, and a way to scroll it just far enough to show something inside it. */
+/** Refs for a `ScrollView` and its content, and a way to scroll just far enough to show a part of that. */
 export function useReveal() {
-  const ref = useRef<ScrollView>(null);
-  const innerViewRef = useRef<View>(null) as RefObject<View>;
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null) as RefObject<View>;
 
-  const reveal = useCallback((part: HostInstance | null, marginBelow = 0) => {
-    const frame = ref.current?.getNativeScrollRef()?.getBoundingClientRect();
-    if (!part || !frame || !innerViewRef.current.contains(part)) return;
+  const reveal = useCallback((part: HostInstance | null, marginBelow: number) => {
+    const frame = scroll.current?.getNativeScrollRef()?.getBoundingClientRect();
+    if (!part || !frame || !content.current.contains(part)) return;
     const { top, bottom } = part.getBoundingClientRect();
     const hidden = Math.max(bottom + marginBelow - frame.bottom, 0) || Math.min(top - frame.top, 0);
-    const scrolled = frame.top - innerViewRef.current.getBoundingClientRect().top;
-    if (hidden !== 0) ref.current?.scrollTo({ y: scrolled + hidden, animated: false });
+    const scrolled = frame.top - content.current.getBoundingClientRect().top;
+    if (hidden !== 0) scroll.current?.scrollTo({ y: scrolled + hidden, animated: false });
   }, []);
 
-  return [{ ref, innerViewRef }, reveal] as const;
+  return { scroll, content, reveal };
 }
