@@ -58,7 +58,7 @@ const objectOf = (fields: Fields) =>
 
 function distinctItems(isItem: (item: unknown) => boolean) {
   const areGood = (items: unknown) =>
-    Array.isArray(items) && items.every(isItem) && new Set(items).size === items.length;
+    Array.isArray(items) && items.every(isItem) && (items.length < 2 || new Set(items).size === items.length);
   return yup.array().defined().max(fieldLimits.links, 'tooMany').test(satisfying('invalid', areGood));
 }
 

@@ -60,7 +60,8 @@ export function parseRecord<K extends Kind>(kind: K, data: unknown, stamp = data
   if (typeof data !== 'object' || data === null) return { problem: { code: 'invalid' } };
   const given = data as AnyValues;
   const record = blankRecord(kind);
-  for (const { name } of fieldsOf(kind)) if (given[name] !== undefined) record[name] = given[name];
+  for (const name in given)
+    if (given[name] !== undefined && Object.hasOwn(record, name)) record[name] = given[name];
   for (const [name, isValid] of stampChecks) {
     record[name] = (stamp as AnyValues)[name];
     if (!isValid(record[name])) return { problem: { field: name, code: 'invalid' } };

@@ -1,5 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { JSONParser } from '@streamparser/json';
+import { JSONParser, TokenType } from '@streamparser/json';
 
 import { backupFormat, backupVersion, partBytes } from '@/domain/backup/format';
 import { Failure } from '@/domain/failure';
@@ -13,15 +13,12 @@ const [newline, openingBrace, closingBrace] = [0x0a, 0x7b, 0x7d];
 const runBytes = 32 * 1024;
 const decoder = new TextDecoder('utf-8', { fatal: true });
 
-/** The end of the first line, or of a run of lines that each begin with an object. Zero if no line is complete. */
-function endOfRun(bytes: Uint8Array): number {
-  let end = bytes.indexOf(newline) + 1;
-  while (bytes[0] === openingBrace && bytes[end] === openingBrace && end < runBytes) {
-    const next = bytes.indexOf(newline, end) + 1;
-    if (next === 0) break;
-    end = next;
+/** Cuts whole lines into runs that are longer than `least`, except for the last. */
+function* runsOf(lines: Uint8Array, least: number) {
+  for (let start = 0, end; start < lines.length; start = end) {
+    end = lines.indexOf(newline, start + least) + 1 || lines.length;
+    yield lines.subarray(start, end);
   }
-  return end;
 }
 
 /** The objects that fill some lines, and what follows the last. */
@@ -45,9 +42,12 @@ export class ItemParser {
   private last: Place = { section: 'workspace', key: 'id' };
   private openLine = new Uint8Array();
   private isInsideLine = false;
+  private depth = 0;
 
   constructor() {
-    this.parser.onToken = () => {
+    this.parser.onToken = ({ token }) => {
+      if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) this.depth += 1;
+      if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) this.depth -= 1;
       if ((this.sinceLast.tokens += 1) > limits.itemTokens) throw this.refusal();
     };
     this.parser.onValue = ({ key = '', value, stack }) => {
@@ -61,11 +61,12 @@ export class ItemParser {
 
   /** Answers with the items that have become complete. */
   write(bytes: Uint8Array, isLast = false): Item[] {
-    let rest = concatBytes(this.openLine, bytes);
+    const joined = concatBytes(this.openLine, bytes);
+    const end = joined.lastIndexOf(newline) + 1;
+    const rest = joined.subarray(end);
     this.sinceLast.bytes += bytes.length;
     try {
-      for (let end; (end = endOfRun(rest)) > 0; rest = rest.subarray(end))
-        this.writeLines(rest.subarray(0, end));
+      for (const run of runsOf(joined.subarray(0, end), runBytes)) this.writeLines(run);
       const mayWait = !isLast && this.isSupported && rest.length < limits.lineBytes;
       if (!mayWait) this.parser.write(rest);
       this.isInsideLine ||= !mayWait;
@@ -85,11 +86,19 @@ export class ItemParser {
     return items;
   }
 
-  /** An item usually fills a line. `JSON.parse` is several times quicker, so the stream only finds its place. */
   private writeLines(lines: Uint8Array): void {
-    const whole = this.isSupported && !this.isInsideLine && objectsIn(lines);
-    this.isInsideLine = false;
-    if (!whole) return this.parser.write(lines);
+    if (this.takeWhole(lines)) return;
+    for (const line of runsOf(lines, 0)) {
+      if (!this.takeWhole(line)) this.parser.write(line);
+      this.isInsideLine = false;
+    }
+  }
+
+  /** An item usually fills a line. `JSON.parse` is several times quicker, so the stream only finds its place. */
+  private takeWhole(lines: Uint8Array): boolean {
+    const isBetweenItems = this.depth === 2 && !this.isInsideLine;
+    const whole = this.isSupported && isBetweenItems && objectsIn(lines);
+    if (!whole) return false;
     const position = this.items.length;
     this.parser.write(whole.values.map(() => '{}').join());
     whole.values.forEach((value, index) => {
@@ -98,6 +107,7 @@ export class ItemParser {
       item.value = value;
     });
     this.parser.write(whole.ending);
+    return true;
   }
 
   private get isSupported(): boolean {

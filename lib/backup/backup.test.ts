@@ -28,6 +28,7 @@ test('a backup is plain JSON, and brings back every record, the history and the 
 test.each([
   ['on one line', (text: string) => JSON.stringify(JSON.parse(text))],
   ['indented', (text: string) => JSON.stringify(JSON.parse(text), null, 2)],
+  ['with every object on a line of its own', (text: string) => text.replace(/\{[^{}]*\}/g, '\n$&\n')],
   ['by a Windows editor', (text: string) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
 ])('it reads the same once saved %s', async (_, rewrite) => {
   const { records } = await restoreInMemory(rewrite(await textOf()));

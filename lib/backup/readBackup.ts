@@ -30,7 +30,7 @@ interface Target {
 }
 
 const maxRecords = 500_000;
-const historyBatch = 100_000;
+const batches = { records: 8_000, history: 100_000 };
 
 function entryIn(kind: Kind, item: Item): Entry {
   const { record, problem } = parseRecord(kind, item.value);
@@ -55,10 +55,9 @@ export async function readBackup(
 
   let storing = Promise.resolve();
 
-  /** The disk writes one batch while the next is parsed. A failure shows when that one is due. */
-  async function storeBatch(withHistory: boolean) {
-    await storing;
-    storing = storage.save(unstored.splice(0), withHistory ? history.splice(0) : []);
+  /** The disk writes while the parsing goes on. A failure shows when `storing` is next awaited. */
+  function store(...batch: Parameters<typeof storage.save>) {
+    storing = storing.then(() => storage.save(...batch));
     storing.catch(() => undefined);
   }
 
@@ -87,11 +86,13 @@ export async function readBackup(
   try {
     for await (const items of readItems(file, lock, onProgress)) {
       await take(items);
-      // Each write of history rewrites the last page of every bucket, so there are few.
-      const isHistoryDue = history.length >= (items.at(-1)?.section === 'history' ? historyBatch : 1);
-      if (isHistoryDue || unstored.length > 0) await storeBatch(isHistoryDue);
+      const section = items.at(-1)?.section;
+      if (unstored.length >= (isKind(section) ? batches.records : 1)) store(unstored.splice(0), []);
+      // The records stay in memory in any case. The history must not pile up there.
+      if (history.length >= batches.history) await storing;
+      if (history.length >= (section === 'history' ? batches.history : 1)) store([], history.splice(0));
     }
-    if (history.length > 0) await storeBatch(true);
+    if (unstored.length + history.length > 0) store(unstored, history);
   } finally {
     await storing;
   }

@@ -1,3 +1,6 @@
+import { randomBytes } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+
 import { Scenario } from '@/dev/Scenario';
 
 import type { Bergfried } from './support/Bergfried';
@@ -23,6 +26,31 @@ test('an empty register takes a file as it is, in one write that can be undone',
 
   await app.press('Undo');
   await expect(app.main.getByText('No risks yet')).toBeVisible();
+});
+
+test('a large import stores nothing while the storage is full, and everything after that', async ({
+  app,
+}) => {
+  const path = test.info().outputPath('risks.csv');
+  const rows = Array.from(
+    { length: 2_000 },
+    (_, at) => `Outage ${at};${randomBytes(1_500).toString('base64')}`,
+  );
+  await writeFile(path, ['Risk;Description', ...rows].join('\n'));
+  const browser = await app.page.context().newCDPSession(app.page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: app.origin, quotaSize: 1_000_000 });
+  await app.start(new Scenario(), '/risks');
+  await app.press('Import from a spreadsheet');
+  await chooseFile(app, path);
+  await app.press('Import 2,000 rows');
+  await expect(app.message('The device could not store the change')).toBeVisible();
+  await expect(option(app, 'New: 2,000')).toBeVisible();
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: app.origin });
+  await app.press('Import 2,000 rows');
+  await expect(app.message('2,000 risks imported')).toBeVisible();
+  await app.page.reload();
+  await expect(app.main.getByText('2,000 risks')).toBeVisible();
 });
 
 test('pasted rows wait for an answer, and a column can be assigned', async ({ app }) => {
