@@ -9,19 +9,19 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { useShowDialog } from '@/components/ui/DialogHost';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useServices, useStores } from '@/context/app';
+import { useStores } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { isUnused } from '@/domain/api/move';
 import { present } from '@/domain/collections';
 import { organisationName } from '@/domain/organisation/organisation';
 import { nameOf } from '@/domain/organisation/user';
 import { mayActAs } from '@/domain/permissions/grants';
-import type { Records } from '@/domain/records/Records';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
 import { useToast } from '@/hooks/useToast';
 import type { BackupContents } from '@/lib/backup/readBackup';
-import { openWorkspace, type WorkspaceInfo } from '@/store/openWorkspace';
+import type { WorkspaceInfo } from '@/store/openWorkspace';
+import type { MoveSource } from '@/store/sync/changeMode';
 import type { Sync } from '@/store/sync/openSync';
 
 import { inServerMode } from './inServerMode';
@@ -29,12 +29,13 @@ import { LongStepDialog } from './LongStepDialog';
 
 interface Props {
   sync: Sync;
-  source: { info: WorkspaceInfo; records: Records };
+  source: MoveSource;
   backup?: BackupContents;
   onClose: () => void;
 }
 
-function MoveDialog({ sync, source: { info, records }, backup, onClose }: Props) {
+function MoveDialog({ sync, source, backup, onClose }: Props) {
+  const { info, records } = source;
   const { t } = useWording();
   const { moveToServer } = useStores().modeChanges;
   const own = useIsms().records;
@@ -49,7 +50,7 @@ function MoveDialog({ sync, source: { info, records }, backup, onClose }: Props)
       text={t('mode.moveHint', { ...names, address: sync.session.signIn.address })}
       icon="cloud-upload-outline"
       done={t('mode.moved')}
-      run={(onProgress) => moveToServer(info, sync, { userId: isMe ? info.userId : undefined, onProgress })}
+      run={(onProgress) => moveToServer(source, sync, { userId: isMe ? info.userId : undefined, onProgress })}
       onClose={onClose}
     >
       <Text color="muted">
@@ -64,7 +65,7 @@ function MoveDialog({ sync, source: { info, records }, backup, onClose }: Props)
 /** For the officer of an organisation that has no records yet. */
 export const MoveOffer = inServerMode(function MoveOffer({ sync }) {
   const { t } = useWording();
-  const services = useServices();
+  const { readForMove } = useStores().modeChanges;
   const showDialog = useShowDialog();
   const { showError } = useToast();
   const standalone = useStore(useStores().launch, (launch) => launch.standalone);
@@ -72,9 +73,7 @@ export const MoveOffer = inServerMode(function MoveOffer({ sync }) {
   if (!mayActAs(actor, 'officer') || !isUnused(records)) return null;
 
   async function ask(info: WorkspaceInfo) {
-    const workspace = await openWorkspace(info, services);
-    await workspace.close();
-    const source = { info, records: workspace.isms.getState().records };
+    const source = await readForMove(info);
     showDialog((close) => <MoveDialog sync={sync} source={source} onClose={close} />);
   }
 

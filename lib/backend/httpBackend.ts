@@ -1,6 +1,7 @@
 import { AxiosError, type AxiosRequestConfig, create, type CreateAxiosDefaults, isAxiosError } from 'axios';
 
 import { isErrorReply } from '@/domain/api/errors';
+import { bodyOf } from '@/domain/api/json';
 import { addressOf } from '@/domain/api/routes';
 
 import { type Backend, type Connection, type OnProgress, ServerFailure } from './Backend';
@@ -32,6 +33,8 @@ export function createHttp(defaults?: CreateAxiosDefaults) {
   const http = create({
     timeout: timeoutMs,
     responseType: 'json',
+    // Bodies come ready to send. axios would parse a JSON text once more, only to check it.
+    transformRequest: [],
     // A push that met a conflict still carries its results.
     validateStatus: (status) => (status >= 200 && status < 300) || status === 409,
     // A hotel's sign-in page must fail as such, and not pass for a reply.
@@ -59,7 +62,13 @@ export function createHttp(defaults?: CreateAxiosDefaults) {
     return {
       call(route, input, params) {
         const { method, url } = addressOf(route, params);
-        return request({ method, url, ...(method === 'GET' ? { params: input } : { data: input ?? {} }) });
+        if (method === 'GET') return request({ method, url, params: input });
+        return request({
+          method,
+          url,
+          data: bodyOf(input ?? {}),
+          headers: { 'Content-Type': 'application/json' },
+        });
       },
       upload: (hash, bytes, onProgress) =>
         request({

@@ -45,26 +45,30 @@ function brokenRule<K extends Kind>(kind: K, after: RecordOf<K>, records: Record
   );
 }
 
-function verdictOn({ kind, record }: Entry, ledger: Ledger, after: Records): Verdict {
-  const isOnlyOne =
-    (ledger.rowOf(record.id)?.collection ?? kind) === kind && after.stored(kind).get(record.id) === record;
-  const fitsKind =
-    !isReservedId(kind, record.id) && (describe(kind).lifetime !== 'single' || record.id === kind);
-  if (!isOnlyOne || !fitsKind) return { field: 'id', code: 'invalid' };
-  return !record.deleted && brokenRule(kind, record, after);
+function fitsKind(kind: Kind, id: string, ledger: Ledger): boolean {
+  return (
+    (ledger.rowOf(id)?.collection ?? kind) === kind &&
+    !isReservedId(kind, id) &&
+    (describe(kind).lifetime !== 'single' || id === kind)
+  );
 }
 
 /** Adds a whole workspace, each record with its own history. People who are already there stay as they are. */
 export async function carryIn(ledger: Ledger, { records, histories }: Staged, log: Log): Promise<void> {
-  const before = ledger.records;
-  const arriving = records.filter(
-    ({ entry }) => entry.kind !== 'users' || !before.get('users', entry.record.id),
-  );
-  const after = before.with(arriving.map(({ entry }) => entry));
-  await ledger.mapWhileSaving(log, arriving, ({ entry, json }) => {
-    const { kind, record } = entry;
-    const problem = verdictOn(entry, ledger, after);
-    if (problem) throw invalid(kind, record.id, problem);
-    ledger.add(entry, histories.get(record.id) ?? [], (stamped) => restamped(json, stamped));
+  const people = new Set(ledger.records.all('users').map(({ id }) => id));
+  const arriving = records.filter(({ kind, id }) => kind !== 'users' || !people.has(id));
+  const ids = new Set<string>();
+  const arrived = await ledger.mapWhileSaving(log, arriving, ({ kind, id, json }) => {
+    if (ids.has(id) || !fitsKind(kind, id, ledger)) throw invalid(kind, id, { field: 'id', code: 'invalid' });
+    ids.add(id);
+    const entry = entryOf(kind, JSON.parse(json) as RecordOf);
+    return ledger.add(entry, histories.get(id) ?? [], (stamped) => restamped(json, stamped));
   });
+
+  // A rule may look at any other record, so the rules come last.
+  const after = ledger.records;
+  for (const { kind, record } of arrived) {
+    const problem = !record.deleted && brokenRule(kind, record, after);
+    if (problem) throw invalid(kind, record.id, problem);
+  }
 }

@@ -1,21 +1,17 @@
+import { asciiJson } from '@/domain/api/json';
 import type { MovePart } from '@/domain/api/move';
 import { addToGroup } from '@/domain/collections';
 import { isKind } from '@/domain/records/descriptions';
-import { type Entry, entryOf, type RecordOf } from '@/domain/records/types';
+import type { Kind, RecordOf } from '@/domain/records/types';
 
 // A part waits as lines of kind, id and JSON, so that the log takes that JSON without writing it anew.
 // None of the three can hold a tab or a line break. A line without a kind is an entry of the history.
 
 export interface Staged {
-  records: { entry: Entry; json: string }[];
+  records: { kind: Kind; id: string; json: string }[];
   /** By record, oldest first, as JSON. */
   histories: Map<string, string[]>;
 }
-
-const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-
-/** One curly quote would double a whole part in memory, and make it several times slower to decode. */
-const asciiJson = (item: object) => JSON.stringify(item).replace(/[^ -~]/g, escaped);
 
 const lineOf = (kind: string, item: { id: string }) => `${kind}\t${item.id}\t${asciiJson(item)}`;
 
@@ -27,11 +23,13 @@ export const linesOf = ({ records, history }: MovePart): string =>
 
 export function stagedIn(parts: readonly string[]): Staged {
   const staged: Staged = { records: [], histories: new Map() };
-  for (const line of parts.flatMap((lines) => lines.split('\n'))) {
-    const [kind, id, json] = line.split('\t');
-    if (!id || !json) continue;
-    if (isKind(kind)) staged.records.push({ entry: entryOf(kind, JSON.parse(json) as RecordOf), json });
-    else addToGroup(staged.histories, id, json);
+  for (const lines of parts) {
+    for (const line of lines.split('\n')) {
+      const [kind, id, json] = line.split('\t');
+      if (!id || !json) continue;
+      if (isKind(kind)) staged.records.push({ kind, id, json });
+      else addToGroup(staged.histories, id, json);
+    }
   }
   return staged;
 }

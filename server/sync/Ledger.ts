@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { asciiJson } from '@/domain/api/json';
 import type { Row } from '@/domain/api/sync';
 import { dayOf, type Instant } from '@/domain/calendar';
 import { cached } from '@/domain/collections';
@@ -15,8 +16,8 @@ import type { Tip, Version } from '../storage/model';
 import type { Log } from '../storage/Store';
 import { WorkingTable } from './WorkingTable';
 
-/** Few enough to go into the socket at once, and to let other calls take their turn in between. */
-const batchLength = 500;
+/** Few enough that other calls take their turn in between, and that a push hardly waits for its last batch. */
+const batchLength = 200;
 
 export interface Sources {
   now: () => Date;
@@ -89,7 +90,7 @@ export class Ledger {
     { kind, record }: Entry,
     history: readonly string[],
     changeId: string | null,
-    json = JSON.stringify(record),
+    json = asciiJson(record),
   ): Version {
     const { id } = record;
     const { stamp, rev } = this.advance({ collection: kind, id, rev: this.sources.newId(), data: record });
@@ -102,10 +103,11 @@ export class Ledger {
   }
 
   /** Stamps and adds a record that has been checked. */
-  add({ kind, record }: Entry, history: readonly string[], jsonOf?: (stamped: RecordOf) => string): void {
-    const stamped = { ...record, updatedAt: this.nextStamp() };
-    this.put(kind, record.id, stamped);
-    this.append(entryOf(kind, stamped), history, null, jsonOf?.(stamped));
+  add({ kind, record }: Entry, history: readonly string[], jsonOf?: (stamped: RecordOf) => string): Entry {
+    const stamped = entryOf(kind, { ...record, updatedAt: this.nextStamp() });
+    this.put(kind, record.id, stamped.record);
+    this.append(stamped, history, null, jsonOf?.(stamped.record));
+    return stamped;
   }
 
   /** The server's own edits, with an officer's rights. The history names `by` in `role`. */

@@ -17,6 +17,7 @@ export const lastBackupKey = 'lastBackup';
 /** A backup that has been checked, and lies ready in a database of its own. */
 export interface Restore extends BackupContents {
   info: WorkspaceInfo;
+  storage: WorkspaceStorage;
   /** Makes it the device's workspace with one write, then erases the one before. */
   apply: () => Promise<void>;
   /** Does nothing once it is being applied. */
@@ -94,7 +95,7 @@ export async function prepareRestore(
       isApplied = true;
       await replaceWith(await workspaceOn(storage, restored, services), parts);
     };
-    return { ...contents, info: restored, apply, discard };
+    return { ...contents, info: restored, storage, apply, discard };
   } catch (error) {
     await discard();
     throw explained(error);

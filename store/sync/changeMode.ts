@@ -1,5 +1,6 @@
 import { filesIn, filesInHistory } from '@/domain/backup/contents';
 import type { StoredFile } from '@/domain/records/files';
+import type { Records } from '@/domain/records/Records';
 import type { OnProgress } from '@/lib/backend/Backend';
 import type { Services } from '@/lib/services';
 import type { Database } from '@/lib/storage/Database';
@@ -12,6 +13,13 @@ import { openWorkspace, type Workspace, type WorkspaceInfo } from '../openWorksp
 import { serverInfo } from '../session';
 import { moveIn, storedEntries } from './moveIn';
 import type { Sync } from './openSync';
+
+/** A workspace on this device that has been read, and that nothing writes to. */
+export interface MoveSource {
+  info: WorkspaceInfo;
+  storage: WorkspaceStorage;
+  records: Records;
+}
 
 /** Takes a workspace from standalone mode to a server, or the other way. */
 export function createModeChanges(device: Database, launch: Launch, services: Services) {
@@ -41,22 +49,30 @@ export function createModeChanges(device: Database, launch: Launch, services: Se
   }
 
   return {
+    async readForMove(info: WorkspaceInfo): Promise<MoveSource> {
+      const storage = await WorkspaceStorage.open(services.openDatabase(info.database));
+      return { info, storage, records: storage.readRecords() };
+    },
+
     /**
      * The device's standalone workspace is erased once the server has it, so that no second truth stays behind.
      * A damaged one is kept: what could not be read has not moved, and may still be rescued.
      */
-    async moveToServer(info: WorkspaceInfo, sync: Sync, options: Parameters<typeof moveIn>[2]) {
+    async moveToServer(
+      { info, storage, records }: MoveSource,
+      sync: Sync,
+      options: Parameters<typeof moveIn>[2],
+    ) {
       const { signIn } = sync.session;
       await sync.run();
-      const source = await openWorkspace(info, services);
-      const profile = await moveIn(source, sync, options).finally(source.close);
+      const source = { records, history: storage.history, blobs: services.openBlobStore(info.database) };
+      const profile = await moveIn(source, sync, options);
 
       const { resume, standalone, eraseStandalone } = launch.getState();
       await resume({ ...signIn, profile });
       if (profile.userId !== signIn.profile.userId)
         await leftovers.erase(serverInfo(signIn, services).database);
-      if (info.database === standalone?.database && source.storage.damaged.length === 0)
-        await eraseStandalone();
+      if (info.database === standalone?.database && storage.damaged.length === 0) await eraseStandalone();
     },
 
     /** Fills a database of its own first, so a copy that fails halfway changes nothing. */

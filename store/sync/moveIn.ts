@@ -9,8 +9,9 @@ import { type Entry, entryOf } from '@/domain/records/types';
 import { inBatches } from '@/domain/sync/batches';
 import { Refusal } from '@/domain/writing/edit';
 import { failedWith, type OnProgress } from '@/lib/backend/Backend';
+import type { BlobStore } from '@/lib/blobs/BlobStore';
+import type { History } from '@/lib/storage/HistoryLog';
 
-import type { Workspace } from '../openWorkspace';
 import type { Sync } from './openSync';
 
 /** Parts under way at once, so that device, server and database work side by side. */
@@ -38,12 +39,12 @@ interface MoveOptions {
 
 /** Sends a whole workspace to an empty organisation, where all of it appears at once or none. */
 export async function moveIn(
-  source: Workspace,
+  source: { records: Records; history: History; blobs: BlobStore },
   { session, blobs }: Sync,
   { userId, onProgress }: MoveOptions,
 ) {
   const { backend } = session;
-  const { records } = source.isms.getState();
+  const { records } = source;
   const pages = [];
   for await (const page of source.history.all()) pages.push(page);
   const [entries, history] = [storedEntries(records), pages.flat()];

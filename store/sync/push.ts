@@ -17,16 +17,15 @@ type Answer = [PushedChange, PushResult];
 
 const rowsIn = (answers: Answer[]) => answers.flatMap(([, result]) => ('row' in result ? [result.row] : []));
 
-const refusal = ({ change }: Parcel, reason: Problem): Answer => [
+const refusal = (change: PushedChange, reason: Problem): Answer => [
   change,
   { changeId: change.changeId, outcome: 'refused', reason },
 ];
 
-async function send(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anchor']): Promise<Answer[]> {
-  const [first] = parcels;
+async function send(parts: SyncParts, changes: PushedChange[], anchor: Cursor['anchor']): Promise<Answer[]> {
+  const [first] = changes;
   if (!first) return [];
   try {
-    const changes = parcels.map(({ change }) => change);
     const { results } = await parts.backend.call('POST /sync/push', {
       protocol,
       anchor: anchor?.rev,
@@ -41,24 +40,22 @@ async function send(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anchor'
     });
   } catch (error) {
     if (!failedWith(error, 'tooLarge')) throw error;
-    if (parcels.length === 1) return [refusal(first, { code: 'tooLargeToSend' })];
+    if (changes.length === 1) return [refusal(first, { code: 'tooLargeToSend' })];
     // A proxy may take less than the server does, and the same batch would then fail for ever.
-    const half = parcels.length >> 1;
-    const answers = await send(parts, parcels.slice(0, half), anchor);
-    return answers.concat(await send(parts, parcels.slice(half), anchorAfter(anchor, rowsIn(answers))));
+    const half = changes.length >> 1;
+    const answers = await send(parts, changes.slice(0, half), anchor);
+    return answers.concat(await send(parts, changes.slice(half), anchorAfter(anchor, rowsIn(answers))));
   }
 }
 
-async function deliver(parts: SyncParts, parcels: Parcel[], anchor: Cursor['anchor']): Promise<Answer[]> {
-  const refusedHashes = await parts.blobs.send(parcels.flatMap(({ files }) => files.map(({ hash }) => hash)));
-  const ready: Parcel[] = [];
-  const refusals: Answer[] = [];
-  for (const parcel of parcels) {
-    const file = parcel.files.find(({ hash }) => refusedHashes.has(hash));
-    if (file) refusals.push(refusal(parcel, { code: 'fileRefused', values: { name: file.name } }));
-    else ready.push(parcel);
-  }
-  return [...refusals, ...(await send(parts, ready, anchor))];
+/** Sends the files, and refuses each change with one that the server would not take. */
+async function sendFiles({ blobs }: SyncParts, parcels: Parcel[]): Promise<Map<PushedChange, PushResult>> {
+  const refusedHashes = await blobs.send(parcels.flatMap(({ files }) => files.map(({ hash }) => hash)));
+  const refusals = parcels.map(({ change, files }) => {
+    const file = files.find(({ hash }) => refusedHashes.has(hash));
+    return file && refusal(change, { code: 'fileRefused', values: { name: file.name } });
+  });
+  return new Map(present(refusals));
 }
 
 function nextRound({ replica, context }: SyncParts): Copy[] {
@@ -83,8 +80,11 @@ async function pushRound(parts: SyncParts, round: Copy[]): Promise<Answer[]> {
     return copy && answered(copy, result);
   };
   try {
-    for (const parcels of inBatches(present(round.map(parcelOf)))) {
-      const delivered = await deliver(parts, parcels, anchor);
+    const parcels = present(round.map(parcelOf));
+    for (const batch of inBatches(parcels.map(({ change }) => change))) {
+      const refused = await sendFiles(parts, parcels.splice(0, batch.length));
+      const ready = refused.size === 0 ? batch : batch.filter((change) => !refused.has(change));
+      const delivered = [...refused, ...(await send(parts, ready, anchor))];
       anchor = anchorAfter(anchor, rowsIn(delivered));
       answers.push(...delivered);
     }

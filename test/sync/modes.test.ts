@@ -24,8 +24,9 @@ async function newcomer() {
   await device.add('documents', { title: 'Policy', attachments: [policy] });
   const { info } = device.workspace;
   await device.signIn(server.logins.officer);
-  const move = () =>
-    device.stores.modeChanges.moveToServer(info, device.workspace.sync!, { userId: info.userId });
+  const { readForMove, moveToServer } = device.stores.modeChanges;
+  const move = async () =>
+    moveToServer(await readForMove(info), device.workspace.sync!, { userId: info.userId });
   return { server, device, info, id, move };
 }
 
