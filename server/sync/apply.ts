@@ -14,34 +14,36 @@ export interface Push {
   request: PushRequest;
 }
 
-/** By `changeId`. */
-type Answers = Map<string, Answer>;
+export const changesIn = (pushes: readonly Push[]) => pushes.flatMap(({ request }) => request.changes);
+
+type Budget = (answer: Answer) => Answer;
 
 /** A small push can ask for a large record a thousand times over. */
-function replyBudget() {
+function replyBudget(): Budget {
   let left = 64_000_000;
-  return (answer: Answer) => {
+  return (answer) => {
     left -= answer.result.length;
     if (left < 0) throw new ApiError('tooLarge');
     return answer;
   };
 }
 
-function unanswered(changes: readonly PushedChange[], answers: Answers): PushedChange[] {
-  const byId = groupBy(changes, ({ changeId }) => changeId);
-  return present([...byId].map(([changeId, [first]]) => !answers.has(changeId) && first));
+/** With each change once, and none that has its answer. */
+function unanswered({ caller, request }: Push, answers: ReadonlyMap<string, Answer>): Push {
+  const byId = groupBy(request.changes, ({ changeId }) => changeId);
+  const changes = present([...byId].map(([changeId, [first]]) => !answers.has(changeId) && first));
+  return { caller, request: { ...request, changes } };
 }
 
-async function judgeAll(locked: Locked, ledger: Ledger, { caller, request }: Push, answers: Answers) {
+async function judgeAll(locked: Locked, ledger: Ledger, { caller, request }: Push, spend: Budget) {
   const { userId, role } = await accountUnder(locked, caller);
-  const changes = unanswered(request.changes, answers);
+  const { changes } = request;
   const isLate = await lateEditTest(locked);
   const accounts = changes.some(({ data }) => data?.deleted) ? await locked.own.accounts() : [];
   const judge = createJudge(ledger, new Set(accounts.map((account) => account.userId)), request);
   const answerTo = (change: PushedChange) =>
     judge(change, { id: userId, role, mode: 'server', readOnly: isLate(change.data?.updatedAt) });
 
-  const spend = replyBudget();
   const firstRound = await ledger.mapWhileSaving(locked.own.log, changes, (change) => ({
     change,
     first: spend(answerTo(change)),
@@ -58,17 +60,18 @@ async function judgeAll(locked: Locked, ledger: Ledger, { caller, request }: Pus
 export async function apply(locked: Locked, pushes: readonly Push[]): Promise<Answer[][]> {
   const { log } = locked.own;
   const { known, newest, isAnchored } = await log.recall(
-    pushes.flatMap(({ request }) => request.changes.map(({ changeId }) => changeId)),
+    changesIn(pushes).map(({ changeId }) => changeId),
     present(pushes.map(({ request }) => request.anchor)),
   );
   if (!isAnchored) throw new ApiError('unknownAnchor');
-  const answers: Answers = new Map(known.map((change) => [change.changeId, firstAnswer(change)]));
-  const knownCount = answers.size;
+  const answers = new Map(known.map((change) => [change.changeId, firstAnswer(change)]));
+  const [knownCount, spend] = [answers.size, replyBudget()];
 
   async function judgeEach(ledger: Ledger) {
-    for (const push of pushes)
-      for (const answer of await judgeAll(locked, ledger, push, answers))
-        answers.set(answer.changeId, answer);
+    for (const push of pushes) {
+      const judged = await judgeAll(locked, ledger, unanswered(push, answers), spend);
+      for (const answer of judged) answers.set(answer.changeId, answer);
+    }
   }
   await locked.ledgers.open(locked, judgeEach, newest?.rev);
   await remember(log, [...answers.values()].slice(knownCount));
