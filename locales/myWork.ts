@@ -4,6 +4,7 @@ export const myWork = {
   count_one: ['1 task', '1 Aufgabe'],
   count_other: ['{{count, number}} tasks', '{{count, number}} Aufgaben'],
   empty: ['Nothing is waiting', 'Nichts zu tun'],
+  emptyDay: ['Nothing is due on this day', 'An diesem Tag ist nichts fällig'],
   emptyHint: [
     'Risks to accept, measures, actions, approvals, audits and deadlines appear here by themselves.',
     'Zu akzeptierende Risiken, Maßnahmen, Freigaben, Audits und Fristen erscheinen hier von selbst.',

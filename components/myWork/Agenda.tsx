@@ -32,7 +32,7 @@ const keyOf = (line: AgendaLine) => line.key;
 const renderLine = (line: AgendaLine) =>
   line.type === 'heading' ? <PeriodHeading period={line.key} count={line.count} /> : <TaskRow task={line} />;
 
-export function Agenda({ tasks }: { tasks: readonly Task[] }) {
+export function Agenda({ tasks, isOneDay }: { tasks: readonly Task[]; isOneDay: boolean }) {
   const { t } = useWording();
   const now = useNow();
   const lines = useMemo(() => agendaOf(tasks, now), [tasks, now]);
@@ -41,7 +41,7 @@ export function Agenda({ tasks }: { tasks: readonly Task[] }) {
       <EmptyState
         icon="checkmark-done-outline"
         tone="success"
-        title={t('myWork.empty')}
+        title={t(isOneDay ? 'myWork.emptyDay' : 'myWork.empty')}
         text={t('myWork.emptyHint')}
       />
     );

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -8,6 +8,7 @@ import { PageHeader, useGutter } from '@/components/ui/Page';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { useHasPainted } from '@/hooks/useHasPainted';
+import { rememberRow } from '@/lib/keyboard/focus';
 
 import { Agenda } from './Agenda';
 import { CalendarExport } from './CalendarExport';
@@ -22,6 +23,13 @@ export function MyWorkScreen() {
   const textScale = useTextScale();
   const view = useTasks();
   const hasPainted = useHasPainted();
+
+  // A finished task takes the focus with it. The list places its rows a frame later.
+  const moveFocusOn = useRef<() => void>(undefined);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => moveFocusOn.current?.());
+    return () => cancelAnimationFrame(frame);
+  }, [view.tasks]);
 
   const calendar = (
     <>
@@ -53,9 +61,14 @@ export function MyWorkScreen() {
         }
       />
       <View className="flex-1 flex-row gap-6">
-        <View role="region" aria-label={t('routes.myWork')} className="flex-1">
+        <View
+          role="region"
+          aria-label={t('routes.myWork')}
+          onFocus={() => (moveFocusOn.current = rememberRow())}
+          className="flex-1"
+        >
           <TaskFilters view={view} />
-          <Agenda key={view.key} tasks={view.tasks} />
+          <Agenda key={view.key} tasks={view.tasks} isOneDay={view.day !== undefined} />
         </View>
         {!isPhone && (
           <ScrollView className="grow-0" style={{ width: 326 * textScale }} contentContainerClassName="pb-4">

@@ -8,3 +8,6 @@ export function startFocusAt(heading: View | null): void {
 
 /** On a device, the system gives the focus back when a dialog closes. */
 export const rememberFocus = (): (() => void) | undefined => undefined;
+
+/** On a device, the system moves the focus on when its row goes. */
+export const rememberRow = (): (() => void) | undefined => undefined;

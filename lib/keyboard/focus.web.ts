@@ -21,3 +21,15 @@ export function rememberFocus(): () => void {
       opener.focus({ preventScroll: true });
   };
 }
+
+/** For when the focused row goes: answers with a way to give the focus to the row nearest to its place. */
+export function rememberRow(): () => void {
+  const row = document.activeElement?.closest('[role=listitem]');
+  const [list, place] = [row?.closest('[role=list]'), Number(row?.ariaPosInSet)];
+  const controlAt = (step: number) =>
+    list?.querySelector<HTMLElement>(`[aria-posinset="${place + step}"] [tabindex]`);
+  return () => {
+    if (document.activeElement === document.body)
+      [0, 1, -1, -2].map(controlAt).find(Boolean)?.focus({ preventScroll: true });
+  };
+}

@@ -127,3 +127,19 @@ test('the search of everything shows its later matches to the arrows and to scro
   await page.keyboard.press('Enter');
   await expect(app.field('Title')).toHaveValue('Flood 15');
 });
+
+test('in My work, the focus moves on to the next task when one is finished', async ({ app, page }) => {
+  const scenario = new Scenario();
+  scenario.add('measures', { title: 'Patch', due: '2027-01-04' });
+  scenario.add('actions', { text: 'Tell IT of leavers', due: '2027-01-08' });
+  scenario.add('measures', { title: 'Test the restore', due: '2027-02-01' });
+  await app.start(scenario, '/my-work');
+
+  await app.button('Done: Patch').press('Enter');
+  await expect(app.main.getByRole('link', { name: 'Tell IT of leavers' })).toBeFocused();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+  await app.fill('Root cause', 'No routine');
+  await page.keyboard.press('Control+s');
+  await expect(app.main.getByRole('link', { name: 'Test the restore' })).toBeFocused();
+});

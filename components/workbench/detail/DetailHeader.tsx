@@ -11,6 +11,7 @@ import { refOf } from '@/domain/records/titles';
 import type { Entry } from '@/domain/records/types';
 import { useIsms } from '@/hooks/useIsms';
 import { useShortcut } from '@/hooks/useShortcut';
+import { startFocusAt } from '@/lib/keyboard/focus';
 
 import { useRegister } from '../register';
 import { RecordActions } from './RecordActions';
@@ -20,7 +21,7 @@ const longTitle = 48;
 function Heading({ caption, title }: { caption: string; title: string }) {
   const isRoomy = useWidth() === 'desk' && title.length <= longTitle;
   return (
-    <View className="shrink grow basis-52">
+    <View ref={startFocusAt} accessible className="shrink grow basis-52">
       <Text variant="caption">{caption}</Text>
       <Text role="heading" variant={isRoomy ? 'title' : 'heading'} numberOfLines={3}>
         {title}
