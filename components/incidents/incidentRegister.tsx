@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { RaisedActions } from '@/components/actions/ActionLines';
 import { RaiseButton } from '@/components/actions/RaiseButton';
 import { Columns } from '@/components/ui/Columns';
@@ -22,10 +24,10 @@ function IncidentStatus({ record }: RecordProps<'incidents'>) {
   const { status } = record;
   const [next] = outstandingOf(record);
   return (
-    <>
+    <View className="shrink flex-row flex-wrap gap-1.5">
       <Tag tone={status === 'open' ? 'info' : 'success'} label={t(`incidents.statuses.${status}`)} />
       {next && <Countdown deadline={next} />}
-    </>
+    </View>
   );
 }
 
@@ -54,11 +56,11 @@ function IncidentForm() {
         <Field name="description" />
         <Field name="effect" />
       </Columns>
-      <Columns minWidth={210}>
+      <Columns>
         <Field name="ownerId" />
         <Field name="status" />
-        <Field name="personalData" />
       </Columns>
+      <Field name="personalData" />
       <Reporting />
       <Field name="assetIds" />
       <Field name="riskIds" />

@@ -51,7 +51,7 @@ const DrawerEntry = memo(function DrawerEntry({ name, active, takesFocus }: Entr
       aria-current={active ? 'page' : undefined}
       onPress={() => open.screen(name)}
       className={clsx(
-        'min-h-11 flex-row items-center gap-3 rounded-2xl pl-3.5 pr-1',
+        'min-h-11 flex-row items-center gap-2.5 rounded-2xl pl-3 pr-1',
         active ? 'bg-accent-tint' : 'web:hover:bg-field',
       )}
     >
@@ -103,7 +103,7 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
           {groups.map(({ phase, names }) => (
             <View key={names[0]} role={phase && 'group'} aria-label={phase && t(`phases.${phase}`)}>
               {phase && (
-                <Text variant="tag" color="faint" className="px-3.5 pt-1 !text-11 uppercase tracking-wider">
+                <Text variant="tag" color="faint" className="px-3 pt-1 !text-11 uppercase tracking-wider">
                   {t(`phases.${phase}`)}
                 </Text>
               )}

@@ -18,6 +18,9 @@ interface Props<K extends RegisterKind> {
   onSort: (name: string) => void;
 }
 
+/** After a longer count, the order would take a second line beside the buttons. */
+const shortCount = 13;
+
 export function ListHeader<K extends RegisterKind>({
   register,
   selection,
@@ -33,17 +36,17 @@ export function ListHeader<K extends RegisterKind>({
   const isNarrow = useWidth() === 'tablet';
   const total = useIsms().records.all(kind).length;
   const activeSort = list.sorts[sortNameOf(selection)];
+  const count =
+    shownCount === total
+      ? t(`${kind}.count`, { count: total })
+      : t('list.filtered', { shown: shownCount, total });
+  const namesOrder = shownCount > 1 && !isNarrow && (!creation || count.length <= shortCount);
 
   return (
     <PageHeader
       inListPane={isNarrow || !register.wide}
       title={t(register.title ?? `${kind}.many`)}
-      subtitle={present([
-        shownCount === total
-          ? t(`${kind}.count`, { count: total })
-          : t('list.filtered', { shown: shownCount, total }),
-        shownCount > 1 && !isNarrow && activeSort && t(activeSort.label),
-      ]).join(' · ')}
+      subtitle={present([count, namesOrder && activeSort && t(activeSort.label)]).join(' · ')}
       actions={
         <>
           <Menu
