@@ -4,6 +4,7 @@ import { groupBy, present } from '@/domain/collections';
 import type { Caller } from '../access';
 import { ApiError } from '../ApiError';
 import { lateEditTest } from '../licence';
+import type { Account } from '../storage/model';
 import { accountUnder, type Locked } from '../transactions';
 import { type Answer, firstAnswer, remember } from './answers';
 import { createJudge } from './judge';
@@ -29,14 +30,19 @@ function replyBudget(): Budget {
 }
 
 /** With each change once, and none that has its answer. */
-function unanswered({ caller, request }: Push, answers: ReadonlyMap<string, Answer>): Push {
+function unanswered(request: PushRequest, answers: ReadonlyMap<string, Answer>): PushRequest {
   const byId = groupBy(request.changes, ({ changeId }) => changeId);
   const changes = present([...byId].map(([changeId, [first]]) => !answers.has(changeId) && first));
-  return { caller, request: { ...request, changes } };
+  return { ...request, changes };
 }
 
-async function judgeAll(locked: Locked, ledger: Ledger, { caller, request }: Push, spend: Budget) {
-  const { userId, role } = await accountUnder(locked, caller);
+async function judgeAll(
+  locked: Locked,
+  ledger: Ledger,
+  { userId, role }: Account,
+  request: PushRequest,
+  spend: Budget,
+) {
   const { changes } = request;
   const isLate = await lateEditTest(locked);
   const accounts = changes.some(({ data }) => data?.deleted) ? await locked.own.accounts() : [];
@@ -59,6 +65,9 @@ async function judgeAll(locked: Locked, ledger: Ledger, { caller, request }: Pus
 /** Answers one organisation's pushes in their order, each under its own sender's name and rights. */
 export async function apply(locked: Locked, pushes: readonly Push[]): Promise<Answer[][]> {
   const { log } = locked.own;
+  const admitted = await Promise.all(
+    pushes.map(async ({ caller, request }) => ({ account: await accountUnder(locked, caller), request })),
+  );
   const { known, newest, isAnchored } = await log.recall(
     changesIn(pushes).map(({ changeId }) => changeId),
     present(pushes.map(({ request }) => request.anchor)),
@@ -68,8 +77,8 @@ export async function apply(locked: Locked, pushes: readonly Push[]): Promise<An
   const [knownCount, spend] = [answers.size, replyBudget()];
 
   async function judgeEach(ledger: Ledger) {
-    for (const push of pushes) {
-      const judged = await judgeAll(locked, ledger, unanswered(push, answers), spend);
+    for (const { account, request } of admitted) {
+      const judged = await judgeAll(locked, ledger, account, unanswered(request, answers), spend);
       for (const answer of judged) answers.set(answer.changeId, answer);
     }
   }

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 
-import type { SignedInAccount } from '../model';
+import type { Session, SignedInAccount } from '../model';
 import type { Tables } from '../Store';
+import { gathered } from './gathered';
 import { organisationTables } from './organisationTables';
 import type { Database } from './Schema';
-import { first, statement } from './statement';
+import { statement } from './statement';
 
 const accounts = (db: Database): Tables['accounts'] => ({
   async add(account) {
@@ -23,14 +24,24 @@ const accounts = (db: Database): Tables['accounts'] => ({
     db.updateTable('accounts').set(values).where('username', '=', username).execute(),
 });
 
-const accountOf = statement<SignedInAccount>(`
+const withTokens = statement<Session & SignedInAccount>(`
   select *, (select require_second_factor from organisations where id = organisation_id)
-  from accounts
-  where username = (select username from sessions where token_hash = $1 and expires_at > $2)`);
+  from sessions join accounts using (username)
+  where token_hash = any($1)`);
+
+function accountFinder(db: Database): Tables['sessions']['accountOf'] {
+  const ask = gathered((hashes: string[]) => withTokens(db, hashes));
+  return async (wanted, now) => {
+    const found = (await ask(wanted)).find(({ tokenHash }) => tokenHash === wanted);
+    if (!found) return undefined;
+    const { tokenHash: _, expiresAt, ...account } = found;
+    return expiresAt > now ? account : undefined;
+  };
+}
 
 const sessions = (db: Database): Tables['sessions'] => ({
   add: (session) => db.insertInto('sessions').values(session).execute(),
-  accountOf: (tokenHash, now) => accountOf(db, tokenHash, now).then(first),
+  accountOf: accountFinder(db),
   remove: (tokenHash) => db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute(),
   removeAll: (username, keptHash = '') =>
     db.deleteFrom('sessions').where('username', '=', username).where('tokenHash', '!=', keptHash).execute(),

@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+
+import { gathered } from './gathered';
+
+test('nobody joins a query that has begun, and a failed one stops no later one', async () => {
+  const later = [];
+  const ask = gathered(async (keys: string[]) => {
+    if (!keys.includes('first')) return keys;
+    later.push(ask('third'), ask('fourth'));
+    throw new Error(keys.join());
+  });
+  await expect(Promise.all([ask('first'), ask('second')])).rejects.toThrow(/^first,second$/);
+  expect(await Promise.all(later)).toEqual(Array(2).fill(['third', 'fourth']));
+});
