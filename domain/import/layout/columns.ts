@@ -8,24 +8,11 @@ import { isGoalWord, isNumberWord } from '../vocabulary/headers';
 import { isTotalWord, saysNothing } from '../vocabulary/values';
 import { wordsOf } from '../words';
 import { isNameOf, matchHeader } from './headerNames';
-import { type Header, headersAt, noHeader } from './headerRow';
+import { headersAt, noHeader } from './headerRow';
+import { beforeOrAfter } from './secondRating';
 import { type Column, holdsLabels, scoreByHeader, suitsByValues } from './suitability';
 
 const sampleRows = 300;
-
-/** `Si` is the initial severity, and `Sr` or `S'` the residual one. */
-const withoutMarks = (text: string) => text.replace(/['’′]$/, '').replace(/^([A-Z])_?[ir]$/, '$1');
-const isMarkedResidual = (text: string) => /^[A-Z]_?r$|['’′]$/.test(text);
-
-/** A rating that is asked for a second time is the one after treatment. Alone, `Sr` may be a serial number. */
-function amongOthers({ text, group }: Header, index: number, headers: readonly Header[]): Header {
-  const plain = withoutMarks(text);
-  const isSecond = isMarkedResidual(text)
-    ? headers.some((other) => !isMarkedResidual(other.text) && withoutMarks(other.text) === plain)
-    : headers.slice(0, index).some((other) => other.text === text && other.group === group);
-  if (isSecond) return { text: plain, group: 'residual' };
-  return { text: isMarkedResidual(text) ? text : plain, group };
-}
 
 function columnsOf(table: Table, headerRow: number): Column[] {
   const rows = table.rows.slice(headerRow + 1, headerRow + 1 + sampleRows);
@@ -33,7 +20,7 @@ function columnsOf(table: Table, headerRow: number): Column[] {
     const sample = present(rows.map((row) => textAt(row, index))).filter(
       (value) => value !== header.text && !saysNothing(value),
     );
-    return { ...amongOthers(header, index, headers), index, sample, fill: sample.length / rows.length };
+    return { ...beforeOrAfter(header, headers), index, sample, fill: sample.length / rows.length };
   });
 }
 

@@ -113,7 +113,7 @@ test.each([
   expect(scenario.records.all('threats')).toEqual([]);
 });
 
-test.each(['Si;Pi;Sr;Pr', "Si;Pi;Si';Pi'", 'I;L;I_r;L_r', 'Schaden;EW;Schaden′;EW′'])(
+test.each(['Si;Pi;Sr;Pr', 'SI;PI;SR;PR', "Si;Pi;Si';Pi'", 'I;L;I_r;L_r', 'Schaden;EW;Schaden′;EW′'])(
   '%s are the ratings before and after treatment',
   (headers) => {
     expect(risksIn(`Risk;Auswirkung;${headers}`, 'Flood;Archive is lost;4;3;2;1').records).toMatchObject([
@@ -124,4 +124,5 @@ test.each(['Si;Pi;Sr;Pr', "Si;Pi;Si';Pi'", 'I;L;I_r;L_r', 'Schaden;EW;Schaden′
 
 test('without a first rating of their letter, Sr and Pr are no ratings', () => {
   expect(risksIn('Risk;Sr;Pr;Likelihood;Impact', 'Flood;1;2;3;4').ignored).toEqual(['Sr', 'Pr']);
+  expect(risksIn('Risk;L;I;IR', 'Flood;1;2;2').ignored).toEqual(['IR']);
 });

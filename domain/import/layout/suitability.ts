@@ -92,7 +92,11 @@ export function suitsByValues(kind: Kind, target: Target, column: Column, record
   }
   if (name === 'refAndTitle') return holdsLabels(column);
   if (name === titleFieldOf(kind))
-    return distinctness(column) > 0.6 && shareOf(sample, (text) => /\p{L}/u.test(text)) > 0.8;
+    return (
+      distinctness(column) > 0.6 &&
+      !picksFromHeader(column) &&
+      shareOf(sample, (text) => /\p{L}/u.test(text)) > 0.8
+    );
   // A treatment that is written out says what is to be done.
   if (name === 'measureIds' && isTreatmentWord(wordsOf(header).at(-1) ?? '')) return isProse(column);
   if (field.type === 'choice') return !sample.every(isYesOrNo) && fitOf(kind, target, column, records) > 0.8;
