@@ -41,7 +41,7 @@ export const filledCells = (row: Row): string[] => row.cells.filter((cell) => ce
 const plainText = /^[ -~¡-ÿ\n]*$/;
 
 function tidy(cell: SourceCell): SourceCell {
-  if (typeof cell === 'number') return cell;
+  if (typeof cell === 'number' || cell === '') return cell;
   if (plainText.test(cell)) return cell.trim();
   return cell
     .normalize()

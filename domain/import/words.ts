@@ -10,7 +10,7 @@ export const wordsOf = (text: string): string[] =>
 export const wordKey = (text: string): string => wordsOf(text).join('') || text;
 
 /** Names keep their punctuation: "C" is not "C++". */
-export const nameKey = (text: string): string => fold(text).replace(/\s+/g, ' ');
+export const nameKey = (text: string): string => fold(text).replace(/\s{2,}|[^\S ]/g, ' ');
 
 /** The vocabularies list their phrases in one string each. */
 export const phrases = (list = ''): string[] => (list ? list.split(/,\s+/) : []);

@@ -1,9 +1,9 @@
-import type { Row, Table } from '@/domain/import/table';
-import { inSteps } from '@/domain/steps';
+import type { Table } from '@/domain/import/table';
 import { inSlices } from '@/lib/pause';
 import { servedBy } from '@/lib/worker';
 
 import type * as tasks from './background';
+import { unpackTable } from './packedTable';
 import type * as reader from './readBytes.worker';
 
 // The libraries take a file in one go, which would freeze the page for seconds.
@@ -15,8 +15,7 @@ const readPacked = servedBy<typeof reader.readPacked>(
 export const readBytes: typeof tasks.readBytes = async (...input) => {
   const source = await readPacked(...input);
   const tables: Table[] = [];
-  for (const { name, rows } of source.tables)
-    tables.push({ name, rows: await inSlices(inSteps(rows, [0, 1], (row) => JSON.parse(row) as Row)) });
+  for (const table of source.tables) tables.push(await inSlices(unpackTable(table)));
   return { ...source, tables };
 };
 

@@ -53,6 +53,13 @@ function namesOf(kind: Kind, target: Target): string[] {
 
 const inAnyOrder = (words: readonly string[]) => [...words].sort().join(' ');
 
+function readingOf(text: string) {
+  const words = wordsOf(text);
+  return { words, joined: words.join(''), sorted: inAnyOrder(words) };
+}
+
+type Reading = ReturnType<typeof readingOf>;
+
 function buildIndex(kind: Kind, target: Target) {
   const names = unique(namesOf(kind, target)).map(wordsOf);
   const ranks = new Map<string, number>();
@@ -61,7 +68,7 @@ function buildIndex(kind: Kind, target: Target) {
     for (const key of [words.join(''), words.join('s'), words.join('n'), inAnyOrder(words)])
       if (key && !ranks.has(key)) ranks.set(key, rank);
   });
-  return { names, rankOf: (words: string[]) => ranks.get(words.join('')) ?? ranks.get(inAnyOrder(words)) };
+  return { names, rankOf: ({ joined, sorted }: Reading) => ranks.get(joined) ?? ranks.get(sorted) };
 }
 
 const indexes = new WeakMap<Target, ReturnType<typeof buildIndex>>();
@@ -81,15 +88,15 @@ export interface HeaderMatch {
 }
 
 /** All of a header's words; those without numbers, a note in brackets or a leading "P ="; and of "Asset / area" the first. */
-function readingsOf(header: string): [all: string[], bare: string[], first: string[]] {
+function readingsOf(header: string): [all: Reading, bare: Reading, first: Reading] {
   const spaced = header.length > longestHeader.letters ? '' : header.replace(/([a-z])([A-Z])/g, '$1 $2');
   const bare = spaced.replace(/^\w\w? ?=|[([][^]*|(?:\b|_)\d\w*/g, '');
-  return [wordsOf(spaced), wordsOf(bare), wordsOf(bare.replace(/(?:\/| or | oder )[^]*/, ''))];
+  return [readingOf(spaced), readingOf(bare), readingOf(bare.replace(/(?:\/| or | oder )[^]*/, ''))];
 }
 
 /** In a list of risks, "Control ID" and "Control name" are not the risk's. */
 export function isAboutAnotherKind(kind: Kind, header: string): boolean {
-  const [, words] = readingsOf(header);
+  const [, { words }] = readingsOf(header);
   const mentions = (other: Kind) => namesOfKind(other).some((name) => words.includes(wordKey(name)));
   return !mentions(kind) && kinds.some((other) => hasField(other, 'ref') && mentions(other));
 }
@@ -98,14 +105,15 @@ export const isNameOf = (kind: Kind, target: Target, header: string): boolean =>
   matchHeader(kind, target, header)?.extent === 'whole';
 
 export const isKnownHeader = (kind: Kind, header: string): boolean =>
-  readingsOf(header).some((words) =>
-    targetsOf(kind).some((target) => indexOf(kind, target).rankOf(words) !== undefined),
+  readingsOf(header).some((reading) =>
+    targetsOf(kind).some((target) => indexOf(kind, target).rankOf(reading) !== undefined),
   );
 
 export function matchHeader(kind: Kind, target: Target, header: string): HeaderMatch | undefined {
   const { names, rankOf } = indexOf(kind, target);
-  const [all, words, first] = readingsOf(header);
-  const [rank, bareRank] = [rankOf(all), rankOf(words) ?? rankOf(first)];
+  const [all, bare, first] = readingsOf(header);
+  const { words } = bare;
+  const [rank, bareRank] = [rankOf(all), rankOf(bare) ?? rankOf(first)];
   const ranked = (best: number, place: number) => best - (0.05 * place) / (place + 20);
   if (rank !== undefined) return { score: ranked(1, rank), extent: 'whole' };
   if (bareRank !== undefined) return { score: ranked(0.94, bareRank), extent: 'whole' };

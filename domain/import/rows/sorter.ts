@@ -36,7 +36,7 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
 
   function isHeading(row: Row, cells: Item['cells'], next: Row | undefined): boolean {
     const start = row.cells.findIndex((cell) => cell !== '');
-    const { length } = filledCells(row);
+    const { length } = row.cells.filter((cell) => cell !== '');
     const ref = textIn(cells, 'ref');
     if (length > 2) return false;
     if (!isNamed(cells))
@@ -62,7 +62,7 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
   function reasonToSkip(row: Row, { cells, label }: Item, next: Row | undefined) {
     const first = String(row.cells.find((cell) => cell !== ''));
     if (top.some((other) => repeats(row, other))) return 'repeatedHeader';
-    if (isTotalWord(first)) return 'total';
+    if (!/\d/.test(first) && isTotalWord(first)) return 'total';
     if (isHeading(row, cells, next) && !(title in cells && inquiry.allows('headings', label))) {
       section = headline((labelOf(kind, cells) || first).replace(/: [^]{40,}/, ''));
       return 'heading';
