@@ -1,10 +1,12 @@
+import { dequal } from 'dequal/lite';
+
 import type { PushedChange, PushRequest } from '@/domain/api/sync';
 import { historyEntry } from '@/domain/history/entry';
 import type { Actor } from '@/domain/permissions/actor';
 import { isKind } from '@/domain/records/descriptions';
 import { isId } from '@/domain/records/fields';
 import type { Problem, Verdict } from '@/domain/records/problem';
-import { entryOf, type RecordOf, valueAt } from '@/domain/records/types';
+import { entryOf, valueAt } from '@/domain/records/types';
 import { parseRecord } from '@/domain/records/validation';
 import { checkRules } from '@/domain/writing/check';
 import type { Change } from '@/domain/writing/edit';
@@ -23,16 +25,6 @@ function malformedPart({ collection, id, baseRev, data }: PushedChange): string 
 }
 
 const isMarked = (record?: object) => record !== undefined && valueAt(record, 'recordedBeforeMove') === true;
-
-/** Parsing hands each value on as it is, so one that is not the very same was filled in or replaced. */
-function isAsSent(stored: RecordOf, sent: RecordOf): boolean {
-  const names = Object.keys(stored);
-  const isKept = (name: string) =>
-    name === 'updatedAt' || name === 'updatedBy'
-      ? name in sent
-      : valueAt(stored, name) === valueAt(sent, name);
-  return names.length === Object.keys(sent).length && names.every(isKept);
-}
 
 /** Takes the changes of one push in turn, and adds to the ledger those that pass. */
 export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>, { receipts }: PushRequest) {
@@ -68,7 +60,9 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>,
     }
     const history = [JSON.stringify(historyEntry(change, actor.role))];
     const { row, rev } = ledger.append(entryOf(kind, after), history, changeId);
-    if (!receipts || !isAsSent(after, data)) return applied(changeId, row);
-    return answerOf({ changeId, outcome: 'applied', rev, updatedAt: after.updatedAt, updatedBy: actor.id });
+    const { updatedAt, updatedBy } = after;
+    return receipts && dequal(after, { ...data, updatedAt, updatedBy })
+      ? answerOf({ changeId, outcome: 'applied', rev, updatedAt, updatedBy })
+      : applied(changeId, row);
   };
 }
