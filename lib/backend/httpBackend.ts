@@ -35,6 +35,8 @@ export function createHttp(defaults?: CreateAxiosDefaults) {
     responseType: 'json',
     // Bodies come ready to send. axios would parse a JSON text once more, only to check it.
     transformRequest: [],
+    // The server sets no cookie, and looking for one would hold each call back until the page is idle.
+    withXSRFToken: false,
     // A push that met a conflict still carries its results.
     validateStatus: (status) => (status >= 200 && status < 300) || status === 409,
     // A hotel's sign-in page must fail as such, and not pass for a reply.
