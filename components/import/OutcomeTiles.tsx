@@ -46,7 +46,7 @@ export function OutcomeTiles({ rows, shown, onChange }: Props) {
             disabled={length === 0}
             onPress={() => onChange(outcome)}
             className={clsx(
-              'grow basis-[104px] rounded-2xl border px-3 py-2',
+              'min-w-[104px] grow rounded-2xl border px-3 py-2',
               tintClass[tone],
               outcome === shown ? 'border-accent' : 'border-transparent',
             )}
