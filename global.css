@@ -8,19 +8,20 @@
 }
 
 /* As on a device, a word that is too long for its place breaks, and pushes nothing out of view. */
-div {
+div,
+h1,
+h2,
+h3 {
   min-width: 0;
 }
 
 /* In a low or much enlarged window, a head and a foot would leave no room between them. So they scroll along. */
-@media (max-height: 30rem) {
-  body main,
-  body [aria-modal] {
+@media screen(low) {
+  body main {
     overflow-y: auto !important;
   }
 
-  body main > *,
-  body [aria-modal] > * {
+  body main > * {
     min-height: 36rem !important;
   }
 }

@@ -36,6 +36,7 @@ module.exports = {
     fontSize: inRem([11, 12, 13, 13.5, 14, 15, 16, 18, 24]),
     lineHeight: inRem([17, 18, 19, 20, 21, 24, 30]),
     extend: {
+      screens: { low: { raw: '(max-height: 22rem)' } },
       keyframes: { rise: { from: { transform: 'translateY(24px)' } } },
       animation: { rise: 'rise 140ms ease-in-out' },
     },

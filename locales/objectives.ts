@@ -45,7 +45,7 @@ export const objectives = {
     text: ['e.g. Fewer people fall for phishing', 'z. B. Seltener auf Phishing hereinfallen'],
     metric: ['e.g. Click rate in simulations', 'z. B. Klickrate in Simulationen'],
     unit: ['e.g. %', 'z. B. %'],
-    baseline: ['Where you started', 'Stand zu Beginn'],
+    baseline: ['At the start', 'Stand zu Beginn'],
     plan: [
       'What will be done, with which means, and how is the result judged?',
       'Was wird mit welchen Mitteln getan, und wie wird das Ergebnis bewertet?',

@@ -20,7 +20,7 @@ function Line({ cells, isHead }: { cells: string[]; isHead?: boolean }) {
           key={index}
           role={isHead ? 'columnheader' : 'cell'}
           variant={isHead ? 'caption' : 'body'}
-          className={index === 0 ? 'flex-1' : 'min-w-[72px] text-right'}
+          className={index === 0 ? 'flex-1' : 'min-w-16 text-right'}
         >
           {cell}
         </Text>
@@ -46,7 +46,7 @@ export function RestorePreview({ backup, current }: { backup: BackupContents; cu
         <Notice tone="danger" text={t('backup.replaceWarning', { name: organisationName(current) })} />
       )}
       <BackupGaps gaps={backup.gaps} />
-      <View role="table" aria-label={t('backup.contents')}>
+      <View role="table" tabIndex={0} aria-label={t('backup.contents')}>
         <Line isHead cells={present([t('backup.contents'), current && t('backup.now'), t('backup.title')])} />
         {compareCounts(current, backup.records).map((counts) => (
           <Line key={counts.kind} cells={cells(t(`${counts.kind}.many`), counts.current, counts.restored)} />

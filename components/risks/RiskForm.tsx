@@ -6,6 +6,8 @@ import { More } from '@/components/workbench/form/More';
 import type { RecordProps } from '@/components/workbench/register';
 import { useWording } from '@/context/appearance';
 import { residualScoreOf, scoreOf } from '@/domain/risks/rating';
+import { standingAcceptance } from '@/domain/risks/state';
+import { useIsms } from '@/hooks/useIsms';
 
 import { AcceptanceList } from './AcceptanceList';
 import { RatingWarnings, RiskNotices } from './RiskNotices';
@@ -13,9 +15,10 @@ import { ScoreTag } from './RiskTags';
 
 const { Field, useValues } = formFor('risks');
 
-function Ratings() {
+function Ratings({ acceptedScore }: { acceptedScore?: number | null }) {
   const { t } = useWording();
   const values = useValues('likelihood', 'impact', 'resLikelihood', 'resImpact');
+  const residual = residualScoreOf(values);
   return (
     <>
       <Columns minWidth={280}>
@@ -23,21 +26,18 @@ function Ratings() {
           <Field name="likelihood" />
           <Field name="impact" />
         </Card>
-        <Card
-          title={t('risks.residual')}
-          aside={<ScoreTag score={residualScoreOf(values)} />}
-          className="grow"
-        >
+        <Card title={t('risks.residual')} aside={<ScoreTag score={residual} />} className="grow">
           <Field name="resLikelihood" />
           <Field name="resImpact" />
         </Card>
       </Columns>
-      <RatingWarnings score={scoreOf(values)} residual={residualScoreOf(values)} />
+      {residual !== acceptedScore && <RatingWarnings score={scoreOf(values)} residual={residual} />}
     </>
   );
 }
 
 export function RiskForm({ record }: Partial<RecordProps<'risks'>>) {
+  const { records } = useIsms();
   return (
     <>
       {record && <RiskNotices record={record} />}
@@ -50,7 +50,7 @@ export function RiskForm({ record }: Partial<RecordProps<'risks'>>) {
         <Field name="threatId" />
         <Field name="vulnerabilityId" />
       </Columns>
-      <Ratings />
+      <Ratings acceptedScore={record && standingAcceptance(record, records)?.residualScore} />
       <Field name="treatment" />
       <Field name="measureIds" />
       <AfterPaint>

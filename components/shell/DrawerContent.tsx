@@ -91,7 +91,7 @@ export const DrawerContent = memo(function DrawerContent({ current, isShown }: P
       aria-hidden={!isShown}
       className={clsx('flex-1 bg-drawer', !isShown && 'web:invisible web:[transition:visibility_300ms]')}
     >
-      <View className="flex-row items-center gap-2.5 pb-[7px] pl-6 pr-3 pt-[15px]">
+      <View role="banner" className="flex-row items-center gap-2.5 pb-[7px] pl-6 pr-3 pt-[15px]">
         <Mark size={34} />
         <Text variant="title" className="flex-1">
           {t('common.appName')}

@@ -12,9 +12,9 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 const looks = {
-  primary: { box: 'overflow-hidden bg-brand px-[18px] web:!outline-offset-2', color: 'white' },
+  primary: { box: 'overflow-hidden bg-brand px-[1.125rem] web:!outline-offset-2', color: 'white' },
   outlined: { box: 'border border-line bg-surface px-4', color: 'ink' },
-  danger: { box: 'bg-danger-tint px-[18px]', color: 'danger' },
+  danger: { box: 'bg-danger-tint px-[1.125rem]', color: 'danger' },
   link: { box: 'px-2', color: 'accent' },
 } as const;
 

@@ -3,11 +3,14 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { useColors } from '@/context/appearance';
+import { useColors, useTextScale } from '@/context/appearance';
 
 import { tintClass, type Tone, toneColor } from './tones';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Beyond this, an icon would outgrow its button. */
+const largestScale = 1.4;
 
 export function Icon({
   name,
@@ -18,7 +21,8 @@ export function Icon({
   size?: number;
   color?: ColorName;
 }) {
-  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
+  const scale = Math.min(useTextScale(), largestScale);
+  return <Ionicons aria-hidden name={name} size={size * scale} color={useColors()[color]} />;
 }
 
 export function IconTile({ name, tone = 'accent', large }: { name: IconName; tone?: Tone; large?: boolean }) {

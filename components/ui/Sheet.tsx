@@ -46,7 +46,7 @@ export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, 
           <Rise className={clsx('flex-1 items-center', isPhone ? 'justify-end pt-6' : 'justify-center p-6')}>
             <View
               className={clsx(
-                'w-full shrink overflow-hidden border border-line bg-surface',
+                'w-full shrink overflow-hidden border border-line bg-surface web:low:overflow-y-auto',
                 isPhone ? 'rounded-t-[32px]' : 'rounded-[32px]',
               )}
               style={[
@@ -61,9 +61,11 @@ export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, 
                 {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
               </View>
               {fill ? (
-                <View className="flex-1">{children}</View>
+                <View className="flex-1 web:low:min-h-80">{children}</View>
               ) : (
-                <FormScroll contentContainerClassName="gap-4 px-6 pb-6">{children}</FormScroll>
+                <FormScroll className="web:low:!shrink-0" contentContainerClassName="gap-4 px-6 pb-6">
+                  {children}
+                </FormScroll>
               )}
               {footer && (
                 <View className="flex-row flex-wrap items-center justify-end gap-2.5 border-t border-line px-6 py-4">

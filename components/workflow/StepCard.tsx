@@ -7,7 +7,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { tintClass, toneColor } from '@/components/ui/tones';
-import { useWidth, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 import { type Gap, type StepProgress, steps } from '@/domain/workflow/steps';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -47,6 +47,7 @@ function GapLine({ gap, onShow }: { gap: Gap } & Pick<Props, 'onShow'>) {
 export function StepCard({ step: { name, state, gaps }, number, isNext, onShow }: Props) {
   const { t } = useWording();
   const open = useOpen();
+  const textScale = useTextScale();
   const title = t(`workflow.steps.${name}`);
   const tone = stateTones[state];
   // On a phone, finished steps would push the next one out of view.
@@ -57,7 +58,7 @@ export function StepCard({ step: { name, state, gaps }, number, isNext, onShow }
       aria-label={title}
       className={clsx('gap-3 rounded-2xl border bg-surface p-4', isNext ? 'border-accent' : 'border-line')}
     >
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-3">
         <View className={clsx('min-h-10 min-w-10 items-center justify-center rounded-full', tintClass[tone])}>
           {state === 'done' ? (
             <Icon name="checkmark" color="success" />
@@ -67,7 +68,10 @@ export function StepCard({ step: { name, state, gaps }, number, isNext, onShow }
             </Text>
           )}
         </View>
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View
+          className="shrink grow flex-row flex-wrap items-center gap-x-2 gap-y-1"
+          style={{ flexBasis: 130 * textScale }}
+        >
           <Text role="heading" variant="strong" className="mr-1 shrink !text-16">
             {title}
           </Text>

@@ -87,12 +87,15 @@ test('text and panes follow the browser’s font size', async ({ app, page }) =>
   await session.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
   await startWithMeasure(app);
 
-  await expect(app.main.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '36px');
+  await expect(app.main.getByRole('searchbox')).toHaveCSS('font-size', '21px');
   await expect(app.button('Open menu')).toBeVisible();
   expect(await widthOf(app.list('Measures'))).toBeGreaterThan(500);
 });
 
-test('at a zoom of 400 %, a record can be opened, linked and saved', async ({ app, page }) => {
+test('at a zoom of 400 %, a record can be linked and saved, and a sheet opens in view', async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 256 });
   await startWithMeasure(app);
 
@@ -105,4 +108,8 @@ test('at a zoom of 400 %, a record can be opened, linked and saved', async ({ ap
   await expect(person).toBeInViewport({ ratio: 0.9 });
   await person.click();
   await app.save();
+
+  await app.press('Dismiss');
+  await app.fromMenu('Record actions', 'Delete');
+  await expect(app.dialog.getByRole('heading')).toBeInViewport();
 });

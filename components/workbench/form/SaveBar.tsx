@@ -32,7 +32,7 @@ export function SaveBar({ children }: { children?: ReactNode }) {
       )}
     >
       {children}
-      <View className="grow flex-row items-center gap-2.5">
+      <View className="shrink grow flex-row flex-wrap items-center justify-end gap-2.5">
         <View className={clsx('w-0 grow', (isDirty || editor.readOnly) && 'min-w-20')}>
           <Text variant="caption" numberOfLines={2} className="text-right">
             {editor.readOnly ? whyReadOnly : isDirty && t('detail.unsaved')}
