@@ -1,7 +1,6 @@
 import { protocol, type PushedChange, type PushResult, resultOf } from '@/domain/api/sync';
 import { present } from '@/domain/collections';
 import type { Problem } from '@/domain/records/problem';
-import { inBatches } from '@/domain/sync/batches';
 import { answered, type Copy, retried } from '@/domain/sync/copy';
 import { anchorAfter, type Cursor } from '@/domain/sync/cursor';
 import { dispatched, isDue, type Parcel, parcelOf } from '@/domain/sync/sending';
@@ -9,6 +8,7 @@ import { failedWith, ServerFailure } from '@/lib/backend/Backend';
 
 import type { SyncParts } from './parts';
 import { readable } from './pull';
+import { sendInBatches } from './sendInBatches';
 
 /** Answers are stored a round at a time, so that a long queue redraws the screen seldom. */
 const changesPerRound = 5_000;
@@ -81,13 +81,14 @@ async function pushRound(parts: SyncParts, round: Copy[]): Promise<Answer[]> {
   };
   try {
     const parcels = present(round.map(parcelOf));
-    for (const batch of inBatches(parcels.map(({ change }) => change))) {
+    const changes = parcels.map(({ change }) => change);
+    await sendInBatches(changes, async (batch) => {
       const refused = await sendFiles(parts, parcels.splice(0, batch.length));
       const ready = refused.size === 0 ? batch : batch.filter((change) => !refused.has(change));
       const delivered = [...refused, ...(await send(parts, ready, anchor))];
       anchor = anchorAfter(anchor, rowsIn(delivered));
       answers.push(...delivered);
-    }
+    });
   } finally {
     if (answers.length > 0)
       await replica.update(() => ({ copies: present(answers.map(settle)), cursor: { anchor } }));
