@@ -14,7 +14,7 @@ import { BackupGaps } from './BackupGaps';
 
 function Line({ cells, isHead }: { cells: string[]; isHead?: boolean }) {
   return (
-    <View role="row" className="flex-row gap-2 border-b border-line px-1 py-1.5">
+    <View role="row" className="flex-row gap-1 border-b border-line py-1.5">
       {cells.map((cell, index) => (
         <Text
           key={index}
