@@ -6,7 +6,7 @@ import { pdfOf, pickedFile, storedPdf } from '@/test/support/files';
 import { directServer } from '@/test/support/server';
 
 import { prepareApproval } from './approvals';
-import { findRemovedFiles } from './removedFiles';
+import { eraseRemovedFiles, findRemovedFiles } from './removedFiles';
 
 const names = ['current', 'replaced', 'approved', 'deleted', 'drafted', 'unsaved'];
 const bytes = Object.fromEntries(names.map((name, index) => [name, pdfOf(100 + index)]));
@@ -39,6 +39,17 @@ test('a file counts as removed once no record, deleted record, approved version 
   });
 });
 
+test('a file that an undo brings back after it was offered is not erased', async () => {
+  const device = await deviceWithEachKindOfFile();
+  const { hashes } = await findRemovedFiles(device.workspace);
+  const [{ id }] = device.records.all('documents');
+  await device.set('documents', id, { attachments: [file('replaced')] });
+
+  expect(await eraseRemovedFiles(device.workspace, hashes)).toBe(1);
+  const isStored = (name: string) => device.workspace.blobs.has(file(name).hash);
+  expect(await Promise.all(['replaced', 'current', 'unsaved'].map(isStored))).toEqual([true, true, false]);
+});
+
 test('with a damaged shard, none is offered for erasing', async () => {
   const device = await deviceWithEachKindOfFile();
   await device.workspace.storage.database.setItem('records/documents/0', '[{"id":');
@@ -58,7 +69,8 @@ test('a file that only the history names comes back from a backup', async () => 
 test('it also moves to a server, and is copied back from there', async () => {
   const { transport, logins } = await directServer();
   const device = await (await deviceWithEachKindOfFile(transport)).signIn(logins.officer);
-  await device.stores.modeChanges.moveToServer(device.launch.standalone!, device.workspace.sync!, {});
+  const { readForMove, moveToServer } = device.stores.modeChanges;
+  await moveToServer(await readForMove(device.launch.standalone!), device.workspace.sync!, {});
 
   const colleague = await new Device(transport).signIn(logins.auditor);
   await colleague.stores.modeChanges.copyToStandalone(colleague.workspace);

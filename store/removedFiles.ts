@@ -29,3 +29,11 @@ export async function findRemovedFiles({
   for await (const entries of removed.size > 0 ? history.all() : []) former.push(...filesInHistory(entries));
   return { hashes: [...removed], named: eachFileOnce(former).filter(({ hash }) => removed.has(hash)) };
 }
+
+/** Answers with how many. It looks again, since an undo may have brought one back after it was `offered`. */
+export const eraseRemovedFiles = (workspace: Workspace, offered: readonly string[]): Promise<number> =>
+  workspace.writer.inTurn(async () => {
+    const hashes = (await findRemovedFiles(workspace)).hashes.filter((hash) => offered.includes(hash));
+    await workspace.blobs.remove(hashes);
+    return hashes.length;
+  });

@@ -6,7 +6,7 @@ import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import { useFetched } from '@/hooks/useFetched';
 import { useToast } from '@/hooks/useToast';
-import { findRemovedFiles } from '@/store/removedFiles';
+import { eraseRemovedFiles, findRemovedFiles } from '@/store/removedFiles';
 
 export function RemovedFilesDialog({ onClose }: { onClose: () => void }) {
   const { t } = useWording();
@@ -17,9 +17,9 @@ export function RemovedFilesDialog({ onClose }: { onClose: () => void }) {
   const unnamed = hashes.length - named.length;
 
   const erase = () =>
-    workspace.blobs.remove(hashes).then(
-      () => {
-        toast.show({ tone: 'success', title: t('files.removed.erased', { count: hashes.length }) });
+    eraseRemovedFiles(workspace, hashes).then(
+      (count) => {
+        toast.show({ tone: 'success', title: t('files.removed.erased', { count }) });
         onClose();
       },
       (error: unknown) => toast.showError(t('files.removed.notErased'), error),
