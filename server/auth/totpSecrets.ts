@@ -1,5 +1,8 @@
+import { dequal } from 'dequal/lite';
+
 import { operator } from '../accounts/organisations';
 import type { Context } from '../context';
+import type { Account } from '../storage/model';
 import { type Locked, writeIn } from '../transactions';
 import { seal, unseal } from './sealing';
 
@@ -23,26 +26,34 @@ export function fromStored({ secondFactorKeys }: Keys, stored: string, username:
     ?.toString();
 }
 
-async function renew(locked: Locked, username: string) {
-  const { secondFactor } = (await locked.tables.accounts.get(username)) ?? {};
-  const secret = secondFactor && fromStored(locked, secondFactor.secret, username);
-  if (!secret) return;
-  const renewed = { ...secondFactor, secret: toStored(locked, secret, username) };
-  await locked.tables.accounts.update(username, { secondFactor: renewed });
+/** Under the first key. One that is there already, or that no key opens, stays as it is. */
+function renewed({ secondFactorKeys }: Keys, stored: string, username: string): string {
+  const newest = { secondFactorKeys: secondFactorKeys.slice(0, 1) };
+  if (stored.startsWith(mark) && fromStored(newest, stored, username)) return stored;
+  const secret = fromStored({ secondFactorKeys }, stored, username);
+  return secret ? toStored(newest, secret, username) : stored;
 }
 
-/** Puts every secret under the first key. Answers with the accounts whose secret no key opens. */
-export async function renewSecrets(context: Context): Promise<string[]> {
-  const newest = { secondFactorKeys: context.secondFactorKeys.slice(0, 1) };
-  const isDue = (stored: string, username: string) =>
-    stored.startsWith(mark) ? !fromStored(newest, stored, username) : newest.secondFactorKeys.length > 0;
+/** An offered secret counts too: confirming it keeps its stored form. */
+function renewedSecrets(keys: Keys, { username, secondFactor, offeredSecret }: Account) {
+  return {
+    secondFactor: secondFactor && { ...secondFactor, secret: renewed(keys, secondFactor.secret, username) },
+    offeredSecret: offeredSecret && renewed(keys, offeredSecret, username),
+  };
+}
 
+async function renew(locked: Locked, username: string) {
+  const account = await locked.tables.accounts.get(username);
+  if (account) await locked.tables.accounts.update(username, renewedSecrets(locked, account));
+}
+
+/** Puts every secret under the first key. Answers with the accounts whose second factor no key opens. */
+export async function renewSecrets(context: Context): Promise<string[]> {
   const unreadable = [];
-  const accounts = await context.store.run((tables) => tables.accounts.all());
-  for (const { username, organisationId, secondFactor } of accounts) {
-    if (!secondFactor) continue;
-    if (!fromStored(context, secondFactor.secret, username)) unreadable.push(username);
-    else if (isDue(secondFactor.secret, username))
+  for (const account of await context.store.run((tables) => tables.accounts.all())) {
+    const { username, organisationId, secondFactor } = account;
+    if (secondFactor && !fromStored(context, secondFactor.secret, username)) unreadable.push(username);
+    if (!dequal(account, { ...account, ...renewedSecrets(context, account) }))
       await writeIn(operator(context), organisationId, (locked) => renew(locked, username));
   }
   return unreadable;

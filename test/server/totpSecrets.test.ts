@@ -52,6 +52,18 @@ test('a new key takes over, and the old one can then be dropped', async () => {
   await signIn(withoutHttp(serverWith(newKey)), { ...login, otp: nextCode() });
 });
 
+test('a secret that is offered and not yet confirmed goes under the new key too', async () => {
+  const { serverWith, recoveryCodes } = await enrolledInMemory(oldKey);
+  const proof = () => ({ password, otp: recoveryCodes.pop() });
+  const officerAt = (server) => signIn(withoutHttp(server), { ...login, ...proof() });
+  const { secret } = await (await officerAt(serverWith(oldKey))).call('POST /auth/second-factor', proof());
+  await renewSecrets(serverWith(newKey, oldKey));
+
+  const officer = await officerAt(serverWith(newKey));
+  const otp = new TOTP({ secret }).generate();
+  expect(await officer.call('POST /auth/second-factor/confirm', { otp })).toHaveProperty('recoveryCodes');
+});
+
 test('without the right key a code is refused with the cause, and a recovery code still works', async () => {
   const { serverWith, recoveryCodes, nextCode } = await enrolledInMemory(oldKey);
   for (const server of [serverWith(), serverWith(newKey)].map(withoutHttp)) {
