@@ -4,8 +4,7 @@ import type { InputOf, ParamsOf, ReplyOf, Route } from '@/domain/api/routes';
 import { passwordLength } from '@/domain/api/schemas';
 import { Failure } from '@/domain/failure';
 import type { Bytes } from '@/lib/blobs/BlobStore';
-
-export type OnProgress = (share: number) => void;
+import type { OnProgress } from '@/lib/pause';
 
 /** One server, as one user reaches it. Every failure is a `ServerFailure`. */
 export interface Backend {

@@ -3,8 +3,9 @@ import { AxiosError, type AxiosRequestConfig, create, type CreateAxiosDefaults, 
 import { isErrorReply } from '@/domain/api/errors';
 import { bodyOf } from '@/domain/api/json';
 import { addressOf } from '@/domain/api/routes';
+import type { OnProgress } from '@/lib/pause';
 
-import { type Backend, type Connection, type OnProgress, ServerFailure } from './Backend';
+import { type Backend, type Connection, ServerFailure } from './Backend';
 
 const timeoutMs = 15_000;
 

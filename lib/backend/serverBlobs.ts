@@ -1,8 +1,9 @@
 import { mostHashes } from '@/domain/api/attachments';
 import { unique } from '@/domain/collections';
 import type { BlobStore } from '@/lib/blobs/BlobStore';
+import type { OnProgress } from '@/lib/pause';
 
-import { type Backend, failedWith, isOutOfReach, type OnProgress, ServerFailure } from './Backend';
+import { type Backend, failedWith, isOutOfReach, ServerFailure } from './Backend';
 
 export interface Transfer {
   direction: 'sending' | 'fetching';

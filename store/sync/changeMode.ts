@@ -1,7 +1,7 @@
 import { filesIn, filesInHistory } from '@/domain/backup/contents';
 import type { StoredFile } from '@/domain/records/files';
 import type { Records } from '@/domain/records/Records';
-import type { OnProgress } from '@/lib/backend/Backend';
+import type { OnProgress } from '@/lib/pause';
 import type { Services } from '@/lib/services';
 import type { Database } from '@/lib/storage/Database';
 import { WorkspaceStorage } from '@/lib/storage/WorkspaceStorage';

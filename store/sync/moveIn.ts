@@ -8,8 +8,9 @@ import type { Records } from '@/domain/records/Records';
 import { type Entry, entryOf } from '@/domain/records/types';
 import { inBatches } from '@/domain/sync/batches';
 import { Refusal } from '@/domain/writing/edit';
-import { failedWith, type OnProgress } from '@/lib/backend/Backend';
+import { failedWith } from '@/lib/backend/Backend';
 import type { BlobStore } from '@/lib/blobs/BlobStore';
+import type { OnProgress } from '@/lib/pause';
 import type { History } from '@/lib/storage/HistoryLog';
 
 import type { Sync } from './openSync';
