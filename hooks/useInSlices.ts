@@ -6,6 +6,9 @@ import { advance, inSlices, pause } from '@/lib/pause';
 /** Short, since nobody is waiting for this work. */
 const sliceMs = 5;
 
+/** Of such work, most is remembered. */
+const doneBefore = new WeakSet<object>();
+
 /** The result of long work on the source. It follows the next paint, gives way to input, and ends with its source. */
 export function useInBackground<Source, Result>(
   work: (source: Source) => Steps<Result>,
@@ -19,6 +22,7 @@ export function useInBackground<Source, Result>(
     function* untilDropped(steps: Steps<Result>): Steps<Result | undefined> {
       while (!isDropped) {
         const step = steps.next();
+        if (step.done) doneBefore.add(work);
         if (step.done) return step.value;
         yield step.value;
       }
@@ -45,7 +49,10 @@ const worthWaitingMs = 30;
 
 /** For work that is mostly remembered: its result at once if that is quick, and otherwise undefined until it is done. */
 export function useInSlices<Source, Result>(work: (source: Source) => Steps<Result>, source: Source) {
-  const attempt = useMemo(() => advance(work(source), worthWaitingMs), [work, source]);
+  const attempt = useMemo(
+    () => advance(work(source), doneBefore.has(work) ? worthWaitingMs : 0),
+    [work, source],
+  );
   const late = useInBackground(work, attempt.done ? undefined : source);
   return attempt.done ? attempt.value : late;
 }

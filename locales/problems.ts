@@ -56,6 +56,10 @@ export const problems = {
     'The server does not take the file “{{name}}”.',
     'Der Server nimmt die Datei „{{name}}“ nicht an.',
   ],
+  fileStopsMove: [
+    'The server does not take the file “{{name}}”. Remove it from its record, and then choose “Erase removed files” in Settings.',
+    'Der Server nimmt die Datei „{{name}}“ nicht an. Entfernen Sie sie aus ihrem Eintrag und wählen Sie dann in den Einstellungen „Entfernte Dateien löschen“.',
+  ],
   tooLargeToSend: [
     'This record is larger than the server takes. Shorten its texts.',
     'Dieser Eintrag ist größer, als der Server annimmt. Kürzen Sie seine Texte.',

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { asciiJson } from '@/domain/api/json';
 import type { Row } from '@/domain/api/sync';
 import { dayOf, type Instant } from '@/domain/calendar';
-import { cached } from '@/domain/collections';
+import { cached, shallowCopy } from '@/domain/collections';
 import { historyEntry } from '@/domain/history/entry';
 import type { Role } from '@/domain/permissions/actor';
 import { withBlanks } from '@/domain/records/blanks';
@@ -104,7 +104,7 @@ export class Ledger {
 
   /** Stamps and adds a record that has been checked. */
   add({ kind, record }: Entry, history: readonly string[], jsonOf?: (stamped: RecordOf) => string): Entry {
-    const stamped = entryOf(kind, { ...record, updatedAt: this.nextStamp() });
+    const stamped = entryOf(kind, Object.assign(shallowCopy(record), { updatedAt: this.nextStamp() }));
     this.put(kind, record.id, stamped.record);
     this.append(stamped, history, null, jsonOf?.(stamped.record));
     return stamped;

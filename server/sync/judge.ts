@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { PushedChange, PushRequest } from '@/domain/api/sync';
+import { shallowCopy } from '@/domain/collections';
 import { historyEntry } from '@/domain/history/entry';
 import type { Actor } from '@/domain/permissions/actor';
 import { isKind } from '@/domain/records/descriptions';
@@ -61,7 +62,7 @@ export function createJudge(ledger: Ledger, accountHolders: ReadonlySet<string>,
     const history = [JSON.stringify(historyEntry(change, actor.role))];
     const { row, rev } = ledger.append(entryOf(kind, after), history, changeId);
     const { updatedAt, updatedBy } = after;
-    return receipts && dequal(after, { ...data, updatedAt, updatedBy })
+    return receipts && dequal(after, Object.assign(shallowCopy(data), { updatedAt, updatedBy }))
       ? answerOf({ changeId, outcome: 'applied', rev, updatedAt, updatedBy })
       : applied(changeId, row);
   };

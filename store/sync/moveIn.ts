@@ -59,7 +59,7 @@ export async function moveIn(
     const hashes = files.map(({ hash }) => hash);
     const refusedHashes = await blobs.send(hashes, source.blobs, () => advance(fileWeight));
     const refused = files.find(({ hash }) => refusedHashes.has(hash));
-    if (refused) throw new Failure('problems.fileRefused', { name: refused.name });
+    if (refused) throw new Failure('problems.fileStopsMove', { name: refused.name });
 
     const unsent = partsOf(entries, history);
     let parts = 0;

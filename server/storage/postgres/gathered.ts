@@ -1,4 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import pLimit from 'p-limit';
+
+/** A connection that has silently died must not hold up those who ask later. */
+const longestTurnMs = 500;
 
 /**
  * Lets those who ask while others wait for the database share one query, and hands each of them all its rows.
@@ -10,10 +15,12 @@ export function gathered<Key, Rows>(query: (keys: Key[]) => Promise<Rows>) {
   let next: Promise<Rows> | undefined;
   return (key: Key): Promise<Rows> => {
     keys.push(key);
-    return (next ??= inTurn(() => {
+    return (next ??= inTurn(async () => {
       const asked = keys;
       [keys, next] = [[], undefined];
-      return query(asked);
-    }));
+      const rows = query(asked);
+      await Promise.race([rows, sleep(longestTurnMs, undefined, { ref: false })]);
+      return { rows };
+    }).then(({ rows }) => rows));
   };
 }
