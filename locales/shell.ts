@@ -20,8 +20,8 @@ export const shell = {
   takeOver: ['Use it here', 'Hier weiterarbeiten'],
   crashed: ['This screen ran into a problem', 'In dieser Ansicht ist ein Fehler aufgetreten'],
   crashedHint: [
-    'Your records are safe, and the other modules still work. {{cause}}',
-    'Ihre Daten sind sicher, und die anderen Module funktionieren weiter. {{cause}}',
+    'Your records are safe, and the other modules still work.\nCause: {{cause}}',
+    'Ihre Daten sind sicher, und die anderen Module funktionieren weiter.\nUrsache: {{cause}}',
   ],
 } satisfies Texts;
 

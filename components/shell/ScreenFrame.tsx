@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactNode, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
@@ -7,22 +7,27 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BannerContext } from '@/components/ui/Page';
+import { BannerContext, Page } from '@/components/ui/Page';
 import { Skeleton } from '@/components/ui/Skeleton';
+import type { ParamList } from '@/constants/routes';
 import { useWording } from '@/context/appearance';
 import { causeOf } from '@/domain/failure';
 
+/** It keeps the page's header, which on a phone is the way to the other modules. */
 function Crash({ error, resetErrorBoundary }: FallbackProps) {
   const { t } = useWording();
+  const { name } = useRoute<RouteProp<ParamList>>();
   return (
-    <EmptyState
-      icon="bandage-outline"
-      tone="danger"
-      title={t('shell.crashed')}
-      text={t('shell.crashedHint', { cause: causeOf(error) })}
-    >
-      <Button label={t('common.retry')} onPress={resetErrorBoundary} />
-    </EmptyState>
+    <Page title={t(`routes.${name}`)}>
+      <EmptyState
+        icon="bandage-outline"
+        tone="danger"
+        title={t('shell.crashed')}
+        text={t('shell.crashedHint', { cause: causeOf(error) })}
+      >
+        <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+      </EmptyState>
+    </Page>
   );
 }
 

@@ -112,10 +112,11 @@ test('two tabs take turns, and neither overwrites the other', async ({ app }) =>
   await expect(app.row(/From the|Ransomware/)).toHaveCount(3);
 });
 
-test('a crash in one screen leaves the drawer and the backup working', async ({ app }) => {
+test('a crash in one screen leaves the drawer and the backup working, on a phone too', async ({ app }) => {
   const scenario = smallIsms();
   const broken = { ...scenario.add('documents', { title: 'Broken' }), version: JSON.parse('7') };
   scenario.records = scenario.records.with([entryOf('documents', broken)]);
+  await app.page.setViewportSize({ width: 390, height: 844 });
   await app.start(scenario, '/documents');
   await expect(app.main).toContainText('This screen ran into a problem');
 
