@@ -56,7 +56,7 @@ export const refused = {
   title: ['Refused changes', 'Abgelehnte Änderungen'],
   hint: [
     'The server did not take these, so only you see them. Mend the record, try again, or discard your change.',
-    'Der Server hat diese Änderungen nicht angenommen, daher sehen nur Sie sie. Korrigieren Sie den Eintrag, versuchen Sie es erneut oder verwerfen Sie Ihre Änderung.',
+    'Der Server hat diese Änderungen nicht angenommen, daher sind sie nur für Sie sichtbar. Korrigieren Sie den Eintrag, versuchen Sie es erneut oder verwerfen Sie Ihre Änderung.',
   ],
   none: ['No change is refused.', 'Keine Änderung ist abgelehnt.'],
   open: ['Open', 'Öffnen'],

@@ -27,7 +27,7 @@ function Remedies({ sync, ids }: { sync: Sync; ids: readonly string[] }) {
   const showDialog = useShowDialog();
   const report = (error: unknown) => showError(t('errors.notSaved'), error);
   const forAll = ids.length > 1;
-  const variant = forAll ? 'outlined' : 'link';
+  const look = forAll ? { className: 'grow' } : ({ variant: 'link' } as const);
 
   const askToDiscard = () =>
     showDialog((close) => (
@@ -44,15 +44,11 @@ function Remedies({ sync, ids }: { sync: Sync; ids: readonly string[] }) {
   return (
     <>
       <Button
-        variant={variant}
+        {...look}
         label={t(forAll ? 'refused.retryAll' : 'common.retry')}
         onPress={() => sync.retry(ids).catch(report)}
       />
-      <Button
-        variant={variant}
-        label={t(forAll ? 'refused.discardAll' : 'common.discard')}
-        onPress={askToDiscard}
-      />
+      <Button {...look} label={t(forAll ? 'refused.discardAll' : 'common.discard')} onPress={askToDiscard} />
     </>
   );
 }

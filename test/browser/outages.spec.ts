@@ -39,6 +39,22 @@ test('a push that gets no answer times out after 15 seconds, stays pending, and 
   expect(await titlesOnServer()).toEqual(['Ransomware', 'Sent slowly']);
 });
 
+test('on a phone, the open record shows that its save was refused, and it can be tried again', async ({
+  startTeam,
+}) => {
+  const { app, titlesOnServer } = await officerAtRisk(startTeam);
+  await app.page.setViewportSize({ width: 390, height: 844 });
+  await app.page.route('**/sync/push', (route) => route.fulfill({ status: 413 }));
+  await app.fill('Title', 'Refused at first');
+  await app.save();
+
+  await app.press('Review', app.detail);
+  await expect(app.dialog).toContainText('larger than the server takes');
+  await app.page.unrouteAll();
+  await app.press('Try again');
+  await expect.poll(titlesOnServer).toEqual(['Ransomware', 'Refused at first']);
+});
+
 test('offline, the licence holds on day 14 and not on day 15, and reconnecting brings it back', async ({
   startTeam,
 }) => {

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { AfterPaint } from '@/components/ui/AfterPaint';
-import { Scroll, useGutter } from '@/components/ui/Page';
+import { BannerContext, Scroll, useGutter } from '@/components/ui/Page';
 import { Tabs } from '@/components/ui/Tabs';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import { entryOf, type Kind, type RecordOf } from '@/domain/records/types';
 import { useHasDraft } from '@/hooks/useHasDraft';
@@ -42,6 +42,8 @@ export function RecordDetail<K extends Kind>({
   const { tabs, formSections } = useFrame();
   const [params, setParams] = useParams();
   const gutter = useGutter();
+  const banner = useContext(BannerContext);
+  const coversList = useWidth() === 'phone' && header.onClose !== undefined;
   const entry = record && entryOf(kind, record);
   const hasDraft = useHasDraft(kind, params.tab && record ? record.id : '');
   const tab = tabs.find(({ name }) => name === params.tab);
@@ -50,6 +52,7 @@ export function RecordDetail<K extends Kind>({
     <View role="region" aria-label={t('detail.details')} className="flex-1">
       <View className={clsx('gap-1 pt-4', gutter)}>
         <DetailHeader entry={entry} {...header} />
+        {coversList && banner}
         {entry && (
           <Tabs
             tabs={[
