@@ -125,8 +125,8 @@ export const secondFactor = {
   confirm: ['Confirm', 'Bestätigen'],
   recoveryCodes: ['Recovery codes', 'Wiederherstellungscodes'],
   recoveryHint: [
-    'If you lose your authenticator, each of these signs you in once. Keep them in a safe place: they are not shown again.',
-    'Verlieren Sie Ihre Authenticator-App, meldet Sie jeder dieser Codes einmal an. Bewahren Sie sie sicher auf: Sie werden nicht erneut angezeigt.',
+    'These are your recovery codes. If you lose your authenticator, each signs you in once. Keep them in a safe place: they are not shown again.',
+    'Dies sind Ihre Wiederherstellungscodes. Mit jedem können Sie sich einmal ohne Authenticator-App anmelden. Bewahren Sie die Codes sicher auf, denn sie werden nicht erneut angezeigt.',
   ],
   saveCodes: ['Save as a file', 'Als Datei speichern'],
   codesKept: ['I have kept the codes', 'Ich habe die Codes gesichert'],

@@ -6,6 +6,8 @@ import { useServices } from '@/context/app';
 import { useWording } from '@/context/appearance';
 import { useToast } from '@/hooks/useToast';
 
+import { monospaced } from './monospaced';
+
 export function RecoveryCodes({ codes, onKept }: { codes: readonly string[]; onKept: () => unknown }) {
   const { t } = useWording();
   const { files } = useServices();
@@ -23,9 +25,16 @@ export function RecoveryCodes({ codes, onKept }: { codes: readonly string[]; onK
   return (
     <>
       <Text color="muted">{t('secondFactor.recoveryHint')}</Text>
-      <View role="list" aria-label={title} className="gap-2 rounded-2xl bg-field p-4">
+      <View role="list" aria-label={title} className="gap-2 rounded-2xl bg-field px-2 py-4">
         {codes.map((code) => (
-          <Text key={code} role="listitem" variant="label" selectable className="text-center">
+          <Text
+            key={code}
+            role="listitem"
+            variant="label"
+            selectable
+            className="text-center"
+            style={monospaced}
+          >
             {code}
           </Text>
         ))}

@@ -8,6 +8,7 @@ import type { ProofRequest, SecondFactorOffer, SecondFactorReply } from '@/domai
 import { useRequestForm } from '@/hooks/useRequestForm';
 
 import { CodeField } from './CodeField';
+import { monospaced } from './monospaced';
 import type { StepProps } from './PasswordChange';
 import { currentPasswordField, PasswordField } from './PasswordField';
 import { QrCode } from './QrCode';
@@ -52,7 +53,7 @@ function Pairing({
     <>
       <Text color="muted">{t('secondFactor.scan')}</Text>
       <QrCode text={offer.uri} label={t('secondFactor.qrCode')} />
-      <Text variant="label" selectable className="text-center">
+      <Text variant="tag" selectable className="text-center" style={monospaced}>
         {offer.secret.match(/.{1,4}/g)?.join(' ')}
       </Text>
       <TextField
