@@ -43,12 +43,12 @@ export const files = {
     ],
     none: ['There are no removed files.', 'Es gibt keine entfernten Dateien.'],
     neverSaved_one: [
-      '1 file that was added and never saved',
-      '1 Datei, die hinzugefügt und nie gespeichert wurde',
+      '1 file that was added and never saved is not listed here, and will be erased.',
+      '1 Datei, die hinzugefügt und nie gespeichert wurde, ist hier nicht aufgeführt und wird gelöscht.',
     ],
     neverSaved_other: [
-      '{{count, number}} files that were added and never saved',
-      '{{count, number}} Dateien, die hinzugefügt und nie gespeichert wurden',
+      '{{count, number}} files that were added and never saved are not listed here, and will be erased.',
+      '{{count, number}} Dateien, die hinzugefügt und nie gespeichert wurden, sind hier nicht aufgeführt und werden gelöscht.',
     ],
     damaged: [
       'No file is erased while the storage is damaged, since an unreadable record may still need it.',

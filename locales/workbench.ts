@@ -27,10 +27,12 @@ export const detail = {
   details: ['Details', 'Details'],
   actions: ['Record actions', 'Aktionen zum Eintrag'],
   nothingSelected: ['Nothing selected', 'Nichts ausgewählt'],
-  selectHint: [
-    'Choose an entry from the list, or create a new one.',
+  selectHint: ['Choose a record from the list.', 'Wählen Sie einen Eintrag aus der Liste.'],
+  selectOrCreateHint: [
+    'Choose a record from the list, or create a new one.',
     'Wählen Sie einen Eintrag aus der Liste oder legen Sie einen neuen an.',
   ],
+  nextNumber: ['Leave empty for the next number', 'Ohne Eingabe: die nächste Nummer'],
   gone: ['This record is no longer here', 'Diesen Eintrag gibt es nicht mehr'],
   goneHint: [
     'It was deleted, or the link belongs to another workspace.',

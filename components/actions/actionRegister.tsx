@@ -60,7 +60,7 @@ function ActionForm({ record }: Partial<RecordProps<'actions'>>) {
         <Field name="responsibleId" />
         <Field name="due" />
       </Columns>
-      <Columns>
+      <Columns minWidth={300}>
         <Field name="kind" />
         <Field name="status" />
       </Columns>

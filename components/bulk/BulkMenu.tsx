@@ -1,5 +1,5 @@
 import { useShowDialog } from '@/components/ui/DialogHost';
-import { MenuHeading, MenuItem } from '@/components/ui/Menu';
+import { MenuDivider, MenuHeading, MenuItem } from '@/components/ui/Menu';
 import { useWording } from '@/context/appearance';
 import { deleteAll, linkagesOf, settableFields } from '@/domain/bulk/steps';
 import { mayAdd } from '@/domain/permissions/grants';
@@ -44,22 +44,25 @@ export function BulkMenu(ticked: Ticked) {
         );
       })}
       {describe(kind).lifetime === undefined && (
-        <MenuItem
-          icon="trash-outline"
-          destructive
-          label={t('common.delete')}
-          onPress={() =>
-            showDialog((close) => (
-              <BulkSheet
-                {...ticked}
-                step="delete"
-                title={t('common.delete')}
-                editsFor={deleteAll}
-                onClose={close}
-              />
-            ))
-          }
-        />
+        <>
+          <MenuDivider />
+          <MenuItem
+            icon="trash-outline"
+            destructive
+            label={t('common.delete')}
+            onPress={() =>
+              showDialog((close) => (
+                <BulkSheet
+                  {...ticked}
+                  step="delete"
+                  title={t('common.delete')}
+                  editsFor={deleteAll}
+                  onClose={close}
+                />
+              ))
+            }
+          />
+        </>
       )}
     </>
   );

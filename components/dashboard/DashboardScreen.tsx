@@ -6,6 +6,7 @@ import { Page } from '@/components/ui/Page';
 import { useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import { organisationName } from '@/domain/organisation/organisation';
+import { unbroken } from '@/domain/wording/typography';
 import { useIsms } from '@/hooks/useIsms';
 
 import { CycleCard } from './CycleCard';
@@ -21,7 +22,7 @@ export function DashboardScreen({ notices }: { notices: readonly ComponentType[]
   return (
     <Page
       title={t('routes.dashboard')}
-      subtitle={present([organisationName(records), longDate(today)]).join(' · ')}
+      subtitle={present([organisationName(records), unbroken(longDate(today))]).join(' · ')}
       actions={<SearchEverything />}
     >
       {notices.map((Notice, index) => (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -52,13 +53,9 @@ function KeyEntry() {
         onSubmitEditing={() => activate()}
         error={refusal === undefined ? undefined : errorInWords(refusal, wording)}
       />
-      <Button
-        icon="key-outline"
-        label={t('licence.activate')}
-        disabled={isEmpty(key)}
-        onPress={activate}
-        className="self-start"
-      />
+      <ButtonRow>
+        <Button icon="key-outline" label={t('licence.activate')} disabled={isEmpty(key)} onPress={activate} />
+      </ButtonRow>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { Image, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/app';
@@ -28,7 +29,7 @@ function Preview({ file: { name, mime, hash } }: { file: StoredFile }) {
 
   if (!uri) return <Text>{name}</Text>;
   return (
-    <View className="rounded-2xl border border-line bg-white p-3">
+    <View className="self-start rounded-2xl border border-line bg-white p-3">
       <Image aria-label={name} source={{ uri }} resizeMode="contain" style={{ width: 170, height: 56 }} />
     </View>
   );
@@ -57,8 +58,8 @@ export function LogoSection() {
   return (
     <Card large title={t('reports.logo.title')}>
       <Text color="muted">{t('reports.logo.hint')}</Text>
-      <View className="flex-row flex-wrap items-center gap-2.5">
-        {logo && <Preview file={logo} />}
+      {logo && <Preview file={logo} />}
+      <ButtonRow>
         <Button icon="image-outline" label={t('reports.logo.choose')} disabled={locked} onPress={choose} />
         {logo && (
           <Button
@@ -67,7 +68,7 @@ export function LogoSection() {
             onPress={() => setLogo([], t('reports.logo.removed'))}
           />
         )}
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

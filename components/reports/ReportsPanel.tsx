@@ -6,7 +6,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Segments } from '@/components/ui/Segments';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
 import { type Day, isDay } from '@/domain/calendar';
 import { subjectsOf } from '@/domain/reports/approved';
@@ -85,6 +85,7 @@ export function ReportsPanel() {
   const { records } = useIsms();
   const [language = ownLanguage, setLanguage] = useState<Language>();
   const wording = wordingFor(language);
+  const isPhone = useWidth() === 'phone';
   const cards = (perRecord: boolean) =>
     reportCatalogue(records)
       .filter((report) => Boolean(subjectsOf(report, records)) === perRecord)
@@ -92,7 +93,7 @@ export function ReportsPanel() {
 
   return (
     <>
-      <View className="max-w-[320px]">
+      <View className={isPhone ? 'max-w-full' : 'max-w-[320px]'}>
         <Segments
           label={t('reports.language')}
           options={languages.map((value) => ({ value, label: t(`common.languages.${value}`) }))}

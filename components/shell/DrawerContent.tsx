@@ -56,7 +56,12 @@ const DrawerEntry = memo(function DrawerEntry({ name, active, takesFocus }: Entr
       )}
     >
       <Icon name={routes[name].icon} color={color} />
-      <Text variant={active ? 'label' : 'body'} color={color} className="flex-1 !text-13.5 !leading-17">
+      <Text
+        variant={active ? 'label' : 'body'}
+        color={color}
+        // Set tighter, the heavier type takes the same room, and a long label breaks where it did.
+        className={clsx('flex-1 !text-13.5 !leading-17', active && 'tracking-[-0.25px]')}
+      >
         {t(`routes.${name}`)}
       </Text>
     </Tap>

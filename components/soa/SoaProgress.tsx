@@ -9,11 +9,10 @@ import { keysOf } from '@/domain/collections';
 import { tallyControls } from '@/domain/controls/progress';
 import type { Selection } from '@/domain/lists/list';
 import { select } from '@/domain/lists/select';
+import { unbroken } from '@/domain/wording/typography';
 import { useIsms } from '@/hooks/useIsms';
 
 import { standingTones } from './ControlTags';
-
-const noBreak = '\u00a0';
 
 interface Props {
   selection: Selection<'controls'>;
@@ -54,9 +53,7 @@ export function SoaProgress({ selection: { list, filters }, children }: Props) {
         <Text variant="caption" className="shrink grow-[999] basis-52 py-1.5">
           {keysOf(tally)
             .filter((standing) => tally[standing] > 0)
-            .map((standing) =>
-              t(`controls.tally.${standing}`, { count: tally[standing] }).replaceAll(' ', noBreak),
-            )
+            .map((standing) => unbroken(t(`controls.tally.${standing}`, { count: tally[standing] })))
             .join(' · ')}
         </Text>
         <View className="shrink grow flex-row items-center justify-between gap-3">{children}</View>

@@ -50,9 +50,9 @@ export function ConfirmDialog({
         </>
       }
     >
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-start gap-4">
         <IconTile name={icon} tone={destructive ? 'danger' : 'accent'} large />
-        <Text color="muted" className="flex-1">
+        <Text color="muted" className="flex-1 self-center">
           {text}
         </Text>
       </View>

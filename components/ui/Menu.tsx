@@ -112,6 +112,8 @@ export function MenuItem({
   );
 }
 
+export const MenuDivider = () => <View className="mx-3 my-1.5 border-t border-line" />;
+
 export function MenuHeading({ label }: { label: string }) {
   return (
     <Text variant="tag" color="faint" className="px-3 pb-1 pt-2 uppercase tracking-wide">

@@ -8,7 +8,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { tintClass } from '@/components/ui/tones';
 import { DraftMark } from '@/components/workbench/list/Row';
-import { useWording } from '@/context/appearance';
+import { useTextScale, useWording } from '@/context/appearance';
 import { type CheckStatus, checkStatuses } from '@/domain/frameworks/grundschutz/requirementCheck';
 import {
   type lackOf,
@@ -68,6 +68,7 @@ function Answers(row: RowProps) {
 export const RequirementRow = memo(function RequirementRow(row: RowProps) {
   const { id, control, check, lack } = row;
   const { t } = useWording();
+  const textScale = useTextScale();
   return (
     <View className="border-b border-line">
       {row.startsModule && (
@@ -87,7 +88,7 @@ export const RequirementRow = memo(function RequirementRow(row: RowProps) {
           row.isCurrent ? 'border-accent bg-accent-tint' : 'border-transparent',
         )}
       >
-        <View className="shrink grow-[100] basis-72 items-start gap-1">
+        <View className="shrink grow-[100] basis-60 items-start gap-1">
           <Text variant="strong">{`${control.ref} ${control.title}`}</Text>
           {control.description ? (
             <Text variant="caption" color="muted">
@@ -101,7 +102,7 @@ export const RequirementRow = memo(function RequirementRow(row: RowProps) {
           ) : null}
           {lack && <Tag tone="warning" label={t(`requirementChecks.lacks.${lack}`)} />}
         </View>
-        <View className="shrink grow flex-row items-center">
+        <View className="shrink grow flex-row items-center" style={{ flexBasis: 344 * textScale }}>
           <Answers {...row} />
           <IconButton
             icon="chevron-forward"

@@ -5,7 +5,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { routes } from '@/constants/routes';
 import { useWording } from '@/context/appearance';
 import { useWorkspace } from '@/context/workspace';
+import { mayAdd } from '@/domain/permissions/grants';
 import { holdsOnTo } from '@/domain/sync/openForm';
+import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
 import { draftKey, unsavedId } from '@/store/drafts';
 
@@ -26,6 +28,7 @@ export function DetailPane<K extends RegisterKind>({ register, id, onSelect }: P
   } = register;
   const { t } = useWording();
   const { records } = useIsms();
+  const actor = useActor();
   const { drafts, sync } = useWorkspace();
   // A colleague's deletion does not take away a form that is being filled in. Saving it then asks.
   const isHeld = useStore(
@@ -41,7 +44,7 @@ export function DetailPane<K extends RegisterKind>({ register, id, onSelect }: P
         icon={routes[kind].icon}
         tone="neutral"
         title={t('detail.nothingSelected')}
-        text={t('detail.selectHint')}
+        text={t(mayAdd(actor, kind) ? 'detail.selectOrCreateHint' : 'detail.selectHint')}
       />
     );
   }

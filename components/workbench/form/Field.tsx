@@ -14,9 +14,10 @@ export function useField(name: string) {
   const { kind, control, change, readOnly, isNew } = useEditor();
   const wording = useWording();
   const { field, fieldState } = useController({ name, control });
+  const commonHint = isNew && name === 'ref' ? wording.t('detail.nextNumber') : '';
   return {
     label: wording.field(kind, name),
-    placeholder: readOnly ? undefined : wording.hint(kind, name),
+    placeholder: readOnly ? undefined : wording.hint(kind, name) || commonHint,
     value: field.value,
     onChange: (value: unknown) => change({ [name]: value }),
     error: fieldState.error?.message,

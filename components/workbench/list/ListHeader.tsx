@@ -6,6 +6,7 @@ import { useWidth, useWording } from '@/context/appearance';
 import { present } from '@/domain/collections';
 import type { Selection } from '@/domain/lists/list';
 import { sortNameOf } from '@/domain/lists/select';
+import { capitalised } from '@/domain/wording/typography';
 import { useIsms } from '@/hooks/useIsms';
 
 import { type Register, type RegisterKind, useFrame } from '../register';
@@ -64,7 +65,7 @@ export function ListHeader<K extends RegisterKind>({
               <MenuItem
                 key={name}
                 role="radio"
-                label={t(sort.label)}
+                label={capitalised(t(sort.label))}
                 checked={sort === activeSort}
                 onPress={() => onSort(name)}
               />
