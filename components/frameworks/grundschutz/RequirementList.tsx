@@ -88,7 +88,7 @@ export function RequirementList({ requirements, readOnly }: Props) {
         ref={list}
         items={requirements}
         keyOf={({ id }) => id}
-        rowHeight={104}
+        rowHeight={144}
         initialIndex={initialIndex}
         ownKeys="ArrowUp ArrowDown ArrowRight"
         renderItem={(requirement, index) => (

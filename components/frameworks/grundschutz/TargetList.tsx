@@ -6,14 +6,15 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SearchField } from '@/components/ui/SearchField';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { NoMatch } from '@/components/workbench/list/Prompts';
-import { RowButton, RowText } from '@/components/workbench/list/Row';
+import { idOf, RecordRow } from '@/components/workbench/list/RecordList';
+import { RowText } from '@/components/workbench/list/Row';
 import { useWording } from '@/context/appearance';
 import type { Asset } from '@/domain/assets/asset';
 import { isAnswered, requirementsOf } from '@/domain/frameworks/grundschutz/requirements';
 import { findIn } from '@/domain/lists/search';
 import { useIsms } from '@/hooks/useIsms';
 
-function TargetRow({ asset }: { asset: Asset }) {
+function TargetRow({ record: asset }: { record: Asset }) {
   const { t } = useWording();
   const requirements = requirementsOf(asset, useIsms().records);
   const [answered, total] = [requirements.filter(isAnswered).length, requirements.length];
@@ -59,12 +60,16 @@ export function TargetList({
       {assets.length > 0 ? (
         <VirtualList
           items={assets}
-          keyOf={({ id }) => id}
-          rowHeight={72}
+          keyOf={idOf}
+          rowHeight={81}
           renderItem={(asset) => (
-            <RowButton selected={asset.id === selectedId} onPress={() => onSelect(asset.id)}>
-              <TargetRow asset={asset} />
-            </RowButton>
+            <RecordRow
+              kind="assets"
+              Row={TargetRow}
+              record={asset}
+              selected={asset.id === selectedId}
+              onSelect={onSelect}
+            />
           )}
         />
       ) : (

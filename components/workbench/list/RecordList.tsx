@@ -21,7 +21,7 @@ interface RowProps<K extends Kind> extends RecordProps<K> {
   onSelect: (id: string) => void;
 }
 
-function RecordRow<K extends Kind>({ kind, Row, record, selected, onSelect }: RowProps<K>) {
+function PressableRow<K extends Kind>({ kind, Row, record, selected, onSelect }: RowProps<K>) {
   return (
     <RowButton recordId={record.id} selected={selected} onPress={() => onSelect(record.id)}>
       <Row record={record} />
@@ -30,7 +30,7 @@ function RecordRow<K extends Kind>({ kind, Row, record, selected, onSelect }: Ro
   );
 }
 
-const MemoisedRow = memo(RecordRow) as typeof RecordRow;
+export const RecordRow = memo(PressableRow) as typeof PressableRow;
 
 export function RecordList<K extends RegisterKind>({
   register,
@@ -48,7 +48,7 @@ export function RecordList<K extends RegisterKind>({
       'heading' in line ? (
         line.heading
       ) : (
-        <MemoisedRow
+        <RecordRow
           kind={list.kind}
           Row={Row}
           record={line}
