@@ -1,3 +1,4 @@
+import { cached, derived } from '@/domain/collections';
 import type { Records } from '@/domain/records/Records';
 import { perRecordOfAnyKind } from '@/domain/records/remembered';
 import type { Kind, RecordOf } from '@/domain/records/types';
@@ -34,16 +35,14 @@ class Block {
 /** Makes one text of each record searchable. A save renews only the block that it touches. */
 export function textIndex(textOf: (kind: Kind, record: RecordOf, records: Records) => string) {
   const textsOf = perRecordOfAnyKind(textOf);
-  const byFirstRecord = new WeakMap<object, Block>();
+  const blocksIn = derived((_lineage: object) => new Map<Kind, Block[]>());
 
   function* blocksOf(kind: Kind, records: Records): Generator<[start: number, Block]> {
-    const [all, texts] = [records.all(kind), textsOf(kind, records)];
-    for (let start = 0; start < all.length; start += textsPerBlock) {
-      const [first, part] = [all[start] as RecordOf, texts.slice(start, start + textsPerBlock)];
-      const known = byFirstRecord.get(first);
-      const block = known?.isMadeOf(part) ? known : new Block(part);
-      byFirstRecord.set(first, block);
-      yield [start, block];
+    const texts = textsOf(kind, records);
+    const blocks = cached(blocksIn(records.lineage), kind, () => []);
+    for (let at = 0, start = 0; start < texts.length; at++, start += textsPerBlock) {
+      const [known, part] = [blocks[at], texts.slice(start, start + textsPerBlock)];
+      yield [start, (blocks[at] = known?.isMadeOf(part) ? known : new Block(part))];
     }
   }
 
