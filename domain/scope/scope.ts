@@ -18,14 +18,14 @@ import type { RecordOf, Values } from '@/domain/records/types';
 import { type Edit, edit, type WriteContext } from '@/domain/writing/edit';
 
 export const scopeFields = {
-  parties: rows({ name: line(), requirement: text() }),
-  issuesInt: text(),
-  issuesExt: text(),
-  climateRelevant: answer(),
   statement: text(),
   interfaces: text(),
   exclusions: text(),
   exclusionReason: text(),
+  issuesInt: text(),
+  issuesExt: text(),
+  climateRelevant: answer(),
+  parties: rows({ name: line(), requirement: text() }),
   frameworks: choices('scope.frameworks', frameworkIds),
   ...frameworkFields('scope'),
 };

@@ -10,8 +10,8 @@ import type { Field } from '@/domain/records/fields';
 import { answerOf } from '@/domain/wording/values';
 
 const mostSegments = 4;
-/** As many as stand in one row on a phone. */
-const mostLetters = 36;
+/** As many as stand in one row of a sheet on a phone. */
+const mostLetters = 34;
 
 type Props<Value> = InputProps<Value> & { field: Extract<Field, { options: unknown }> };
 
