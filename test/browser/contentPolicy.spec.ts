@@ -34,5 +34,7 @@ test('a page that came over plain HTTP says that it needs HTTPS', async ({ page,
   );
   await page.goto(plain);
   await expect(page.getByText('Open Bergfried at an https:// address')).toBeVisible();
+  // The app is still fetching its modules through the route.
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.waitForLoadState('networkidle');
 });
