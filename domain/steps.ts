@@ -4,7 +4,7 @@ export type Steps<Result> = Generator<number, Result>;
 /** The part of the whole that some work makes up. */
 export type Stretch = readonly [from: number, to: number];
 
-export const itemsPerStep = 250;
+export const itemsPerStep = 100;
 
 /** Like `map`. A short list is done without a pause. */
 export function* inSteps<Item, Result>(

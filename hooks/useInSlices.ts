@@ -4,7 +4,7 @@ import type { Steps } from '@/domain/steps';
 import { advance, inSlices, pause } from '@/lib/pause';
 
 /** Short, since nobody is waiting for this work. */
-const sliceMs = 5;
+const sliceMs = 2;
 
 /** Of such work, most is remembered. */
 const doneBefore = new WeakSet<object>();

@@ -83,6 +83,7 @@ export function Palette({ only, onClose }: { only?: Command['group']; onClose: (
       {matches.length > 0 ? (
         <CursorList
           few
+          rowHeight={matches.length > found.length ? 50 : undefined}
           items={matches}
           keyOf={keyOf}
           nameOf={(match) => ('run' in match ? match.label : label(match.kind, match.record, records))}

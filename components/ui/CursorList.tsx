@@ -21,10 +21,21 @@ interface Props<Item> {
   onMove: (cursor: number) => void;
   /** There are never more than a few dozen. */
   few?: boolean;
+  rowHeight?: number;
 }
 
 /** The matches below a search field. The arrow keys move a mark through them while the typing goes on. */
-export function CursorList<Item>({ items, keyOf, nameOf, rowOf, query, cursor, onMove, few }: Props<Item>) {
+export function CursorList<Item>({
+  items,
+  keyOf,
+  nameOf,
+  rowOf,
+  query,
+  cursor,
+  onMove,
+  few,
+  rowHeight = 56,
+}: Props<Item>) {
   const list = useRef<VirtualListRef>(null);
 
   function moveTo(index: number) {
@@ -47,7 +58,7 @@ export function CursorList<Item>({ items, keyOf, nameOf, rowOf, query, cursor, o
       )}
     />
   );
-  const rows = { items, renderItem, rowHeight: 56, endSpace: 12 };
+  const rows = { items, renderItem, rowHeight, endSpace: 12 };
   return (
     <>
       <Text aria-live="polite" className="absolute h-px w-px overflow-hidden opacity-0">

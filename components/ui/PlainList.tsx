@@ -6,7 +6,7 @@ import { useReveal } from './useReveal';
 interface Props<Item> {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement;
-  /** An estimate is enough. */
+  /** No row is lower. */
   rowHeight: number;
   endSpace: number;
   /** The row to keep in view. */
@@ -15,8 +15,8 @@ interface Props<Item> {
   query: string;
 }
 
-/** As many as fill a sheet. */
-const firstRows = 11;
+/** Below a sheet's title and search field. */
+const heightInView = 548;
 
 /** For a few dozen rows in a sheet, where it is twice as quick as a `VirtualList`. Scrolling draws the rest. */
 export function PlainList<Item>({ items, renderItem, rowHeight, endSpace, cursor, query }: Props<Item>) {
@@ -24,6 +24,7 @@ export function PlainList<Item>({ items, renderItem, rowHeight, endSpace, cursor
   const marked = useRef<View>(null);
   const isScrolled = useRef(false);
   const [wholeFor, setWholeFor] = useState<string>();
+  const firstRows = Math.ceil(heightInView / rowHeight);
   const shown = wholeFor === query || cursor >= firstRows ? items : items.slice(0, firstRows);
 
   useEffect(() => {

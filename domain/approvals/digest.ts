@@ -1,5 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import stringify from 'fast-json-stable-stringify';
 
 import { cached, derived } from '@/domain/collections';
@@ -10,10 +10,12 @@ import { inSteps, type Steps } from '@/domain/steps';
 import type { Subject } from './approval';
 import { approvedParts, type Part, soaParts } from './parts';
 
+const encoder = new TextEncoder();
+
 /** Blank values are left out, so that a field added by a later version of the app ends no approval. */
 const hashOf = derived(({ id, fields, values }: Part) => {
   const text = stringify([id, filledValues(fields, values)]);
-  return BigInt(`0x${bytesToHex(sha256(utf8ToBytes(text)))}`);
+  return BigInt(`0x${bytesToHex(sha256(encoder.encode(text)))}`);
 });
 
 const sums = new WeakMap<readonly Part[], string>();

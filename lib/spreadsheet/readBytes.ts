@@ -8,14 +8,15 @@ import type { Bytes } from '@/lib/blobs/BlobStore';
 
 import { readText } from './readText';
 import { readXlsx } from './readXlsx';
+import { isZip, whole } from './shares';
 
 // Expo's TextDecoder knows only UTF-8, and Node 20's misreads Windows-1252.
 Object.assign(globalThis, { TextDecoder });
 
 /** Goes by a file's content, whatever its name ends in. */
-export async function readBytes(name: string, bytes: Bytes): Promise<Source> {
+export async function readBytes(name: string, bytes: Bytes, share = whole): Promise<Source> {
+  if (isZip(bytes)) return { name, tables: await readXlsx(bytes, share) };
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
-  if (signature === 'PK\x03\x04') return { name, tables: await readXlsx(bytes) };
   if (signature === '\xd0\xcf\x11\xe0') throw new Failure('importing.errors.oldExcel');
   if (fileTypeOf(bytes)) throw new Failure('importing.errors.notATable');
   return readText(name, ensureString(bytes));

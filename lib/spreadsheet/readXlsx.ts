@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 
 import { Failure } from '@/domain/failure';
@@ -6,6 +6,7 @@ import { importLimits, type SourceCell, type Table, tableOf } from '@/domain/imp
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import { pause } from '@/lib/pause';
 
+import type { Share } from './shares';
 import { type Place, sheetLooks } from './workbookXml';
 
 const isXml = (name: string) => /\.(xml|rels)$/.test(name);
@@ -43,11 +44,12 @@ function fillDown(grid: SourceCell[][], [from, to]: readonly Place[]): void {
   if (value !== undefined) for (const row of grid.slice(top + 1, to[0] + 1)) row[column] = value;
 }
 
-export async function readXlsx(bytes: Bytes): Promise<Table[]> {
+export async function readXlsx(bytes: Bytes, share: Share): Promise<Table[]> {
   const files = unpack(bytes);
   if (!files['xl/workbook.xml']) throw new Failure('importing.errors.notATable');
   await pause();
-  const looks = sheetLooks(files);
+  const looks = sheetLooks(files, share);
+  if (share[1] > 1) for (const { path, xml } of looks) files[path] = strToU8(xml);
   // Given compressed parts, the reader asks for a Worker, which Hermes lacks.
   const uncompressed = zipSync(files, { level: 0 });
   await pause();
@@ -56,7 +58,9 @@ export async function readXlsx(bytes: Bytes): Promise<Table[]> {
 
   // A sheet that holds only a chart has no data.
   return sheets.map(({ sheet, data = [] }, index) => {
-    const grid = data.map((row) => row.map(cellOf));
+    // The rows of the earlier shares come as empty ones.
+    const first = data.findIndex((row) => row.some((value) => value !== null));
+    const grid = data.map((row, at) => (at < first ? [] : row.map(cellOf)));
     for (const [row, column] of looks[index]?.percentages ?? []) {
       const cells = grid[row];
       if (typeof cells?.[column] === 'number') cells[column] = `${asShown(cells[column] * 100)} %`;

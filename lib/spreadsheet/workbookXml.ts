@@ -2,6 +2,8 @@ import { strFromU8, type Unzipped } from 'fflate';
 
 import { maxLines, tooManyColumns, tooManyRows } from '@/domain/import/table';
 
+import { type Share, shareOfSheet } from './shares';
+
 /** Counted from zero. */
 export type Place = readonly [row: number, column: number];
 
@@ -41,7 +43,7 @@ function percentStylesIn(xml: string): number[] {
 }
 
 /** What a person sees in each sheet and read-excel-file does not report: merged cells and percentages. */
-export function sheetLooks(files: Unzipped) {
+export function sheetLooks(files: Unzipped, share: Share) {
   const textOf = (path: string) => (files[path] ? strFromU8(files[path]) : '');
   const relations = tagsIn(textOf('xl/_rels/workbook.xml.rels'), 'Relationship');
   const percentStyles = percentStylesIn(textOf('xl/styles.xml')).join('|');
@@ -49,9 +51,12 @@ export function sheetLooks(files: Unzipped) {
 
   return tagsIn(textOf('xl/workbook.xml'), 'sheet').map((sheet) => {
     const relation = relations.find((tag) => attributeOf(tag, 'Id') === attributeOf(sheet, 'id')) ?? '';
-    const xml = textOf(`xl/${attributeOf(relation, 'Target').replace(/^\/xl\//, '')}`);
+    const path = `xl/${attributeOf(relation, 'Target').replace(/^\/xl\//, '')}`;
+    const xml = shareOfSheet(textOf(path), share);
     refuseFarCells(xml);
     return {
+      path,
+      xml,
       merged: tagsIn(xml.slice(xml.lastIndexOf('sheetData')), 'mergeCell').map((tag) =>
         attributeOf(tag, 'ref').split(':').map(placeOf),
       ),

@@ -22,6 +22,7 @@ export const titleKey = (kind: Kind, title: string): string =>
 export class Directory {
   private readonly byRef = new Map<string, Listed[]>();
   private readonly byName = new Map<string, Listed[]>();
+  private longestRef = 0;
 
   constructor(
     private readonly kind: Kind,
@@ -34,6 +35,7 @@ export class Directory {
     const { kind } = this;
     const [ref, catalogue] = [textIn(record, 'ref'), textIn(record, 'catalogue')];
     if (ref) addToGroup(this.byRef, refKey(ref), record);
+    this.longestRef = Math.max(this.longestRef, ref.length);
     const annexRef = kind === 'controls' && annexSpelling(ref, catalogue);
     if (annexRef) addToGroup(this.byRef, annexRef, record);
     const names = [
@@ -61,6 +63,8 @@ export class Directory {
   }
 
   private withRef(ref: string): Listed[] | undefined {
+    // Most names are far longer than any spelling of a number.
+    if (ref.length > 3 * this.longestRef) return undefined;
     const annexRef = this.kind === 'controls' ? annexSpelling(ref) : undefined;
     return this.byRef.get(refKey(ref)) ?? this.byRef.get(annexRef ?? '');
   }

@@ -1,6 +1,6 @@
 import { cached, groupBy, present, unique } from '@/domain/collections';
 import { describe } from '@/domain/records/descriptions';
-import type { Kind } from '@/domain/records/types';
+import type { AnyValues, Kind } from '@/domain/records/types';
 import { idsIn } from '@/domain/records/values';
 import { type Edit, edit } from '@/domain/writing/edit';
 
@@ -30,6 +30,7 @@ export class Linker {
   readonly placeholders = new Map<string, Edit>();
   private readonly directories = new Map<Kind, Directory>();
   private readonly readers = new Map<Target, (text: string) => Link[]>();
+  private readonly madeUpDates = new Map<Kind, AnyValues>();
   /** By the kinds that they can lead to, and then by name. */
   private readonly resolved = new Map<string, Map<string, Link>>();
 
@@ -151,12 +152,13 @@ export class Linker {
 
   private create(kind: Kind, name: string): string {
     const { records, newId, today } = this.job;
-    const values = { ...madeUpDates(kind, today), ...placeholderFor(kind, name, records) };
+    const dates = cached(this.madeUpDates, kind, () => madeUpDates(kind, today));
+    const values = Object.assign(placeholderFor(kind, name, records), dates);
     const holders = describe(kind).numbering ? records.stored(kind).where('ref', textIn(values, 'ref')) : [];
     const deleted = holders.find((holder) => holder.deleted);
     const id = deleted?.id ?? newId();
-    this.placeholders.set(id, edit(kind, id, { ...(deleted && revival(kind)), ...values }));
-    this.directoryOf(kind).add({ ...values, id });
+    this.placeholders.set(id, edit(kind, id, deleted ? { ...revival(kind), ...values } : values));
+    this.directoryOf(kind).add(Object.assign({ id }, values));
     return id;
   }
 

@@ -29,7 +29,8 @@ export function namesIn(text: string, { isKnown, standsAlone }: Knowledge): stri
   const isName = (part: string) => isRefLike(part) || splitLabel(part) !== undefined || isKnown(part);
 
   function split(entry: string): string[] {
-    const refs = partsOf(entry, /[\s,/&+]+|\b(?:and|und)\b/);
+    // Words in lower case rule out a list of numbers, and are quicker to find.
+    const refs = /[a-z]{4}/.test(entry) ? [] : partsOf(entry, /[\s,/&+]+|\b(?:and|und)\b/);
     if (refs.length > 1 && refs.every(isRefLike) && unique(refs.map(seriesOf)).length === 1) return refs;
     if (!separators.test(entry)) return [entry];
     const parts = partsOf(entry, /,| \/ /);
