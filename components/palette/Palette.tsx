@@ -70,7 +70,7 @@ export function Palette({ only, onClose }: { only?: Command['group']; onClose: (
   }
 
   return (
-    <Sheet title={t(`palette.${only ?? 'title'}`)} fill light onClose={onClose}>
+    <Sheet title={t(`palette.${only ?? 'title'}`)} fill="low" light onClose={onClose}>
       <View className="px-6 pb-3">
         <SearchField
           label={t(only ? 'common.search' : 'palette.prompt')}

@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useTextScale } from '@/context/appearance';
+
 import { useReveal } from './useReveal';
 
 interface Props<Item> {
@@ -15,8 +17,8 @@ interface Props<Item> {
   query: string;
 }
 
-/** Below a sheet's title and search field. */
-const heightInView = 548;
+/** Below a low sheet's title and search field. */
+const heightInView = 388;
 
 /** For a few dozen rows in a sheet, where it is twice as quick as a `VirtualList`. Scrolling draws the rest. */
 export function PlainList<Item>({ items, renderItem, rowHeight, endSpace, cursor, query }: Props<Item>) {
@@ -24,7 +26,7 @@ export function PlainList<Item>({ items, renderItem, rowHeight, endSpace, cursor
   const marked = useRef<View>(null);
   const isScrolled = useRef(false);
   const [wholeFor, setWholeFor] = useState<string>();
-  const firstRows = Math.ceil(heightInView / rowHeight);
+  const firstRows = Math.ceil((heightInView * useTextScale()) / rowHeight);
   const shown = wholeFor === query || cursor >= firstRows ? items : items.slice(0, firstRows);
 
   useEffect(() => {

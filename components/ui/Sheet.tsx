@@ -14,13 +14,15 @@ import { Text } from './Text';
 
 const widths = { small: 460, medium: 600, large: 960 };
 
+const heights = { low: 520, small: 680, medium: 680, large: 860 };
+
 interface Props {
   title: string;
   subtitle?: string;
   onClose: () => void;
   size?: keyof typeof widths;
   /** Takes a fixed height and leaves scrolling to its content, such as a virtual list. */
-  fill?: boolean;
+  fill?: boolean | 'low';
   /** A tap outside closes it too. For sheets that hold no input. */
   light?: boolean;
   /** Buttons, with the main one last. */
@@ -51,7 +53,7 @@ export function Sheet({ title, subtitle, onClose, size = 'medium', fill, light, 
               )}
               style={[
                 isPhone ? { paddingBottom: insets.bottom } : { maxWidth: widths[size] * textScale },
-                fill && { height: (size === 'large' ? 860 : 680) * textScale },
+                fill && { height: heights[fill === 'low' ? fill : size] * textScale },
               ]}
             >
               <View className="min-h-[72px] justify-center pb-3 pl-6 pr-16 pt-5">

@@ -13,6 +13,9 @@ class Block {
   private readonly joined: string;
   private readonly ends: readonly number[];
 
+  /** The latest list of which it is known to be a part. */
+  partOf?: readonly string[];
+
   constructor(private readonly texts: readonly string[]) {
     let end = -1;
     this.joined = texts.join('\n');
@@ -41,8 +44,13 @@ export function textIndex(textOf: (kind: Kind, record: RecordOf, records: Record
     const texts = textsOf(kind, records);
     const blocks = cached(blocksIn(records.lineage), kind, () => []);
     for (let at = 0, start = 0; start < texts.length; at++, start += textsPerBlock) {
-      const [known, part] = [blocks[at], texts.slice(start, start + textsPerBlock)];
-      yield [start, (blocks[at] = known?.isMadeOf(part) ? known : new Block(part))];
+      let block = blocks[at];
+      if (block?.partOf !== texts) {
+        const part = texts.slice(start, start + textsPerBlock);
+        if (!block?.isMadeOf(part)) block = blocks[at] = new Block(part);
+        block.partOf = texts;
+      }
+      yield [start, block];
     }
   }
 
