@@ -10,7 +10,7 @@ import { openPostgres } from '@/server/storage/postgres/openPostgres';
 import { demoScenario } from './demo/demoScenario';
 import { memoryStore } from './server/memoryStore';
 import { scratchSchema } from './server/scratchSchema';
-import { seedOrganisation, testLogins, testPassword } from './server/seed';
+import { seedOrganisation, testLogins, testPassword, testSecondFactorKeys } from './server/seed';
 import { buildStandIn } from './server/standIn';
 import { judgeTestKey, testLicences } from './testLicences';
 
@@ -40,7 +40,7 @@ async function startStandIn() {
   const store = databaseUrl
     ? await openPostgres((await scratchSchema(databaseUrl, schema)).url)
     : memoryStore();
-  const parts = { store, judgeKey: judgeTestKey };
+  const parts = { store, judgeKey: judgeTestKey, secondFactorKeys: testSecondFactorKeys };
   const isSeeded = await store.run(({ accounts }) => accounts.get(testLogins.officer.username));
   if (!isSeeded) await seedOrganisation(createContext(parts), { scenario: await demoScenario() });
 

@@ -54,6 +54,10 @@ export const serverErrors = {
     'The server lacks the key for checking this code. Use a recovery code, and tell its operator.',
     'Dem Server fehlt der Schlüssel, um diesen Code zu prüfen. Verwenden Sie einen Wiederherstellungscode und informieren Sie den Betreiber.',
   ],
+  secondFactorUnavailable: [
+    'A second factor cannot be set up or required until the server’s operator has set a key in SECOND_FACTOR_KEYS.',
+    'Ein zweiter Faktor lässt sich erst einrichten oder verlangen, wenn der Serverbetreiber in SECOND_FACTOR_KEYS einen Schlüssel hinterlegt hat.',
+  ],
   secondFactorMustStay: [
     'Your organisation requires a second factor. You can replace yours, but not remove it.',
     'Ihre Organisation verlangt einen zweiten Faktor. Sie können Ihren ersetzen, aber nicht entfernen.',

@@ -40,7 +40,7 @@ async function main() {
     throw error;
   }
   if (!parts.secondFactorKeys?.length)
-    server.log.warn('Without SECOND_FACTOR_KEYS, the secrets of second factors are stored unencrypted.');
+    server.log.warn('Without SECOND_FACTOR_KEYS, nobody can set up a second factor.');
   if (!webRoot) server.log.warn('Serving the API alone. `npm run build` makes the web app.');
 }
 

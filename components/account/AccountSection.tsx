@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { useShowDialog } from '@/components/ui/DialogHost';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -21,12 +22,17 @@ export const AccountSection = inServerMode(function AccountSection({ sync }) {
   const { t } = useWording();
   const showDialog = useShowDialog();
   const { session } = sync;
-  const { username, role, hasSecondFactor, recoveryCodesLeft } = useStore(session.profile);
+  const { username, role, hasSecondFactor, secondFactorAvailable, recoveryCodesLeft } = useStore(
+    session.profile,
+  );
   useEffect(() => void session.refresh(), [session]);
 
   const changes = present([
     { label: t('account.changePassword'), Step: PasswordChange },
-    { label: t(hasSecondFactor ? 'secondFactor.replace' : 'secondFactor.setUp'), Step: SecondFactorSetup },
+    secondFactorAvailable && {
+      label: t(hasSecondFactor ? 'secondFactor.replace' : 'secondFactor.setUp'),
+      Step: SecondFactorSetup,
+    },
     hasSecondFactor && { label: t('secondFactor.remove'), Step: SecondFactorRemoval },
   ]);
 
@@ -61,6 +67,7 @@ export const AccountSection = inServerMode(function AccountSection({ sync }) {
           hasSecondFactor && t('secondFactor.codesLeft', { count: recoveryCodesLeft }),
         ]).join(' · ')}
       </Text>
+      {!secondFactorAvailable && <Notice text={t('serverErrors.secondFactorUnavailable')} />}
       <ButtonRow>
         {changes.map((change) => (
           <Button key={change.label} label={change.label} onPress={() => begin(change)} />

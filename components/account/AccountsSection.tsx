@@ -1,3 +1,5 @@
+import { useStore } from 'zustand';
+
 import { Loading } from '@/components/history/Loading';
 import { inServerMode } from '@/components/sync/inServerMode';
 import { Button } from '@/components/ui/Button';
@@ -22,7 +24,8 @@ export const AccountsSection = inServerMode(function AccountsSection({ sync }) {
   const { showError } = useToast();
   const showDialog = useShowDialog();
   const { role, readOnly } = useActor();
-  const { backend } = sync.session;
+  const { backend, profile } = sync.session;
+  const { secondFactorAvailable } = useStore(profile);
   const { value, error, reload } = useFetched(() => backend.call('GET /accounts'));
   const isOfficer = role === 'officer';
 
@@ -52,12 +55,14 @@ export const AccountsSection = inServerMode(function AccountsSection({ sync }) {
             keyOf={({ username }) => username}
             renderItem={(account) => <AccountRow account={account} sync={sync} onChanged={reload} />}
           />
-          <Checkbox
-            label={t('accounts.require')}
-            value={value.requireSecondFactor}
-            readOnly={!isOfficer}
-            onChange={(required) => (required ? askToRequire() : setPolicy(false))}
-          />
+          {(secondFactorAvailable || value.requireSecondFactor) && (
+            <Checkbox
+              label={t('accounts.require')}
+              value={value.requireSecondFactor}
+              readOnly={!isOfficer}
+              onChange={(required) => (required ? askToRequire() : setPolicy(false))}
+            />
+          )}
           <ButtonRow>
             <Button
               icon="person-add-outline"

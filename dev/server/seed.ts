@@ -12,6 +12,9 @@ import { Scenario } from '../Scenario';
 
 export const testPassword = 'only-for-testing';
 
+/** Fixed, so that a second factor outlasts a restart on PostgreSQL. */
+export const testSecondFactorKeys = [new Uint8Array(32)];
+
 /** The name is that of the person who is added if the scenario has none in the role. */
 export const testLogins: Record<Role, { username: string; displayName: string }> = {
   officer: { username: 'officer', displayName: 'Olivia Officer' },

@@ -35,6 +35,8 @@ export interface Profile {
   organisationId: string;
   organisationName: string;
   hasSecondFactor: boolean;
+  /** Whether the server has a key to encrypt its secret with. */
+  secondFactorAvailable: boolean;
   recoveryCodesLeft: number;
   requiredStep: RequiredStep | null;
 }

@@ -29,6 +29,7 @@ export const errorStatuses = {
   passwordChangeRequired: 403,
   secondFactorRequired: 403,
   secondFactorMustStay: 403,
+  secondFactorUnavailable: 403,
   officerOnly: 403,
   ownAccount: 403,
   readOnly: 403,

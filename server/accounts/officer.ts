@@ -11,6 +11,7 @@ import { pick } from '@/domain/collections';
 import type { Caller } from '../access';
 import { ApiError } from '../ApiError';
 import { hashNewPassword } from '../auth/passwords';
+import { requireKey } from '../auth/totpSecrets';
 import { refuseIfReadOnly } from '../licence';
 import type { Account } from '../storage/model';
 import type { OrganisationTables } from '../storage/Store';
@@ -68,6 +69,7 @@ export async function resetColleague(caller: Caller, request: AccountResetReques
 export const setPolicy = (caller: Caller, { requireSecondFactor }: AccountPolicy) =>
   writeAs(caller, async (locked, account) => {
     if (requireSecondFactor === locked.organisation.requireSecondFactor) return;
+    if (requireSecondFactor) requireKey(locked);
     await locked.own.update({ requireSecondFactor });
     await logEvent(locked, requireSecondFactor ? 'secondFactorRequired' : 'secondFactorOptional', account);
   });

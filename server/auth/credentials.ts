@@ -10,7 +10,7 @@ import { newOffer, newRecoveryCodes, passesSecondFactor, spendCode } from './cod
 import { codeLimits, guess, passwordLimits } from './guessing';
 import { hashNewPassword, isPassword } from './passwords';
 import { profileOf } from './profile';
-import { toStored } from './totpSecrets';
+import { requireKey, toStored } from './totpSecrets';
 
 /** A stolen token is no way round the limit on guessing. */
 async function askPassword(caller: Caller, password: string) {
@@ -34,7 +34,7 @@ const changeOwn = (caller: Caller, event: AccountEvent, values: Partial<Account>
     await locked.tables.accounts.update(account.username, values);
     await locked.tables.sessions.removeAll(account.username, caller.tokenHash);
     await logEvent(locked, event, account);
-    return profileOf(locked.own, { ...account, ...values });
+    return profileOf(locked, locked.own, { ...account, ...values });
   });
 
 export async function changePassword(caller: Caller, { password, newPassword }: PasswordChangeRequest) {
@@ -52,9 +52,11 @@ export async function changePassword(caller: Caller, { password, newPassword }: 
 export async function offerSecondFactor(caller: Caller, proof: ProofRequest) {
   const { username, mustChangePassword } = caller.account;
   if (mustChangePassword) throw new ApiError('passwordChangeRequired');
+  // First, so that a refusal uses up no recovery code.
+  const key = requireKey(caller);
   await askAllFactors(caller, proof);
   const offer = newOffer(username);
-  const offeredSecret = toStored(caller, offer.secret, username);
+  const offeredSecret = toStored(key, offer.secret, username);
   await writeAs(caller, ({ tables }) => tables.accounts.update(username, { offeredSecret }));
   return offer;
 }

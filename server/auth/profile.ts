@@ -2,6 +2,7 @@ import type { Profile } from '@/domain/api/auth';
 import type { Kind, RecordOf } from '@/domain/records/types';
 
 import { type Caller, requiredStepOf } from '../access';
+import type { Context } from '../context';
 import type { SignedInAccount } from '../storage/model';
 import type { OrganisationTables } from '../storage/Store';
 import { runAs } from '../transactions';
@@ -11,7 +12,11 @@ async function currentRecord<K extends Kind>({ log }: OrganisationTables, id: st
   return row ? (JSON.parse(row) as { data: RecordOf<K> }).data : undefined;
 }
 
-export async function profileOf(own: OrganisationTables, account: SignedInAccount): Promise<Profile> {
+export async function profileOf(
+  { secondFactorKeys }: Context,
+  own: OrganisationTables,
+  account: SignedInAccount,
+): Promise<Profile> {
   const { userId, username, role, organisationId, secondFactor } = account;
   return {
     userId,
@@ -21,9 +26,10 @@ export async function profileOf(own: OrganisationTables, account: SignedInAccoun
     organisationId,
     organisationName: (await currentRecord<'organisation'>(own, 'organisation'))?.name ?? '',
     hasSecondFactor: secondFactor !== null,
+    secondFactorAvailable: secondFactorKeys.length > 0,
     recoveryCodesLeft: secondFactor?.recoveryHashes.length ?? 0,
     requiredStep: requiredStepOf(account),
   };
 }
 
-export const readProfile = (caller: Caller) => runAs(caller, (own) => profileOf(own, caller.account));
+export const readProfile = (caller: Caller) => runAs(caller, (own) => profileOf(caller, own, caller.account));

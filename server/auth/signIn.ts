@@ -35,7 +35,7 @@ async function openSession(locked: Locked, checked: Account, otp?: string): Prom
   if (!organisation.trialStart) await own.update({ trialStart: now().toISOString() });
   await logEvent(locked, 'signedIn', account);
   const signedIn = await tables.sessions.accountOf(tokenHash, now().toISOString());
-  return signedIn !== undefined && { token, ...(await profileOf(own, signedIn)) };
+  return signedIn !== undefined && { token, ...(await profileOf(locked, own, signedIn)) };
 }
 
 export async function signIn(

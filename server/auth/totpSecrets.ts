@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import { operator } from '../accounts/organisations';
+import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { Account } from '../storage/model';
 import { type Locked, writeIn } from '../transactions';
@@ -10,15 +11,20 @@ import { seal, unseal } from './sealing';
 
 type Keys = Pick<Context, 'secondFactorKeys'>;
 
-/** A secret that is stored as it is has no dot, being Base32. */
+/** Leaves room for another stored form. */
 const mark = 'v1.';
 
-export const toStored = ({ secondFactorKeys: [key] }: Keys, secret: string, username: string): string =>
-  key ? mark + seal(key, Buffer.from(secret), username).toString('base64url') : secret;
+/** A server without a key takes on no second factor. */
+export function requireKey({ secondFactorKeys: [key] }: Keys): Uint8Array {
+  if (!key) throw new ApiError('secondFactorUnavailable');
+  return key;
+}
+
+export const toStored = (key: Uint8Array, secret: string, username: string): string =>
+  mark + seal(key, Buffer.from(secret), username).toString('base64url');
 
 /** Undefined if none of the keys opens it. */
 export function fromStored({ secondFactorKeys }: Keys, stored: string, username: string): string | undefined {
-  if (!stored.startsWith(mark)) return stored;
   const sealed = Buffer.from(stored.slice(mark.length), 'base64url');
   return secondFactorKeys
     .map((key) => unseal(key, sealed, username))
@@ -27,11 +33,9 @@ export function fromStored({ secondFactorKeys }: Keys, stored: string, username:
 }
 
 /** Under the first key. One that is there already, or that no key opens, stays as it is. */
-function renewed({ secondFactorKeys }: Keys, stored: string, username: string): string {
-  const newest = { secondFactorKeys: secondFactorKeys.slice(0, 1) };
-  if (stored.startsWith(mark) && fromStored(newest, stored, username)) return stored;
-  const secret = fromStored({ secondFactorKeys }, stored, username);
-  return secret ? toStored(newest, secret, username) : stored;
+function renewed(keys: Keys, stored: string, username: string): string {
+  const secret = fromStored({ secondFactorKeys: keys.secondFactorKeys.slice(1) }, stored, username);
+  return secret ? toStored(requireKey(keys), secret, username) : stored;
 }
 
 /** An offered secret counts too: confirming it keeps its stored form. */

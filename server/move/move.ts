@@ -67,7 +67,7 @@ export const finishMove = (
 ) =>
   writeAs(caller, async (locked, account) => {
     const { own, tables } = locked;
-    if (moveOf(locked, moveId).finished) return profileOf(own, account);
+    if (moveOf(locked, moveId).finished) return profileOf(locked, own, account);
 
     const workspace = await allParts(locked, request.parts).then(stagedIn);
     const { userId: wanted = account.userId } = request;
@@ -84,5 +84,5 @@ export const finishMove = (
     await own.moveParts.clear();
     await own.update({ move: { id: moveId, finished: true } });
     await logEvent(locked, 'movedIn', account);
-    return profileOf(own, { ...account, userId });
+    return profileOf(locked, own, { ...account, userId });
   });

@@ -145,3 +145,15 @@ test('a backup fetches a colleague’s file, and moves with it into an empty org
   ).call('GET /attachments/:hash', undefined, { hash: file.hash });
   expect(storedPdf('Policy.pdf', arrived)).toEqual(file);
 });
+
+test('a server without a key offers no second factor, and the app says what its operator has to do', async ({
+  startTeam,
+}) => {
+  const { device, logins } = await startTeam(undefined, { secondFactorKeys: [] });
+  const officer = await device(logins.officer);
+  await officer.openModule('Settings');
+  await expect(officer.button('Add account')).toBeVisible();
+  await expect(officer.message('until the server’s operator has set a key')).toBeVisible();
+  await expect(officer.button('Set up second factor')).toBeHidden();
+  await expect(officer.main.getByRole('checkbox', { name: 'Require a second factor' })).toBeHidden();
+});

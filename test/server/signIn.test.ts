@@ -19,6 +19,7 @@ onBothStores((test) => {
     ).toEqual({
       username,
       hasSecondFactor: false,
+      secondFactorAvailable: true,
       recoveryCodesLeft: 0,
       token: expect.stringMatching(/^[\w-]{43}$/),
       userId,

@@ -29,14 +29,46 @@ async function enrolled(store, ...keys) {
 
 const enrolledInMemory = async (...keys) => enrolled((await directServer()).store, ...keys);
 
-test('with a key, the database never holds a secret as it is', async () => {
+test('without a key, a second factor can be neither set up nor required', async () => {
+  const { store, signInAs } = await directServer({ secondFactorKeys: [] });
+  const officer = await signInAs('officer');
+  expect(await officer.call('GET /auth/profile')).toMatchObject({ secondFactorAvailable: false });
+  await expect(officer.call('POST /auth/second-factor', { password })).rejects.toThrow(
+    'secondFactorUnavailable',
+  );
+  await expect(officer.call('PUT /accounts/policy', { requireSecondFactor: true })).rejects.toThrow(
+    'secondFactorUnavailable',
+  );
+  expect(await store.run(({ accounts }) => accounts.get('officer'))).toMatchObject({ offeredSecret: null });
+  expect(await officer.call('GET /accounts')).toMatchObject({ requireSecondFactor: false });
+});
+
+test('a required second factor stays required on a server that lost its key, until the officer lifts that', async () => {
+  const { store, logins } = await directServer();
+  const { serverWith, recoveryCodes } = await enrolled(store, oldKey);
+  const proof = () => ({ password, otp: recoveryCodes.pop() });
+  const [keyed, keyless] = [serverWith(oldKey), serverWith()].map(withoutHttp);
+  await (
+    await signIn(keyed, { ...login, ...proof() })
+  ).call('PUT /accounts/policy', { requireSecondFactor: true });
+
+  const auditor = await signIn(keyless, logins.auditor);
+  await expect(auditor.call('GET /accounts')).rejects.toThrow('secondFactorRequired');
+  const officer = await signIn(keyless, { ...login, ...proof() });
+  await expect(officer.call('POST /auth/second-factor', proof())).rejects.toThrow('secondFactorUnavailable');
+  expect(await officer.call('GET /auth/profile')).toMatchObject({ recoveryCodesLeft: 8 });
+  await officer.call('PUT /accounts/policy', { requireSecondFactor: false });
+  await auditor.call('GET /accounts');
+});
+
+test('the database never holds a secret as it is', async () => {
   const { serverWith, stored, whileOffered, secret, nextCode } = await enrolledInMemory(oldKey);
   expect(whileOffered + (await stored())).not.toContain(secret);
   await signIn(withoutHttp(serverWith(oldKey)), { ...login, otp: nextCode() });
 });
 
 test('recovery codes have 140 bits each, and only their hashes are stored', async () => {
-  const { stored, recoveryCodes } = await enrolledInMemory();
+  const { stored, recoveryCodes } = await enrolledInMemory(oldKey);
   expect(new Set(recoveryCodes).size).toBe(10);
   for (const code of recoveryCodes.map((shown) => shown.replaceAll('-', ''))) {
     expect(code).toMatch(/^[A-Z2-7]{28}$/);
@@ -80,13 +112,13 @@ test('a secret that the first release encrypted opens, and only for its own acco
   expect(fromStored(keys, stored, 'otto')).toBeUndefined();
 });
 
-test.skipIf(!databaseUrl)('a server that is given a key encrypts the secrets from before', async () => {
+test.skipIf(!databaseUrl)('a server that starts with a new key puts the secrets under it', async () => {
   const database = await seededDatabase();
-  const { stored, secret, nextCode } = await enrolled(database);
-  expect(await stored()).toContain(secret);
+  const { serverWith, nextCode } = await enrolled(database, oldKey);
 
-  const { origin } = await serverProcess(database.url, { SECOND_FACTOR_KEYS: newKey.toString('hex') });
-  expect(await stored()).not.toContain(secret);
+  const SECOND_FACTOR_KEYS = [newKey, oldKey].map((key) => key.toString('hex')).join();
+  const { origin } = await serverProcess(database.url, { SECOND_FACTOR_KEYS });
+  expect(await renewSecrets(serverWith(newKey))).toEqual([]);
   await signIn(overHttp(origin), { ...login, otp: nextCode() });
 
   const mistyped = await run(['server/main.ts'], { DATABASE_URL: database.url, SECOND_FACTOR_KEYS: 'short' });

@@ -1,6 +1,6 @@
 import { memoryStore } from '@/dev/server/memoryStore';
 import { scratchSchema } from '@/dev/server/scratchSchema';
-import { type Seed, seedOrganisation } from '@/dev/server/seed';
+import { type Seed, seedOrganisation, testSecondFactorKeys } from '@/dev/server/seed';
 import { buildStandIn } from '@/dev/server/standIn';
 import { judgeTestKey } from '@/dev/testLicences';
 import type { Role } from '@/domain/permissions/actor';
@@ -15,7 +15,11 @@ export const databaseUrl = process.env.DATABASE_URL;
 
 if (!databaseUrl && process.env.CI) throw new Error('Under CI, the server tests need DATABASE_URL.');
 
-export const testParts = { judgeKey: judgeTestKey, hashing: { memoryCost: 8, timeCost: 1 } };
+export const testParts = {
+  judgeKey: judgeTestKey,
+  hashing: { memoryCost: 8, timeCost: 1 },
+  secondFactorKeys: testSecondFactorKeys,
+};
 
 /** A store in a schema of its own, which closing it drops. */
 export async function postgresStore() {

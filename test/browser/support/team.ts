@@ -1,6 +1,7 @@
 import type { BrowserContext } from '@playwright/test';
 
 import type { Scenario } from '@/dev/Scenario';
+import type { Parts } from '@/server/context';
 import { databaseUrl, postgresStore, startServer } from '@/test/support/server';
 
 import { Bergfried } from './Bergfried';
@@ -23,13 +24,16 @@ type Team = Awaited<ReturnType<typeof startServer>> & {
 };
 
 /** The real server with the web build: on PostgreSQL where there is one, as under CI, and in memory otherwise. */
-export const test = base.extend<{ startTeam: (scenario?: Scenario) => Promise<Team> }>({
+export const test = base.extend<{
+  startTeam: (scenario?: Scenario, parts?: Partial<Parts>) => Promise<Team>;
+}>({
   startTeam: async ({ browser }, provide) => {
     const opened: Pick<BrowserContext, 'close'>[] = [];
     const errors: string[] = [];
 
-    await provide(async (scenario) => {
+    await provide(async (scenario, parts) => {
       const server = await startServer({
+        ...parts,
         scenario,
         webRoot,
         store: databaseUrl ? await postgresStore() : undefined,
