@@ -7,6 +7,7 @@ import type { Bytes } from '@/lib/blobs/BlobStore';
 import { pause } from '@/lib/pause';
 
 import type { Share } from './shares';
+import { unzip } from './unzip';
 import { type Place, sheetLooks } from './workbookXml';
 
 const isXml = (name: string) => /\.(xml|rels)$/.test(name);
@@ -23,7 +24,7 @@ function unpack(bytes: Bytes) {
   });
   const limit = importLimits.unpackedMegabytes;
   if (size > limit * 2 ** 20) throw new Failure('importing.errors.tooLargeUnpacked', { limit });
-  return unzipSync(bytes, { filter: ({ name }) => isXml(name) });
+  return unzip(bytes, isXml);
 }
 
 /** A spreadsheet shows 15 digits, and hides the binary noise beyond them. */
@@ -45,7 +46,7 @@ function fillDown(grid: SourceCell[][], [from, to]: readonly Place[]): void {
 }
 
 export async function readXlsx(bytes: Bytes, share: Share): Promise<Table[]> {
-  const files = unpack(bytes);
+  const files = await unpack(bytes);
   if (!files['xl/workbook.xml']) throw new Failure('importing.errors.notATable');
   await pause();
   const looks = sheetLooks(files, share);
