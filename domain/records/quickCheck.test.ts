@@ -4,7 +4,9 @@ import * as yup from 'yup';
 
 import { fieldsOf, kinds } from './descriptions';
 import { blanksOf, fieldLimits, type Fields } from './fields';
-import { passesQuickly } from './quickCheck';
+import { quickCheckOf } from './quickCheck';
+
+const passesQuickly = (schema: yup.Schema, value: unknown) => quickCheckOf(schema)(value);
 
 const samples = [
   ...[undefined, null, true, false, {}, [], [null], ['a'], ['a', 'a'], ['no id']],

@@ -57,13 +57,12 @@ function checkFor(rules: SchemaFieldDescription | SchemaFieldDescription[]): Che
   // Of all tests, only those of our own are asked about null.
   const own = rules.tests.filter(({ name }) => name === 'satisfying').map(checkForTest);
   const takesNull = rules.nullable && !checks.includes(cannotTell) && own.every((check) => check(null));
-  return (value) => (value === null ? takesNull : checks.every((check) => check(value)));
+  const passesAll = checks.reduce((earlier, next) => (value) => earlier(value) && next(value));
+  return (value) => (value === null ? takesNull : passesAll(value));
 }
-
-const quickCheckOf = derived((schema: Schema) => checkFor(schema.describe()));
 
 /**
  * A quick yes, worked out from the schema's own description: running yup on every good value would be most of a
  * restore's time. A no means "ask yup", and is the answer for every rule that is not known here.
  */
-export const passesQuickly = (schema: Schema, value: unknown): boolean => quickCheckOf(schema)(value);
+export const quickCheckOf = derived((schema: Schema) => checkFor(schema.describe()));

@@ -1,25 +1,34 @@
 import { ValidationError } from 'yup';
 
 import { isInstant } from '@/domain/calendar';
+import { derived } from '@/domain/collections';
 import { problems as problemTexts } from '@/locales/problems';
 
 import { blankRecord } from './blanks';
 import { fieldsOf, type NamedField } from './descriptions';
 import { isId } from './fields';
 import type { Problem, ProblemCode } from './problem';
-import { passesQuickly } from './quickCheck';
+import { quickCheckOf } from './quickCheck';
 import { type AnyValues, type Kind, type RecordOf, valueAt } from './types';
-import { isEmpty } from './values';
+import { isEmpty, isFilled } from './values';
 
 const isProblemCode = (message: string): message is ProblemCode => Object.hasOwn(problemTexts, message);
 
 /** Most values are blank, and passing over the schema for those makes bulk writes several times quicker. */
-const isBlank = ({ blank }: NamedField, value: unknown) =>
-  value === blank || (Array.isArray(blank) && Array.isArray(value) && value.length === 0);
+function surelyGood({ blank, required, schema }: NamedField): (value: unknown) => boolean {
+  const passesQuickly = quickCheckOf(schema);
+  if (required) return (value) => isFilled(value) && passesQuickly(value);
+  return (value) => value === blank || passesQuickly(value);
+}
+
+/** Fields come in many shapes, which makes them slow to read a million times. */
+const quickChecksOf = derived((fields: readonly NamedField[]) =>
+  fields.map((field) => ({ field, name: field.name, isGood: surelyGood(field) })),
+);
 
 export function fieldProblem(field: NamedField, value: unknown): Problem | undefined {
+  if (surelyGood(field)(value)) return undefined;
   if (field.required && isEmpty(value)) return { field: field.name, code: 'required' };
-  if (isBlank(field, value) || passesQuickly(field.schema, value)) return undefined;
   try {
     field.schema.validateSync(value, { strict: true });
     return undefined;
@@ -37,9 +46,10 @@ export function fieldProblem(field: NamedField, value: unknown): Problem | undef
 /** Checks each field on its own. Values that `before` already held are known to be good. */
 export function fieldProblems(kind: Kind, values: object, before?: object): Problem[] {
   const problems: Problem[] = [];
-  for (const field of fieldsOf(kind)) {
-    const value = valueAt(values, field.name);
-    const problem = before && value === valueAt(before, field.name) ? undefined : fieldProblem(field, value);
+  for (const { field, name, isGood } of quickChecksOf(fieldsOf(kind))) {
+    const value = valueAt(values, name);
+    if ((before && value === valueAt(before, name)) || isGood(value)) continue;
+    const problem = fieldProblem(field, value);
     if (problem) problems.push(problem);
   }
   return problems;
