@@ -16,7 +16,7 @@ export function splitLabel(text: string): { ref: string; title: string } | undef
 }
 
 /** Equal for "G 0.1", "G0.1" and "g-0.1". Zeros count: R-01 from a file is not the app's own R-001. */
-export const refKey = (ref: string): string => ref.toLowerCase().replace(/([a-z])[\s._-]{1,3}(?=\d)/g, '$1');
+export const refKey = (ref: string): string => ref.toLowerCase().replace(/(?<=[a-z])[\s._-]{1,3}(?=\d)/g, '');
 
 /** Annex A's own spelling of "5.1", "5,1", "A 5.1" or "A5.1". */
 export const annexSpelling = (ref: string, catalogue = ''): string | undefined =>

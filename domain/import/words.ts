@@ -1,7 +1,9 @@
 const spelledOut: Readonly<Record<string, string>> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
-const fold = (text: string) =>
-  text.toLowerCase().replace(/[äöüß]/g, (letter) => spelledOut[letter] ?? letter);
+function fold(text: string): string {
+  const lower = text.toLowerCase();
+  return /[äöüß]/.test(lower) ? lower.replace(/[äöüß]/g, (letter) => spelledOut[letter] ?? letter) : lower;
+}
 
 export const wordsOf = (text: string): string[] =>
   fold(text.normalize('NFKC')).match(/[\p{L}\p{N}#]+/gu) ?? [];

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 
-import { unique } from '@/domain/collections';
+import { derived, unique } from '@/domain/collections';
 import { blankValues } from '@/domain/records/descriptions';
 import type { Field, Fields } from '@/domain/records/fields';
 import { type AnyValues, valueAt } from '@/domain/records/types';
@@ -13,7 +13,7 @@ import { refKey } from '../identifiers';
 import { type Item, type Job, textIn } from '../job';
 import { revival } from '../links/placeholders';
 import { titleFor } from '../matching/records';
-import { partsOf, targetsOf, titleFieldOf } from '../targets';
+import { partsOf, type Target, targetsOf, titleFieldOf } from '../targets';
 import { areRelated } from '../words';
 
 type Rows = readonly AnyValues[];
@@ -64,6 +64,14 @@ function keepAcceptance(
   );
 }
 
+/** The targets that are stored on the record itself, each as a field or as a part of one. */
+const ownFields = derived((targets: readonly Target[]) =>
+  targets.flatMap(({ name, field, backlink }) => {
+    const [whole = name, part] = name.split('.');
+    return backlink ? [] : { name, field, whole, part };
+  }),
+);
+
 /** The fields that a row changes on its record. */
 export function changesFor(item: Item, job: Job): AnyValues {
   const { kind, wording } = job;
@@ -71,9 +79,8 @@ export function changesFor(item: Item, job: Job): AnyValues {
   const held = existing && !existing.deleted ? existing : blankValues(kind);
   const changes: Record<string, unknown> = existing?.deleted ? { ...revival(kind) } : {};
 
-  for (const { name, field, backlink } of targetsOf(kind)) {
-    if (backlink || !(name in values)) continue;
-    const [whole = name, part] = name.split('.');
+  for (const { name, field, whole, part } of ownFields(targetsOf(kind))) {
+    if (!(name in values)) continue;
     const before = valueAt(held, whole);
     const value = part
       ? {

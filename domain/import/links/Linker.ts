@@ -51,15 +51,19 @@ export class Linker {
     const text = textIn(item.cells, target.name);
     if (!text) return;
     const links = cached(this.readers, target, () => this.readerFor(target))(text);
-    if (links.some(({ id }) => id === undefined)) return leaveUnanswered(item, target, this.job);
-    if (links.some(({ id }) => id === null)) this.noteUnlinked(item, target, links);
+    const ids: string[] = [];
+    for (const { id } of links) {
+      if (id === undefined) return leaveUnanswered(item, target, this.job);
+      if (id) ids.push(id);
+    }
+    if (ids.length < links.length) this.noteUnlinked(item, target, links);
 
-    const ids = present(links.map(({ id }) => id));
     const list = target.field.type === 'links' ? target.name : overflowOf(this.job.kind, target.name);
     const single = list === target.name ? undefined : ids[0];
-    const listed = ids.filter((id) => id !== single);
     if (single) item.values[target.name] = single;
-    if (list && listed.length > 0) item.values[list] = unique([...idsIn(item.values[list]), ...listed]);
+    if (!list) return;
+    const listed = ids.filter((id) => id !== single);
+    if (listed.length > 0) item.values[list] = unique(idsIn(item.values[list]).concat(listed));
   }
 
   /** The findings of one audit have no column for it, so the user names it once for all new rows. */
