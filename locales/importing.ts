@@ -147,6 +147,7 @@ export const importing = {
     heading: ['A heading.', 'Eine Überschrift.'],
     repeatedHeader: ['Repeats the header.', 'Wiederholt die Kopfzeile.'],
     total: ['A row of totals.', 'Eine Summenzeile.'],
+    onlyNumber: ['It gives nothing but a number.', 'Sie liefert nichts als eine Nummer.'],
     withdrawn: ['Withdrawn.', 'Zurückgezogen.'],
     joined: [
       'Belongs to line {{line}} and is imported with it.',

@@ -4,29 +4,43 @@ import type { Kind } from '@/domain/records/types';
 
 import { type Table, textAt } from '../table';
 import { hasField, shownTargetsOf, type Target, titleFieldOf } from '../targets';
-import { isGoalWord, isNumberWord } from '../vocabulary/headers';
+import { isGenericWord, isGoalWord, isNoteWord, isNumberWord } from '../vocabulary/headers';
 import { isTotalWord, saysNothing } from '../vocabulary/values';
 import { wordsOf } from '../words';
-import { isNameOf, matchHeader } from './headerNames';
-import { headersAt, noHeader } from './headerRow';
+import { isNameOf, matchHeader, namesAnotherKind } from './headerNames';
+import { type Header, headersAt, noHeader } from './headerRow';
 import { beforeOrAfter } from './secondRating';
 import { type Column, holdsLabels, scoreByHeader, suitsByValues } from './suitability';
 
 const sampleRows = 300;
 
-function columnsOf(table: Table, headerRow: number): Column[] {
+/** "Name" under the heading "Asset" is the asset's name, and not the risk's. */
+const inFull = (kind: Kind, { text, group }: Header): Header | false =>
+  isGenericWord(text) &&
+  group !== '' &&
+  namesAnotherKind(kind, group) && { text: `${group} ${text}`, group: '' };
+
+const holdsNotes = ({ text }: Column) => wordsOf(text).some(isNoteWord);
+
+function columnsOf(kind: Kind, table: Table, headerRow: number): Column[] {
   const rows = table.rows.slice(headerRow + 1, headerRow + 1 + sampleRows);
   return headersAt(table, headerRow).map((header, index, headers) => {
     const sample = present(rows.map((row) => textAt(row, index))).filter(
       (value) => value !== header.text && !saysNothing(value),
     );
-    return { ...beforeOrAfter(header, headers), index, sample, fill: sample.length / rows.length };
+    return {
+      ...(inFull(kind, header) || beforeOrAfter(header, headers)),
+      index,
+      sample,
+      fill: sample.length / rows.length,
+    };
   });
 }
 
-/** Two columns for one field: "Asset ID" with "Asset name", or impacts of several sorts. */
+/** Two columns for one field: "Asset ID" with "Asset name", reasons for and against, or impacts of several sorts. */
 function belongTogether(kind: Kind, target: Target, pair: readonly [Column, Column]): boolean {
   const { name, field } = target;
+  if (name === 'justification') return true;
   const [one = [], other = []] = pair.map(({ group, text }) => wordsOf(`${group} ${text}`));
   if (field.type === 'link')
     return !field.targets.includes('users') && one.some(isNumberWord) !== other.some(isNumberWord);
@@ -45,11 +59,12 @@ export function proposeColumns(
   headerRow: number,
   records: Records,
 ): (string | null)[] {
-  const columns = columnsOf(table, headerRow);
+  const columns = columnsOf(kind, table, headerRow);
   const targets = shownTargetsOf(kind, records);
   const chosen: (string | null)[] = columns.map(() => null);
   const title = titleFieldOf(kind);
   const lacks = (...names: string[]) => !names.some((name) => chosen.includes(name));
+  const holdersOf = (name: string) => columns.filter(({ index }) => chosen[index] === name);
   const leftOver = () => columns.filter(({ index, sample }) => !chosen[index] && sample.length > 0);
 
   const pairs = (headerRow === noHeader ? [] : columns)
@@ -59,8 +74,8 @@ export function proposeColumns(
     .filter(({ score }) => score > 0)
     .sort((one, other) => other.score - one.score);
   for (const { column, target } of pairs) {
-    const holder = columns[chosen.indexOf(target.name)];
-    if (!holder || belongTogether(kind, target, [holder, column])) chosen[column.index] ??= target.name;
+    if (holdersOf(target.name).every((holder) => belongTogether(kind, target, [holder, column])))
+      chosen[column.index] ??= target.name;
   }
 
   const takeByValues = (name: string) => {
@@ -74,15 +89,18 @@ export function proposeColumns(
   if (hasField(kind, 'ref') && naming && holdsLabels(naming)) chosen[naming.index] = 'refAndTitle';
   if (lacks('ref', 'refAndTitle')) takeByValues('ref');
   if (lacks('ref', 'refAndTitle', title)) takeByValues('refAndTitle');
-  if (lacks(title, 'refAndTitle', 'description', 'threatId')) takeByValues(title);
+  if (lacks(title, 'refAndTitle', 'threatId') && holdersOf('description').every(holdsNotes))
+    takeByValues(title);
   for (const { name } of targets)
     if (lacks(name) && !['ref', 'refAndTitle', title].includes(name)) takeByValues(name);
 
   // A second title or description, such as "Scenario" or "Notes", joins the description.
-  for (const column of hasField(kind, 'description') ? leftOver() : []) {
+  const [freeText] = ['description', 'note'].filter((name) => hasField(kind, name));
+  if (!freeText) return chosen;
+  for (const column of leftOver()) {
     const target = pairs.find((pair) => pair.column === column)?.target;
-    if (target && [title, 'description'].includes(target.name) && isNameOf(kind, target, column.text))
-      chosen[column.index] = 'description';
+    if (target && [title, freeText].includes(target.name) && isNameOf(kind, target, column.text))
+      chosen[column.index] = freeText;
   }
 
   return chosen;

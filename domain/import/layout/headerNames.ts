@@ -12,6 +12,7 @@ import {
   headersByKind,
   kindWords,
   numberWords,
+  personWords,
   titleWords,
 } from '../vocabulary/headers';
 import { phrases, wordKey, wordsOf } from '../words';
@@ -20,6 +21,8 @@ export const namesOfKind = (kind: Kind): string[] => [
   ...languages.map(wordingFor).flatMap(({ t }) => [t(`${kind}.one`), t(`${kind}.many`)]),
   ...phrases(kindWords[kind]),
 ];
+
+const partsOfARisk: readonly Kind[] = ['threats', 'vulnerabilities'];
 
 const qualified = (names: readonly string[], words: string) => phrases(combined(names.join(', '), words));
 
@@ -32,6 +35,7 @@ function namesOf(kind: Kind, target: Target): string[] {
   const common = phrases(commonHeaders[isTitle ? 'title' : name]);
   const particular = phrases(headersByKind[kind]?.[name]);
 
+  const describing = [...qualified(own, descriptionWords), ...phrases(descriptionWords)];
   if (name === 'ref') return [...labels, ...qualified(own, numberWords), ...common, ...particular];
   if (isTitle)
     return [
@@ -40,15 +44,23 @@ function namesOf(kind: Kind, target: Target): string[] {
       ...phrases(titleWords),
       ...own,
       ...particular,
+      ...(hasField(kind, 'description') ? [] : describing),
       ...common,
     ];
   const names = [...labels, ...particular, ...common];
-  if (name === 'description') return [...labels, ...qualified(own, descriptionWords), ...names];
+  if (name === 'description') return [...labels, ...describing, ...names];
   if (!('targets' in field) || field.targets === 'any') return names;
   const isOnlyWay =
     !field.targets.includes(kind) && !field.targets.includes('users') && name !== 'furtherAssetIds';
   const linked = [...names, ...(isOnlyWay ? field.targets.flatMap(namesOfKind) : [])];
-  return [...linked, ...qualified(linked, `${numberWords}, name`)];
+  return [
+    ...linked,
+    ...qualified(linked, `${numberWords}, name`),
+    ...(field.targets.includes('users') ? qualified(linked, personWords) : []),
+    ...(field.targets.every((other) => partsOfARisk.includes(other))
+      ? qualified(linked, descriptionWords)
+      : []),
+  ];
 }
 
 const inAnyOrder = (words: readonly string[]) => [...words].sort().join(' ');
@@ -98,7 +110,13 @@ function readingsOf(header: string): [all: Reading, bare: Reading, first: Readin
 export function isAboutAnotherKind(kind: Kind, header: string): boolean {
   const [, { words }] = readingsOf(header);
   const mentions = (other: Kind) => namesOfKind(other).some((name) => words.includes(wordKey(name)));
-  return !mentions(kind) && kinds.some((other) => hasField(other, 'ref') && mentions(other));
+  const own = kind === 'risks' ? [kind, ...partsOfARisk] : [kind];
+  return !own.some(mentions) && kinds.some((other) => hasField(other, 'ref') && mentions(other));
+}
+
+export function namesAnotherKind(kind: Kind, text: string): boolean {
+  const isNamed = (other: Kind) => namesOfKind(other).map(wordKey).includes(wordKey(text));
+  return !isNamed(kind) && kinds.some(isNamed);
 }
 
 export const isNameOf = (kind: Kind, target: Target, header: string): boolean =>

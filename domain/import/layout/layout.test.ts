@@ -126,3 +126,60 @@ test('without a first rating of their letter, Sr and Pr are no ratings', () => {
   expect(risksIn('Risk;Sr;Pr;Likelihood;Impact', 'Flood;1;2;3;4').ignored).toEqual(['Sr', 'Pr']);
   expect(risksIn('Risk;L;I;IR', 'Flood;1;2;2').ignored).toEqual(['IR']);
 });
+
+test("a control's owner and description are not the risk's", () => {
+  const { ignored } = risksIn('Risk;Control description;Control owner', 'Flood;Water sensors;Tom Lee');
+  expect(ignored).toEqual(['Control description', 'Control owner']);
+});
+
+test('a heading says whose name and description stand below it', () => {
+  const { records, ignored } = risksIn(
+    ';Asset;;Threat;Vulnerability;Assessment;',
+    'Risk ID;Name;Owner;Description;Description;Likelihood;Risk',
+    'R1;Depot;Tom Lee;Flood;No barrier;2;High',
+  );
+  expect(records).toMatchObject([
+    { title: '', assetId: 'Depot', threatId: 'Flood', vulnerabilityId: 'No barrier' },
+  ]);
+  expect(ignored).toEqual(['Owner', 'Risk']);
+});
+
+test('beside its number and name, the description of a threat describes the risk', () => {
+  expect(risksIn('Threat ID;Threat;Threat description', 'T-1;Flood;The river rises').records).toMatchObject([
+    { threatId: 'Flood', description: 'The river rises' },
+  ]);
+});
+
+test.each(['Action description', 'Description'])('“%s” is the text of an action', (header) => {
+  const text = `ID;Resources;${header};Owner role\nX-1;Two days;Write the checklist;Head of HR`;
+  expect(importInto('actions', text).records).toMatchObject([
+    { text: 'Write the checklist', responsibleId: 'Head of HR' },
+  ]);
+});
+
+test('notes do not stand in for a title whose header is unknown', () => {
+  expect(importInto('measures', 'Nr.;Vorhaben;Bemerkung\n1;Türcode ändern;Eilt').records).toMatchObject([
+    { title: 'Türcode ändern', description: 'Eilt' },
+  ]);
+});
+
+test('the values tell a treatment from measures', () => {
+  const under = (value: string) => risksIn('Risk;Mitigation strategy', `Flood;${value}`).records;
+  expect(under('Transfer')).toMatchObject([{ treatment: 'share', measureIds: [] }]);
+  expect(under('Raise the racks')).toMatchObject([{ treatment: null, measureIds: ['Raise the racks'] }]);
+});
+
+test('the reasons for and against a control may stand in two columns', () => {
+  const text =
+    'ID;Applicable;Justification for inclusion;Justification for exclusion\nX.1;Yes;Needed;\nX.2;No;;No vans';
+  expect(importInto('controls', text).records).toMatchObject([
+    { justification: 'Needed' },
+    { applicable: false, justification: 'Justification for exclusion: No vans' },
+  ]);
+});
+
+test("an asset's classification proposes its confidentiality", () => {
+  expect(importInto('assets', 'Asset;Data classification\nPayroll;Confidential').records).toMatchObject([
+    { c: 3 },
+  ]);
+});

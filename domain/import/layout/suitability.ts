@@ -3,12 +3,12 @@ import type { Kind } from '@/domain/records/types';
 
 import { beforeItBecameADate, isRefLike, splitLabel } from '../identifiers';
 import { Directory } from '../links/Directory';
-import { kindsLinkedBy, type Target, titleFieldOf } from '../targets';
+import { kindsLinkedBy, type Target, targetsOf, titleFieldOf } from '../targets';
 import { recogniserOf } from '../values/readers';
-import { isNumberWord, isTreatmentWord } from '../vocabulary/headers';
-import { isYesOrNo } from '../vocabulary/values';
+import { isNumberWord } from '../vocabulary/headers';
+import { isDegreeWord, isYesOrNo } from '../vocabulary/values';
 import { shareOf, wordKey, wordsOf } from '../words';
-import { isAboutAnotherKind } from './headerNames';
+import { isAboutAnotherKind, matchHeader } from './headerNames';
 import { type Header, matchColumn } from './headerRow';
 
 export interface Column extends Header {
@@ -27,10 +27,12 @@ const isTooVaried = ({ sample }: Column, { field }: Target) =>
 export const holdsLabels = (column: Column): boolean =>
   shareOf(column.sample, splitLabel) > 0.7 && distinctness(column) > 0.9;
 
-/** Counts and scores name nothing, but 5.1 may name a control. */
+/** Counts, scores and levels name nothing, but 5.1 may name a control. */
 function holdsAmounts({ sample, text: header }: Column, target: Target): boolean {
   const amount = kindsLinkedBy(target).includes('controls') ? /^\d+$/ : /^\d+([.,]\d+)?$/;
-  return sample.every((text) => amount.test(text)) && !wordsOf(header).some(isNumberWord);
+  return (
+    sample.every((text) => amount.test(text) || isDegreeWord(text)) && !wordsOf(header).some(isNumberWord)
+  );
 }
 
 /** "Threat / opportunity" over those two words, or their initials, sorts the rows and names nothing. */
@@ -42,6 +44,10 @@ function picksFromHeader({ sample, text: header }: Column): boolean {
     shareOf(sample, (text) => text.length < header.length && isOption(wordKey(text))) > 0.6
   );
 }
+
+/** People head a risk's treatment and its measures with the same words, so the values tell them apart. */
+const treatmentBeside = (kind: Kind, { name }: Target) =>
+  name === 'measureIds' && targetsOf(kind).find((other) => other.name === 'treatment');
 
 /** How well the values suit the target, from 0 to 1. Any text suits a text field by half. */
 function fitOf(kind: Kind, target: Target, column: Column, records: Records): number {
@@ -55,6 +61,8 @@ function fitOf(kind: Kind, target: Target, column: Column, records: Records): nu
   const isTitle = target.name === titleFieldOf(kind);
   if ((isTitle || 'targets' in target.field) && (holdsAmounts(column, target) || picksFromHeader(column)))
     return 0;
+  const treatment = treatmentBeside(kind, target);
+  if (treatment && suitsByValues(kind, treatment, column, records)) return 0;
   if (kindsLinkedBy(target).join() === 'users' && isProse(column)) return 0.25;
   return isTitle ? Math.min(0.5, distinctness(column) * 0.7) : 0.5;
 }
@@ -68,14 +76,14 @@ export function scoreByHeader(kind: Kind, target: Target, column: Column, record
   if (column.sample.length === 0) return match.extent === 'whole' ? score : 0;
 
   const fit = fitOf(kind, target, column, records);
-  const isNaming = target.name === 'ref' || target.name === titleFieldOf(kind);
+  const isGeneric = ['ref', titleFieldOf(kind), 'description', 'ownerId'].includes(target.name);
   // "Impact" may also head what would happen, in words.
   const isTrusted = fit >= 0.5 || !(isProse(column) || isTooVaried(column, target));
   const holds = recogniserOf(target.field, records)
     ? { whole: isTrusted, head: isTrusted && fit > 0, part: fit >= 0.5 }
     : {
         whole: fit > 0 || match.score === 1 || isNumberWord(column.text),
-        head: fit >= 0.5 && !(isNaming && isAboutAnotherKind(kind, column.text)),
+        head: fit >= 0.5 && !(isGeneric && isAboutAnotherKind(kind, column.text)),
         part: false,
       };
   return holds[match.extent] ? score + (fit - 0.5) / 5 : 0;
@@ -97,8 +105,9 @@ export function suitsByValues(kind: Kind, target: Target, column: Column, record
       !picksFromHeader(column) &&
       shareOf(sample, (text) => /\p{L}/u.test(text)) > 0.8
     );
-  // A treatment that is written out says what is to be done.
-  if (name === 'measureIds' && isTreatmentWord(wordsOf(header).at(-1) ?? '')) return isProse(column);
+  const treatment = treatmentBeside(kind, target);
+  if (treatment && (matchHeader(kind, treatment, header)?.extent ?? 'part') !== 'part')
+    return isProse(column);
   if (field.type === 'choice') return !sample.every(isYesOrNo) && fitOf(kind, target, column, records) > 0.8;
   // A header that is not understood still says that these dates, numbers or people are some other ones.
   if (header) return false;

@@ -8,7 +8,7 @@ import { shownColumns } from '../layout/layout';
 import type { Row } from '../table';
 import { targetsOf, titleFieldOf } from '../targets';
 import { splitQuantity } from '../values/numbers';
-import { isOpenRiskWord, saysNothing } from '../vocabulary/values';
+import { isNotApplicable, isOpenRiskWord, saysNothing } from '../vocabulary/values';
 import { oneLine } from '../words';
 
 type Cells = Item['cells'];
@@ -29,6 +29,11 @@ const rearrangements: Partial<Record<Kind, (cells: Cells) => Cells>> = {
       baseline: baseline.amount,
     };
   },
+  // Many an SoA says in its status column that a control is excluded. Without a reason, it stays undecided.
+  controls: (cells) =>
+    'justification' in cells && isNotApplicable(textIn(cells, 'implStatus'))
+      ? { applicable: 'no', ...cells }
+      : cells,
   // So that a status column can say which risks are closed.
   risks: (cells) => (isOpenRiskWord(textIn(cells, 'closedReason')) ? { ...cells, closedReason: '' } : cells),
 };

@@ -6,11 +6,28 @@ import { usualFill } from '../layout/headerRow';
 import { filledCells, type Row, textAt } from '../table';
 import { hasField, titleFieldOf } from '../targets';
 import { isTotalWord, isWithdrawnWord } from '../vocabulary/values';
-import { headline, oneLine } from '../words';
+import { headline, oneLine, shareOf } from '../words';
 import { createGatherer } from './cells';
 
 /** "[Withdrawn: moved to AC-2]" or "ENTFALLEN", but not "Deleted files are kept". */
 const marksWithdrawal = (text: string) => isWithdrawnWord(/^[[(](\p{L}+)/u.exec(text)?.[1] ?? text);
+
+/** Someone who adds or renames a column seldom does so in the copies of the header further down. */
+function repeats(row: Row, other: Row): boolean {
+  const agrees = (column: number) =>
+    textAt(row, column).toLowerCase() === textAt(other, column).toLowerCase();
+  if (!agrees(row.cells.findIndex((cell) => cell !== ''))) return false;
+  const columns = Array.from(
+    { length: Math.max(row.cells.length, other.cells.length) },
+    (_, column) => column,
+  );
+  return (
+    shareOf(
+      columns.filter((column) => textAt(row, column) || textAt(other, column)),
+      agrees,
+    ) > 0.7
+  );
+}
 
 /** Tells records from the rows between them. It takes the rows in order, because a heading holds for those below. */
 export function createSorter(job: Job): (row: Row, next: Row | undefined) => Item {
@@ -21,7 +38,7 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
   const header = table.rows[headerRow];
   const top = table.rows.slice(0, headerRow + 1);
   const body = table.rows.slice(headerRow + 1);
-  const isWide = usualFill(body) >= 3;
+  const fill = usualFill(body);
   const naming = ['ref', 'refAndTitle', title, 'description', 'threatId', 'vulnerabilityId'];
   const firstNaming = columns.findIndex((name) => name !== null && naming.includes(name));
   const firstUsed = columns.findIndex(Boolean);
@@ -31,22 +48,21 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
   let section = '';
 
   const isNamed = (cells: Item['cells']) => naming.some((name) => name in cells);
-  const repeats = (row: Row, other: Row) =>
-    row.cells.every((cell, column) => cell === (other.cells[column] ?? ''));
 
   function isHeading(row: Row, cells: Item['cells'], next: Row | undefined): boolean {
     const start = row.cells.findIndex((cell) => cell !== '');
     const { length } = row.cells.filter((cell) => cell !== '');
     const ref = textIn(cells, 'ref');
-    if (length > 2) return false;
+    // In a wide table, a chapter may state its aim beside its number and title.
+    if (length > (fill > 4 && title in cells && 'description' in cells ? 3 : 2)) return false;
     if (!isNamed(cells))
       return start < firstNaming && (length === 1 || (columns[start] ?? 'section') === 'section');
-    const isChapter = ref && next && textIn(gather(next), 'ref').startsWith(ref.replace(/\.?$/, '.'));
+    const isChapter = ref && next && textIn(gather(next), 'ref').startsWith(ref.replace(/(\.0?)?$/, '.'));
     return (
       isChapter ||
       (length === 1 &&
         start <= firstUsed &&
-        (ref ? !isRefLike(ref) && !(title in cells) && columns.length > 1 : isWide))
+        (ref ? !isRefLike(ref) && !(title in cells) && columns.length > 1 : fill >= 3))
     );
   }
 
@@ -67,9 +83,8 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
       section = headline((labelOf(kind, cells) || first).replace(/: [^]{40,}/, ''));
       return 'heading';
     }
-    return (
-      kind === 'controls' && isWithdrawn(row, cells) && !inquiry.allows('withdrawn', label) && 'withdrawn'
-    );
+    if (kind !== 'controls') return !(title in cells) && Object.keys(cells).join() === 'ref' && 'onlyNumber';
+    return isWithdrawn(row, cells) && !inquiry.allows('withdrawn', label) && 'withdrawn';
   }
 
   return (row, next) => {

@@ -136,9 +136,9 @@ export function createReader(target: Target, texts: readonly string[], job: Job)
     case 'choice':
     case 'choices': {
       const optionFor = optionLookUp(field);
-      // "In progress – waiting for the supplier"
+      // "In progress – waiting for the supplier", "Internal audit 2026"
       const mentionedIn = (text: string) => {
-        const [option, ...others] = unique(present(text.split(/ [-–—] |[(:]/).map(optionFor)));
+        const [option, ...others] = unique(present(text.split(/ [-–—] |[(:]| (?=\d)/).map(optionFor)));
         return others.length === 0 ? option : undefined;
       };
       const readOption = (text: string) =>

@@ -104,3 +104,12 @@ test("the organisation's own words for its steps need no question", () => {
   });
   expect(column('risks', 'impact', ['high'], { scenario })).toMatchObject({ values: [5], questions: [] });
 });
+
+test('a source with its date is proposed, and a pending date is empty', () => {
+  const { records, open } = importInto(
+    'actions',
+    'Action;Source;Due\nWrite it down;Internal audit 2026-09;Pending',
+  );
+  expect(open).toEqual([]);
+  expect(records).toMatchObject([{ source: 'audit', due: null }]);
+});

@@ -19,21 +19,31 @@ export const isGoalWord = isOneOf(
   'c, i, a, v, confidentiality, integrity, availability, vertraulichkeit, integrität, verfügbarkeit',
 );
 
-export const isTreatmentWord = isOneOf('treatment, response, behandlung, risikobehandlung');
-
 export const descriptionWords = 'description, beschreibung';
+
+/** What may follow a word for a person, as in "Responsible party". */
+export const personWords = 'role, rolle, party, team, person, department, abteilung, stelle';
+
+/** Every kind has these, so a heading above them says whose they are. */
+export const isGenericWord = isOneOf(`${numberWords}, ${titleWords}, ${descriptionWords}, owner, eigentümer`);
+
+const noteWords = `notes, note, notiz, notizen, bemerkung, bemerkungen, anmerkung, anmerkungen, kommentar, comment,
+  comments, remarks`;
+
+export const isNoteWord = isOneOf(noteWords);
 
 /** What people call a record of each kind, besides the app's own words. */
 export const kindWords: Partial<Record<string, string>> = {
   users: 'mitarbeiter, mitarbeitende, employee, staff, ansprechpartner',
   assets: `asset, assets, zielobjekt, zielobjekte, informationswert, information asset, schutzobjekt, system,
     systeme, systems, objekt, inventar, inventory`,
-  threats: 'gefährdung, gefährdungen, gefahr, threat source',
+  threats: 'gefährdung, gefährdungen, gefahr, threat source, threat event',
   vulnerabilities: 'weakness, verwundbarkeit',
   risks: 'risikoszenario, szenario, scenario, risk statement, risk scenario, risk event',
   measures: `action, actions, mitigation, mitigations, gegenmaßnahme, gegenmaßnahmen, treatment plan,
     mitigation plan, action plan, behandlungsplan, planned controls, additional controls, task, aufgabe, to do,
-    remediation, risikominderung, prävention`,
+    remediation, recommended controls, recommended control, recommendation, recommendations, empfehlung,
+    mitigation strategy, risikominderung, minimierung, prävention`,
   controls: `annex a, anhang a, iso 27001, anforderung, anforderungen, requirement, safeguard, normbezug,
     normreferenz, soa`,
   objectives: 'sicherheitsziel, informationssicherheitsziel, goal',
@@ -53,16 +63,15 @@ export const commonHeaders: Synonyms = {
   ref: `${numberWords}, identifier, kürzel, key, lfd nr, pos, #`,
   title: `${titleWords}, begriff, kurzbeschreibung, kurzbezeichnung, short description, summary, subject, betreff,
     thema, was, what`,
-  description: `${descriptionWords}, definition, text, details, erläuterung, statement, inhalt, notes, note, notiz,
-    bemerkung, bemerkungen, anmerkung, anmerkungen, kommentar, comment, comments, remarks`,
-  note: 'notes, bemerkung, bemerkungen, anmerkung, kommentar, comment, comments, remarks',
+  description: `${descriptionWords}, definition, text, details, erläuterung, statement, inhalt, ${noteWords}`,
+  note: noteWords,
   ownerId: person,
   responsibleId: person,
   due: `due, fällig, fälligkeit, fälligkeitsdatum, termin, frist, deadline, target date, zieltermin, zieldatum,
     umsetzung bis, umzusetzen bis, zu erledigen bis, bis, bis wann, wann, by when, when, end date, enddatum,
     ${combined('target, planned, expected, geplant, geplante, geplanter, soll', completion)}`,
   completedOn: `completed, completed on, completion date, date closed, closed on, umgesetzt am, abgeschlossen am,
-    abschlussdatum, ${combined('actual, ist, tatsächlicher', completion)}`,
+    abschlussdatum, closure date, ${combined('actual, ist, tatsächlicher', completion)}`,
   status:
     'state, stand, umsetzungsstatus, umsetzungsstand, bearbeitungsstand, progress, erledigt, umgesetzt, done',
   kind: 'type, typ, category, kategorie, klasse, class',
@@ -91,6 +100,8 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     name: 'hostname, gerätename, device name, anwendung, application',
     kind: 'primary secondary, primär sekundär, primary supporting, primär unterstützend, ebene',
     primaryIds: 'primary asset, primärer wert, primäre werte, supports, unterstützt, parent, gehört zu',
+    c: `classification, data classification, information classification, klassifizierung, datenklassifizierung,
+      vertraulichkeitsstufe`,
     rationale: 'begründung, rationale, justification',
   },
   risks: {
@@ -132,7 +143,7 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     correction: 'correction, korrektur, containment, immediate action',
     raisedOn: 'raised, opened, erfasst am, festgestellt am, datum, date',
     effective: 'wirksamkeit, effectiveness',
-    note: descriptionWords,
+    note: combined('nonconformity, finding, problem, issue, abweichung', descriptionWords),
   },
   incidents: {
     occurredAt: 'date, datum, zeitpunkt, datum uhrzeit, date time, occurred, aufgetreten, incident date',

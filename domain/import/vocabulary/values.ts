@@ -43,8 +43,9 @@ export const optionWords: Partial<Record<string, string>> = {
   yearly: 'annual, annually, every year',
   atLeast: 'min, mind, minimum, ≥, >=, >',
   atMost: 'max, maximal, maximum, ≤, <=, <',
-  corrective: 'corrective action, korrekturmaßnahme',
-  improvement: 'verbesserungsmaßnahme, kvp, ofi',
+  corrective: `corrective action, korrekturmaßnahme, nonconformity, minor nonconformity, major nonconformity,
+    abweichung, nebenabweichung, hauptabweichung`,
+  improvement: 'verbesserungsmaßnahme, kvp, ofi, opportunity for improvement',
   audit: 'internal audit, external audit, internes audit, externes audit',
   review: 'management review',
   incident: 'security incident, sicherheitsvorfall',
@@ -88,18 +89,22 @@ export const stepWords: Record<Scale, readonly string[]> = {
     'niedrig, public, öffentlich',
     'medium, mittel, moderate, internal, intern',
     'confidential, vertraulich',
-    'critical, kritisch, strictly confidential, streng vertraulich',
+    'critical, kritisch, restricted, secret, geheim, strictly confidential, streng vertraulich',
   ],
 };
 
+export const isDegreeWord = isOneOf(`${degrees.join(', ')}, critical, kritisch`);
+
+const exclusions = 'n/a, not applicable, nicht anwendbar, excluded, ausgeschlossen, entfällt, entbehrlich';
+
 export const saysNothing =
-  isOneOf(`-, –, —, --, /, ?, n/a, n.v., k.A., tbd, tbc, none, keine, keiner, ohne, offen,
-  undecided, unknown, unbekannt, entfällt, not applicable, nicht anwendbar, entbehrlich`);
+  isOneOf(`${exclusions}, -, –, —, --, /, ?, n.v., k.A., tbd, tbc, none, keine, keiner, ohne, offen, pending,
+  ausstehend, undecided, undetermined, unassigned, not assessed, nicht bewertet, unknown, unbekannt`);
 
 /** These add nothing to a status: "noch offen", "Risiko reduzieren". */
 export const isFiller = isOneOf('noch, bereits, wird, ist, risiko, risk, the, yet, still, already');
 
-export const isNotApplicable = isOneOf('n/a, entfällt');
+export const isNotApplicable = isOneOf(exclusions);
 
 /** The app works this out from the due date, so it says nothing of the stored status. */
 export const isOverdueWord = isOneOf('overdue, überfällig, late, delayed, verspätet, verzögert, in verzug');

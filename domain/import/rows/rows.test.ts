@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+
+import { importInto } from '@/test/support/importing';
+
+const controlsIn = (...lines: string[]) => importInto('controls', lines.join('\n'));
+
+test('a copy of the header is skipped, though the header has changed since', () => {
+  const text = 'ID;TASK;OWNER;DUE;Status\n1;Patch;Tom;;open\nID;Task;Owner;Due;\n2;Task;Mia;;done';
+  const { counts, remarks } = importInto('measures', text);
+  expect(counts).toEqual({ new: 2, skipped: 1 });
+  expect(remarks('skipped')).toEqual(['3: Repeats the header.']);
+});
+
+test('the unused rows of a numbered template make no records', () => {
+  const { counts, remarks } = importInto('risks', 'ID;Risk;Score\nR-1;Flood;6\nR-2;;0');
+  expect(counts).toEqual({ new: 1, skipped: 1 });
+  expect(remarks('skipped')).toEqual(['3: It gives nothing but a number.']);
+});
+
+test.each(['3', '3.', '3.0'])('chapter %s is a heading, also with its aim beside it', (chapter) => {
+  const { records } = controlsIn(
+    'No.;Title;Description;Applicable;Justification',
+    `${chapter};Doors;Keep strangers out;;`,
+    '3.1;Locks;Lock them;Yes;Needed',
+    '3.2;Keys;Count them;Yes;Needed',
+  );
+  expect(records).toMatchObject([{ ref: '3.1', section: `${chapter} Doors` }, { ref: '3.2' }]);
+});
+
+test('a status excludes a control if the row gives a reason and does not say otherwise', () => {
+  const { records, open } = controlsIn(
+    'ID;Applicable;Status;Justification',
+    'X.1;;Excluded;No vans',
+    'X.2;;Not applicable;',
+    'X.3;Yes;n/a;Needed',
+  );
+  expect(open).toEqual([]);
+  expect(records.map(({ applicable }) => applicable)).toEqual([false, null, true]);
+});
