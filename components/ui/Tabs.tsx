@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Option } from './Segments';
 import { Tap } from './Tap';
@@ -15,11 +15,16 @@ interface Props<Value> {
 export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Value>) {
   const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
   const active = layouts[value];
+  const isTight = useWindowDimensions().width < 360;
   return (
     <View className="border-b border-line">
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         {/* A browser reports a change of size but not of place, so new labels measure every tab anew. */}
-        <View key={tabs.map((tab) => tab.label).join()} role="tablist" className="flex-row gap-3">
+        <View
+          key={tabs.map((tab) => tab.label).join()}
+          role="tablist"
+          className={isTight ? 'flex-row gap-1' : 'flex-row gap-3'}
+        >
           {tabs.map((tab) => (
             <Tap
               key={tab.value}
