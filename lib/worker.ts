@@ -37,7 +37,9 @@ export function servedBy<Served extends Task>(start: () => Worker): Served {
     const worker = start();
     const reply = await new Promise<Reply>((resolve, reject) => {
       worker.onmessage = ({ data }: MessageEvent<Reply>) => resolve(data);
-      worker.onerror = ({ message = 'A script could not be loaded' }) => resolve({ cause: message });
+      // Only a script that did not arrive leaves no message.
+      worker.onerror = ({ message }) =>
+        reject(message ? new Error(message) : new Failure('errors.notLoaded'));
       inSlices(send(worker, input)).catch(reject);
     }).finally(() => worker.terminate());
     if ('result' in reply) return reply.result;

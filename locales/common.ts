@@ -75,6 +75,10 @@ export const fields = {
 export const errors = {
   unexpected: ['Something went wrong: {{cause}}', 'Etwas ist schiefgegangen: {{cause}}'],
   notSaved: ['Not saved', 'Nicht gespeichert'],
+  notLoaded: [
+    'A part of the app could not be loaded. Check the connection and try again, or reload the page.',
+    'Ein Teil der App konnte nicht geladen werden. Prüfen Sie die Verbindung und versuchen Sie es erneut, oder laden Sie die Seite neu.',
+  ],
   storageWrite: [
     'The device could not store the change ({{cause}}). Your input is still here: free some space and try again.',
     'Das Gerät konnte die Änderung nicht speichern ({{cause}}). Ihre Eingaben bleiben erhalten: Schaffen Sie Platz und versuchen Sie es erneut.',

@@ -13,5 +13,7 @@ export function errorInWords(error: unknown, wording: Wording): string {
   if (error instanceof Failure) return wording.t(error.key, error.values);
   if (error instanceof Refusal)
     return unique(error.problems.slice(0, 3).map((problem) => problemInWords(problem, wording))).join(' ');
+  // Expo's error for an `import()` whose script did not arrive.
+  if (error instanceof Error && error.name === 'AsyncRequireError') return wording.t('errors.notLoaded');
   return wording.t('errors.unexpected', { cause: causeOf(error) });
 }

@@ -79,6 +79,7 @@ export class WorkspaceStorage {
       await this.database.setMany(Object.fromEntries(parts.flatMap((part) => Object.entries(part.entries))));
       for (const part of parts) part.stored?.();
     } catch (error) {
+      if (error instanceof Failure) throw error;
       throw new Failure('errors.storageWrite', { cause: causeOf(error) }, { cause: error });
     }
   }
