@@ -124,6 +124,11 @@ export const importing = {
       'Include {{count, number}} rows that look like headings',
       '{{count, number}} Zeilen aufnehmen, die wie Überschriften aussehen',
     ],
+    below_one: ['Include 1 row below the table', '1 Zeile unterhalb der Tabelle aufnehmen'],
+    below_other: [
+      'Include {{count, number}} rows below the table',
+      '{{count, number}} Zeilen unterhalb der Tabelle aufnehmen',
+    ],
     suggestions_one: ['Repair 1 damaged identifier', '1 beschädigte Kennung reparieren'],
     suggestions_other: [
       'Repair {{count, number}} damaged identifiers',
@@ -147,6 +152,7 @@ export const importing = {
     heading: ['A heading.', 'Eine Überschrift.'],
     repeatedHeader: ['Repeats the header.', 'Wiederholt die Kopfzeile.'],
     total: ['A row of totals.', 'Eine Summenzeile.'],
+    below: ['It stands apart, below the table.', 'Sie steht abgesetzt unterhalb der Tabelle.'],
     onlyNumber: ['It gives nothing but a number.', 'Sie liefert nichts als eine Nummer.'],
     withdrawn: ['Withdrawn.', 'Zurückgezogen.'],
     joined: [

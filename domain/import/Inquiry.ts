@@ -16,7 +16,7 @@ export interface Question {
 }
 
 /** Rows and changes that are left out unless the user asks for them. */
-type Exception = 'withdrawn' | 'headings' | 'suggestions' | 'accepted';
+type Exception = 'withdrawn' | 'headings' | 'below' | 'suggestions' | 'accepted';
 
 export interface Switch {
   key: Exception | Kind;

@@ -18,9 +18,9 @@ export function splitLabel(text: string): { ref: string; title: string } | undef
 /** Equal for "G 0.1", "G0.1" and "g-0.1". Zeros count: R-01 from a file is not the app's own R-001. */
 export const refKey = (ref: string): string => ref.toLowerCase().replace(/(?<=[a-z])[\s._-]{1,3}(?=\d)/g, '');
 
-/** Annex A's own spelling of "5.1", "5,1", "A 5.1" or "A5.1". */
+/** Annex A's own spelling of "5.1", "5,1", "A 5.1", "A5.1" or "Annex A.5.1". */
 export const annexSpelling = (ref: string, catalogue = ''): string | undefined =>
-  annexARefOf({ ref: ref.replace(/^a[ .]{0,2}/i, '').replace(',', '.'), catalogue });
+  annexARefOf({ ref: ref.replace(/^(?:annex |anhang )?a[ .]{0,2}/i, '').replace(',', '.'), catalogue });
 
 const partsOf = (ref: string) => /^(\d+)[.,](\d+)$/.exec(ref)?.slice(1).map(Number) ?? [];
 

@@ -97,6 +97,14 @@ export const linkTargetsOf = (kind: Kind): readonly Target[] =>
 export const shownTargetsOf = (kind: Kind, records: Records): Target[] =>
   targetsOf(kind).filter(({ field }) => isShown(field, records));
 
+/** The names of a rating and of the others on its scale, such as the residual one. Any other target stands alone. */
+export const namesOnScaleOf = (kind: Kind, { name, field }: Target): string[] =>
+  field.type === 'rating'
+    ? targetsOf(kind).flatMap((other) =>
+        other.field.type === 'rating' && other.field.scale === field.scale ? other.name : [],
+      )
+    : [name];
+
 export function kindsLinkedBy({ field }: Target): readonly Kind[] {
   if (!('targets' in field)) return [];
   return field.targets === 'any' ? kinds.filter((kind) => describe(kind).titleField) : field.targets;

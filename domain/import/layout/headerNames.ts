@@ -80,7 +80,11 @@ function buildIndex(kind: Kind, target: Target) {
     for (const key of [words.join(''), words.join('s'), words.join('n'), inAnyOrder(words)])
       if (key && !ranks.has(key)) ranks.set(key, rank);
   });
-  return { names, rankOf: ({ joined, sorted }: Reading) => ranks.get(joined) ?? ranks.get(sorted) };
+  // "Date" alone may be when an action was raised, but a "Closure date" is not.
+  const telling = names.filter(
+    (words) => words.length > 0 && (target.name === 'date' || !/^(date|datum)$/.test(words.join())),
+  );
+  return { telling, rankOf: ({ joined, sorted }: Reading) => ranks.get(joined) ?? ranks.get(sorted) };
 }
 
 const indexes = new WeakMap<Target, ReturnType<typeof buildIndex>>();
@@ -128,7 +132,7 @@ export const isKnownHeader = (kind: Kind, header: string): boolean =>
   );
 
 export function matchHeader(kind: Kind, target: Target, header: string): HeaderMatch | undefined {
-  const { names, rankOf } = indexOf(kind, target);
+  const { telling, rankOf } = indexOf(kind, target);
   const [all, bare, first] = readingsOf(header);
   const { words } = bare;
   const [rank, bareRank] = [rankOf(all), rankOf(bare) ?? rankOf(first)];
@@ -141,9 +145,7 @@ export function matchHeader(kind: Kind, target: Target, header: string): HeaderM
   const abbreviations = wordsOf(header.match(/\p{L}{4,}\./gu)?.join() ?? '');
   const says = (word: string, name: string) =>
     endsIn(word, name) || (abbreviations.includes(word) && name.startsWith(word));
-  const held = names.filter(
-    (name) => name.length > 0 && name.every((part) => words.some((word) => says(word, part))),
-  );
+  const held = telling.filter((name) => name.every((part) => words.some((word) => says(word, part))));
   if (held.length === 0) return undefined;
   const isHead = held.flat().some((part) => says(head, part));
   const coverage = Math.min(1, Math.max(...held.map((name) => name.join('').length)) / words.join('').length);

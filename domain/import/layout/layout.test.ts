@@ -178,7 +178,15 @@ test('the reasons for and against a control may stand in two columns', () => {
   ]);
 });
 
-test("an asset's classification proposes its confidentiality", () => {
+test('a date of another sort is not the day on which an action was raised', () => {
+  const { ignored } = importInto('actions', 'Action;Meeting date\nWrite it down;2026-10-08');
+  expect(ignored).toEqual(['Meeting date']);
+});
+
+test("an asset's classification proposes its confidentiality, unless that is rated", () => {
+  expect(importInto('assets', 'Asset;Classification;C\nPayroll;Public;3').ignored).toEqual([
+    'Classification',
+  ]);
   expect(importInto('assets', 'Asset;Data classification\nPayroll;Confidential').records).toMatchObject([
     { c: 3 },
   ]);

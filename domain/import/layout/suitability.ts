@@ -5,7 +5,7 @@ import { beforeItBecameADate, isRefLike, splitLabel } from '../identifiers';
 import { Directory } from '../links/Directory';
 import { kindsLinkedBy, type Target, targetsOf, titleFieldOf } from '../targets';
 import { recogniserOf } from '../values/readers';
-import { isNumberWord } from '../vocabulary/headers';
+import { classificationHeader, isNumberWord } from '../vocabulary/headers';
 import { isDegreeWord, isYesOrNo } from '../vocabulary/values';
 import { shareOf, wordKey, wordsOf } from '../words';
 import { isAboutAnotherKind, matchHeader } from './headerNames';
@@ -109,6 +109,7 @@ export function suitsByValues(kind: Kind, target: Target, column: Column, record
   if (treatment && (matchHeader(kind, treatment, header)?.extent ?? 'part') !== 'part')
     return isProse(column);
   if (field.type === 'choice') return !sample.every(isYesOrNo) && fitOf(kind, target, column, records) > 0.8;
+  if (name === 'c' && classificationHeader.test(header)) return fitOf(kind, target, column, records) > 0.5;
   // A header that is not understood still says that these dates, numbers or people are some other ones.
   if (header) return false;
   if (field.type === 'date' || field.type === 'rating') return fitOf(kind, target, column, records) > 0.8;

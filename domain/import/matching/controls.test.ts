@@ -103,3 +103,11 @@ test.each(['2010-01-02', '10.01.2002'])('after 10.1.1, the date %s was 10.1.2', 
   });
   expect(records).toMatchObject([{ ref: '10.1.1' }, { ref: '10.1.2' }]);
 });
+
+test('“Annex A.5.1” is A.5.1, in an SoA and in a link', () => {
+  const { records, scenario } = importInto('controls', 'ID;Title\nAnnex A.5.1;Our first title');
+  expect(records).toMatchObject([{ ref: 'A.5.1', catalogue: 'ISO/IEC 27001' }]);
+  expect(
+    importInto('measures', 'Title\tControls\nWrite it\tAnhang A 5.1; Annex A.5.2', { scenario }).records,
+  ).toMatchObject([{ controlIds: ['A.5.1', 'A.5.2'] }]);
+});

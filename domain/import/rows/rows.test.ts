@@ -37,3 +37,9 @@ test('a status excludes a control if the row gives a reason and does not say oth
   expect(open).toEqual([]);
   expect(records.map(({ applicable }) => applicable)).toEqual([false, null, true]);
 });
+
+test('a legend and signatures below a numbered table are left out, unless they are asked for', () => {
+  const text = 'ID;Risk\nR-1;Flood\n\nS-1;Fire\n;Theft\n\n1;Rare\nApproved by;Mia Jones';
+  expect(importInto('risks', text).counts).toEqual({ new: 3, skipped: 2 });
+  expect(importInto('risks', text, { answers: { below: true } }).counts).toEqual({ new: 5 });
+});

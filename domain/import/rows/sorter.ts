@@ -29,6 +29,16 @@ function repeats(row: Row, other: Row): boolean {
   );
 }
 
+/** A numbered table ends at the first empty line after its last number. A legend or signatures may follow. */
+function lastLineOf(body: readonly Row[], refColumn: number): number {
+  const isNumbered = (row: Row) => isRefLike(textAt(row, refColumn));
+  const hasPrefix = (row?: Row) => /^\D/.test(textAt(row, refColumn));
+  const first = body.find(isNumbered);
+  const last = body.findLastIndex((row) => isNumbered(row) && (hasPrefix(row) || !hasPrefix(first)));
+  const end = body.find((row, index) => index >= last && body[index + 1]?.line !== row.line + 1);
+  return first && end ? end.line : Infinity;
+}
+
 /** Tells records from the rows between them. It takes the rows in order, because a heading holds for those below. */
 export function createSorter(job: Job): (row: Row, next: Row | undefined) => Item {
   const { kind, layout, inquiry, wording } = job;
@@ -39,6 +49,7 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
   const top = table.rows.slice(0, headerRow + 1);
   const body = table.rows.slice(headerRow + 1);
   const fill = usualFill(body);
+  const lastLine = lastLineOf(body, columns.indexOf('ref'));
   const naming = ['ref', 'refAndTitle', title, 'description', 'threatId', 'vulnerabilityId'];
   const firstNaming = columns.findIndex((name) => name !== null && naming.includes(name));
   const firstUsed = columns.findIndex(Boolean);
@@ -79,6 +90,7 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
     const first = String(row.cells.find((cell) => cell !== ''));
     if (top.some((other) => repeats(row, other))) return 'repeatedHeader';
     if (!/\d/.test(first) && isTotalWord(first)) return 'total';
+    if (row.line > lastLine) return !inquiry.allows('below', label) && 'below';
     if (isHeading(row, cells, next) && !(title in cells && inquiry.allows('headings', label))) {
       section = headline((labelOf(kind, cells) || first).replace(/: [^]{40,}/, ''));
       return 'heading';

@@ -1,18 +1,16 @@
-import type { Field, Scale } from '@/domain/records/fields';
+import type { Field } from '@/domain/records/fields';
 
 import type { Answer } from '../Inquiry';
 import type { Job } from '../job';
 import { headersAt } from '../layout/headerRow';
-import { targetsOf } from '../targets';
+import { namesOnScaleOf, type Target } from '../targets';
 import { ratingLookUp, stepsOf } from './meanings';
 
 type Ask = (text: string, steps: readonly number[], proposed?: number) => Answer | undefined;
 
 /** The highest step, where a header says so, as in "Impact (1-3)". It holds for every column of that scale. */
-function statedTop(scale: Scale, { kind, layout }: Job): number | undefined {
-  const names = targetsOf(kind).flatMap(({ name, field }) =>
-    field.type === 'rating' && field.scale === scale ? name : [],
-  );
+function statedTop(target: Target, { kind, layout }: Job): number | undefined {
+  const names = namesOnScaleOf(kind, target);
   const headers = headersAt(layout.table, layout.headerRow)
     .filter((_, index) => names.includes(layout.columns[index] ?? ''))
     .flatMap(({ text, group }) => [text, group]);
@@ -20,17 +18,17 @@ function statedTop(scale: Scale, { kind, layout }: Job): number | undefined {
 }
 
 export function ratingReader(
-  field: Extract<Field, { type: 'rating' }>,
+  target: Target & { field: Extract<Field, { type: 'rating' }> },
   texts: readonly string[],
   ask: Ask,
   job: Job,
 ) {
+  const { field } = target;
   const { own, foreign, numberIn } = ratingLookUp(field, job.records);
   const steps = stepsOf(field.steps);
-  const top = statedTop(field.scale, job) ?? field.steps;
+  const top = statedTop(target, job) ?? field.steps;
   // On a scale up to ten, a 4 is not our 4. Nor need "rare" be ours among words that we lack.
-  const hasOtherNumbers =
-    top !== field.steps || texts.filter((text) => (numberIn(text) ?? 0) > top).length > 1;
+  const hasOtherNumbers = top !== field.steps || texts.some((text) => (numberIn(text) ?? 0) > top);
   const hasOtherWords = texts.some((text) => foreign(text) && !own(text));
   const stretched = (step: number) => 1 + Math.round(((step - 1) * (field.steps - 1)) / (top - 1 || 1));
 

@@ -46,7 +46,7 @@ export function recogniserOf(field: Field, records: Records): ((text: string) =>
   }
 }
 
-/** Reads the cells of one column. `texts` are all its distinct texts, which settle what one alone leaves open. */
+/** Reads the cells of one column. `texts` are all texts of it, or of its scale: they settle what one alone leaves open. */
 export function createReader(target: Target, texts: readonly string[], job: Job): Reader {
   const { inquiry, wording, records } = job;
   const { field, name } = target;
@@ -132,7 +132,7 @@ export function createReader(target: Target, texts: readonly string[], job: Job)
           ? false
           : (yesOrNo(text) ?? askAbout(text, [true, false]));
     case 'rating':
-      return ratingReader(field, texts, askAbout, job);
+      return ratingReader({ ...target, field }, texts, askAbout, job);
     case 'choice':
     case 'choices': {
       const optionFor = optionLookUp(field);

@@ -113,3 +113,10 @@ test('a source with its date is proposed, and a pending date is empty', () => {
   expect(open).toEqual([]);
   expect(records).toMatchObject([{ source: 'audit', due: null }]);
 });
+
+test("one number beyond our scale puts the scale's other numbers in question, in all its columns", () => {
+  const text = 'Asset;C;I\nPayroll;5;4';
+  expect(importInto('assets', text, { answers: { 'need=5': 4, 'need=4': 3 } }).records).toMatchObject([
+    { c: 4, i: 3 },
+  ]);
+});

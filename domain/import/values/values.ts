@@ -3,7 +3,7 @@ import { blanksOf, type Fields } from '@/domain/records/fields';
 
 import { type Item, type Job, leaveOut } from '../job';
 import type { SourceCell } from '../table';
-import { partsOf, type Target, targetsOf } from '../targets';
+import { namesOnScaleOf, partsOf, type Target, targetsOf } from '../targets';
 import { excerpt, oneLine } from '../words';
 import { createReader } from './readers';
 
@@ -41,7 +41,9 @@ function cellReader(target: Target, items: readonly Item[], job: Job): (cell: So
   if (type === 'line') return (cell) => oneLine(String(cell));
   if (target.field.type === 'rows') return rowsReader(target, target.field.fields, job);
   const isSettled = (cell: SourceCell) => type === 'number' && typeof cell === 'number';
-  const cells = unique(items.map((item) => item.cells[target.name] ?? '')).filter((cell) => !isSettled(cell));
+  const cells = namesOnScaleOf(job.kind, target)
+    .flatMap((name) => unique(items.map((item) => item.cells[name] ?? '')))
+    .filter((cell) => !isSettled(cell));
   const read = createReader(target, cells.map(String), job);
   const known = new Map<string, unknown>();
   return (cell) => (isSettled(cell) ? cell : cached(known, String(cell), read));

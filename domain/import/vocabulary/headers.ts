@@ -32,6 +32,8 @@ const noteWords = `notes, note, notiz, notizen, bemerkung, bemerkungen, anmerkun
 
 export const isNoteWord = isOneOf(noteWords);
 
+export const classificationHeader = /classification|klassifi|einstufung|vertraulichkeit/i;
+
 /** What people call a record of each kind, besides the app's own words. */
 export const kindWords: Partial<Record<string, string>> = {
   users: 'mitarbeiter, mitarbeitende, employee, staff, ansprechpartner',
@@ -100,8 +102,6 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     name: 'hostname, gerätename, device name, anwendung, application',
     kind: 'primary secondary, primär sekundär, primary supporting, primär unterstützend, ebene',
     primaryIds: 'primary asset, primärer wert, primäre werte, supports, unterstützt, parent, gehört zu',
-    c: `classification, data classification, information classification, klassifizierung, datenklassifizierung,
-      vertraulichkeitsstufe`,
     rationale: 'begründung, rationale, justification',
   },
   risks: {
@@ -141,13 +141,15 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     source: 'herkunft, origin, auslöser, anlass',
     rootCause: 'cause, ursachenanalyse, grundursache, root cause analysis',
     correction: 'correction, korrektur, containment, immediate action',
-    raisedOn: 'raised, opened, erfasst am, festgestellt am, datum, date',
+    raisedOn:
+      'raised, opened, identified, created, open date, erfassungsdatum, erfasst am, festgestellt am, datum, date',
     effective: 'wirksamkeit, effectiveness',
     note: combined('nonconformity, finding, problem, issue, abweichung', descriptionWords),
   },
   incidents: {
-    occurredAt: 'date, datum, zeitpunkt, datum uhrzeit, date time, occurred, aufgetreten, incident date',
-    awareAt: 'detected, discovered, entdeckt, erkannt, festgestellt',
+    occurredAt:
+      'date, datum, zeitpunkt, datum uhrzeit, date time, occurred, aufgetreten, incident date, vorfallsdatum',
+    awareAt: 'detected, detection, discovered, discovery, entdeckt, erkannt, festgestellt',
     effect: 'impact, auswirkungen, schaden',
   },
   documents: { reviewDate: 'next review, wiedervorlage', address: 'link, url, ablageort, location' },
