@@ -4,8 +4,9 @@ import type { Kind } from '@/domain/records/types';
 
 import { type Table, textAt } from '../table';
 import { hasField, shownTargetsOf, type Target, titleFieldOf } from '../targets';
+import { optionNamedBy } from '../values/ticks';
 import { isGenericWord, isGoalWord, isNoteWord, isNumberWord } from '../vocabulary/headers';
-import { isTotalWord, saysNothing } from '../vocabulary/values';
+import { isTotalWord, isYesOrNo, saysNothing } from '../vocabulary/values';
 import { wordsOf } from '../words';
 import { isNameOf, matchHeader, namesAnotherKind } from './headerNames';
 import { type Header, headersAt, noHeader } from './headerRow';
@@ -37,10 +38,10 @@ function columnsOf(kind: Kind, table: Table, headerRow: number): Column[] {
   });
 }
 
-/** Two columns for one field: "Asset ID" with "Asset name", reasons for and against, or impacts of several sorts. */
+/** Two columns for one field: "Asset ID" with "Asset name", several reasons, or impacts of several sorts. */
 function belongTogether(kind: Kind, target: Target, pair: readonly [Column, Column]): boolean {
   const { name, field } = target;
-  if (name === 'justification') return true;
+  if (name === 'justification' || name === 'rationale') return true;
   const [one = [], other = []] = pair.map(({ group, text }) => wordsOf(`${group} ${text}`));
   if (field.type === 'link')
     return !field.targets.includes('users') && one.some(isNumberWord) !== other.some(isNumberWord);
@@ -52,56 +53,95 @@ function belongTogether(kind: Kind, target: Target, pair: readonly [Column, Colu
   );
 }
 
-/** The name of each column's target: by its header where that is understood, and else by its values. */
-export function proposeColumns(
-  kind: Kind,
-  table: Table,
-  headerRow: number,
-  records: Records,
-): (string | null)[] {
-  const columns = columnsOf(kind, table, headerRow);
-  const targets = shownTargetsOf(kind, records);
-  const chosen: (string | null)[] = columns.map(() => null);
-  const title = titleFieldOf(kind);
-  const lacks = (...names: string[]) => !names.some((name) => chosen.includes(name));
-  const holdersOf = (name: string) => columns.filter(({ index }) => chosen[index] === name);
-  const leftOver = () => columns.filter(({ index, sample }) => !chosen[index] && sample.length > 0);
+/** Gives each column a target. The surest signs come first, and each step works with what is left over. */
+class Proposal {
+  readonly chosen: (string | null)[];
+  private readonly targets: readonly Target[];
+  private readonly title: string;
+  /** What a header names best, even where another column has taken that. */
+  private readonly firstChoices = new Map<Column, Target>();
 
-  const pairs = (headerRow === noHeader ? [] : columns)
-    .flatMap((column) =>
-      targets.map((target) => ({ column, target, score: scoreByHeader(kind, target, column, records) })),
-    )
-    .filter(({ score }) => score > 0)
-    .sort((one, other) => other.score - one.score);
-  for (const { column, target } of pairs) {
-    if (holdersOf(target.name).every((holder) => belongTogether(kind, target, [holder, column])))
-      chosen[column.index] ??= target.name;
+  constructor(
+    private readonly kind: Kind,
+    private readonly columns: readonly Column[],
+    private readonly records: Records,
+  ) {
+    this.chosen = columns.map(() => null);
+    this.targets = shownTargetsOf(kind, records);
+    this.title = titleFieldOf(kind);
   }
 
-  const takeByValues = (name: string) => {
-    const target = targets.find((each) => each.name === name);
+  takeByHeaders(): void {
+    const { kind, targets, records } = this;
+    const pairs = this.columns
+      .flatMap((column) =>
+        targets.map((target) => ({ column, target, score: scoreByHeader(kind, target, column, records) })),
+      )
+      .filter(({ score }) => score > 0)
+      .sort((one, other) => other.score - one.score);
+    for (const { column, target } of pairs) {
+      if (!this.firstChoices.has(column)) this.firstChoices.set(column, target);
+      if (this.holdersOf(target.name).every((holder) => belongTogether(kind, target, [holder, column])))
+        this.chosen[column.index] ??= target.name;
+    }
+  }
+
+  takeTicks(): void {
+    for (const { name, field } of this.targets) {
+      const holdsTicks = ({ text, sample }: Column) => sample.every(isYesOrNo) && optionNamedBy(text, field);
+      const ticked = [...this.holdersOf(name), ...this.leftOver().filter(holdsTicks)];
+      if (ticked.length > 1 && ticked.every(holdsTicks))
+        for (const { index } of ticked) this.chosen[index] = name;
+    }
+  }
+
+  takeByValues(): void {
+    const { title, chosen } = this;
+    const lacks = (...names: string[]) => !names.some((name) => chosen.includes(name));
+    const [naming] = this.holdersOf(lacks('ref') ? title : 'ref');
+    if (hasField(this.kind, 'ref') && naming && holdsLabels(naming)) chosen[naming.index] = 'refAndTitle';
+    if (lacks('ref', 'refAndTitle')) this.takeSuiting('ref');
+    if (lacks('ref', 'refAndTitle', title)) this.takeSuiting('refAndTitle');
+    if (lacks(title, 'refAndTitle', 'threatId') && this.holdersOf('description').every(holdsNotes))
+      this.takeSuiting(title);
+    for (const { name } of this.targets)
+      if (lacks(name) && !['ref', 'refAndTitle', title].includes(name)) this.takeSuiting(name);
+  }
+
+  /** A second title or description, such as "Scenario" or "Notes", joins the description. */
+  takeFurtherTexts(): void {
+    const freeText = ['description', 'note'].find((name) => hasField(this.kind, name));
+    if (!freeText) return;
+    for (const column of this.leftOver()) {
+      const target = this.firstChoices.get(column);
+      if (target && [this.title, freeText].includes(target.name) && isNameOf(this.kind, target, column.text))
+        this.chosen[column.index] = freeText;
+    }
+  }
+
+  private takeSuiting(name: string): void {
+    const target = this.targets.find((each) => each.name === name);
     if (!target) return;
-    const suiting = leftOver().filter((each) => suitsByValues(kind, target, each, records));
-    const column = suiting.find(({ text }) => matchHeader(kind, target, text)) ?? suiting[0];
-    if (column) chosen[column.index] = name;
-  };
-  const naming = columns[chosen.indexOf(lacks('ref') ? title : 'ref')];
-  if (hasField(kind, 'ref') && naming && holdsLabels(naming)) chosen[naming.index] = 'refAndTitle';
-  if (lacks('ref', 'refAndTitle')) takeByValues('ref');
-  if (lacks('ref', 'refAndTitle', title)) takeByValues('refAndTitle');
-  if (lacks(title, 'refAndTitle', 'threatId') && holdersOf('description').every(holdsNotes))
-    takeByValues(title);
-  for (const { name } of targets)
-    if (lacks(name) && !['ref', 'refAndTitle', title].includes(name)) takeByValues(name);
-
-  // A second title or description, such as "Scenario" or "Notes", joins the description.
-  const [freeText] = ['description', 'note'].filter((name) => hasField(kind, name));
-  if (!freeText) return chosen;
-  for (const column of leftOver()) {
-    const target = pairs.find((pair) => pair.column === column)?.target;
-    if (target && [title, freeText].includes(target.name) && isNameOf(kind, target, column.text))
-      chosen[column.index] = freeText;
+    const suiting = this.leftOver().filter((each) => suitsByValues(this.kind, target, each, this.records));
+    const column = suiting.find(({ text }) => matchHeader(this.kind, target, text)) ?? suiting[0];
+    if (column) this.chosen[column.index] = name;
   }
 
-  return chosen;
+  private holdersOf(name: string): Column[] {
+    return this.columns.filter(({ index }) => this.chosen[index] === name);
+  }
+
+  private leftOver(): Column[] {
+    return this.columns.filter(({ index, sample }) => !this.chosen[index] && sample.length > 0);
+  }
+}
+
+/** The name of each column's target, or null. */
+export function proposeColumns(kind: Kind, table: Table, headerRow: number, records: Records) {
+  const proposal = new Proposal(kind, columnsOf(kind, table, headerRow), records);
+  if (headerRow !== noHeader) proposal.takeByHeaders();
+  proposal.takeTicks();
+  proposal.takeByValues();
+  proposal.takeFurtherTexts();
+  return proposal.chosen;
 }

@@ -90,11 +90,18 @@ function buildIndex(kind: Kind, target: Target) {
 const indexes = new WeakMap<Target, ReturnType<typeof buildIndex>>();
 const indexOf = (kind: Kind, target: Target) => cached(indexes, target, () => buildIndex(kind, target));
 
-const prepositions = new Set(phrases('of, for, in, des, der, fuer, zur, zum, bei, laut, gemaess'));
+const prepositions = new Set(
+  phrases('of, for, in, if, wenn, falls, des, der, fuer, zur, zum, bei, laut, gemaess'),
+);
+const negations = new Set(['not', 'nicht']);
 const longestHeader = { letters: 120, words: 6 };
 
 /** A German compound ends in what it is: a Risikoeigentümer is an Eigentümer. */
 const endsIn = (word: string, name: string) => word === name || (name.length > 4 && word.endsWith(name));
+
+/** It begins with whose it is: a Maßnahmenverantwortlicher is a Maßnahme's. */
+const beginsWith = (word: string, name: string) =>
+  word === name || (name.length > 4 && word.length > name.length + 4 && word.startsWith(name));
 
 export interface HeaderMatch {
   /** Up to 1. */
@@ -113,7 +120,10 @@ function readingsOf(header: string): [all: Reading, bare: Reading, first: Readin
 /** In a list of risks, "Control ID" and "Control name" are not the risk's. */
 export function isAboutAnotherKind(kind: Kind, header: string): boolean {
   const [, { words }] = readingsOf(header);
-  const mentions = (other: Kind) => namesOfKind(other).some((name) => words.includes(wordKey(name)));
+  const mentions = (other: Kind) =>
+    namesOfKind(other)
+      .map(wordKey)
+      .some((name) => words.some((word) => beginsWith(word, name)));
   const own = kind === 'risks' ? [kind, ...partsOfARisk] : [kind];
   return !own.some(mentions) && kinds.some((other) => hasField(other, 'ref') && mentions(other));
 }
@@ -142,6 +152,7 @@ export function matchHeader(kind: Kind, target: Target, header: string): HeaderM
   if (words.length > longestHeader.words) return undefined;
 
   const head = words[words.findIndex((word) => prepositions.has(word)) - 1] ?? words.at(-1) ?? '';
+  if (negations.has(words[words.indexOf(head) - 1] ?? '')) return undefined;
   const abbreviations = wordsOf(header.match(/\p{L}{4,}\./gu)?.join() ?? '');
   const says = (word: string, name: string) =>
     endsIn(word, name) || (abbreviations.includes(word) && name.startsWith(word));

@@ -191,3 +191,19 @@ test("an asset's classification proposes its confidentiality, unless that is rat
     { c: 3 },
   ]);
 });
+
+test('a German compound says whose person it is', () => {
+  expect(risksIn('Risiko;Maßnahmenverantwortlicher', 'Brand;Jan Roth').ignored).toEqual([
+    'Maßnahmenverantwortlicher',
+  ]);
+});
+
+test('a mitigated rating is the residual one, wherever it stands', () => {
+  expect(risksIn('Risk;Mitigated impact;Unmitigated impact', 'Flood;2;4').records).toMatchObject([
+    { impact: 4, resImpact: 2 },
+  ]);
+});
+
+test('per cent and money are no steps of a scale', () => {
+  expect(risksIn('Risiko;Wahrscheinlichkeit (%);Schadenshöhe in T€', 'Brand;5;4').open).toHaveLength(2);
+});

@@ -103,7 +103,7 @@ export function suitsByValues(kind: Kind, target: Target, column: Column, record
     return (
       distinctness(column) > 0.6 &&
       !picksFromHeader(column) &&
-      shareOf(sample, (text) => /\p{L}/u.test(text)) > 0.8
+      shareOf(sample, (text) => /\p{L}/u.test(text) && !isYesOrNo(text)) > 0.8
     );
   const treatment = treatmentBeside(kind, target);
   if (treatment && (matchHeader(kind, treatment, header)?.extent ?? 'part') !== 'part')

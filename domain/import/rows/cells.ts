@@ -8,6 +8,7 @@ import { shownColumns } from '../layout/layout';
 import type { Row } from '../table';
 import { targetsOf, titleFieldOf } from '../targets';
 import { splitQuantity } from '../values/numbers';
+import { tickReader } from '../values/ticks';
 import { isNotApplicable, isOpenRiskWord, saysNothing } from '../vocabulary/values';
 import { oneLine } from '../words';
 
@@ -58,7 +59,7 @@ function joined(parts: string[], isLink: boolean): string {
 export function createGatherer({ kind, layout, wording }: Job): (row: Row) => Cells {
   const byTarget = groupBy(shownColumns(layout, wording), (column) => column.target);
   const sources = targetsOf(kind).flatMap((target) =>
-    (byTarget.get(target.name) ?? []).map(({ index, name }, place) => {
+    (byTarget.get(target.name) ?? []).map(({ index, name }, place, { length }) => {
       const { type } = target.field;
       const isDetail = type === 'rows' && matchHeader(kind, target, name)?.extent !== 'whole';
       return {
@@ -66,6 +67,7 @@ export function createGatherer({ kind, layout, wording }: Job): (row: Row) => Ce
         name: target.name,
         type,
         isDetail,
+        readTick: tickReader(target.field, name, length === 1),
         caption: isDetail || (type === 'text' && place > 0) ? `${name}: ` : '',
       };
     }),
@@ -73,8 +75,9 @@ export function createGatherer({ kind, layout, wording }: Job): (row: Row) => Ce
 
   return (row) => {
     let cells: Cells = {};
-    for (const { index, name, type, caption, isDetail } of sources) {
-      const cell = row.cells[index] ?? '';
+    for (const { index, name, type, caption, isDetail, readTick } of sources) {
+      const given = row.cells[index] ?? '';
+      const cell = readTick?.(given) ?? given;
       if (cell === '') continue;
       const content = isDetail || type === 'rating' ? oneLine(String(cell)) : cell;
       const part = caption ? caption + content : content;

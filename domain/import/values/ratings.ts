@@ -8,12 +8,13 @@ import { ratingLookUp, stepsOf } from './meanings';
 
 type Ask = (text: string, steps: readonly number[], proposed?: number) => Answer | undefined;
 
-/** The highest step, where a header says so, as in "Impact (1-3)". It holds for every column of that scale. */
+/** The highest step, where a header of that scale says so: 3 for "Impact (1-3)", and 0 for "Impact in €". */
 function statedTop(target: Target, { kind, layout }: Job): number | undefined {
   const names = namesOnScaleOf(kind, target);
   const headers = headersAt(layout.table, layout.headerRow)
     .filter((_, index) => names.includes(layout.columns[index] ?? ''))
     .flatMap(({ text, group }) => [text, group]);
+  if (/(?:in |[([])[kt]?(?:[%€$£]|eur|chf)/i.test(headers.join())) return 0;
   return Number(/(?<!\d)1 ?(?:[-–_…]|\.\.+|to|bis) ?(\d\d?)(?!\d)/i.exec(headers.join())?.[1]) || undefined;
 }
 

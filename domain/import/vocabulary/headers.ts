@@ -70,7 +70,7 @@ export const commonHeaders: Synonyms = {
   ownerId: person,
   responsibleId: person,
   due: `due, fällig, fälligkeit, fälligkeitsdatum, termin, frist, deadline, target date, zieltermin, zieldatum,
-    umsetzung bis, umzusetzen bis, zu erledigen bis, bis, bis wann, wann, by when, when, end date, enddatum,
+    umsetzung bis, umzusetzen bis, zu erledigen bis, bis, bis wann, wann, by when, when, end date, enddatum, ende,
     ${combined('target, planned, expected, geplant, geplante, geplanter, soll', completion)}`,
   completedOn: `completed, completed on, completion date, date closed, closed on, umgesetzt am, abgeschlossen am,
     abschlussdatum, closure date, ${combined('actual, ist, tatsächlicher', completion)}`,
@@ -87,16 +87,17 @@ const likelihood = `likelihood, eintrittswahrscheinlichkeit, wahrscheinlichkeit,
   häufigkeit, frequency, eintritt, auftreten, occurrence, prob, ew, ewk, w, e, l, p`;
 const impact = `impact, schadensausmaß, auswirkung, auswirkungen, schadenshöhe, schadenhöhe, schaden, ausmaß,
   schadenspotenzial, consequence, consequences, folgen, severity, schwere, schweregrad, sh, sa, s, a, i`;
-const untreated = 'inherent, brutto, gross, initial, vor, before, current, aktuell';
-const residual =
-  'residual, rest, restrisiko, netto, net, nach, after, post, res, verbleibend, neu, target, ziel, forecast';
+const untreated =
+  'inherent, brutto, gross, initial, unmitigated, untreated, raw, vor, before, current, aktuell';
+const residual = `residual, rest, restrisiko, netto, net, nach, after, post, res, verbleibend, verbleibende, mitigated,
+  treated, revised, new, neu, neue, target, ziel, forecast`;
 
 export const headersByKind: Partial<Record<Kind, Synonyms>> = {
   users: {
     displayName: 'full name, anzeigename, nachname, last name, surname, familienname',
     firstName: 'given name, forename',
     function: 'position, job title, stelle, tätigkeit, role, rolle, abteilung, department',
-    active: 'status',
+    active: 'status, inactive, inaktiv',
   },
   assets: {
     name: 'hostname, gerätename, device name, anwendung, application',
@@ -121,7 +122,8 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     ref: `control, annex a, anhang a, clause, abschnitt, kapitel, section, ${combined('maßnahme', numberWords)}`,
     title: 'maßnahme, sicherheitsmaßnahme',
     applicable: `applicability, anwendbarkeit, relevant, zutreffend, in scope, applies, angewendet, ausgewählt,
-      selected, included, necessary, required, erforderlich, notwendig`,
+      selected, included, necessary, required, erforderlich, notwendig, not applicable, nicht anwendbar,
+      nicht zutreffend, nicht relevant, excluded, ausgeschlossen, out of scope, entbehrlich`,
     justification: 'reason, rationale, grund, ausschlussgrund',
     inclusionReasons: 'reason for inclusion, reason for selection, auswahlgrund, aufnahmegrund',
     implStatus:
