@@ -21,7 +21,7 @@ export const approvals = {
     reviews: ['Review minutes', 'Protokoll der Managementbewertung'],
   },
   standings: {
-    checking: ['Checking…', 'Wird geprüft …'],
+    checking: ['Comparing…', 'Wird verglichen …'],
     none: ['Not approved', 'Nicht freigegeben'],
     approved: ['Approved', 'Freigegeben'],
     changed: ['Changed since approval', 'Seit Freigabe geändert'],

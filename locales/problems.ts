@@ -57,8 +57,8 @@ export const problems = {
     'Der Server nimmt die Datei „{{name}}“ nicht an.',
   ],
   fileStopsMove: [
-    'The server does not take the file “{{name}}”. Remove it from its record, and then choose “Erase removed files” in Settings.',
-    'Der Server nimmt die Datei „{{name}}“ nicht an. Entfernen Sie sie aus ihrem Eintrag und wählen Sie dann in den Einstellungen „Entfernte Dateien löschen“.',
+    'The server does not take the file “{{name}}”, so nothing was moved. Ask its operator whether files of this size get through. Unless the file was approved, you can also open the workspace in standalone mode, remove the file, and choose “Erase removed files” in Settings.',
+    'Der Server nimmt die Datei „{{name}}“ nicht an, daher wurde nichts übertragen. Fragen Sie den Betreiber, ob Dateien dieser Größe durchgelassen werden. Wurde die Datei nie freigegeben, können Sie auch den Arbeitsbereich als Einzelplatz öffnen, die Datei entfernen und in den Einstellungen „Entfernte Dateien löschen“ wählen.',
   ],
   tooLargeToSend: [
     'This record is larger than the server takes. Shorten its texts.',
