@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { RecordDetail } from '@/components/workbench/detail/RecordDetail';
 import { formFor } from '@/components/workbench/form/Field';
-import { useWording } from '@/context/appearance';
+import { useWidth, useWording } from '@/context/appearance';
 import { useIsms } from '@/hooks/useIsms';
 
 import { ScaleCard } from './ScaleCard';
@@ -32,18 +32,22 @@ function Acceptance() {
 export function CriteriaScreen() {
   const { t } = useWording();
   const { records } = useIsms();
+  const isPhone = useWidth() === 'phone';
   return (
-    <View className="flex-1 bg-canvas">
+    <View className="flex-1 overflow-hidden bg-canvas">
       <SettingsHeader current="criteria" />
-      <RecordDetail
-        kind="criteria"
-        record={records.get('criteria', 'criteria')}
-        newTitle={t('criteria.builtIn')}
-      >
-        <Acceptance />
-        <ScaleCard scale="likelihood" />
-        <ScaleCard scale="impact" />
-      </RecordDetail>
+      {/* The header keeps the narrower margin of the list of people, so that its tabs stay in place. */}
+      <View className={isPhone ? 'flex-1' : '-mx-2 flex-1'}>
+        <RecordDetail
+          kind="criteria"
+          record={records.get('criteria', 'criteria')}
+          newTitle={t('criteria.builtIn')}
+        >
+          <Acceptance />
+          <ScaleCard scale="likelihood" />
+          <ScaleCard scale="impact" />
+        </RecordDetail>
+      </View>
     </View>
   );
 }

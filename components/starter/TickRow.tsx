@@ -12,7 +12,7 @@ interface Props {
   checked: boolean;
   disabled?: boolean;
   onPress: () => void;
-  /** At the row's end. */
+  /** At the row's end, or below the text where that would get too narrow. */
   children?: ReactNode;
 }
 
@@ -27,11 +27,13 @@ export function TickRow({ title, caption, checked, disabled, onPress, children }
       className="min-h-14 shrink grow flex-row items-center gap-3 rounded-xl px-2 py-2 web:hover:bg-field"
     >
       <CheckMark checked={checked} />
-      <View className="flex-1">
-        <Text>{title}</Text>
-        {facts ? <Text variant="caption">{facts}</Text> : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-40">
+          <Text>{title}</Text>
+          {facts ? <Text variant="caption">{facts}</Text> : null}
+        </View>
+        {children}
       </View>
-      {children}
     </Tap>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PageHeader, useGutter } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useTextScale, useWording } from '@/context/appearance';
+import { useTextScale, useWidth, useWording } from '@/context/appearance';
 
 const steps = ['assets', 'threats', 'rating'] as const;
 
@@ -22,6 +22,7 @@ export function StepFrame({ step, share = 1, footer, children }: Props) {
   const { t } = useWording();
   const gutter = useGutter();
   const namesAll = useTextScale() === 1;
+  const isPhone = useWidth() === 'phone';
   const reached = steps.indexOf(step);
   return (
     <View className="flex-1 bg-canvas">
@@ -29,7 +30,7 @@ export function StepFrame({ step, share = 1, footer, children }: Props) {
         <PageHeader title={t('routes.workshop')} subtitle={t(`workshop.${step}.task`)} />
         <View className="flex-row gap-2">
           {steps.map((each, index) => (
-            <View key={each} className={clsx('grow gap-1.5', namesAll && 'basis-0')}>
+            <View key={each} className={clsx('grow gap-1.5', namesAll && !isPhone && 'basis-0')}>
               <ProgressBar
                 label={t(`workshop.${each}.step`)}
                 share={each === step ? share : Number(index < reached)}
