@@ -35,7 +35,7 @@ export function headersAt({ rows }: Table, index: number): Header[] {
   let group = '';
   return Array.from({ length: widthOf(rows) }, (_, column) => {
     const [upper, own] = [isJoined ? textAt(above, column) : '', textAt(row, column)];
-    if (upper || !own) group = own && upper;
+    if (upper || !own) group = own && own !== upper ? upper : '';
     return { text: own || upper, group };
   });
 }
@@ -84,8 +84,10 @@ export function proposeHeaderRow(kind: Kind, table: Table): number {
     return score;
   });
   const first = top.rows.findIndex((row) => fills(filledCells(row).length));
+  // A header that is merged downwards stands in each of its rows.
+  if (best >= 2) return scores.findIndex((score, index) => score === best && scores[index + 1] !== best);
   // One known word far down is a value, such as an asset that is called "System".
-  if (best >= 2 || (best > 0 && scores.indexOf(best) <= first + 1)) return scores.indexOf(best);
+  if (best > 0 && scores.indexOf(best) <= first + 1) return scores.indexOf(best);
   const row = top.rows[first];
   return row && standsOut(row, top.rows.slice(first + 1)) ? first : noHeader;
 }

@@ -207,3 +207,7 @@ test('a mitigated rating is the residual one, wherever it stands', () => {
 test('per cent and money are no steps of a scale', () => {
   expect(risksIn('Risiko;Wahrscheinlichkeit (%);Schadenshöhe in T€', 'Brand;5;4').open).toHaveLength(2);
 });
+
+test('a header that is merged over two rows ends in the lower', () => {
+  expect(risksIn('Risk;Impact', 'Risk;Impact', 'Flood;4').counts).toEqual({ new: 1 });
+});

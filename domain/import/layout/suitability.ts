@@ -108,7 +108,8 @@ export function suitsByValues(kind: Kind, target: Target, column: Column, record
   const treatment = treatmentBeside(kind, target);
   if (treatment && (matchHeader(kind, treatment, header)?.extent ?? 'part') !== 'part')
     return isProse(column);
-  if (field.type === 'choice') return !sample.every(isYesOrNo) && fitOf(kind, target, column, records) > 0.8;
+  if (field.type === 'choice')
+    return shareOf(sample, isYesOrNo) < 0.8 && fitOf(kind, target, column, records) > 0.8;
   if (name === 'c' && classificationHeader.test(header)) return fitOf(kind, target, column, records) > 0.5;
   // A header that is not understood still says that these dates, numbers or people are some other ones.
   if (header) return false;

@@ -45,3 +45,8 @@ test('a tick under “Erledigt” is done', () => {
     { status: 'done' },
   ]);
 });
+
+test('yes and no under an unknown header are no status, even beside a remark', () => {
+  const rows = [1, 2, 3, 4, 5].map((number) => `X.${number};Title ${number};yes`);
+  expect(controlsIn('ID;Title;Level', ...rows, 'X.6;Title 6;weekly').ignored).toEqual(['Level']);
+});

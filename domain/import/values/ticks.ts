@@ -21,6 +21,7 @@ export function tickReader(field: Field, header: string, standsAlone: boolean) {
     return yesOrNo(withoutNote(header)) === false ? reading('no', 'yes') : undefined;
   const option = optionNamedBy(header, field);
   if (!option || !('options' in field)) return undefined;
-  // Under "Implemented?" alone, yes and no are statuses as they stand.
-  return standsAlone && option === optionLookUp(field)('yes') ? undefined : reading(withoutNote(header), '');
+  // Only under "Implemented?" alone does a no give a status too.
+  const asksIfDone = standsAlone && option === optionLookUp(field)('yes');
+  return reading(withoutNote(header), asksIfDone ? 'no' : '');
 }

@@ -16,7 +16,7 @@ const notStarted = `open, offen, planned, geplant, in planung, new, neu, to do, 
 const underWay = `in progress, in arbeit, in bearbeitung, in umsetzung, laufend, läuft, begonnen, started, ongoing,
   under way, wip, partial, partially, partly, partially implemented, teilweise, teilweise umgesetzt, teilw`;
 const finished = `done, erledigt, completed, complete, closed, geschlossen, abgeschlossen, fertig, finished,
-  implemented, fully implemented, umgesetzt, vollständig umgesetzt, implementiert, erfüllt, yes, ja, x, ✓, ✔`;
+  implemented, fully implemented, umgesetzt, vollständig umgesetzt, implementiert, erfüllt, yes, ja`;
 
 /** Words for the options of these names in every choice, besides their labels. */
 export const optionWords: Partial<Record<string, string>> = {
