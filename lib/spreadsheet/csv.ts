@@ -4,6 +4,7 @@ import { groupBy } from '@/domain/collections';
 import { type Cell, isoText, type Sheet } from '@/domain/export/sheet';
 import { Failure } from '@/domain/failure';
 import { maxLines, tooManyRows } from '@/domain/import/table';
+import { inSteps, type Steps } from '@/domain/steps';
 import type { Bytes } from '@/lib/blobs/BlobStore';
 import type { Language } from '@/locales';
 
@@ -75,9 +76,10 @@ function cellText(cell: Cell, language: Language): string {
 }
 
 /** As Excel opens it in that language: UTF-8 with a byte order mark, and semicolons beside decimal commas. */
-export function writeCsv({ header, rows }: Sheet, language: Language): Bytes {
-  const lines = [header, ...rows].map((row) => row.map((cell) => cellText(cell, language)));
-  return new TextEncoder().encode(
-    `\ufeff${Papa.unparse(lines, { delimiter: language === 'de' ? ';' : ',' })}\r\n`,
+export function* writeCsv({ header, rows }: Sheet, language: Language): Steps<Bytes> {
+  const delimiter = language === 'de' ? ';' : ',';
+  const lines = yield* inSteps([header, ...rows], [0, 1], (row) =>
+    Papa.unparse([row.map((cell) => cellText(cell, language))], { delimiter }),
   );
+  return new TextEncoder().encode(`\ufeff${lines.join('\r\n')}\r\n`);
 }

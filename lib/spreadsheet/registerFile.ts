@@ -17,7 +17,7 @@ export async function registerFile(
 ) {
   const sheet = await inSlices(registerSheet(selection, isms, wording));
   const { language } = wording;
-  const bytes = format === 'csv' ? writeCsv(sheet, language) : await writeXlsx([sheet], language);
+  const bytes = await (format === 'csv' ? inSlices(writeCsv(sheet, language)) : writeXlsx([sheet], language));
   return {
     name: `${sheet.name} ${isms.today}.${format}`,
     mime: spreadsheetMimes[format],
