@@ -12,6 +12,9 @@ import type { Edits } from '@/store/writer';
 
 import { useToast } from './useToast';
 
+/** Undoing more than these, such as an import, takes long enough to say so. */
+const noticeableChanges = 2_000;
+
 /**
  * Writes, and tells the user how it went: `done` with a way to undo, or else the cause.
  * Answers with the changes, or with nothing if the write failed.
@@ -31,6 +34,7 @@ export function useWrite() {
 
       async function undo(changes: Change[]) {
         const plan = planUndo(changes, writer.context().records);
+        if (changes.length > noticeableChanges) toast.show({ tone: 'info', title: t('detail.undoing') });
         if (!(await attempt(plan.edits))) return;
         const fields = unique(plan.kept.map((kept) => field(kept.kind, kept.field))).join(', ');
         toast.show({

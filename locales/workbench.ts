@@ -48,6 +48,7 @@ export const detail = {
   saved: ['{{kind}} saved', '{{kind}} gespeichert'],
   deleted: ['{{kind}} deleted', '{{kind}} gelöscht'],
   discarded: ['Changes discarded', 'Änderungen verworfen'],
+  undoing: ['Undoing…', 'Wird rückgängig gemacht …'],
   undone: ['Undone', 'Rückgängig gemacht'],
   keptOnUndo: [
     'Changed since, and left as it is: {{fields}}',

@@ -26,8 +26,8 @@ export function planUndo(changes: readonly Change[], records: Records): Undo {
     const current = records.stored(kind).get(after.id);
     if (!current || describe(kind).lifetime === 'frozen') continue;
 
-    const changedSince = editedNames({ kind, before: after, after: current });
-    const written = editedNames(change);
+    const changedSince = current === after ? [] : editedNames({ kind, before: after, after: current });
+    const written = before ? editedNames(change) : [];
     const kept = before ? written.filter((name) => changedSince.includes(name)) : changedSince;
     undo.kept.push(...kept.map((field) => ({ kind, id: after.id, field })));
 
