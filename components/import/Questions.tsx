@@ -5,7 +5,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
-import type { Answers, Question, Switch } from '@/domain/import/Inquiry';
+import { type Answers, isOpen, type Question, type Switch } from '@/domain/import/Inquiry';
 import { isKind } from '@/domain/records/descriptions';
 
 import { recordCount } from './recordCount';
@@ -16,7 +16,7 @@ const questionsAhead = 30;
 
 /** Those without a proposal come first. A column of free text raises one a row, so more appear as they are answered. */
 function shownOf(questions: readonly Question[]): Question[] {
-  const next = new Set(questions.filter(({ answer }) => answer === undefined).slice(0, questionsAhead));
+  const next = new Set(questions.filter(isOpen).slice(0, questionsAhead));
   const rank = ({ proposed }: Question) => Number(proposed !== undefined);
   return questions
     .filter((question, index) => index < questionsAhead || next.has(question) || question.answer != null)
@@ -25,9 +25,9 @@ function shownOf(questions: readonly Question[]): Question[] {
 
 export function Questions({ questions, onAnswer }: { questions: readonly Question[]; onAnswer: OnAnswer }) {
   const { t } = useWording();
-  const optional = questions.filter(
-    ({ answer, options }) => answer === undefined && options.some(({ value }) => value === null),
-  );
+  const optional = questions
+    .filter(isOpen)
+    .filter(({ options }) => options.some(({ value }) => value === null));
   return (
     <>
       {shownOf(questions).map(({ key, text, options, answer }) => (

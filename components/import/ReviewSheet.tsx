@@ -8,6 +8,7 @@ import { Tabs } from '@/components/ui/Tabs';
 import { Text } from '@/components/ui/Text';
 import { useWording } from '@/context/appearance';
 import { unique } from '@/domain/collections';
+import { isOpen } from '@/domain/import/Inquiry';
 import { type ImportRequest, outcomes } from '@/domain/import/preview';
 import { errorInWords } from '@/domain/wording/errors';
 import { useWrite } from '@/hooks/useWrite';
@@ -38,7 +39,7 @@ export function ReviewSheet({ title, request, onChange, onBack, onClose }: Props
   const { preview, error, isCurrent } = usePreview(request, progress.setState, isSaving);
   const { kind, source, layout } = request;
   const written = preview ? preview.rows.new.length + preview.rows.changed.length : 0;
-  const open = preview?.questions.filter(({ answer }) => answer === undefined).length ?? 0;
+  const open = preview?.questions.filter(isOpen).length ?? 0;
 
   async function confirm() {
     if (!preview) return;

@@ -6,14 +6,16 @@ export type Answer = string | number | boolean | null;
 
 export type Answers = Readonly<Record<string, Answer>>;
 
-export interface Question {
+export interface Question<Value extends Answer = Answer> {
   key: string;
   text: string;
-  options: readonly { value: Answer; label: string }[];
+  options: readonly { value: Value; label: string }[];
   /** Holds until the user says otherwise. Without one, the question stays open. */
-  proposed?: Answer;
-  answer: Answer | undefined;
+  proposed?: Value;
+  answer: Value | undefined;
 }
+
+export const isOpen = ({ answer }: Question): boolean => answer === undefined;
 
 /** Rows and changes that are left out unless the user asks for them. */
 type Exception = 'withdrawn' | 'headings' | 'below' | 'suggestions' | 'accepted';
@@ -32,12 +34,13 @@ export class Inquiry {
 
   constructor(private readonly answers: Answers) {}
 
-  ask(key: string, pose: () => Pick<Question, 'text' | 'options' | 'proposed'>): Answer | undefined {
+  /** The answer is always one of the options. */
+  ask<Value extends Answer>(key: string, pose: () => Omit<Question<Value>, 'key' | 'answer'>) {
     return cached(this.questions, key, () => {
       const question = pose();
       const given = question.options.find(({ value }) => value === this.answers[key]);
       return { ...question, key, answer: given ? given.value : question.proposed };
-    }).answer;
+    }).answer as Value | undefined;
   }
 
   allows(exception: Exception, name: string): boolean {

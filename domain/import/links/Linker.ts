@@ -74,7 +74,7 @@ export class Linker {
       const [linked] = kindsLinkedBy(target);
       if (!linked || !target.field.required || layout.columns.includes(target.name)) continue;
       const { name } = layout.table;
-      const answer = inquiry.ask(target.name, () => ({
+      const answer = inquiry.ask<string | true>(target.name, () => ({
         text: wording.t('importing.questions.forAll', { field: target.label(wording) }),
         options: [
           ...records
@@ -143,7 +143,7 @@ export class Linker {
         ...found.slice(0, 50).map(optionFor),
         { value: null, label: wording.t('importing.leaveEmpty') },
       ],
-    })) as Link['id'];
+    }));
   }
 
   private find(linked: readonly Kind[], name: string): Found[] {

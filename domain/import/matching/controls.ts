@@ -82,12 +82,9 @@ export function matchControls(items: readonly Item[], { records, wording, today 
   );
   for (const { values, existing } of items) {
     const annexRef = annexRefOf(values);
+    const isBareNumber = `A.${textIn(values, 'ref')}` === annexRef;
     if (existing && identifierOf(existing) === identifierOf(values)) values.ref = textIn(existing, 'ref');
-    else if (
-      annexRef &&
-      (spelledInFull.has(catalogueOf(values)) || `A.${textIn(values, 'ref')}` !== annexRef)
-    )
-      values.ref = annexRef;
+    else if (annexRef && (spelledInFull.has(catalogueOf(values)) || !isBareNumber)) values.ref = annexRef;
   }
 
   const catalogues = new Set(items.flatMap(({ values, existing }) => (existing ? catalogueOf(values) : [])));

@@ -1,12 +1,10 @@
 import type { Field } from '@/domain/records/fields';
 
-import type { Answer } from '../Inquiry';
 import type { Job } from '../job';
 import { headersAt } from '../layout/headerRow';
 import { namesOnScaleOf, type Target } from '../targets';
 import { ratingLookUp, stepsOf } from './meanings';
-
-type Ask = (text: string, steps: readonly number[], proposed?: number) => Answer | undefined;
+import { questionsAbout } from './questions';
 
 /** The highest step, where a header of that scale says so: 3 for "Impact (1-3)", and 0 for "Impact in €". */
 function statedTop(target: Target, { kind, layout }: Job): number | undefined {
@@ -21,10 +19,10 @@ function statedTop(target: Target, { kind, layout }: Job): number | undefined {
 export function ratingReader(
   target: Target & { field: Extract<Field, { type: 'rating' }> },
   texts: readonly string[],
-  ask: Ask,
   job: Job,
 ) {
   const { field } = target;
+  const ask = questionsAbout(target, job);
   const { own, foreign, numberIn } = ratingLookUp(field, job.records);
   const steps = stepsOf(field.steps);
   const top = statedTop(target, job) ?? field.steps;
@@ -37,7 +35,7 @@ export function ratingReader(
     const numbered = stepsOf(top).find((each) => each === numberIn(text));
     const step = numbered ? stretched(numbered) : own(text);
     const isDoubtful = numbered ? hasOtherNumbers : hasOtherWords;
-    return step && !isDoubtful ? step : ask(text, steps, step ?? foreign(text));
+    return step && !isDoubtful ? step : ask.meaning(text, steps, step ?? foreign(text));
   }
 
   // Of several columns, the highest holds.
