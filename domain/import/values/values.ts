@@ -11,7 +11,7 @@ import { createReader } from './readers';
 function rowsReader(target: Target, fields: Fields, job: Job) {
   const parts = partsOf(fields).map((field) => ({
     field,
-    read: cellReader({ ...target, name: `${target.name}.${field.name}`, field }, [], job),
+    read: cellReader({ ...target, name: `${target.name}.${field.name}`, field }, () => [], job),
   }));
   function rowIn(line: string) {
     const texts = line.replaceAll('\n  ', '\n').split(': ');
@@ -35,14 +35,18 @@ function rowsReader(target: Target, fields: Fields, job: Job) {
   };
 }
 
-function cellReader(target: Target, items: readonly Item[], job: Job): (cell: SourceCell) => unknown {
+function cellReader(
+  target: Target,
+  cellsOf: (name: string) => SourceCell[],
+  job: Job,
+): (cell: SourceCell) => unknown {
   const { type } = target.field;
   if (type === 'text') return String;
   if (type === 'line') return (cell) => oneLine(String(cell));
   if (target.field.type === 'rows') return rowsReader(target, target.field.fields, job);
   const isSettled = (cell: SourceCell) => type === 'number' && typeof cell === 'number';
   const cells = namesOnScaleOf(job.kind, target)
-    .flatMap((name) => unique(items.map((item) => item.cells[name] ?? '')))
+    .flatMap(cellsOf)
     .filter((cell) => !isSettled(cell));
   const read = createReader(target, cells.map(String), job);
   const known = new Map<string, unknown>();
@@ -51,10 +55,12 @@ function cellReader(target: Target, items: readonly Item[], job: Job): (cell: So
 
 /** Turns an item's cells into values, all but the links. */
 export function createValueReader(items: readonly Item[], job: Job): (item: Item) => void {
-  const { kind } = job;
-  const columns = targetsOf(kind)
+  const distinct = new Map<string, SourceCell[]>();
+  const cellsOf = (name: string) =>
+    cached(distinct, name, () => unique(items.map(({ cells }) => cells[name] ?? '')));
+  const columns = targetsOf(job.kind)
     .filter(({ name, field }) => !('targets' in field) && items.some((item) => name in item.cells))
-    .map((target) => ({ target, read: cellReader(target, items, job) }));
+    .map((target) => ({ target, read: cellReader(target, cellsOf, job) }));
 
   return (item) => {
     for (const { target, read } of columns) {
