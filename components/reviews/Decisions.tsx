@@ -8,20 +8,22 @@ import { IconButton } from '@/components/ui/IconButton';
 import { FieldError } from '@/components/ui/Labelled';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useEditor } from '@/components/workbench/form/editor';
 import { formFor, useField } from '@/components/workbench/form/Field';
 import { useWording } from '@/context/appearance';
 import { raiseFromDecision } from '@/domain/actions/raise';
 import { mayAdd } from '@/domain/permissions/grants';
 import { isEmpty } from '@/domain/records/values';
-import type { Decision } from '@/domain/reviews/review';
+import { actionOf, type Decision } from '@/domain/reviews/review';
 import { useActor } from '@/hooks/useActor';
 import { useIsms } from '@/hooks/useIsms';
 
 const { useValues } = formFor('reviews');
 
-function DecisionAction({ decision: { text, actionId } }: { decision: Decision }) {
+function DecisionAction({ decision }: { decision: Decision }) {
+  const { text, actionId } = decision;
   const actor = useActor();
-  const action = useIsms().records.get('actions', actionId);
+  const action = actionOf(decision, useEditor().id, useIsms().records);
   if (action) return <ActionLines actions={[action]} />;
 
   // Saving drops empty rows, so the stored decision is found by what it holds and not by its place.

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import type { Kind } from '@/domain/records/types';
+import { actionOf } from '@/domain/reviews/review';
 import { importInto } from '@/test/support/importing';
 
 /** Imports a file with the proposed settings, which must leave nothing open and refuse nothing. */
@@ -152,5 +153,18 @@ test('rows without a header', () => {
   expect(imported('measures', 'ohne-kopfzeile.tsv').records).toMatchObject([
     { ref: 'M-1', title: 'Sicherung testen', due: '2027-06-30', status: 'planned' },
     { ref: 'M-2', status: 'done' },
+  ]);
+});
+
+test("a review's decision finds the action that was raised from it", () => {
+  const { scenario } = importInto(
+    'reviews',
+    'Number;Title;Date;Decisions\nMR-1;Autumn;2026-10-01;"Hire\nHold a drill"',
+  );
+  importInto('actions', 'Number;Action;Raised from\nCA-1;Hold a drill;MR-1', { scenario });
+  const { id, decisions } = scenario.records.all('reviews')[0]!;
+  expect(decisions.map((decision) => actionOf(decision, id, scenario.records)?.ref)).toEqual([
+    undefined,
+    'CA-1',
   ]);
 });

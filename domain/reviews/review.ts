@@ -62,6 +62,11 @@ export type Review = RecordOf<'reviews'>;
 
 export type Decision = Review['decisions'][number];
 
+/** An imported decision holds only its text, so its action is the review's one that says the same. */
+export const actionOf = ({ text: words, actionId }: Decision, reviewId: string, records: Records) =>
+  records.get('actions', actionId) ??
+  records.where('actions', 'sourceId', reviewId).find((action) => action.text === words);
+
 export const isFinalised = (review: Review): boolean => review.finalisedAt !== null;
 
 export const missingInputs = ({ inputs }: Pick<Review, 'inputs'>): ReviewInput[] =>

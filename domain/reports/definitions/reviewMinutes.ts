@@ -1,7 +1,7 @@
 import { present } from '@/domain/collections';
 import { isFilled } from '@/domain/records/values';
 import { factsFor, factsOf } from '@/domain/reviews/facts';
-import { isFinalised, reviewInputNames } from '@/domain/reviews/review';
+import { actionOf, isFinalised, reviewInputNames } from '@/domain/reviews/review';
 
 import { facts, heading, paragraph, subheading, table } from '../blocks';
 import { fieldsFor } from '../fromRecords';
@@ -64,7 +64,7 @@ export const reviewMinutes: ReportDefinition = {
         [
           t('actions.fields.text'),
           2,
-          ({ actionId }) => actionsInWords(records.getMany('actions', [actionId]), source),
+          (decision) => actionsInWords(present([actionOf(decision, review.id, records)]), source),
         ],
       ]),
     ];
