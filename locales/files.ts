@@ -18,7 +18,10 @@ export const files = {
     'Speichern Sie eine Kopie, um es in einer anderen App zu öffnen.',
   ],
   tooLarge: ['“{{name}}” is larger than 25 MB.', '„{{name}}“ ist größer als 25 MB.'],
-  wrongType: ['“{{name}}” is neither a PDF nor an image.', '„{{name}}“ ist weder ein PDF noch ein Bild.'],
+  wrongType: [
+    '“{{name}}” is neither a PDF nor a supported image, such as a PNG or JPEG.',
+    '„{{name}}“ ist weder ein PDF noch ein unterstütztes Bild wie PNG oder JPEG.',
+  ],
   notStored: [
     'The device could not store “{{name}}” ({{cause}}). Free some space and try again.',
     'Das Gerät konnte „{{name}}“ nicht speichern ({{cause}}). Schaffen Sie Platz und versuchen Sie es erneut.',

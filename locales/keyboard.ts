@@ -21,7 +21,7 @@ export const shortcuts = {
   ],
   palette: ['Search everything, or run a command', 'Alles durchsuchen oder Befehl ausführen'],
   new: ['New record', 'Neuer Eintrag'],
-  save: ['Save, or confirm a sheet', 'Speichern oder Dialog bestätigen'],
+  save: ['Save or sign', 'Speichern oder unterzeichnen'],
   search: ['Search this list', 'Diese Liste durchsuchen'],
   undo: ['Undo, while the message offers it', 'Rückgängig, solange die Meldung es anbietet'],
   move: ['Move through a list or menu', 'Durch Liste oder Menü gehen'],

@@ -88,7 +88,9 @@ test('another type, a larger file, denied access and a missing file each show an
     'Scan.pdf': pdfOf(25 * 1024 * 1024 + 1),
   });
   await expect(
-    app.message('“Page.pdf” is neither a PDF nor an image. “Scan.pdf” is larger than 25 MB.'),
+    app.message(
+      '“Page.pdf” is neither a PDF nor a supported image, such as a PNG or JPEG. “Scan.pdf” is larger than 25 MB.',
+    ),
   ).toBeVisible();
 
   await app.page.evaluate(() => {
