@@ -211,3 +211,8 @@ test('per cent and money are no steps of a scale', () => {
 test('a header that is merged over two rows ends in the lower', () => {
   expect(risksIn('Risk;Impact', 'Risk;Impact', 'Flood;4').counts).toEqual({ new: 1 });
 });
+
+test("the nonconformity and the remarks join in an action's note", () => {
+  const text = 'Action;Description of nonconformity;Remarks\nCollect badges;Leavers kept them;Urgent';
+  expect(importInto('actions', text).records).toMatchObject([{ note: 'Leavers kept them\nRemarks: Urgent' }]);
+});

@@ -43,3 +43,10 @@ test('a legend and signatures below a numbered table are left out, unless they a
   expect(importInto('risks', text).counts).toEqual({ new: 3, skipped: 2 });
   expect(importInto('risks', text, { answers: { below: true } }).counts).toEqual({ new: 5 });
 });
+
+test('a chapter is known above numbers with a decimal comma', () => {
+  expect(controlsIn('Nr.;Titel;Anwendbar', '5;Thema;', '5,1;Titel eins;ja').counts).toEqual({
+    new: 1,
+    skipped: 1,
+  });
+});

@@ -68,7 +68,12 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
     if (length > (fill > 4 && title in cells && 'description' in cells ? 3 : 2)) return false;
     if (!isNamed(cells))
       return start < firstNaming && (length === 1 || (columns[start] ?? 'section') === 'section');
-    const isChapter = ref && next && textIn(gather(next), 'ref').startsWith(ref.replace(/(\.0?)?$/, '.'));
+    const isChapter =
+      ref &&
+      next &&
+      textIn(gather(next), 'ref')
+        .replace(',', '.')
+        .startsWith(ref.replace(/(\.0?)?$/, '.'));
     return (
       isChapter ||
       (length === 1 &&

@@ -146,7 +146,10 @@ export const headersByKind: Partial<Record<Kind, Synonyms>> = {
     raisedOn:
       'raised, opened, identified, created, open date, erfassungsdatum, erfasst am, festgestellt am, datum, date',
     effective: 'wirksamkeit, effectiveness',
-    note: combined('nonconformity, finding, problem, issue, abweichung', descriptionWords),
+    note: combined(
+      'nonconformity, finding, problem, issue, abweichung',
+      `${descriptionWords}, description of, beschreibung der`,
+    ),
   },
   incidents: {
     occurredAt:
