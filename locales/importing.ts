@@ -37,6 +37,10 @@ export const importing = {
   column: ['Column {{letter}}', 'Spalte {{letter}}'],
   ignore: ['Do not import', 'Nicht importieren'],
   ignored: ['Ignored columns: {{names}}', 'Nicht importierte Spalten: {{names}}'],
+  hiddenFrameworks: [
+    'The fields of {{frameworks}} are imported too. To see them, choose that under “Context & scope”.',
+    'Die Felder zu {{frameworks}} werden mit importiert. Wählen Sie das unter „Kontext & Geltungsbereich“, um sie zu sehen.',
+  ],
   chooseFrameworks: [
     'Some of them belong to {{frameworks}}. To import them, first choose that under “Context & scope”.',
     'Einige davon gehören zu {{frameworks}}. Wählen Sie das zuerst unter „Kontext & Geltungsbereich“, um sie zu importieren.',

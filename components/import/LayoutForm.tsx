@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Columns } from '@/components/ui/Columns';
 import { Select } from '@/components/ui/Select';
 import { useWidth, useWording } from '@/context/appearance';
-import { headerDepth, noHeader } from '@/domain/import/layout/headerRow';
+import { offeredTargets } from '@/domain/import/layout/frameworks';
+import { headerDepth, headersAt, noHeader } from '@/domain/import/layout/headerRow';
 import { type Layout, layoutOf, shownColumns, withColumn } from '@/domain/import/layout/layout';
 import type { ImportRequest } from '@/domain/import/preview';
 import { filledCells } from '@/domain/import/table';
-import { shownTargetsOf } from '@/domain/import/targets';
 import { excerpt } from '@/domain/import/words';
 import { useIsms } from '@/hooks/useIsms';
 
@@ -30,7 +30,7 @@ export function LayoutForm({
     value: index,
     label: `${t('importing.line', { line: row.line })}: ${excerpt(filledCells(row).join(', '))}`,
   }));
-  const targets = shownTargetsOf(kind, records).map((target) => ({
+  const targets = offeredTargets(kind, headersAt(layout.table, layout.headerRow), records).map((target) => ({
     value: target.name,
     label: target.label(wording),
   }));

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useWidth, useWording } from '@/context/appearance';
-import { present } from '@/domain/collections';
+import { mapValues, present } from '@/domain/collections';
 import type { Answers } from '@/domain/import/Inquiry';
 import type { ImportRequest, Preview } from '@/domain/import/preview';
 
@@ -26,7 +26,9 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
   const isWide = useWidth() !== 'phone';
   const { rows, questions, switches, catalogue, ignored, toCheck } = preview;
   const { records } = preview.plan;
-  const frameworks = preview.frameworks.map((id) => t(`scope.frameworks.${id}`)).join(', ');
+  const frameworks = mapValues(preview.frameworks, (ids) =>
+    ids.map((id) => t(`scope.frameworks.${id}`)).join(', '),
+  );
   const [shown, setShown] = useShownOutcome(preview);
   const answer = (answers: Answers) => onChange({ ...request, answers: { ...request.answers, ...answers } });
   const hasChoices =
@@ -40,10 +42,13 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
           tone="neutral"
           text={present([
             t('importing.ignored', { names: ignored.join(', ') }),
-            frameworks && t('importing.chooseFrameworks', { frameworks }),
+            frameworks.ignored && t('importing.chooseFrameworks', { frameworks: frameworks.ignored }),
           ]).join('\n')}
           action={<Button variant="link" label={t('importing.assign')} onPress={onAssign} />}
         />
+      )}
+      {frameworks.imported !== '' && (
+        <Notice tone="neutral" text={t('importing.hiddenFrameworks', { frameworks: frameworks.imported })} />
       )}
       <View className={clsx('gap-4', isWide && 'flex-row items-start')}>
         {hasChoices && (

@@ -1,6 +1,5 @@
 import type { Control } from '@/domain/controls/control';
 import { Failure } from '@/domain/failure';
-import type { FrameworkId } from '@/domain/frameworks/fields';
 import type { Records } from '@/domain/records/Records';
 import type { AnyValues, Kind } from '@/domain/records/types';
 import { inSteps, type Steps, within } from '@/domain/steps';
@@ -13,7 +12,8 @@ import { editsFor, refuseRows } from './edits/edits';
 import { changesFor } from './edits/update';
 import { type Answers, Inquiry, type Question, type Switch } from './Inquiry';
 import { type Item, type Job, remaining } from './job';
-import { frameworksNeeded, type Layout, proposeLayout, shownColumns } from './layout/layout';
+import { type UnchosenFrameworks, unchosenFrameworks } from './layout/frameworks';
+import { type Layout, proposeLayout, shownColumns } from './layout/layout';
 import { Linker } from './links/Linker';
 import { type Edition, matchControls, proposeCatalogue } from './matching/controls';
 import { matchRecords } from './matching/records';
@@ -53,8 +53,7 @@ export interface Preview {
   toCheck: PreviewRow[];
   /** The names of the filled columns that are not imported. */
   ignored: string[];
-  /** Choosing these would give some of those columns a field. */
-  frameworks: FrameworkId[];
+  frameworks: UnchosenFrameworks;
   questions: Question[];
   switches: Switch[];
   catalogue?: string;
@@ -153,7 +152,7 @@ export function* previewImport(
       ignored: request.source.fixed
         ? []
         : shownColumns(layout, wording).flatMap(({ name, target }) => (target ? [] : name)),
-      frameworks: frameworksNeeded(kind, layout, context.records),
+      frameworks: unchosenFrameworks(kind, layout, context.records),
       questions: [...inquiry.questions.values()],
       switches: [...inquiry.switches.values()],
       plan,

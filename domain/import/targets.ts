@@ -1,9 +1,7 @@
 import { cached, present } from '@/domain/collections';
-import { isShown } from '@/domain/frameworks/chosen';
 import { describe, fieldsOf, kinds, named, type NamedField } from '@/domain/records/descriptions';
 import { type Field, type Fields, line, links } from '@/domain/records/fields';
 import { linkFieldsOf } from '@/domain/records/links';
-import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 import type { Wording } from '@/domain/wording/wording';
 
@@ -92,10 +90,6 @@ const linkTargets = new Map<Kind, Target[]>();
 
 export const linkTargetsOf = (kind: Kind): readonly Target[] =>
   cached(linkTargets, kind, () => targetsOf(kind).filter(({ field }) => 'targets' in field));
-
-/** What an import proposes and offers: nothing of a framework that is not chosen. */
-export const shownTargetsOf = (kind: Kind, records: Records): Target[] =>
-  targetsOf(kind).filter(({ field }) => isShown(field, records));
 
 /** The names of a rating and of the others on its scale, such as the residual one. Any other target stands alone. */
 export const namesOnScaleOf = (kind: Kind, { name, field }: Target): string[] =>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
-import type { Scenario } from '@/dev/Scenario';
+import { Scenario } from '@/dev/Scenario';
 import { targetsOf } from '@/domain/import/targets';
 import { type Selection, selection } from '@/domain/lists/list';
 import { describe, fieldsOf, named } from '@/domain/records/descriptions';
@@ -188,7 +188,7 @@ test(
       fc.constantFrom('csv', 'xlsx'),
       fc.constantFrom(...languages),
       async (draw, order, format, language) => {
-        const [original, scenario] = [workspace(draw), withAllFrameworks()];
+        const [original, scenario] = [workspace(draw), new Scenario()];
         for (const kind of order) {
           const { open, remarks } = importInto(
             kind,

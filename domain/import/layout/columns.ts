@@ -3,11 +3,12 @@ import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 
 import { type Table, textAt } from '../table';
-import { hasField, shownTargetsOf, type Target, titleFieldOf } from '../targets';
+import { hasField, type Target, titleFieldOf } from '../targets';
 import { optionNamedBy } from '../values/ticks';
 import { isGenericWord, isGoalWord, isNoteWord, isNumberWord } from '../vocabulary/headers';
 import { isTotalWord, isYesOrNo, saysNothing } from '../vocabulary/values';
 import { wordsOf } from '../words';
+import { offeredTargets } from './frameworks';
 import { isNameOf, matchHeader, namesAnotherKind } from './headerNames';
 import { type Header, headersAt, noHeader } from './headerRow';
 import { beforeOrAfter } from './secondRating';
@@ -67,7 +68,7 @@ class Proposal {
     private readonly records: Records,
   ) {
     this.chosen = columns.map(() => null);
-    this.targets = shownTargetsOf(kind, records);
+    this.targets = offeredTargets(kind, columns, records);
     this.title = titleFieldOf(kind);
   }
 

@@ -42,7 +42,7 @@ test('an impact that differs in every row is no rating', () => {
 test('a column of a framework that is not chosen names that framework', () => {
   expect(importInto('assets', 'Name;Zone\nRelay;Substation')).toMatchObject({
     ignored: ['Zone'],
-    frameworks: ['iso27019'],
+    frameworks: { ignored: ['iso27019'], imported: [] },
   });
 });
 

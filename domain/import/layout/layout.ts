@@ -1,6 +1,5 @@
-import { present, unique } from '@/domain/collections';
+import { present } from '@/domain/collections';
 import { Failure } from '@/domain/failure';
-import { isShown } from '@/domain/frameworks/chosen';
 import type { Records } from '@/domain/records/Records';
 import type { Kind } from '@/domain/records/types';
 import type { Wording } from '@/domain/wording/wording';
@@ -9,7 +8,7 @@ import { type Source, type Table, textAt } from '../table';
 import { takesSeveralColumns, targetsOf } from '../targets';
 import { excerpt, wordKey } from '../words';
 import { proposeColumns } from './columns';
-import { isNameOf, namesOfKind } from './headerNames';
+import { namesOfKind } from './headerNames';
 import { headersAt, proposeHeaderRow } from './headerRow';
 
 /** Where the records stand in a source, and what each column holds. */
@@ -52,15 +51,6 @@ export function withColumn(kind: Kind, layout: Layout, index: number, name: stri
   );
   const others = layout.columns.map((other) => (other === name && !isShared ? null : other));
   return { ...layout, columns: others.map((other, at) => (at === index ? name : other)) };
-}
-
-/** Frameworks that are not chosen, and whose fields the ignored columns name. */
-export function frameworksNeeded(kind: Kind, { table, headerRow, columns }: Layout, records: Records) {
-  const ignored = headersAt(table, headerRow).filter((_, index) => !columns[index]);
-  const named = targetsOf(kind).filter(
-    (target) => !isShown(target.field, records) && ignored.some(({ text }) => isNameOf(kind, target, text)),
-  );
-  return unique(present(named.map(({ field }) => field.framework)));
 }
 
 const letterOf = (index: number): string =>
