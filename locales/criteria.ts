@@ -22,6 +22,7 @@ export const criteria = {
   },
   parts,
   builtIn: ['Built-in risk criteria', 'Voreingestellte Risikokriterien'],
+  inForce: ['In force until you change them', 'Gültig, bis Sie sie ändern'],
   acceptance: ['Acceptance and review', 'Akzeptanz und Überprüfung'],
   thresholdNote: [
     'The highest residual score that the ISMS officer may accept, from 1 to 25. Lowering it flags acceptances above it for renewal.',

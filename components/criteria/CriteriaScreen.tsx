@@ -42,6 +42,7 @@ export function CriteriaScreen() {
           kind="criteria"
           record={records.get('criteria', 'criteria')}
           newTitle={t('criteria.builtIn')}
+          newCaption={t('criteria.inForce')}
         >
           <Acceptance />
           <ScaleCard scale="likelihood" />

@@ -50,12 +50,13 @@ export interface DetailHeaderProps {
   entry: Entry | undefined;
   /** The heading until the record is first saved. */
   newTitle: string;
+  newCaption?: string;
   /** Offers to close the detail beside a list too, not only on a phone. */
   closable?: boolean;
   onClose?: () => void;
 }
 
-export function DetailHeader({ entry, newTitle, closable, onClose }: DetailHeaderProps) {
+export function DetailHeader({ entry, newTitle, newCaption, closable, onClose }: DetailHeaderProps) {
   const { t } = useWording();
   const isPhone = useWidth() === 'phone';
   useShortcut(onClose && 'Escape', () => onClose?.());
@@ -66,7 +67,7 @@ export function DetailHeader({ entry, newTitle, closable, onClose }: DetailHeade
         {entry ? (
           <RecordHeading entry={entry} isSidePane={closable} />
         ) : (
-          <Heading caption={t('detail.notSavedYet')} title={newTitle} />
+          <Heading caption={newCaption ?? t('detail.notSavedYet')} title={newTitle} />
         )}
       </View>
       <View className="-mr-2 flex-row">
