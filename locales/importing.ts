@@ -45,6 +45,14 @@ export const importing = {
     'Some of them belong to {{frameworks}}. To import them, first choose that under “Context & scope”.',
     'Einige davon gehören zu {{frameworks}}. Wählen Sie das zuerst unter „Kontext & Geltungsbereich“, um sie zu importieren.',
   ],
+  guessed: [
+    'Please check these columns, whose headers leave room for doubt: {{columns}}',
+    'Bitte prüfen Sie diese Spalten, deren Überschriften nicht eindeutig sind: {{columns}}',
+  ],
+  otherSheets: [
+    'Only the sheet “{{name}}” is imported. Other sheets: {{others}}',
+    'Importiert wird nur das Blatt „{{name}}“. Weitere Blätter: {{others}}',
+  ],
   assign: ['Assign columns', 'Spalten zuordnen'],
   both: ['{{one}} and {{other}} together', '{{one}} und {{other}} zusammen'],
   firstName: ['First name', 'Vorname'],
@@ -88,6 +96,7 @@ export const importing = {
       '{{field}}: which day stands for periods like “{{value}}”?',
       '{{field}}: Welcher Tag gilt für Zeiträume wie „{{value}}“?',
     ],
+    scale: ['{{field}}: which scale does the file use?', '{{field}}: Welche Skala verwendet die Datei?'],
     which: ['{{field}}: which “{{value}}” is meant?', '{{field}}: Welcher Eintrag „{{value}}“ ist gemeint?'],
     sameNumber: [
       '{{ref}} is “{{held}}” here and “{{given}}” in the file. What about rows like this?',
@@ -106,6 +115,7 @@ export const importing = {
     update: ['Update the records with these numbers', 'Die Einträge mit diesen Nummern aktualisieren'],
   },
   periodEnds: { last: ['The last day', 'Der letzte Tag'], first: ['The first day', 'Der erste Tag'] },
+  scaleUpTo: ['1 to {{top}}', '1 bis {{top}}'],
   fraction: ['{{value}} (with decimals)', '{{value}} (mit Nachkommastellen)'],
   leaveEmpty: ['Leave empty', 'Leer lassen'],
   leaveRestEmpty: ['Leave unanswered values empty', 'Unbeantwortete Werte leer lassen'],
@@ -157,7 +167,10 @@ export const importing = {
     repeatedHeader: ['Repeats the header.', 'Wiederholt die Kopfzeile.'],
     total: ['A row of totals.', 'Eine Summenzeile.'],
     below: ['It stands apart, below the table.', 'Sie steht abgesetzt unterhalb der Tabelle.'],
-    onlyNumber: ['It gives nothing but a number.', 'Sie liefert nichts als eine Nummer.'],
+    onlyNumber: [
+      'The assigned columns give nothing but a number.',
+      'Die zugeordneten Spalten liefern nur eine Nummer.',
+    ],
     withdrawn: ['Withdrawn.', 'Zurückgezogen.'],
     joined: [
       'Belongs to line {{line}} and is imported with it.',

@@ -32,7 +32,9 @@ const rearrangements: Partial<Record<Kind, (cells: Cells) => Cells>> = {
   },
   // Many an SoA says in its status column that a control is excluded. Without a reason, it stays undecided.
   controls: (cells) =>
-    'justification' in cells && isNotApplicable(textIn(cells, 'implStatus'))
+    'justification' in cells &&
+    isNotApplicable(textIn(cells, 'implStatus')) &&
+    !saysNothing(textIn(cells, 'justification'))
       ? { applicable: 'no', ...cells }
       : cells,
   // So that a status column can say which risks are closed.

@@ -8,35 +8,31 @@ import { hasField, titleFieldOf } from '../targets';
 import { isTotalWord, isWithdrawnWord } from '../vocabulary/values';
 import { headline, oneLine, shareOf } from '../words';
 import { createGatherer } from './cells';
+import { lineBelowTable } from './tableEnd';
 
 /** "[Withdrawn: moved to AC-2]" or "ENTFALLEN", but not "Deleted files are kept". */
 const marksWithdrawal = (text: string) => isWithdrawnWord(/^[[(](\p{L}+)/u.exec(text)?.[1] ?? text);
 
-/** Someone who adds or renames a column seldom does so in the copies of the header further down. */
-function repeats(row: Row, other: Row): boolean {
+/** The share of filled columns in which two rows agree, if they begin alike. */
+function agreement(row: Row, other: Row): number {
   const agrees = (column: number) =>
     textAt(row, column).toLowerCase() === textAt(other, column).toLowerCase();
-  if (!agrees(row.cells.findIndex((cell) => cell !== ''))) return false;
+  if (!agrees(row.cells.findIndex((cell) => cell !== ''))) return 0;
   const columns = Array.from(
     { length: Math.max(row.cells.length, other.cells.length) },
     (_, column) => column,
   );
-  return (
-    shareOf(
-      columns.filter((column) => textAt(row, column) || textAt(other, column)),
-      agrees,
-    ) > 0.7
+  return shareOf(
+    columns.filter((column) => textAt(row, column) || textAt(other, column)),
+    agrees,
   );
 }
 
-/** A numbered table ends at the first empty line after its last number. A legend or signatures may follow. */
-function lastLineOf(body: readonly Row[], refColumn: number): number {
-  const isNumbered = (row: Row) => isRefLike(textAt(row, refColumn));
-  const hasPrefix = (row?: Row) => /^\D/.test(textAt(row, refColumn));
-  const first = body.find(isNumbered);
-  const last = body.findLastIndex((row) => isNumbered(row) && (hasPrefix(row) || !hasPrefix(first)));
-  const end = body.find((row, index) => index >= last && body[index + 1]?.line !== row.line + 1);
-  return first && end ? end.line : Infinity;
+/** "Gesamt" may also be the scope of a risk, whose row is full and has words in it. */
+function isTotal(row: Row, first: string, fill: number): boolean {
+  if (/\d/.test(first) || !isTotalWord(first)) return false;
+  const others = filledCells(row).slice(1);
+  return others.length < fill / 2 || others.every((text) => /\d/.test(text));
 }
 
 /** Tells records from the rows between them. It takes the rows in order, because a heading holds for those below. */
@@ -49,7 +45,7 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
   const top = table.rows.slice(0, headerRow + 1);
   const body = table.rows.slice(headerRow + 1);
   const fill = usualFill(body);
-  const lastLine = lastLineOf(body, columns.indexOf('ref'));
+  const belowTable = lineBelowTable(body, columns.indexOf('ref'));
   const naming = ['ref', 'refAndTitle', title, 'description', 'threatId', 'vulnerabilityId'];
   const firstNaming = columns.findIndex((name) => name !== null && naming.includes(name));
   const firstUsed = columns.findIndex(Boolean);
@@ -59,6 +55,8 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
   let section = '';
 
   const isNamed = (cells: Item['cells']) => naming.some((name) => name in cells);
+  // Someone who adds or renames a column seldom does so in the copies of the header further down.
+  const repeatsTop = (row: Row) => top.some((other) => agreement(row, other) >= (other === header ? 0.7 : 1));
 
   function isHeading(row: Row, cells: Item['cells'], next: Row | undefined): boolean {
     const start = row.cells.findIndex((cell) => cell !== '');
@@ -93,9 +91,9 @@ export function createSorter(job: Job): (row: Row, next: Row | undefined) => Ite
 
   function reasonToSkip(row: Row, { cells, label }: Item, next: Row | undefined) {
     const first = String(row.cells.find((cell) => cell !== ''));
-    if (top.some((other) => repeats(row, other))) return 'repeatedHeader';
-    if (!/\d/.test(first) && isTotalWord(first)) return 'total';
-    if (row.line > lastLine) return !inquiry.allows('below', label) && 'below';
+    if (repeatsTop(row) && !isRefLike(textIn(cells, 'ref'))) return 'repeatedHeader';
+    if (isTotal(row, first, fill)) return 'total';
+    if (row.line >= belowTable) return !inquiry.allows('below', label) && 'below';
     if (isHeading(row, cells, next) && !(title in cells && inquiry.allows('headings', label))) {
       section = headline((labelOf(kind, cells) || first).replace(/: [^]{40,}/, ''));
       return 'heading';
