@@ -92,7 +92,7 @@ test('a scale that a header states is stretched to ours, also for the residual r
     'Flood;3;4;2',
   );
   expect(records).toMatchObject([{ likelihood: 5, impact: 2, resLikelihood: 3 }]);
-  expect(questions).toHaveLength(3);
+  expect(questions).toHaveLength(5);
   expect(risksIn('Risk;Likelihood (1-5)', 'Flood;3').questions).toEqual([]);
 });
 

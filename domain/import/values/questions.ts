@@ -11,6 +11,7 @@ import { excerpt, nameKey } from '../words';
 export function questionsAbout(target: Target, { inquiry, wording, records }: Job) {
   const { field, name } = target;
   const { t } = wording;
+  const subject = field.type === 'rating' ? field.scale : name;
   const about = (text: string) => ({ field: target.label(wording), value: excerpt(text) });
   const leaveEmpty = { value: null, label: t('importing.leaveEmpty') };
 
@@ -20,17 +21,14 @@ export function questionsAbout(target: Target, { inquiry, wording, records }: Jo
     proposed?: Value,
   ) {
     if (saysNothing(text) && !text.startsWith('#')) return null;
-    return inquiry.ask<Value | null>(
-      `${field.type === 'rating' ? field.scale : name}=${nameKey(text)}`,
-      () => ({
-        text: t('importing.questions.meaning', about(text)),
-        options: [
-          ...values.map((value) => ({ value, label: valueInWords(field, value, wording, records) })),
-          leaveEmpty,
-        ],
-        proposed,
-      }),
-    );
+    return inquiry.ask<Value | null>(`${subject}=${nameKey(text)}`, () => ({
+      text: t('importing.questions.meaning', about(text)),
+      options: [
+        ...values.map((value) => ({ value, label: valueInWords(field, value, wording, records) })),
+        leaveEmpty,
+      ],
+      proposed,
+    }));
   }
 
   const endOfPeriod = (text: string) =>
@@ -43,6 +41,13 @@ export function questionsAbout(target: Target, { inquiry, wording, records }: Jo
         })),
         leaveEmpty,
       ],
+    }));
+
+  const topOfScale = (tops: readonly number[], proposed: number | undefined) =>
+    inquiry.ask(`${subject}/top`, () => ({
+      text: t('importing.questions.scale', { field: target.label(wording) }),
+      options: tops.map((top) => ({ value: top, label: t('importing.scaleUpTo', { top }) })),
+      proposed,
     }));
 
   /** For spellings that can be read in two ways. The other texts decide, or else the user. Null if neither fits. */
@@ -74,5 +79,5 @@ export function questionsAbout(target: Target, { inquiry, wording, records }: Jo
     };
   }
 
-  return { meaning, endOfPeriod, spelling };
+  return { meaning, endOfPeriod, topOfScale, spelling };
 }

@@ -92,10 +92,32 @@ test.each(['6', '0', '2.5', '2-3', '4 times a year', '#N/A'])('the rating %s is 
   });
 });
 
-test('on a longer scale the low steps can be mapped too', () => {
-  const answers = { 'impact=4': 2, 'impact=8': 4, 'impact=10': 5 };
-  expect(column('risks', 'impact', ['4', '8', '10'], { answers }).values).toEqual([2, 4, 5]);
+test('a longer scale is asked for once, and each of its steps can still be changed', () => {
+  const cells = ['4', '8', '10'];
+  expect(column('risks', 'impact', cells).asked).toEqual(['Impact: which scale does the file use?']);
+  const answers = { 'impact/top': 10, 'impact=8': 5 };
+  expect(column('risks', 'impact', cells, { answers }).values).toEqual([2, 5, 5]);
 });
+
+test('a shorter scale is offered if no rating of a long list reaches our highest step', () => {
+  const cells = [...'12312312'];
+  expect(column('risks', 'impact', cells)).toMatchObject({
+    values: cells.map(Number),
+    questions: [{ key: 'impact/top', answer: 5 }],
+  });
+  expect(column('risks', 'impact', cells, { answers: { 'impact/top': 3 } }).values.join('')).toBe('13513513');
+  const rows = cells.map((cell, index) => `Risk ${index};${cell};5`);
+  expect(importInto('risks', ['Risk;Likelihood;Impact', ...rows].join('\n')).questions).toEqual([]);
+});
+
+test.each(['(next 1-3 years)', '(1-2 low, 3 medium, 4-5 high)', '(Q1-4)', 'in Europe'])(
+  '“Likelihood %s” states no scale',
+  (note) =>
+    expect(importInto('risks', `Risk;Likelihood ${note}\nFlood;2`)).toMatchObject({
+      records: [{ likelihood: 2 }],
+      questions: [],
+    }),
+);
 
 test("the organisation's own words for its steps need no question", () => {
   const scenario = new Scenario();
