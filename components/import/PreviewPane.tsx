@@ -1,15 +1,14 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useWidth, useWording } from '@/context/appearance';
-import { mapValues, present } from '@/domain/collections';
 import type { Answers } from '@/domain/import/Inquiry';
 import type { ImportRequest, Preview } from '@/domain/import/preview';
 
 import { CatalogueField, EditionReport } from './Catalogue';
+import { LayoutNotices } from './LayoutNotices';
 import { OutcomeTiles, useShownOutcome } from './OutcomeTiles';
 import { Questions, Switches } from './Questions';
 import { RowList } from './RowList';
@@ -24,11 +23,8 @@ interface Props {
 export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
   const { t } = useWording();
   const isWide = useWidth() !== 'phone';
-  const { rows, questions, switches, catalogue, ignored, toCheck } = preview;
+  const { rows, questions, switches, catalogue, toCheck } = preview;
   const { records } = preview.plan;
-  const frameworks = mapValues(preview.frameworks, (ids) =>
-    ids.map((id) => t(`scope.frameworks.${id}`)).join(', '),
-  );
   const [shown, setShown] = useShownOutcome(preview);
   const answer = (answers: Answers) => onChange({ ...request, answers: { ...request.answers, ...answers } });
   const hasChoices =
@@ -37,19 +33,7 @@ export function PreviewPane({ request, preview, onChange, onAssign }: Props) {
   return (
     <>
       <OutcomeTiles rows={rows} shown={shown} onChange={setShown} />
-      {ignored.length > 0 && (
-        <Notice
-          tone="neutral"
-          text={present([
-            t('importing.ignored', { names: ignored.join(', ') }),
-            frameworks.ignored && t('importing.chooseFrameworks', { frameworks: frameworks.ignored }),
-          ]).join('\n')}
-          action={<Button variant="link" label={t('importing.assign')} onPress={onAssign} />}
-        />
-      )}
-      {frameworks.imported !== '' && (
-        <Notice tone="neutral" text={t('importing.hiddenFrameworks', { frameworks: frameworks.imported })} />
-      )}
+      <LayoutNotices request={request} preview={preview} onAssign={onAssign} />
       <View className={clsx('gap-4', isWide && 'flex-row items-start')}>
         {hasChoices && (
           <View className={clsx('gap-4', isWide && 'w-2/5')}>

@@ -13,7 +13,7 @@ import { changesFor } from './edits/update';
 import { type Answers, Inquiry, type Question, type Switch } from './Inquiry';
 import { type Item, type Job, remaining } from './job';
 import { type UnchosenFrameworks, unchosenFrameworks } from './layout/frameworks';
-import { type Layout, proposeLayout, shownColumns } from './layout/layout';
+import { guessedColumns, type Layout, proposeLayout, shownColumns } from './layout/layout';
 import { Linker } from './links/Linker';
 import { type Edition, matchControls, proposeCatalogue } from './matching/controls';
 import { matchRecords } from './matching/records';
@@ -53,6 +53,8 @@ export interface Preview {
   toCheck: PreviewRow[];
   /** The names of the filled columns that are not imported. */
   ignored: string[];
+  /** Columns that may hold something else, each with the field that it is read as. */
+  guessed: string[];
   frameworks: UnchosenFrameworks;
   questions: Question[];
   switches: Switch[];
@@ -152,6 +154,7 @@ export function* previewImport(
       ignored: request.source.fixed
         ? []
         : shownColumns(layout, wording).flatMap(({ name, target }) => (target ? [] : name)),
+      guessed: request.source.fixed ? [] : guessedColumns(kind, layout, wording),
       frameworks: unchosenFrameworks(kind, layout, context.records),
       questions: [...inquiry.questions.values()],
       switches: [...inquiry.switches.values()],

@@ -35,6 +35,7 @@ function columnsOf(kind: Kind, table: Table, headerRow: number): Column[] {
       index,
       sample,
       fill: sample.length / rows.length,
+      hasHeaderRow: headerRow !== noHeader,
     };
   });
 }

@@ -10,6 +10,7 @@ import {
   commonHeaders,
   descriptionWords,
   headersByKind,
+  isVagueWord,
   kindWords,
   numberWords,
   personWords,
@@ -80,9 +81,8 @@ function buildIndex(kind: Kind, target: Target) {
     for (const key of [words.join(''), words.join('s'), words.join('n'), inAnyOrder(words)])
       if (key && !ranks.has(key)) ranks.set(key, rank);
   });
-  // "Date" alone may be when an action was raised, but a "Closure date" is not.
   const telling = names.filter(
-    (words) => words.length > 0 && (target.name === 'date' || !/^(date|datum)$/.test(words.join())),
+    (words) => words.length > 0 && (target.name === 'date' || !isVagueWord(words.join(' '))),
   );
   return { telling, rankOf: ({ joined, sorted }: Reading) => ranks.get(joined) ?? ranks.get(sorted) };
 }

@@ -9,7 +9,7 @@ import { takesSeveralColumns, targetsOf } from '../targets';
 import { excerpt, wordKey } from '../words';
 import { proposeColumns } from './columns';
 import { namesOfKind } from './headerNames';
-import { headersAt, proposeHeaderRow } from './headerRow';
+import { headersAt, matchColumn, proposeHeaderRow } from './headerRow';
 
 /** Where the records stand in a source, and what each column holds. */
 export interface Layout {
@@ -75,5 +75,20 @@ export function shownColumns({ table, headerRow, columns }: Layout, { t }: Wordi
     const isRepeated = headers.some((other, at) => at !== index && other.text === text);
     const name = excerpt(text && isRepeated ? `${text} (${group || letter})` : text) || letter;
     return { index, name, target: columns[index] ?? null, examples: [...new Set(values)].slice(0, 3) };
+  });
+}
+
+/** The filled columns whose header does not say what they are read as. */
+export function guessedColumns(kind: Kind, layout: Layout, wording: Wording): string[] {
+  const headers = headersAt(layout.table, layout.headerRow);
+  return shownColumns(layout, wording).flatMap((column) => {
+    const header = headers[column.index];
+    const target = targetsOf(kind).find(({ name }) => name === column.target);
+    if (!header || !target) return [];
+    const label = target.label(wording);
+    const extent = matchColumn(kind, target, header)?.extent ?? 'part';
+    return extent !== 'part' || wordKey(column.name).includes(wordKey(label))
+      ? []
+      : `${column.name} → ${label}`;
   });
 }

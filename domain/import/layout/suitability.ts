@@ -17,6 +17,7 @@ export interface Column extends Header {
   sample: string[];
   /** The share of rows that have one. */
   fill: number;
+  hasHeaderRow: boolean;
 }
 
 const distinctness = ({ sample }: Column) => new Set(sample).size / sample.length;
@@ -111,8 +112,8 @@ export function suitsByValues(kind: Kind, target: Target, column: Column, record
   if (field.type === 'choice')
     return shareOf(sample, isYesOrNo) < 0.8 && fitOf(kind, target, column, records) > 0.8;
   if (name === 'c' && classificationHeader.test(header)) return fitOf(kind, target, column, records) > 0.5;
-  // A header that is not understood still says that these dates, numbers or people are some other ones.
-  if (header) return false;
+  // A header that is not understood, or left out, still says that these dates, numbers or people are some other ones.
+  if (column.hasHeaderRow) return false;
   if (field.type === 'date' || field.type === 'rating') return fitOf(kind, target, column, records) > 0.8;
   if (!('targets' in field) || field.targets === 'any' || holdsAmounts(column, target)) return false;
   return field.targets.some((linked) => {

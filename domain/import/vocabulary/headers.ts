@@ -32,7 +32,12 @@ const noteWords = `notes, note, notiz, notizen, bemerkung, bemerkungen, anmerkun
 
 export const isNoteWord = isOneOf(noteWords);
 
-export const classificationHeader = /classification|klassifi|einstufung|vertraulichkeit/i;
+/** These name a field only on their own: a "Closure date" is another date, and "Legally required" excludes nothing. */
+export const isVagueWord = isOneOf('date, datum, required, necessary, relevant, erforderlich, notwendig');
+
+/** Of the information, and not of its risk or its availability. */
+export const classificationHeader =
+  /^(?:(?:asset|data|daten|informations?|security|sicherheits)[\s_-]?)*(?:classification|klassifi|einstufung)|vertraulichkeit/i;
 
 /** What people call a record of each kind, besides the app's own words. */
 export const kindWords: Partial<Record<string, string>> = {
