@@ -20,6 +20,11 @@ test('a running number without a header is no rating', () => {
   expect(importInto('risks', text).ignored).toEqual(['Column A']);
 });
 
+test('a column that mixes measures and people makes no measures', () => {
+  const text = 'Risk;Treatment / owner\nFlood;Move the servers to the second floor | Tom';
+  expect(importInto('risks', text).ignored).toEqual(['Treatment / owner']);
+});
+
 test('the preview names the columns that only their values speak for', () => {
   const text = 'Asset ID;Maker;Asset owner\nL-1;Acme;Tom\nL-2;Bolt;Mia';
   expect(importInto('assets', text).guessed).toEqual(['Maker → Name']);

@@ -8,7 +8,7 @@ import { recogniserOf } from '../values/readers';
 import { classificationHeader, isNumberWord } from '../vocabulary/headers';
 import { isDegreeWord, isYesOrNo } from '../vocabulary/values';
 import { shareOf, wordKey, wordsOf } from '../words';
-import { isAboutAnotherKind, matchHeader } from './headerNames';
+import { isAboutAnotherKind, isKnownHeader, matchHeader } from './headerNames';
 import { type Header, matchColumn } from './headerRow';
 
 export interface Column extends Header {
@@ -108,7 +108,8 @@ export function suitsByValues(kind: Kind, target: Target, column: Column, record
     );
   const treatment = treatmentBeside(kind, target);
   if (treatment && (matchHeader(kind, treatment, header)?.extent ?? 'part') !== 'part')
-    return isProse(column);
+    // The cells under "Treatment / owner" name people too.
+    return isProse(column) && !isKnownHeader(kind, header.split('/')[1] ?? '');
   if (field.type === 'choice')
     return shareOf(sample, isYesOrNo) < 0.8 && fitOf(kind, target, column, records) > 0.8;
   if (name === 'c' && classificationHeader.test(header)) return fitOf(kind, target, column, records) > 0.5;
