@@ -7,7 +7,6 @@ import type { Bytes } from '@/lib/blobs/BlobStore';
 import { pause } from '@/lib/pause';
 
 import type { Share } from './shares';
-import { unzip } from './unzip';
 import { type Place, sheetLooks } from './workbookXml';
 
 const isXml = (name: string) => /\.(xml|rels)$/.test(name);
@@ -24,7 +23,7 @@ function unpack(bytes: Bytes) {
   });
   const limit = importLimits.unpackedMegabytes;
   if (size > limit * 2 ** 20) throw new Failure('importing.errors.tooLargeUnpacked', { limit });
-  return unzip(bytes, isXml);
+  return unzipSync(bytes, { filter: ({ name }) => isXml(name) });
 }
 
 /** A spreadsheet shows 15 digits, and hides the binary noise beyond them. */
@@ -46,7 +45,7 @@ function fillDown(grid: SourceCell[][], [from, to]: readonly Place[]): void {
 }
 
 export async function readXlsx(bytes: Bytes, share: Share): Promise<Table[]> {
-  const files = await unpack(bytes);
+  const files = unpack(bytes);
   if (!files['xl/workbook.xml']) throw new Failure('importing.errors.notATable');
   await pause();
   const looks = sheetLooks(files, share);
