@@ -116,8 +116,8 @@ class Proposal {
     if (!freeText) return;
     for (const column of this.leftOver()) {
       const target = this.firstChoices.get(column);
-      if (target && [this.title, freeText].includes(target.name) && isNameOf(this.kind, target, column.text))
-        this.chosen[column.index] = freeText;
+      const isTitle = target?.name === this.title && isNameOf(this.kind, target, column.text);
+      if (isTitle || target?.name === freeText) this.chosen[column.index] = freeText;
     }
   }
 

@@ -39,6 +39,11 @@ test('an impact that differs in every row is no rating', () => {
   expect(risksIn('Risk;Impact', ...rows)).toMatchObject({ ignored: ['Impact'], questions: [] });
 });
 
+test('remarks join a description whose header is less plain, and do not push it out', () => {
+  const { records } = risksIn('Title;Description of risk;Remarks', 'Flood;The cellar fills;Seen in May');
+  expect(records).toMatchObject([{ description: 'The cellar fills\nRemarks: Seen in May' }]);
+});
+
 test('a column of a framework that is not chosen names that framework', () => {
   expect(importInto('assets', 'Name;Zone\nRelay;Substation')).toMatchObject({
     ignored: ['Zone'],
