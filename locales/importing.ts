@@ -38,8 +38,8 @@ export const importing = {
   ignore: ['Do not import', 'Nicht importieren'],
   ignored: ['Ignored columns: {{names}}', 'Nicht importierte Spalten: {{names}}'],
   hiddenFrameworks: [
-    'The fields of {{frameworks}} are imported too. To see them, choose that under “Context & scope”.',
-    'Die Felder zu {{frameworks}} werden mit importiert. Wählen Sie das unter „Kontext & Geltungsbereich“, um sie zu sehen.',
+    'The fields of {{frameworks}} are imported too. They show once their framework is chosen under “Context & scope”.',
+    'Die Felder zu {{frameworks}} werden mit importiert. Sie erscheinen, sobald ihr Regelwerk unter „Kontext & Geltungsbereich“ gewählt ist.',
   ],
   chooseFrameworks: [
     'Some of them belong to {{frameworks}}. To import them, first choose that under “Context & scope”.',

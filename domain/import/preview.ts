@@ -148,14 +148,13 @@ export function* previewImport(
       refuseRows(remaining(items), plan.problems, job);
       continue;
     }
+    const columns = shownColumns(layout, wording);
     return {
       ...edition,
       ...rowsOf(items, writing, plan.changes),
-      ignored: request.source.fixed
-        ? []
-        : shownColumns(layout, wording).flatMap(({ name, target }) => (target ? [] : name)),
+      ignored: request.source.fixed ? [] : columns.flatMap(({ name, target }) => (target ? [] : name)),
       guessed: request.source.fixed ? [] : guessedColumns(kind, layout, wording),
-      frameworks: unchosenFrameworks(kind, layout, context.records),
+      frameworks: unchosenFrameworks(kind, columns, context.records),
       questions: [...inquiry.questions.values()],
       switches: [...inquiry.switches.values()],
       plan,

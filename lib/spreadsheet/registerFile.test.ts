@@ -28,6 +28,18 @@ const exported = async (
   language: Language = 'en',
 ) => (await registerFile(list, format, scenario.isms, wordingFor(language))).parts[0];
 
+test('an export brings the fields of a framework that is not chosen, and the preview names it', async () => {
+  const scenario = new Scenario();
+  scenario.set('scope', 'scope', { frameworks: ['iso27019', 'grundschutz'] });
+  scenario.add('assets', { name: 'Relay', zone: 'Substation' });
+  expect(
+    importInto('assets', await sourceOf(await exported(scenario, whole('assets'), 'csv'))),
+  ).toMatchObject({
+    records: [{ zone: 'Substation' }],
+    frameworks: { imported: ['iso27019'], ignored: [] },
+  });
+});
+
 test('a title =1+1 stays text and comes back unchanged', async () => {
   const scenario = withAllFrameworks();
   scenario.add('measures', { title: '=1+1', due: '2027-03-15' });

@@ -9,8 +9,8 @@ import { languages } from '@/locales';
 import { columnsOf, type Target, targetsOf } from '../targets';
 import { shareOf, wordKey } from '../words';
 import { isNameOf } from './headerNames';
-import { type Header, headersAt } from './headerRow';
-import type { Layout } from './layout';
+import type { Header } from './headerRow';
+import type { ShownColumn } from './layout';
 
 /** Nothing of a framework that is not chosen, except for the app's own exports, which must arrive whole. */
 export function offeredTargets(kind: Kind, headers: readonly Header[], records: Records): Target[] {
@@ -27,15 +27,18 @@ export function offeredTargets(kind: Kind, headers: readonly Header[], records: 
 /** Frameworks that are not chosen, by what becomes of their columns. */
 export type UnchosenFrameworks = Record<'imported' | 'ignored', FrameworkId[]>;
 
-export function unchosenFrameworks(kind: Kind, layout: Layout, records: Records): UnchosenFrameworks {
-  const { table, headerRow, columns } = layout;
+export function unchosenFrameworks(
+  kind: Kind,
+  columns: readonly ShownColumn[],
+  records: Records,
+): UnchosenFrameworks {
   const hidden = targetsOf(kind).filter(({ field }) => !isShown(field, records));
   const frameworksOf = (targets: Target[]) => unique(present(targets.map(({ field }) => field.framework)));
-  const ignored = headersAt(table, headerRow).filter((_, index) => !columns[index]);
+  const ignored = columns.filter(({ target }) => !target);
   return {
-    imported: frameworksOf(hidden.filter(({ name }) => columns.includes(name))),
+    imported: frameworksOf(hidden.filter(({ name }) => columns.some(({ target }) => target === name))),
     ignored: frameworksOf(
-      hidden.filter((target) => ignored.some(({ text }) => isNameOf(kind, target, text))),
+      hidden.filter((target) => ignored.some(({ name }) => isNameOf(kind, target, name))),
     ),
   };
 }

@@ -56,7 +56,7 @@ export function withColumn(kind: Kind, layout: Layout, index: number, name: stri
 const letterOf = (index: number): string =>
   (index >= 26 ? letterOf(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 
-interface ShownColumn {
+export interface ShownColumn {
   index: number;
   /** Its header, or else its letter. */
   name: string;
