@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type Ref, useCallback, useMemo, useState } from 'react';
-import { type ScrollViewProps, View } from 'react-native';
+import { Platform, type ScrollViewProps, View } from 'react-native';
 
 export type VirtualListRef = LegendListRef;
 
@@ -27,6 +27,9 @@ interface Props<Item> extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'
  */
 const firstRows = 200;
 const topRows = firstRows / 2;
+
+/** In a browser, Legend List would write this into the page as an attribute. */
+const tapsBesideKeyboard = Platform.select({ native: { keyboardShouldPersistTaps: 'handled' as const } });
 
 const itself = (key: string) => key;
 
@@ -82,7 +85,7 @@ export function VirtualList<Item>({
         initialScrollIndex={initialIndex || undefined}
         drawDistance={rowHeight}
         recycleItems
-        keyboardShouldPersistTaps="handled"
+        {...tapsBesideKeyboard}
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingBottom: withheld * tallest + endSpace }}
         {...props}
